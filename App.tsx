@@ -1,0 +1,54 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { NoticeBar } from '@/components/NoticeBar';
+import { paperTheme } from '@/components/paperTheme';
+import { startAccounts } from '@/features/accounts/startAccounts';
+import { loadCatalogue } from '@/features/catalogue/catalogue';
+import { startContest } from '@/features/contest/startContest';
+import { startEffects } from '@/features/effects/startEffects';
+import { startMotion } from '@/features/motion/startMotion';
+import { startRecordings } from '@/features/recordings/startRecordings';
+import { startSavedRemixes } from '@/features/remix/saved/startSavedRemixes';
+import { Launch } from '@/features/runtime/Launch';
+import { provideServices } from '@/features/runtime/services';
+import { startSettings } from '@/features/settings/startSettings';
+import { startSharing } from '@/features/sharing/startSharing';
+import { startDeviceGuards } from '@/features/transport/startDeviceGuards';
+import { startTransport } from '@/features/transport/startTransport';
+import { openReview, RootNavigator } from '@/navigation/RootNavigator';
+import { createServices } from '@/services/createServices';
+
+/** What can fail and be tried again. */
+async function load(): Promise<void> {
+  provideServices(createServices());
+  await loadCatalogue();
+}
+
+/** Each feature reads what it stored and begins to listen, in the order in which they depend on each other. */
+async function start(): Promise<void> {
+  await Promise.all([startSettings(), startAccounts()]);
+  await Promise.all([startSavedRemixes(), startRecordings(openReview)]);
+  startTransport();
+  startDeviceGuards();
+  startEffects();
+  startMotion();
+  await Promise.all([startSharing(), startContest()]);
+}
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar style="light" />
+          <Launch load={load} start={start}>
+            <RootNavigator />
+          </Launch>
+          <NoticeBar />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

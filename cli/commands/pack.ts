@@ -1,0 +1,3 @@
+export async function pack(manifest: string, options: { out: string }): Promise<void> {
+  throw new Error('This command is not written yet.');
+}

@@ -1,0 +1,43 @@
+import { program } from 'commander';
+
+program
+  .name('music-remix')
+  .description('Serve the Music Remix app, build packs of loops and render remixes.');
+
+// Each command loads its own code, so that `render` does not wait for the server's libraries.
+program
+  .command('serve')
+  .description('serve the app, a pack and the contest; PORT sets the port')
+  .option('--pack <dir>', 'the pack to serve (default: the demo)')
+  .option('--phone', 'serve the app alone over HTTPS on the local network, to try tilt in a phone’s browser')
+  .action(async (options) => (await import('./commands/serve')).serve(options));
+
+program
+  .command('pack <manifest>')
+  .description('build a pack of loops from a manifest')
+  .requiredOption('--out <dir>', 'the folder to build it in')
+  .action(async (manifest, options) => (await import('./commands/pack')).pack(manifest, options));
+
+program
+  .command('render <remix>')
+  .description('render a remix document to a .wav or .flac file')
+  .requiredOption('--pack <dir>', 'the pack that holds its loops')
+  .requiredOption('--out <file>', 'the file to write')
+  .action(async (remix, options) => (await import('./commands/render')).render(remix, options));
+
+program
+  .command('operator')
+  .description('manage the contest’s operators')
+  .command('add <email>')
+  .description('make an operator, and print a one-time link to set their password')
+  .action(async (email) => (await import('./commands/operator')).addOperator(email));
+
+// npm runs scripts in the package's folder, but people type paths from where they stand.
+if (process.env.npm_lifecycle_event && process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,95 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
+import type { Icon } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  key: { face: colors.key, ink: colors.text },
+  primary: { face: colors.accent, ink: colors.ink },
+  danger: { face: colors.record, ink: colors.ink },
+  flat: { face: 'transparent', ink: colors.text },
+} as const;
+
+interface Props extends Omit<PressableProps, 'children' | 'style'> {
+  /** Shown on the key, and read by screen readers unless `aria-label` says more. */
+  label: string;
+  icon?: Icon;
+  iconOnly?: boolean;
+  /** Fills the icon, as on Play and Stop. */
+  solidIcon?: boolean;
+  kind?: keyof typeof KINDS;
+  /** Makes the key a toggle, which lights up while true. */
+  lit?: boolean;
+  litColor?: string;
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A key of the instrument: it has a lip, and sinks when pressed. */
+export function Button({
+  label,
+  icon: Glyph,
+  iconOnly,
+  solidIcon,
+  kind = 'key',
+  lit,
+  litColor = colors.accent,
+  busy,
+  disabled,
+  style,
+  ...props
+}: Props) {
+  const { face, ink } = lit ? { face: litColor, ink: colors.ink } : KINDS[kind];
+  const raised = face !== 'transparent';
+  return (
+    <Pressable
+      role={lit === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={lit}
+      aria-busy={busy}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.key,
+        { backgroundColor: pressed && ink === colors.text ? colors.keyPressed : face },
+        iconOnly && styles.square,
+        raised && (pressed ? styles.sunk : styles.raised),
+        disabled && styles.disabled,
+        style,
+      ]}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator size={18} color={ink} aria-hidden />
+      ) : (
+        Glyph && <Glyph size={20} color={ink} fill={solidIcon ? ink : 'none'} aria-hidden />
+      )}
+      {!iconOnly && (
+        <Text variant="legend" color={ink} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const LIP = 3;
+
+const styles = StyleSheet.create({
+  key: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.key,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    userSelect: 'none',
+  },
+  square: { paddingHorizontal: 0 },
+  raised: { borderBottomWidth: LIP, borderBottomColor: colors.lip },
+  sunk: { borderTopWidth: LIP, borderTopColor: colors.lip },
+  disabled: { opacity: 0.4 },
+  label: { fontSize: 14, flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,81 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, space, WIDE_WINDOW } from '@/config/theme';
+import { Button } from './Button';
+import { NoticeBar } from './NoticeBar';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** False for content that is a list of its own; the sheet then takes its full height. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/** A panel over the page, open for as long as it is rendered. It rises from the thumb's edge on phones. */
+export function Sheet({ title, onClose, scrolls = true, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  return (
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <View
+            style={[
+              styles.panel,
+              wide && styles.floating,
+              !scrolls && styles.tall,
+              { paddingBottom: insets.bottom },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <Button kind="flat" iconOnly icon={X} label="Close" onPress={onClose} />
+            </View>
+            {scrolls ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </KeyboardAvoidingView>
+        <NoticeBar />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '88%',
+    backgroundColor: colors.panel,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+  },
+  floating: { borderRadius: radius.panel },
+  tall: { height: '80%' },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  title: { flex: 1 },
+  content: { padding: space.lg, paddingTop: space.xs, gap: space.md },
+});

@@ -1,0 +1,1 @@
+export async function startRecordings(_openReview: (recordingId: string) => void): Promise<void> {}

@@ -1,0 +1,59 @@
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { StackRoutes } from '@/config/routes';
+import { colors, fonts } from '@/config/theme';
+import { RecordingReviewPage } from '@/pages/RecordingReviewPage';
+import { SettingsPage } from '@/pages/SettingsPage';
+import { TrackDetailPage } from '@/pages/TrackDetailPage';
+import { links } from './links';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const navigation = createNavigationContainerRef<StackRoutes>();
+
+/** A take can end on any page, or be found unfinished before there is one. */
+export function openReview(recordingId: string): void {
+  if (navigation.isReady()) return navigation.navigate('RecordingReview', { recordingId });
+  const stopWaiting = navigation.addListener('ready', () => {
+    stopWaiting();
+    openReview(recordingId);
+  });
+}
+
+const font = { fontFamily: fonts.body, fontWeight: 'normal' } as const;
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.ground,
+    card: colors.well,
+    text: colors.text,
+    border: colors.line,
+  },
+  fonts: { regular: font, medium: font, bold: font, heavy: font },
+};
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer ref={navigation} theme={theme} linking={links}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="TrackDetail" component={TrackDetailPage} options={{ title: 'Track' }} />
+        <Stack.Screen
+          name="RecordingReview"
+          component={RecordingReviewPage}
+          options={{ title: 'Recording' }}
+        />
+        <Stack.Screen name="Settings" component={SettingsPage} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

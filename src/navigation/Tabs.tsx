@@ -1,0 +1,44 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Icon } from '@/components/Icon';
+import type { TabRoutes } from '@/config/routes';
+import { colors, typeScale } from '@/config/theme';
+import { ContestPage } from '@/pages/ContestPage';
+import { LibraryPage } from '@/pages/LibraryPage';
+import { MyRemixesPage } from '@/pages/MyRemixesPage';
+import { StudioPage } from '@/pages/StudioPage';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 54;
+
+const tab = (title: string, Glyph: Icon): BottomTabNavigationOptions => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ color }) => <Glyph size={22} color={color} aria-hidden />,
+});
+
+export function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { ...typeScale.legend, fontSize: 11, lineHeight: 14 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      <Tab.Screen name="Library" component={LibraryPage} options={tab('Library', Disc3)} />
+      <Tab.Screen name="Studio" component={StudioPage} options={tab('Studio', SlidersVertical)} />
+      <Tab.Screen name="MyRemixes" component={MyRemixesPage} options={tab('My Remixes', ListMusic)} />
+      <Tab.Screen name="Contest" component={ContestPage} options={tab('Contest', Trophy)} />
+    </Tab.Navigator>
+  );
+}

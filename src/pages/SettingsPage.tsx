@@ -1,0 +1,5 @@
+import { Page } from '@/components/Page';
+
+export function SettingsPage() {
+  return <Page title="Settings">{null}</Page>;
+}

@@ -1,0 +1,5 @@
+import { Page } from '@/components/Page';
+
+export function StudioPage() {
+  return <Page title="Studio">{null}</Page>;
+}

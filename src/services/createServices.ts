@@ -1,0 +1,23 @@
+import { createAudioSession } from './audio/output/createAudioSession';
+import { createOutput } from './audio/output/createOutput';
+import { createPlayer } from './audio/player/createPlayer';
+import { createDevice } from './device/createDevice';
+import { createTakeFiles } from './files/createTakeFiles';
+import { createOnline } from './online/createOnline';
+import { createPackSource } from './packSource/createPackSource';
+import { createTiltSensor } from './sensors/createTiltSensor';
+import { createStorage } from './storage/createStorage';
+
+/** Everything that touches the device or the network. The bundler picks each one's `.web.ts` twin for browsers. */
+export const createServices = () => ({
+  audio: createAudioSession(createOutput),
+  player: createPlayer(),
+  packSource: createPackSource(),
+  storage: createStorage(),
+  takeFiles: createTakeFiles(),
+  tilt: createTiltSensor(),
+  device: createDevice(),
+  online: createOnline(),
+});
+
+export type Services = ReturnType<typeof createServices>;

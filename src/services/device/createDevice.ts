@@ -1,0 +1,9 @@
+import type { Device } from './Device';
+
+export const createDevice = (): Device => ({
+  keepAwake() {},
+  haptic() {},
+  readMemory: async () => null,
+  onLowMemory: () => () => {},
+  onLeaving: () => () => {},
+});

@@ -1,0 +1,26 @@
+import type { LoopShape } from '../audio/engine/protocol';
+import type { Loop } from './format';
+
+export const WAVEFORM_PEAKS_PER_BAR = 32;
+
+const LEVELS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
+const TOP_LEVEL = LEVELS.length - 1;
+
+/** One character for each peak from 0 to 1. */
+export const packWaveform = (peaks: readonly number[]): string =>
+  peaks.map((peak) => LEVELS[Math.round(peak * TOP_LEVEL)]).join('');
+
+export const waveformOf = (loop: Loop): number[] =>
+  Array.from(loop.waveform, (level) => LEVELS.indexOf(level) / TOP_LEVEL);
+
+/** Frames in base 36, with spaces between. */
+export const packOnsets = (frames: readonly number[]): string =>
+  frames.map((frame) => frame.toString(36)).join(' ');
+
+/** What the engine needs to know of a loop besides its samples. */
+export const shapeOf = (loop: Loop): LoopShape => ({
+  id: loop.id,
+  bars: loop.bars,
+  percussive: loop.partType === 'beat',
+  onsets: loop.onsets === '' ? [] : loop.onsets.split(' ').map((frame) => parseInt(frame, 36)),
+});

@@ -1,0 +1,19 @@
+import type { BarRange } from '../audio/engine/protocol';
+import { barsToMs } from '../audio/time/musicalTime';
+import type { Clip, Remix } from './schema';
+
+export const clipBars = (clip: Clip): number => clip.loopBars * clip.repeats;
+export const clipEndBar = (clip: Clip): number => clip.startBar + clipBars(clip);
+
+export const clipsOf = (remix: Remix): Clip[] => remix.lanes.flatMap((lane) => lane.clips);
+export const loopIdsOf = (remix: Remix): Set<string> => new Set(clipsOf(remix).map((clip) => clip.loopId));
+
+export const songBars = (remix: Remix): number => Math.max(0, ...clipsOf(remix).map(clipEndBar));
+export const songDurationMs = (remix: Remix): number => barsToMs(songBars(remix), remix.bpm);
+
+/** The bars that repeat: the user's region, or else the used bars. Null when nothing repeats. */
+export function loopRegionOf(remix: Remix): BarRange | null {
+  if (!remix.looping) return null;
+  const endBar = songBars(remix);
+  return remix.region ?? (endBar > 0 ? { startBar: 0, endBar } : null);
+}

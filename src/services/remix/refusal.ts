@@ -1,0 +1,15 @@
+import { MAX_LOADED_BYTES, MAX_LOOPS_PER_REMIX, SONG_BARS } from '@/config/limits';
+import type { Remix } from './schema';
+
+export const REFUSAL_MESSAGES = {
+  tooManyLoops: `A remix holds ${MAX_LOOPS_PER_REMIX} different loops at most. Remove one in the Studio to add another.`,
+  tooMuchAudio: `A remix holds ${MAX_LOADED_BYTES / 1e6} MB of loops at most. Remove a long loop in the Studio to add this one.`,
+  noRoom: `There is no room for that before bar ${SONG_BARS} ends. Shorten or delete a clip first.`,
+} as const;
+
+export type Refusal = keyof typeof REFUSAL_MESSAGES;
+
+/** Every edit is a rule: it gives the new remix, or the name of its refusal. */
+export type Rule = (remix: Remix) => Remix | Refusal;
+
+export const isRefusal = (outcome: Remix | Refusal): outcome is Refusal => typeof outcome === 'string';
