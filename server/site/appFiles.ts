@@ -1,0 +1,60 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono, type MiddlewareHandler } from 'hono';
+import { etag } from 'hono/etag';
+import { secureHeaders } from 'hono/secure-headers';
+
+export interface AppFolders {
+  webDir: string;
+  packDir: string;
+}
+
+/** A name that changes with the file's content, such as `index-3fa9c1d2.js` or `icon.3fa9c1d2@2x.png`. */
+const HASHED_NAME = /[./-][0-9a-f]{8,}(@\dx)?\.\w+$/;
+
+const appHeaders = secureHeaders({
+  // Isolation lets the app share loops between threads.
+  crossOriginOpenerPolicy: 'same-origin',
+  crossOriginEmbedderPolicy: 'require-corp',
+  strictTransportSecurity: false,
+  contentSecurityPolicy: {
+    defaultSrc: ["'self'"],
+    // react-native-web writes its styles at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    mediaSrc: ["'self'", 'blob:'],
+    // Users name their own Mastodon server.
+    connectSrc: ["'self'", 'blob:', 'https:', 'http://127.0.0.1:*', 'http://localhost:*'],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+});
+
+const caching: MiddlewareHandler = async (c, next) => {
+  await next();
+  const lasting = c.res.ok && HASHED_NAME.test(c.req.path);
+  c.header('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+};
+
+/** The browser app at `/`, and its pack at `/pack/`. */
+export function appFiles({ webDir, packDir }: AppFolders) {
+  const appShell = serveStatic({ root: webDir, path: 'index.html', precompressed: true });
+
+  return new Hono()
+    .use(appHeaders, caching)
+    .use((c, next) => (HASHED_NAME.test(c.req.path) ? next() : etag()(c, next)))
+    .get(
+      '/pack/*',
+      serveStatic({
+        root: packDir,
+        precompressed: true,
+        rewriteRequestPath: (path) => path.slice('/pack'.length),
+      }),
+      (c) => c.notFound(),
+    )
+    .get('*', serveStatic({ root: webDir, precompressed: true }), async (c, next) =>
+      // The app's own routes have no extension. A missing file must stay missing, or it would be cached as HTML.
+      /\.\w+$/.test(c.req.path) ? c.notFound() : appShell(c, next),
+    );
+}
