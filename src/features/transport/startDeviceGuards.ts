@@ -1,1 +1,20 @@
-export function startDeviceGuards(): void {}
+import { showNotice } from '@/components/notices';
+import { services } from '../runtime/services';
+
+/** Answers what the device does to a playing app: dimming the screen, taking the sound and running out of memory. */
+export function startDeviceGuards(): void {
+  const { audio, device } = services();
+
+  let awake = false;
+  audio.subscribe((event) => {
+    if (event.type === 'interrupted') showNotice('The sound was interrupted. Press Play to carry on.');
+    if (event.type !== 'state' || awake === (event.state.transport !== 'stopped')) return;
+    awake = !awake;
+    device.keepAwake(awake);
+  });
+
+  device.onLowMemory(() => {
+    audio.freeMemory();
+    showNotice('Memory is low, so playback stopped. Remove some loops, or close other apps.');
+  });
+}

@@ -1,0 +1,31 @@
+// What differs from one publisher's app to the next. The values stand in publisher.json.
+import { z } from 'zod';
+import settings from '../../publisher.json';
+
+/** The scheme of the app's links. Sign-in servers know it, so it is the same for every publisher. */
+export const APP_SCHEME = 'musicremix';
+
+const SECURE_OR_LOOPBACK = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$))/;
+const address = z.url().regex(SECURE_OR_LOOPBACK, 'must begin with https://, unless it is localhost');
+
+const publisherSchema = z.strictObject({
+  appName: z.string().trim().min(1).max(30),
+  /** Only what both stores accept: no hyphens or underscores. */
+  bundleId: z.string().regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'must look like com.label.remix'),
+  /** The pack inside the phone app, as a path from the project's folder. With none, the demo. */
+  packDir: z.string().min(1).nullable(),
+  /** The phone app's contest server. Browsers use the server that gave them the page. */
+  serverUrl: address.transform((url) => url.replace(/\/+$/, '')).nullable(),
+  contactEmail: z.email().nullable(),
+  privacyPolicyUrl: address.nullable(),
+});
+
+export type Publisher = z.output<typeof publisherSchema>;
+
+export function parsePublisher(input: unknown): Publisher {
+  const parsed = publisherSchema.safeParse(input);
+  if (!parsed.success) throw new Error(`publisher.json is not valid:\n${z.prettifyError(parsed.error)}`);
+  return parsed.data;
+}
+
+export const publisher = parsePublisher(settings);

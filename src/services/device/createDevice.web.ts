@@ -1,0 +1,28 @@
+import { createScreenLock } from './createScreenLock';
+import type { Device } from './Device';
+
+function onLeaving(listener: () => void): () => void {
+  const listening = new AbortController();
+  const { signal } = listening;
+  document.addEventListener('visibilitychange', () => document.hidden && listener(), { signal });
+  window.addEventListener('pagehide', listener, { signal });
+  return () => listening.abort();
+}
+
+/** Browsers have no haptics to speak of, and keep quiet about memory. */
+export function createDevice(): Device {
+  const lockScreen = createScreenLock();
+  let wanted = false;
+  // A hidden tab loses its lock, though its music plays on.
+  document.addEventListener('visibilitychange', () => wanted && !document.hidden && lockScreen(true));
+  return {
+    keepAwake(awake) {
+      wanted = awake;
+      lockScreen(awake);
+    },
+    haptic() {},
+    readMemory: async () => null,
+    onLowMemory: () => () => {},
+    onLeaving,
+  };
+}
