@@ -1,1 +1,4 @@
-export const createStorage = () => ({});
+import { createShelf } from './createShelf';
+import { storageOn } from './Storage';
+
+export const createStorage = () => storageOn(createShelf());

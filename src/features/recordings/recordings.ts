@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+import { titleSchema } from '@/services/remix/title';
+import { keptRecords } from '../runtime/keptRecords';
+
+const recordingSchema = z.object({
+  id: z.string().min(1),
+  remixId: z.string().nullable(),
+  title: titleSchema,
+  /** Relative to the app's folder, which iOS moves on every update. */
+  fileUri: z.string().regex(/^takes\/[\w-]+\.flac$/),
+  durationMs: z.number().nonnegative(),
+  createdAt: z.iso.datetime({ offset: true }),
+  /** `writing` until its file is sealed, then `unsaved` until it has been through Review. */
+  status: z.enum(['writing', 'unsaved', 'saved']),
+});
+
+export type Recording = z.output<typeof recordingSchema>;
+
+export const recordings = keptRecords({ name: 'recording', noun: 'recording', schema: recordingSchema });
+
+export const newestFirst = (a: Recording, b: Recording): number =>
+  Date.parse(b.createdAt) - Date.parse(a.createdAt);
+
+/** Every recording that can be played, newest first. */
+export function useRecordings(): Recording[] {
+  const all = recordings.useRecords();
+  return useMemo(() => [...all.values()].filter(({ status }) => status !== 'writing').sort(newestFirst), [all]);
+}
+
+export const useRecording = (id: string): Recording | undefined => recordings.useRecords((all) => all.get(id));

@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+import { showNotice } from '@/components/notices';
+
+const RETRY_MS = 2000;
+
+export const SAVE_FAILED_MESSAGE =
+  'Your latest changes could not be saved. Keep the app open and free some storage space: it will go on trying.';
+
+/** How many writes have failed and are being tried again. */
+export const useFailingWrites = create<number>(() => 0);
+
+const lastInLine = new Map<string, Promise<void>>();
+
+const countFailing = (step: number) => useFailingWrites.setState((count) => count + step);
+
+async function untilWritten(write: () => Promise<void>): Promise<void> {
+  const succeeds = () =>
+    write().then(
+      () => true,
+      () => false,
+    );
+  if (await succeeds()) return;
+
+  if (useFailingWrites.getState() === 0) showNotice(SAVE_FAILED_MESSAGE);
+  countFailing(1);
+  do await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+  while (!(await succeeds()));
+  countFailing(-1);
+  if (useFailingWrites.getState() === 0) showNotice('Everything is saved again.');
+}
+
+/**
+ * Writes after earlier writes to the same record, and resolves once it has. A failure is shown and tried again.
+ * Other records do not wait, so that deleting one can make room.
+ */
+export function queueWrite(key: string, write: () => Promise<void>): Promise<void> {
+  const written: Promise<void> = (lastInLine.get(key) ?? Promise.resolve())
+    .then(() => untilWritten(write))
+    .then(() => {
+      if (lastInLine.get(key) === written) lastInLine.delete(key);
+    });
+  lastInLine.set(key, written);
+  return written;
+}
+
+/** Reads a record at a moment when this tab has nothing left to write to it. */
+export async function readWhenWritten<Result>(key: string, read: () => Promise<Result>): Promise<Result> {
+  await lastInLine.get(key);
+  const result = await read();
+  return lastInLine.has(key) ? readWhenWritten(key, read) : result;
+}

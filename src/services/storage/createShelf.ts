@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Shelf } from './Shelf';
+
+export function createShelf(): Shelf {
+  // AsyncStorage has no transactions, but a phone runs one copy of the app, so taking turns is enough.
+  let latest: Promise<unknown> = Promise.resolve();
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = latest.then(work);
+    latest = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    entries: (prefix) =>
+      inTurn(async () => {
+        const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+        return (await AsyncStorage.multiGet(keys)).map(([key, text]) => [key, text ?? '']);
+      }),
+    get: (key) => inTurn(() => AsyncStorage.getItem(key)),
+    update: (key, change) =>
+      inTurn(async () => {
+        const before = await AsyncStorage.getItem(key);
+        const after = change(before);
+        if (after === before) return;
+        await (after === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, after));
+      }),
+    onChangeElsewhere() {},
+    whileHolding: (_name, work) => work(),
+  };
+}

@@ -1,0 +1,42 @@
+import { openDB } from 'idb';
+import type { Shelf } from './Shelf';
+
+const DATABASE = 'music-remix';
+const STORE = 'records';
+
+/** IndexedDB, because localStorage loses its last seconds when the browser is killed. */
+export function createShelf(): Shelf {
+  const database = openDB<{ [STORE]: { key: string; value: string } }>(DATABASE, 1, {
+    upgrade: (created) => created.createObjectStore(STORE),
+  });
+  const otherTabs = new BroadcastChannel(DATABASE);
+  let askedToPersist: Promise<boolean> | undefined;
+
+  return {
+    async entries(prefix) {
+      const { store } = (await database).transaction(STORE);
+      const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+      const [keys, texts] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+      return keys.map((key, index) => [key, texts[index]]);
+    },
+    get: async (key) => (await (await database).get(STORE, key)) ?? null,
+    async update(key, change) {
+      // Some browsers put the question to the user, so it waits until there is something to keep.
+      askedToPersist ??= navigator.storage.persist();
+      const { store, done } = (await database).transaction(STORE, 'readwrite', { durability: 'strict' });
+      const write = async () => {
+        const before = (await store.get(key)) ?? null;
+        const after = change(before);
+        if (after === before) return false;
+        await (after === null ? store.delete(key) : store.put(after, key));
+        return true;
+      };
+      const [changed] = await Promise.all([write(), done]);
+      if (changed) otherTabs.postMessage(key);
+    },
+    onChangeElsewhere: (listener) => otherTabs.addEventListener('message', ({ data }) => listener(data)),
+    async whileHolding(name, work) {
+      await navigator.locks.request(name, { ifAvailable: true }, (lock) => lock && work());
+    },
+  };
+}
