@@ -8,6 +8,12 @@ export const clipEndBar = (clip: Clip): number => clip.startBar + clipBars(clip)
 export const clipsOf = (remix: Remix): Clip[] => remix.lanes.flatMap((lane) => lane.clips);
 export const loopIdsOf = (remix: Remix): Set<string> => new Set(clipsOf(remix).map((clip) => clip.loopId));
 
+/** The remix's loops in the order in which they were added. Those that a document does not list follow, lane by lane. */
+export function orderedLoopIds(remix: Remix): string[] {
+  const used = loopIdsOf(remix);
+  return [...new Set([...remix.loopOrder.filter((loopId) => used.has(loopId)), ...used])];
+}
+
 export const songBars = (remix: Remix): number => Math.max(0, ...clipsOf(remix).map(clipEndBar));
 export const songDurationMs = (remix: Remix): number => barsToMs(songBars(remix), remix.bpm);
 

@@ -1,14 +1,14 @@
 import type { Catalogue, CatalogueEntry } from '../pack/catalogue';
 import { isPitched } from '../pack/format';
 import { semitonesBetween, type Key } from '../pack/keys';
-import { clipsOf } from './extent';
+import { orderedLoopIds } from './extent';
 import type { Remix } from './schema';
 
 /** The key that pitched loops shift to. Null when matching is off, or no loop has set a key yet. */
 export function soundingKey(remix: Remix, catalogue: Catalogue): Key | null {
   if (remix.key === 'off') return null;
   if (remix.key !== 'auto') return remix.key;
-  const entries = clipsOf(remix).map((clip) => catalogue.entries.get(clip.loopId));
+  const entries = orderedLoopIds(remix).map((loopId) => catalogue.entries.get(loopId));
   return entries.find((entry) => entry && isPitched(entry.loop.partType))?.track.key ?? null;
 }
 

@@ -49,7 +49,7 @@ const clipSchema = z.strictObject({
 
 export const laneSchema = z.strictObject({
   id,
-  /** Empty until the user or the first clip names it. */
+  /** Empty until the user names it; the Studio then calls it after its first clip's part. */
   name: z.string().default(''),
   muted: z.boolean().default(false),
   solo: z.boolean().default(false),
@@ -117,6 +117,8 @@ export const remixSchema = z.strictObject({
       Array.from({ length: LANE_COUNT }, (_, index) => lanes[index] ?? laneSchema.parse({})),
     )
     .prefault([]),
+  /** Loop ids in the order in which they were added, so that moving a clip never changes the auto key. */
+  loopOrder: z.array(z.string()).default(() => []),
   effects: effectsSchema.prefault({}),
 });
 

@@ -1,0 +1,72 @@
+import { produce } from 'immer';
+import { clamp } from './clamp';
+import { clipBars, clipEndBar, orderedLoopIds } from './extent';
+import { byStartBar, mostRepeats, nextFreeBar } from './layout';
+import type { Rule } from './refusal';
+import type { Clip, Remix } from './schema';
+
+export interface PlacedClip {
+  clip: Clip;
+  laneIndex: number;
+}
+
+export function findClip(remix: Remix, clipId: string): PlacedClip | null {
+  for (const [laneIndex, lane] of remix.lanes.entries()) {
+    const clip = lane.clips.find(({ id }) => id === clipId);
+    if (clip) return { clip, laneIndex };
+  }
+  return null;
+}
+
+const without = (clips: Clip[], clipId: string) => clips.filter(({ id }) => id !== clipId);
+
+/** Puts a clip on a spot that is known to be free, and takes it from where it was. */
+export function putClip(remix: Remix, { clip, laneIndex }: PlacedClip): Remix {
+  const fromIndex = findClip(remix, clip.id)?.laneIndex ?? laneIndex;
+  return produce(remix, (draft) => {
+    draft.loopOrder = [...new Set([...orderedLoopIds(remix), clip.loopId])];
+    draft.lanes[fromIndex].clips = without(remix.lanes[fromIndex].clips, clip.id);
+    draft.lanes[laneIndex].clips = [...without(remix.lanes[laneIndex].clips, clip.id), clip].sort(byStartBar);
+  });
+}
+
+/** A clip can be undone away in the middle of a gesture. Its rules then do nothing. */
+const clipRule =
+  (clipId: string, edit: (remix: Remix, placed: PlacedClip) => ReturnType<Rule>): Rule =>
+  (remix) => {
+    const placed = findClip(remix, clipId);
+    return placed ? edit(remix, placed) : remix;
+  };
+
+/** A clip dropped on another goes to the next bar where it fits. */
+export const moveClip = (clipId: string, toLaneIndex: number, wantedBar: number): Rule =>
+  clipRule(clipId, (remix, { clip, laneIndex: fromIndex }) => {
+    const laneIndex = clamp(toLaneIndex, 0, remix.lanes.length - 1);
+    const startBar = nextFreeBar(without(remix.lanes[laneIndex].clips, clipId), wantedBar, clipBars(clip));
+    if (startBar === null) return 'noRoom';
+    if (startBar === clip.startBar && laneIndex === fromIndex) return remix;
+    return putClip(remix, { clip: { ...clip, startBar }, laneIndex });
+  });
+
+/** A clip grows only as far as the next one. */
+export const resizeClip = (clipId: string, wantedRepeats: number): Rule =>
+  clipRule(clipId, (remix, { clip, laneIndex }) => {
+    const repeats = clamp(wantedRepeats, 1, mostRepeats(remix.lanes[laneIndex].clips, clip));
+    return repeats === clip.repeats ? remix : putClip(remix, { clip: { ...clip, repeats }, laneIndex });
+  });
+
+/** The copy goes to the next bar of the same lane where it fits. */
+export const duplicateClip = (clipId: string, copyId: string): Rule =>
+  clipRule(clipId, (remix, { clip, laneIndex }) => {
+    const startBar = nextFreeBar(remix.lanes[laneIndex].clips, clipEndBar(clip), clipBars(clip));
+    if (startBar === null) return 'noRoom';
+    return putClip(remix, { clip: { ...clip, id: copyId, startBar }, laneIndex });
+  });
+
+export const deleteClip = (clipId: string): Rule =>
+  clipRule(clipId, (remix, { laneIndex }) =>
+    produce(remix, (draft) => {
+      draft.loopOrder = orderedLoopIds(remix);
+      draft.lanes[laneIndex].clips = without(remix.lanes[laneIndex].clips, clipId);
+    }),
+  );
