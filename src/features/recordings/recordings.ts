@@ -25,7 +25,11 @@ export const newestFirst = (a: Recording, b: Recording): number =>
 /** Every recording that can be played, newest first. */
 export function useRecordings(): Recording[] {
   const all = recordings.useRecords();
-  return useMemo(() => [...all.values()].filter(({ status }) => status !== 'writing').sort(newestFirst), [all]);
+  return useMemo(
+    () => [...all.values()].filter(({ status }) => status !== 'writing').sort(newestFirst),
+    [all],
+  );
 }
 
-export const useRecording = (id: string): Recording | undefined => recordings.useRecords((all) => all.get(id));
+export const useRecording = (id: string): Recording | undefined =>
+  recordings.useRecords((all) => all.get(id));

@@ -18,7 +18,10 @@ export const describeUnreadable = ({ noun, flaw }: Pick<UnreadableRecord, 'noun'
     : `One ${noun} is damaged and cannot be opened. It has been left as it is.`;
 
 export function reportUnreadable(record: UnreadableRecord): void {
-  useUnreadableRecords.setState((records) => [...records.filter(({ key }) => key !== record.key), record], true);
+  useUnreadableRecords.setState(
+    (records) => [...records.filter(({ key }) => key !== record.key), record],
+    true,
+  );
   showNotice(describeUnreadable(record));
 }
 

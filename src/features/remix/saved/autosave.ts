@@ -1,0 +1,105 @@
+import { showNotice } from '@/components/notices';
+import type { Remix } from '@/services/remix/schema';
+import type { Collection, Stamp } from '@/services/storage/Storage';
+import { queueWrite, readWhenWritten } from '../../runtime/pendingWrites';
+import { services } from '../../runtime/services';
+import { openRemix, useOpenRemix } from '../openRemix';
+import { copyOf } from './copyOf';
+import { remixKind } from './savedRemixes';
+
+/** Counted from the first unsaved edit, so that edits which never pause are saved all the same. */
+const SAVE_DELAY_MS = 400;
+
+/** A remix that this tab has opened, and how far storage has kept up with it. */
+interface Draft {
+  latest: Remix;
+  saved: Remix | null;
+  stamp: Stamp;
+}
+
+const drafts = new Map<string, Draft>();
+let stored: Collection<Remix>;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+const keyOf = (id: string) => `${remixKind.name}/${id}`;
+const isOpen = (id: string) => useOpenRemix.getState().remix?.id === id;
+const isSaved = (draft: Draft) => draft.latest === draft.saved;
+
+/** Two tabs changed one remix at once. Neither may lose, so this tab's version goes on as a copy. */
+function branchOff({ latest }: Draft): void {
+  const copy = copyOf(latest);
+  drafts.delete(latest.id);
+  drafts.set(copy.id, { latest: copy, saved: null, stamp: null });
+  if (isOpen(latest.id)) openRemix(copy);
+  void save(copy.id);
+  showNotice(`Another tab changed “${latest.title}” too. Your changes here are kept as “${copy.title}”.`);
+}
+
+const save = (id: string): Promise<void> =>
+  queueWrite(keyOf(id), async () => {
+    const draft = drafts.get(id);
+    if (!draft || isSaved(draft)) return;
+    const remix = draft.latest;
+    const stamp = await stored.replace(id, draft.stamp, remix);
+    if (stamp === 'conflict') return branchOff(draft);
+    Object.assign(draft, { saved: remix, stamp });
+    if (isSaved(draft) && !isOpen(id)) drafts.delete(id);
+  });
+
+/** Writes every unsaved edit at once, and resolves when they are stored. */
+export async function saveNow(): Promise<void> {
+  clearTimeout(timer);
+  timer = undefined;
+  await Promise.all(Array.from(drafts.keys(), save));
+}
+
+/** Opens the remix as it is stored, or with the edits that still wait to be. False when it cannot be read. */
+export async function openSavedRemix(id: string): Promise<boolean> {
+  const reading = await stored.read(id);
+  const draft = drafts.get(id);
+  if (draft && !isSaved(draft)) {
+    if (!isOpen(id)) openRemix(draft.latest);
+    return true;
+  }
+  if (!reading?.value) return false;
+  if (isOpen(id) && reading.stamp === draft?.stamp) return true;
+  drafts.set(id, { latest: reading.value, saved: reading.value, stamp: reading.stamp });
+  openRemix(reading.value);
+  return true;
+}
+
+/** Closes the remix and drops its unsaved edits, which would otherwise bring it back after a delete. */
+export function abandonRemix(id: string): void {
+  drafts.delete(id);
+  if (isOpen(id)) openRemix(null);
+}
+
+async function followChangeElsewhere(id: string): Promise<void> {
+  if (!isOpen(id)) return;
+  const reading = await readWhenWritten(keyOf(id), () => stored.read(id));
+  const draft = drafts.get(id);
+  if (!draft || !isSaved(draft) || !isOpen(id) || reading?.stamp === draft.stamp) return;
+  if (reading?.value) {
+    Object.assign(draft, { latest: reading.value, saved: reading.value, stamp: reading.stamp });
+    openRemix(reading.value);
+  } else if (!reading) {
+    abandonRemix(id);
+    showNotice(`“${draft.latest.title}” was deleted in another tab.`);
+  }
+}
+
+export function startAutosave(): void {
+  stored = services().storage.collection(remixKind);
+  stored.watch(followChangeElsewhere);
+  services().device.onLeaving(saveNow);
+
+  useOpenRemix.subscribe(({ remix }, before) => {
+    if (remix === before.remix) return;
+    if (remix) {
+      const draft = drafts.get(remix.id) ?? { latest: remix, saved: null, stamp: null };
+      drafts.set(remix.id, Object.assign(draft, { latest: remix }));
+    }
+    if (remix?.id === before.remix?.id) timer ??= setTimeout(saveNow, SAVE_DELAY_MS);
+    else void saveNow();
+  });
+}
