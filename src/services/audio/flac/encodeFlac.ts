@@ -1,0 +1,26 @@
+import { BLOCK_FRAMES } from './format';
+import { encodeFrame } from './frame';
+import { flacHeader, type FlacInfo } from './header';
+
+/** A whole FLAC file from one or two channels. */
+export function encodeFlac(
+  channels: readonly Int16Array[],
+  tags?: FlacInfo['tags'],
+): Uint8Array<ArrayBuffer> {
+  const totalFrames = channels[0].length;
+  const parts = [flacHeader({ channels: channels.length, totalFrames, tags })];
+  const block = channels.map(() => new Int32Array(BLOCK_FRAMES));
+  for (let start = 0; start < totalFrames; start += BLOCK_FRAMES) {
+    const frames = Math.min(BLOCK_FRAMES, totalFrames - start);
+    channels.forEach((samples, channel) => block[channel].set(samples.subarray(start, start + frames)));
+    parts.push(encodeFrame(block, frames, start / BLOCK_FRAMES));
+  }
+
+  const file = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    file.set(part, offset);
+    offset += part.length;
+  }
+  return file;
+}
