@@ -1,0 +1,60 @@
+import { readFile, stat } from 'node:fs/promises';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
+import type { Problems } from '../problems';
+
+const MAX_MANIFEST_MB = 2;
+
+export interface YamlFile {
+  data: unknown;
+  /** The line of the value at `path`, or of the nearest thing that would hold it. */
+  lineOf(path: readonly PropertyKey[]): number;
+}
+
+async function readText(file: string): Promise<string> {
+  const entry = await stat(file).catch(() => null);
+  if (!entry?.isFile()) throw new Error(`There is no manifest at ${file}. Give the path of a YAML file.`);
+  if (entry.size > MAX_MANIFEST_MB * 1e6) {
+    throw new Error(`${file} is not a manifest: it is over the limit of ${MAX_MANIFEST_MB} MB.`);
+  }
+  const text = legacyHookDecode(await readFile(file));
+  if (/[\uFFFD\0]/.test(text)) throw new Error(`${file} is not UTF-8 text. Save it as UTF-8 and try again.`);
+  return text.replace(/\r\n?/g, '\n');
+}
+
+/** Reads every value as text, and leaves out fields that have none. Throws if the file is not YAML. */
+export async function readYaml(file: string, problems: Problems): Promise<YamlFile> {
+  const lineCounter = new LineCounter();
+  const options = { lineCounter, schema: 'failsafe', merge: true, prettyErrors: false } as const;
+  const document = parseDocument(await readText(file), options);
+  const lineAt = (offset = 0) => lineCounter.linePos(offset).line;
+
+  // The first slip in the syntax makes nonsense of what follows it.
+  const [slip] = document.errors;
+  if (slip) {
+    const advice = 'Indent with spaces, and put quotes round text that holds a colon or starts with a sign.';
+    throw new Error(`${file}, line ${lineAt(slip.pos[0])}, is not valid YAML: ${slip.message}. ${advice}`);
+  }
+
+  visit(document, {
+    Pair(_, { key, value }) {
+      if (!isScalar(key) || (value !== null && !isScalar(value))) return;
+      if (value === null || (value.type === 'PLAIN' && ['', '~', 'null'].includes(String(value.value)))) {
+        return visit.REMOVE;
+      }
+      if (key.value === 'license') key.value = 'licence';
+      // In `title: Take #2` and `key: F #m`, YAML silently drops all from the # on.
+      if (value.type === 'PLAIN' && /^(\d|m(in(or)?|aj(or)?)?$)/i.test(value.comment ?? '')) {
+        const lost = `"#${value.comment}" would be dropped as a comment`;
+        problems.add(`line ${lineAt(value.range?.[0])}: ${lost}. Put quotes round the whole value.`);
+      }
+    },
+  });
+
+  const lineOf = (path: readonly PropertyKey[]): number => {
+    const node = document.getIn(path, true);
+    if (isNode(node)) return lineAt(node.range?.[0]);
+    return path.length > 0 ? lineOf(path.slice(0, -1)) : 1;
+  };
+  return { data: document.toJS(), lineOf };
+}

@@ -1,0 +1,80 @@
+// Every scalar arrives as text (see readYaml.ts), so that a title like 007 or 1.10 stays as it was typed.
+import { z } from 'zod';
+import { LOOP_BARS, PART_TYPES } from '@/services/pack/format';
+import { parseKey } from '@/services/pack/keys';
+
+const TRACK_BPM = { min: 40, max: 250 };
+const MAX_TEXT_LENGTH = 200;
+
+/** Messages follow the field's name: `"bpm" must be…`. */
+const mustBe = (what: string) => ({
+  error: ({ input }: { input?: unknown }) => (input === undefined ? 'is missing' : `must be ${what}`),
+});
+
+/** Text that `read` turns into a value, or refuses by giving null. */
+const field = <T>(what: string, read: (text: string) => T | null | undefined) =>
+  z.string(mustBe(what)).transform((typed, context) => {
+    const value = read(typed.trim());
+    if (value != null) return value;
+    context.addIssue(`must be ${what}, not ${JSON.stringify(typed.slice(0, 40))}`);
+    return z.NEVER;
+  });
+
+const number = (what: string, allows: (value: number) => boolean) =>
+  field(what, (typed) => {
+    const digits = /^[-+]?\d+([.,]\d+)?(?=\s*(bpm|db)?$)/i.exec(typed.replace('−', '-'))?.[0];
+    const value = Number(digits?.replace(',', '.'));
+    return allows(value) ? value : null;
+  });
+
+const text = field(`text of 1 to ${MAX_TEXT_LENGTH} characters`, (typed) =>
+  typed && typed.length <= MAX_TEXT_LENGTH ? typed.normalize().replace(/[\s\p{Cc}]+/gu, ' ') : null,
+);
+const path = field('a path', (typed) => typed || null);
+
+export const loopSchema = z.strictObject(
+  {
+    id: text.optional(),
+    name: text,
+    part: field(`one of ${PART_TYPES.join(', ')}`, (typed) =>
+      PART_TYPES.find((part) => [part, `${part}s`].includes(typed.toLowerCase())),
+    ),
+    bars: field(`one of ${LOOP_BARS.join(', ')}`, (typed) =>
+      LOOP_BARS.find((bars) => bars === Number(typed)),
+    ),
+    startBar: number('a whole number from 0', (bar) => Number.isInteger(bar) && bar >= 0).optional(),
+    file: path,
+  },
+  mustBe('a loop, with a file, name, part and bars'),
+);
+
+export const trackSchema = z.strictObject(
+  {
+    id: text.optional(),
+    title: text,
+    bpm: number(
+      `a number from ${TRACK_BPM.min} to ${TRACK_BPM.max}`,
+      (bpm) => bpm >= TRACK_BPM.min && bpm <= TRACK_BPM.max,
+    ),
+    key: field('a key such as "A minor", "F#m", "Bb major", "8A" or "1m"', parseKey),
+    cover: path.optional(),
+    gainDb: number('a number from -60 to 60', (db) => Math.abs(db) <= 60).optional(),
+    stems: path.optional(),
+    loops: z.array(loopSchema, mustBe('a list of loops')).default([]),
+  },
+  mustBe('a track, with a title, bpm and key'),
+);
+
+export const manifestSchema = z.strictObject(
+  {
+    artist: text,
+    licence: text,
+    credits: z.array(text, mustBe('a list of lines')).optional(),
+    tracks: z.array(trackSchema, mustBe('a list of tracks')).min(1, 'must list at least one track'),
+  },
+  mustBe('an artist, a licence and a list of tracks'),
+);
+
+export type Manifest = z.output<typeof manifestSchema>;
+export type ManifestTrack = z.output<typeof trackSchema>;
+export type ManifestLoop = z.output<typeof loopSchema>;

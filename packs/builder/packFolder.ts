@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { type Pack, PACK_INDEX_FILE } from '@/services/pack/format';
+import { readPack } from '../readPack';
+
+const STAGING = '.building';
+
+/** Stores a file of the pack under a name made from its content, and returns its path in the pack. */
+export type SaveAsset = (kind: 'loops' | 'covers', extension: string, bytes: Uint8Array) => Promise<string>;
+
+const assetsOf = (pack: Pack) =>
+  new Set(pack.tracks.flatMap((track) => [track.coverAsset, ...track.loops.map((loop) => loop.audioAsset)]));
+
+/** The pack that a build in `dir` would replace. Refuses a folder that holds something else. */
+export async function packToReplace(dir: string): Promise<Pack | null> {
+  const names = await readdir(dir).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return [];
+    throw error.code === 'ENOTDIR' ? new Error(`${dir} is a file. A pack needs a folder.`) : error;
+  });
+  if (names.every((name) => name === STAGING || name === '.DS_Store')) return null;
+  return readPack(dir).catch((cause) => {
+    throw new Error(
+      `${dir} has files in it and is not a pack, so it was left alone. Choose a new or empty folder.`,
+      { cause },
+    );
+  });
+}
+
+/**
+ * Replaces the pack in `dir` with the one that `build` returns. New files join the old ones, and then
+ * the index is swapped by one rename, so the folder holds a whole pack at every moment. Only files that
+ * the old index names are ever deleted.
+ */
+export async function replacePack(dir: string, build: (save: SaveAsset) => Promise<Pack>): Promise<Pack> {
+  const old = await packToReplace(dir);
+  const staging = join(dir, STAGING);
+  let leftover = (await mkdir(dir, { recursive: true })) ?? staging;
+  try {
+    await mkdir(staging, { recursive: true });
+    const pack = await build(async (kind, extension, bytes) => {
+      const asset = `${kind}/${createHash('sha256').update(bytes).digest('hex').slice(0, 16)}.${extension}`;
+      await mkdir(join(staging, kind), { recursive: true });
+      await writeFile(join(staging, asset), bytes);
+      return asset;
+    });
+    await writeFile(join(staging, PACK_INDEX_FILE), JSON.stringify(pack));
+
+    const assets = assetsOf(pack);
+    for (const file of [...assets, PACK_INDEX_FILE]) {
+      await mkdir(dirname(join(dir, file)), { recursive: true });
+      await rename(join(staging, file), join(dir, file));
+    }
+    leftover = staging;
+    for (const asset of old ? assetsOf(old) : []) {
+      if (!assets.has(asset)) await rm(join(dir, asset), { force: true });
+    }
+    return pack;
+  } finally {
+    await rm(leftover, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,33 @@
+/** Something in the artist's manifest or files that they can put right. */
+export class Problem extends Error {}
+
+/** Gathers problems so that one run can report them all. */
+export class Problems {
+  private readonly found = new Set<string>();
+
+  get any(): boolean {
+    return this.found.size > 0;
+  }
+
+  add(message: string): void {
+    this.found.add(message);
+  }
+
+  /** Gives undefined if the work meets a problem. Any other failure ends the build. */
+  async attempt<T>(work: () => T | Promise<T>): Promise<T | undefined> {
+    try {
+      return await work();
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      this.add(error.message);
+      return undefined;
+    }
+  }
+
+  report(manifestFile: string): Error {
+    const count = this.found.size === 1 ? '1 problem' : `${this.found.size} problems`;
+    // Files are read side by side, so the order in which problems turn up means nothing.
+    const lines = [...this.found].sort(new Intl.Collator('en', { numeric: true }).compare);
+    return new Error([`${manifestFile} has ${count}, so nothing was built:`, ...lines].join('\n  - '));
+  }
+}

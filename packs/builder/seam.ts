@@ -1,0 +1,48 @@
+import { framesOf, type Sound } from './sound';
+
+const BLEND_FRAMES = 384;
+
+const rise = (frame: number) => Math.sin((Math.PI / 2) * ((frame + 1) / BLEND_FRAMES)) ** 2;
+
+/**
+ * Copies a passage so that it repeats without a click. Its last few milliseconds blend into the sound
+ * that led up to its start, so the seam is as the artist played it and the first hit is untouched.
+ * If the source ends early, it fades into silence.
+ */
+export function cutLoop(source: Sound, start: number, frames: number): Sound {
+  const available = framesOf(source) - start;
+  return source.map((channel) => {
+    const loop = new Float32Array(frames);
+    loop.set(channel.subarray(start, start + frames));
+    for (let i = 0; i < BLEND_FRAMES && available < frames; i++) {
+      loop[available - BLEND_FRAMES + i] *= 1 - rise(i);
+    }
+    for (let i = 0; i < BLEND_FRAMES; i++) {
+      const at = frames - BLEND_FRAMES + i;
+      loop[at] += (channel[Math.max(0, start - BLEND_FRAMES + i)] - loop[at]) * rise(i);
+    }
+    return loop;
+  });
+}
+
+const NEARBY_FRAMES = 480;
+/** Four steps of 16 bits. */
+const INAUDIBLE_KINK = 4 / 32768;
+
+/**
+ * How sharply the wave bends at the seam, over the sharpest bend within 10 ms on either side.
+ * Around 1 or less, the seam is like the sound about it, even where a drum hits there. Over 2, it clicks.
+ */
+export function seamClick(loop: Sound): number {
+  const frames = framesOf(loop);
+  let [atSeam, nearby] = [0, INAUDIBLE_KINK];
+  for (const channel of loop) {
+    const sample = (offset: number) => channel[(offset + frames) % frames];
+    for (let offset = -NEARBY_FRAMES; offset < NEARBY_FRAMES; offset++) {
+      const kink = Math.abs(sample(offset + 1) - 2 * sample(offset) + sample(offset - 1));
+      if (offset === -1 || offset === 0) atSeam = Math.max(atSeam, kink);
+      else nearby = Math.max(nearby, kink);
+    }
+  }
+  return atSeam / nearby;
+}

@@ -1,0 +1,100 @@
+import { encodeFlac } from '@/services/audio/flac/encodeFlac';
+import { findOnsets } from '@/services/audio/stretch/findOnsets';
+import {
+  type Loop,
+  type Pack,
+  PACK_VERSION,
+  packSchema,
+  type PartType,
+  type Track,
+} from '@/services/pack/format';
+import type { Key } from '@/services/pack/keys';
+import { packOnsets, packWaveform, WAVEFORM_PEAKS_PER_BAR } from '@/services/pack/loopDetails';
+import type { Cover } from './cover/cover';
+import { drawCover } from './cover/drawCover';
+import { loopSlugOf, trackIdOf } from './ids';
+import { replacePack, type SaveAsset } from './packFolder';
+import { framesOf, peakOf, type Sound } from './sound';
+
+export interface LoopDraft {
+  /** Stands in for the name in the loop's id. */
+  id?: string;
+  name: string;
+  part: PartType;
+  bars: Loop['bars'];
+  /** `loopFrames(bars, bpm)` long, and stored as it is, rounded to 16 bits. */
+  sound: Sound;
+}
+
+export interface TrackDraft {
+  /** Stands in for the title in the ids of the track and its loops. */
+  id?: string;
+  title: string;
+  bpm: number;
+  key: Key;
+  /** Drawn from the title when absent. */
+  cover?: Cover;
+  loops: readonly LoopDraft[];
+}
+
+export interface PackDraft {
+  artist: string;
+  licence: string;
+  credits?: readonly string[];
+  /** With a generator, only one track's sound is in memory at a time. */
+  tracks: Iterable<TrackDraft> | AsyncIterable<TrackDraft>;
+}
+
+/** Writes a pack into a folder that is new, empty or an older pack. If anything fails, the folder stays as it was. */
+export const writePack = (dir: string, { artist, licence, credits, tracks }: PackDraft): Promise<Pack> =>
+  replacePack(dir, async (save) => {
+    const written: Track[] = [];
+    for await (const track of tracks) written.push(await writeTrack(track, save));
+    return packSchema.parse({ version: PACK_VERSION, artist, licence, credits, tracks: written });
+  });
+
+async function writeTrack(draft: TrackDraft, save: SaveAsset): Promise<Track> {
+  const { title, bpm, key } = draft;
+  const id = trackIdOf(draft);
+  const cover = draft.cover ?? (await drawCover(title));
+  const coverAsset = await save('covers', cover.extension, cover.bytes);
+  const loops: Loop[] = [];
+  for (const loop of draft.loops) loops.push(await writeLoop(loop, id, save));
+  return { id, title, bpm, key, coverAsset, bundled: true, loops };
+}
+
+async function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Promise<Loop> {
+  const [left, right = left] = draft.sound.map(toSixteenBits);
+  // Many stereo files hold mono sound, and storing it once halves what it takes of the memory cap.
+  const channels = Buffer.from(left.buffer).equals(Buffer.from(right.buffer)) ? [left] : [left, right];
+  return {
+    id: `${trackId}/${loopSlugOf(draft)}`,
+    trackId,
+    partType: draft.part,
+    name: draft.name,
+    bars: draft.bars,
+    audioAsset: await save('loops', 'flac', encodeFlac(channels)),
+    frames: left.length,
+    channels: channels.length === 1 ? 1 : 2,
+    sizeBytes: left.byteLength * channels.length,
+    onsets: packOnsets(findOnsets(left, right)),
+    waveform: packWaveform(waveformPeaks(draft)),
+  };
+}
+
+function toSixteenBits(channel: Float32Array): Int16Array {
+  const samples = new Int16Array(channel.length);
+  for (let i = 0; i < samples.length; i++) {
+    samples[i] = Math.max(-32768, Math.min(32767, Math.round(channel[i] * 32768)));
+  }
+  return samples;
+}
+
+/** Scaled to the loop's own peak, so that a quiet loop still shows its shape. */
+function waveformPeaks({ sound, bars }: LoopDraft): number[] {
+  const count = bars * WAVEFORM_PEAKS_PER_BAR;
+  const edge = (slice: number) => Math.round((slice * framesOf(sound)) / count);
+  const peaks = Array.from({ length: count }, (_, slice) => peakOf(sound, edge(slice), edge(slice + 1)));
+  const highest = Math.max(...peaks) || 1;
+  return peaks.map((peak) => peak / highest);
+}
