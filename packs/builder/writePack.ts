@@ -1,5 +1,4 @@
 import { encodeFlac } from '@/services/audio/flac/encodeFlac';
-import { findOnsets } from '@/services/audio/stretch/findOnsets';
 import {
   type Loop,
   type Pack,
@@ -49,14 +48,14 @@ export interface PackDraft {
 export const writePack = (dir: string, { artist, licence, credits, tracks }: PackDraft): Promise<Pack> =>
   replacePack(dir, async (save) => {
     const written: Track[] = [];
-    for await (const track of tracks) written.push(await writeTrack(track, save));
+    for await (const track of tracks) written.push(await writeTrack(track, written.length, save));
     return packSchema.parse({ version: PACK_VERSION, artist, licence, credits, tracks: written });
   });
 
-async function writeTrack(draft: TrackDraft, save: SaveAsset): Promise<Track> {
+async function writeTrack(draft: TrackDraft, place: number, save: SaveAsset): Promise<Track> {
   const { title, bpm, key } = draft;
   const id = trackIdOf(draft);
-  const cover = draft.cover ?? (await drawCover(title));
+  const cover = draft.cover ?? (await drawCover(title, place));
   const coverAsset = await save('covers', cover.extension, cover.bytes);
   const loops: Loop[] = [];
   for (const loop of draft.loops) loops.push(await writeLoop(loop, id, save));
@@ -77,7 +76,7 @@ async function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Pr
     frames: left.length,
     channels: channels.length === 1 ? 1 : 2,
     sizeBytes: left.byteLength * channels.length,
-    onsets: packOnsets(findOnsets(left, right)),
+    onsets: packOnsets([]),
     waveform: packWaveform(waveformPeaks(draft)),
   };
 }

@@ -22,12 +22,9 @@ const times = <T>(count: number, make: (index: number) => T) =>
 const pick = <T>(random: Random, choices: readonly T[]) => choices[Math.floor(random() * choices.length)];
 
 const rings: Motif = (random, inks, ground) => {
-  const [towardX, towardY] = [20 + 60 * random(), 20 + 60 * random()];
-  return times(9, (ring) => {
-    const along = (end: number) => 50 + ((end - 50) * ring) / 9;
-    const fill = ring === 8 ? ground : inks[ring % inks.length];
-    return `<circle cx="${along(towardX)}" cy="${along(towardY)}" r="${62 - ring * 7}" fill="${fill}"/>`;
-  });
+  const [x, y] = [100 * Math.round(random()), 20 + 60 * random()];
+  const fills = [...inks, ground];
+  return times(9, (ring) => `<circle cx="${x}" cy="${y}" r="${112 - ring * 12}" fill="${fills[ring % 5]}"/>`);
 };
 
 const quarters: Motif = (random, inks, ground) =>
@@ -71,10 +68,11 @@ function randomFrom(title: string): Random {
   return () => createHash('sha256').update(`${draws++} ${title}`).digest().readUInt32BE() / 2 ** 32;
 }
 
-/** An abstract cover that the title alone decides. */
-export function drawCover(title: string): Promise<Cover> {
-  const random = randomFrom(title);
-  const [ground, ...inks] = pick(random, PALETTES);
-  const shapes = pick(random, [rings, quarters, dunes, meters, halftone])(random, inks, ground);
+const MOTIFS = [dunes, quarters, rings, meters, halftone];
+
+/** The title decides the drawing. Its place in the pack picks the motif and colours, so that no two of forty look alike. */
+export function drawCover(title: string, place: number): Promise<Cover> {
+  const [ground, ...inks] = PALETTES[place % PALETTES.length];
+  const shapes = MOTIFS[place % MOTIFS.length](randomFrom(title), inks, ground);
   return coverFromShapes(`<rect width="100" height="100" fill="${ground}"/>${shapes.join('')}`);
 }
