@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type KeyDownEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
@@ -26,6 +26,8 @@ interface Props {
   /** The finger has lifted, or a key has made its step. */
   onRelease?: Listener;
   color?: string;
+  /** Drawn in place of the slot and cap. `travel` runs from 0 to 1. */
+  renderTrack?: (travel: DerivedValue<number>, width: DerivedValue<number>) => ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,21 +44,40 @@ const PRESSES: Record<string, number | undefined> = {
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A fader. Each has a gesture of its own, so several can be played at once. */
-export function Slider({ label, scale, value, format, legend, onChange, onRelease, color, style }: Props) {
+export function Slider({
+  label,
+  scale,
+  value,
+  format,
+  legend,
+  onChange,
+  onRelease,
+  color = colors.accent,
+  renderTrack,
+  style,
+}: Props) {
   const width = useSharedValue(0);
   const underFinger = useSharedValue<number | null>(null);
   const shown = useDerivedValue(() => underFinger.get() ?? (typeof value === 'number' ? value : value.get()));
   const travel = useDerivedValue(() => travelOf(shown.get(), scale));
   const spoken = useSpokenValue(shown, typeof value === 'number' ? value : scale.min);
-  const drag = useRef({ gesture: {}, gripX: 0, span: 1, value: 0 });
+  const drag = useRef({ gesture: {}, gripX: 0, span: 1, value: 0, moved: false });
 
   function moveTo(x: number) {
     const { gesture, gripX, span, value: before } = drag.current;
     const next = valueAt((x - gripX) / span, scale);
     if (next === before) return;
-    drag.current.value = next;
+    Object.assign(drag.current, { value: next, moved: true });
     underFinger.set(next);
     onChange?.(next, gesture);
+  }
+
+  function letGo() {
+    const { moved, value: last, gesture } = drag.current;
+    if (!moved) return;
+    drag.current.moved = false;
+    onRelease?.(last, gesture);
+    underFinger.set(null);
   }
 
   const pan = usePanGesture({
@@ -69,15 +90,22 @@ export function Slider({ label, scale, value, format, legend, onChange, onReleas
       const fromCap = x - travel.get() * span;
       // A finger on the cap takes it as it lies. Anywhere else, the cap comes to the finger.
       const onCap = Math.abs(fromCap - CAP_WIDTH / 2) <= TOUCH_TARGET / 2;
-      drag.current = { gesture: {}, gripX: onCap ? fromCap : CAP_WIDTH / 2, span, value: shown.get() };
+      drag.current = {
+        gesture: {},
+        gripX: onCap ? fromCap : CAP_WIDTH / 2,
+        span,
+        value: shown.get(),
+        moved: false,
+      };
       if (!onCap) moveTo(x);
     },
     onUpdate: ({ x }) => moveTo(x),
-    onFinalize: () => {
-      if (underFinger.get() !== null) onRelease?.(drag.current.value, drag.current.gesture);
-      underFinger.set(null);
-    },
+    onFinalize: letGo,
   });
+
+  // The other thumb can take this slider off the screen in mid-drag.
+  const onUnmount = useEffectEvent(letGo);
+  useEffect(() => () => onUnmount(), []);
 
   function step(presses: number, repeated = false) {
     if (!repeated) drag.current.gesture = {};
@@ -97,7 +125,9 @@ export function Slider({ label, scale, value, format, legend, onChange, onReleas
   return (
     <View style={[styles.slider, style]}>
       {legend && <Caption legend={legend} value={shown} format={format} />}
-      <SliderTrack travel={travel} width={width} color={color ?? colors.accent} />
+      {renderTrack?.(travel, width) ?? (
+        <SliderTrack travel={travel} width={width} color={color} stops={scale.stops} />
+      )}
       <GestureDetector gesture={pan}>
         <View
           accessible
@@ -140,7 +170,7 @@ function Caption({
 const styles = StyleSheet.create({
   slider: { minHeight: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
   touch: { position: 'absolute', inset: 0, borderRadius: radius.key, cursor: 'pointer' },
-  caption: { flexDirection: 'row', alignItems: 'center' },
-  legend: { flex: 1, fontSize: 12 },
-  readout: { width: 68, height: 18, fontSize: 14, lineHeight: 18, textAlign: 'right' },
+  caption: { height: 18, justifyContent: 'center' },
+  legend: { position: 'absolute', fontSize: 12 },
+  readout: { width: '100%', height: 18, fontSize: 14, lineHeight: 18, textAlign: 'right' },
 });

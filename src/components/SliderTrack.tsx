@@ -11,10 +11,11 @@ interface Props {
   travel: DerivedValue<number>;
   width: DerivedValue<number>;
   color: string;
+  stops?: number;
 }
 
 /** A slider's slot and cap. Only transforms change, so moving it costs no layout. */
-export function SliderTrack({ travel, width, color }: Props) {
+export function SliderTrack({ travel, width, color, stops = 0 }: Props) {
   const slide = () => {
     'worklet';
     return { transform: [{ translateX: travel.get() * Math.max(0, width.get() - CAP_WIDTH) }] };
@@ -23,6 +24,11 @@ export function SliderTrack({ travel, width, color }: Props) {
   const capStyle = useAnimatedStyle(slide);
   return (
     <View style={styles.track}>
+      <View style={styles.marks}>
+        {Array.from({ length: stops }, (_, stop) => (
+          <View key={stop} style={styles.mark} />
+        ))}
+      </View>
       <View style={styles.slot}>
         <Animated.View style={[styles.fill, { backgroundColor: color }, fillStyle]} />
       </View>
@@ -35,6 +41,14 @@ export function SliderTrack({ travel, width, color }: Props) {
 
 const styles = StyleSheet.create({
   track: { height: CAP_HEIGHT + 2, justifyContent: 'center' },
+  marks: {
+    position: 'absolute',
+    left: CAP_WIDTH / 2 - 1,
+    right: CAP_WIDTH / 2 - 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  mark: { width: 2, height: 18, backgroundColor: colors.outline },
   slot: {
     height: SLOT_HEIGHT,
     borderRadius: 3,

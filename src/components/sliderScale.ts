@@ -6,9 +6,11 @@ export interface SliderScale {
   step?: number;
   /** Equal travel multiplies the value equally, as the ear hears pitch. */
   log?: boolean;
+  /** The cap rests only at this many evenly spaced places, which are marked. */
+  stops?: number;
 }
 
-const KEY_STEPS = 50;
+const PRESSES_ACROSS = 50;
 
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
@@ -21,15 +23,17 @@ export function travelOf(value: number, { min, max, log }: SliderScale): number 
   return clamp(log ? Math.log(value / min) / Math.log(max / min) : (value - min) / (max - min), 0, 1);
 }
 
-export function valueAt(travel: number, { min, max, log, step }: SliderScale): number {
+export function valueAt(freeTravel: number, { min, max, log, step, stops }: SliderScale): number {
+  const travel = stops ? Math.round(freeTravel * (stops - 1)) / (stops - 1) : freeTravel;
   const exact = log ? min * (max / min) ** travel : min + (max - min) * travel;
   const rounded = step ? Math.round(exact / step) * step : exact;
-  // Six digits drop the dust of binary fractions, which would otherwise be saved and spoken.
-  return clamp(Number(rounded.toPrecision(6)), min, max);
+  // Dropping the dust of binary fractions keeps it from being saved and spoken.
+  return clamp(Number(rounded.toPrecision(10)), min, max);
 }
 
 /** The value some presses of an arrow key away. */
 export function stepped(value: number, presses: number, scale: SliderScale): number {
-  const travelPerPress = scale.step ? scale.step / (scale.max - scale.min) : 1 / KEY_STEPS;
-  return valueAt(travelOf(value, scale) + presses * travelPerPress, scale);
+  const { min, max, step, stops } = scale;
+  const pressesAcross = stops ? stops - 1 : step ? (max - min) / step : PRESSES_ACROSS;
+  return valueAt(travelOf(value, scale) + presses / pressesAcross, scale);
 }

@@ -1,14 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import type { TabPageProps } from '@/config/routes';
-import { colors } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import { Arrangement } from '@/features/arrangement/Arrangement';
+import { EffectsDock } from '@/features/effects/EffectsDock';
+import { useDockMotion } from '@/features/motion/useDockMotion';
+import { RecordButton } from '@/features/recordings/RecordButton';
 import { startNewRemix } from '@/features/remix/newRemix';
 import { useOpenRemix } from '@/features/remix/openRemix';
+import { Transport } from '@/features/transport/Transport';
+
+/** From this height the deck can breathe without costing the grid a lane. */
+const TALL_WINDOW = 760;
 
 export function StudioPage({ navigation }: TabPageProps<'Studio'>) {
   const { top } = useSafeAreaInsets();
@@ -33,6 +41,19 @@ export function StudioPage({ navigation }: TabPageProps<'Studio'>) {
       <View style={styles.arrangement}>
         <Arrangement />
       </View>
+      <Deck />
+    </View>
+  );
+}
+
+/** What stays under the thumbs. */
+function Deck() {
+  const tall = useWindowDimensions().height >= TALL_WINDOW;
+  const motion = useDockMotion(useIsFocused());
+  return (
+    <View style={[styles.deck, tall && styles.roomy]}>
+      <Transport recordKey={<RecordButton />} />
+      <EffectsDock motion={motion} />
     </View>
   );
 }
@@ -40,4 +61,11 @@ export function StudioPage({ navigation }: TabPageProps<'Studio'>) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.ground },
   arrangement: { flex: 1 },
+  deck: {
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
+    backgroundColor: colors.panel,
+  },
+  roomy: { gap: space.sm, paddingVertical: space.md },
 });

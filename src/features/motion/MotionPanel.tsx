@@ -1,0 +1,66 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Power from 'lucide-react-native/icons/power';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Slider } from '@/components/Slider';
+import { SENSITIVITY } from '@/config/limits';
+import { colors } from '@/config/theme';
+import { setSensitivity } from '@/services/remix/settingRules';
+import { dockStyles } from '../effects/dockStyles';
+import { EFFECT_TYPES } from '../effects/effectNames';
+import { editRemix, useOpenRemix } from '../remix/openRemix';
+import { AxisKey } from './AxisKey';
+import { calibrate } from './followTilt';
+import { switchMotion, useMotion, useMotionOn } from './motion';
+
+const SCALE = { ...SENSITIVITY, step: 0.1 };
+
+function times(sensitivity: number): string {
+  'worklet';
+  return `${sensitivity.toFixed(1)}×`;
+}
+
+export function MotionPanel() {
+  const on = useMotionOn();
+  const locked = useMotion((state) => state.locked);
+  const sensitivity = useOpenRemix((state) => state.remix?.sensitivity ?? SENSITIVITY.default);
+  return (
+    <View style={dockStyles.panel}>
+      <View style={dockStyles.row}>
+        <Button
+          icon={Power}
+          label="Motion"
+          lit={on}
+          onPress={() => switchMotion(!on)}
+          style={dockStyles.key}
+        />
+        <Button label="Calibrate" disabled={!on} onPress={calibrate} style={[dockStyles.key, styles.fill]} />
+        <Button
+          icon={locked ? Lock : LockOpen}
+          label="Lock"
+          lit={locked}
+          disabled={!on}
+          onPress={() => useMotion.setState({ locked: !locked })}
+          style={dockStyles.key}
+        />
+      </View>
+      <View style={dockStyles.row}>
+        {EFFECT_TYPES.map((type) => (
+          <AxisKey key={type} type={type} />
+        ))}
+      </View>
+      <Slider
+        label="Motion sensitivity"
+        legend="Sensitivity"
+        scale={SCALE}
+        value={sensitivity}
+        format={times}
+        color={on ? colors.accent : colors.outline}
+        onChange={(value, gesture) => editRemix(setSensitivity(value), gesture)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, paddingHorizontal: 0 } });

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { LiveReadout } from '@/components/LiveReadout';
+import { Text } from '@/components/Text';
+import { useSpokenValue } from '@/components/useSpokenValue';
+import { BPM } from '@/config/limits';
+import { colors, radius, TOUCH_TARGET } from '@/config/theme';
+import { BEATS_PER_BAR } from '@/services/audio/time/musicalTime';
+import { useOpenRemix } from '../remix/openRemix';
+import { KeySheet } from './KeySheet';
+import { shortKeyName, useRemixKey } from './remixKey';
+import { masterLevel, playheadBar } from './liveValues';
+import { TempoSheet } from './TempoSheet';
+
+/** The recess that shows bar, tempo and key. The last two open their sheets. */
+export function TransportDisplay() {
+  const [sheet, setSheet] = useState<'tempo' | 'key' | null>(null);
+  const bpm = useOpenRemix((state) => state.remix?.bpm ?? BPM.default);
+  const { setting, sounding } = useRemixKey();
+  const close = () => setSheet(null);
+  return (
+    <View style={styles.display}>
+      <BarPosition />
+      <Setting
+        legend="BPM"
+        shown={String(bpm)}
+        label={`Tempo, ${bpm} BPM`}
+        onPress={() => setSheet('tempo')}
+      />
+      <Setting
+        legend="Key"
+        shown={sounding ? shortKeyName(sounding) : setting}
+        label={`Key, ${sounding ?? setting}`}
+        onPress={() => setSheet('key')}
+      />
+      <MasterMeter />
+      {sheet === 'tempo' && <TempoSheet bpm={bpm} onClose={close} />}
+      {sheet === 'key' && <KeySheet onClose={close} />}
+    </View>
+  );
+}
+
+function BarPosition() {
+  const bar = useDerivedValue(() => Math.floor(playheadBar.get()) + 1);
+  const text = useDerivedValue(
+    () => `${bar.get()}.${Math.floor((playheadBar.get() % 1) * BEATS_PER_BAR) + 1}`,
+  );
+  const spokenBar = useSpokenValue(bar, 1);
+  return (
+    <View accessible role="timer" aria-label={`Bar ${spokenBar}`} style={styles.cell}>
+      <Legend>Bar</Legend>
+      <LiveReadout text={text} style={[styles.figure, styles.position]} />
+    </View>
+  );
+}
+
+interface SettingProps {
+  legend: string;
+  shown: string;
+  label: string;
+  onPress: () => void;
+}
+
+function Setting({ legend, shown, label, onPress }: SettingProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.cell, styles.setting, pressed && styles.pressed]}
+    >
+      <Legend>{legend}</Legend>
+      <Text
+        variant="readout"
+        color={colors.readout}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.figure}
+      >
+        {shown}
+      </Text>
+    </Pressable>
+  );
+}
+
+const Legend = ({ children }: { children: string }) => (
+  <Text variant="legend" color={colors.muted} style={styles.legend}>
+    {children}
+  </Text>
+);
+
+function MasterMeter() {
+  const level = useAnimatedStyle(() => ({ transform: [{ scaleX: masterLevel.get() }] }));
+  return <Animated.View style={[styles.meter, level]} />;
+}
+
+const styles = StyleSheet.create({
+  display: {
+    flex: 1,
+    flexDirection: 'row',
+    borderRadius: radius.key,
+    backgroundColor: colors.well,
+    overflow: 'hidden',
+  },
+  cell: {
+    flex: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
+  setting: { borderLeftWidth: 1, borderLeftColor: colors.line, outlineOffset: -2 },
+  pressed: { backgroundColor: colors.key },
+  legend: { fontSize: 11, lineHeight: 13 },
+  figure: { fontSize: 18, lineHeight: 22, textAlign: 'center' },
+  position: { width: TOUCH_TARGET + 4, height: 22 },
+  meter: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 2,
+    backgroundColor: colors.readout,
+    pointerEvents: 'none',
+  },
+});

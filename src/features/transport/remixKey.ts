@@ -1,0 +1,17 @@
+import { useShallow } from 'zustand/react/shallow';
+import type { Key } from '@/services/pack/keys';
+import { soundingKey } from '@/services/remix/keyMatching';
+import { catalogue } from '../catalogue/catalogue';
+import { useOpenRemix } from '../remix/openRemix';
+
+/** As on a chord chart: "Bb" and "F#m". */
+export const shortKeyName = (key: Key): string => key.replace(' major', '').replace(' minor', 'm');
+
+/** What the user chose, and the key that loops are shifted to because of it. */
+export const useRemixKey = () =>
+  useOpenRemix(
+    useShallow(({ remix }) => ({
+      setting: remix?.key ?? ('auto' as const),
+      sounding: remix && soundingKey(remix, catalogue()),
+    })),
+  );
