@@ -8,6 +8,8 @@ export interface SessionState {
   /** `starting` lasts while the device opens and loops are decoded. */
   transport: 'stopped' | 'starting' | 'playing';
   take: 'none' | 'recording' | 'finishing';
+  /** Where Play begins and Stop returns to: the last seek, kept inside the loop region. */
+  cueBar: number;
   previewLoopId: string | null;
   loadedLoops: number;
   loadedBytes: number;

@@ -1,0 +1,67 @@
+import { SAMPLE_RATE } from '@/config/limits';
+import type { Command, EngineEvent, EngineMemory } from '../../engine/protocol';
+import { PROCESSOR_NAME, scriptUrl } from '../../workers/browser/threads';
+
+/** A browser keeps about four callbacks' worth of sound on its way out, and the hint sizes one callback. */
+const CALLBACKS_IN_FLIGHT = 4;
+
+export interface RunningEngine {
+  readonly context: AudioContext;
+  readonly bufferMs: number;
+  /** Rejects if the engine's scripts could not be loaded. */
+  readonly ready: Promise<unknown>;
+  send(command: Command): void;
+  close(): void;
+}
+
+/** The engine in an AudioWorklet, with its planner in a worker beside it. */
+export function startEngine(
+  memory: EngineMemory,
+  bufferMs: number,
+  listeners: { onEvent(event: EngineEvent): void; onCrash(): void },
+): RunningEngine {
+  const context = new AudioContext({
+    sampleRate: SAMPLE_RATE,
+    latencyHint: bufferMs / CALLBACKS_IN_FLIGHT / 1000,
+  });
+  const planner = new Worker(scriptUrl('planner'));
+  const splices = new MessageChannel();
+  planner.postMessage(memory.status, [splices.port1]);
+
+  async function connect(): Promise<MessagePort> {
+    await context.audioWorklet.addModule(scriptUrl('engine'));
+    await context.audioWorklet.addModule(scriptUrl('audio'));
+    const node = new AudioWorkletNode(context, PROCESSOR_NAME, {
+      numberOfInputs: 0,
+      outputChannelCount: [2],
+      processorOptions: memory,
+    });
+    node.port.onmessage = ({ data }) => listeners.onEvent(data);
+    node.onprocessorerror = listeners.onCrash;
+    node.port.postMessage(null, [splices.port2]);
+    node.connect(context.destination);
+    return node.port;
+  }
+
+  const ready = connect();
+  // Whoever needs sound awaits `ready` and hears of a failure there.
+  const whenReady = (use: (port: MessagePort) => void) => void ready.then(use, () => {});
+
+  return {
+    context,
+    bufferMs,
+    ready,
+    send(command) {
+      whenReady((port) => {
+        port.postMessage(command);
+        if (command.type !== 'setEffects') planner.postMessage(command);
+      });
+    },
+    close() {
+      context.onstatechange = null;
+      whenReady((port) => port.close());
+      planner.terminate();
+      void context.close();
+    },
+  };
+}

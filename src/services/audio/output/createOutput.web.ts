@@ -1,0 +1,144 @@
+import { wrap, type Remote } from 'comlink';
+import { DEFAULT_BUFFER_MS } from '@/config/limits';
+import {
+  STATUS_LENGTH,
+  TAKE_RING_FRAMES,
+  type Command,
+  type EngineEvent,
+  type EngineMemory,
+  type LoopAudio,
+} from '../engine/protocol';
+import type { TakeWriter } from '../workers/browser/take.worker';
+import { scriptUrl } from '../workers/browser/threads';
+import type { CreateOutput } from './AudioOutput';
+import { decodeLoop } from './browser/decodeLoop';
+import { startEngine, type RunningEngine } from './browser/startEngine';
+
+function createSharedMemory(): EngineMemory {
+  if (!isSecureContext) {
+    throw new Error(
+      'Browsers play this kind of sound only on a page opened over HTTPS. Open the app’s https:// address.',
+    );
+  }
+  if (!crossOriginIsolated) {
+    throw new Error(
+      'This page may not share sound between threads. Open it in its own tab, in an up-to-date browser.',
+    );
+  }
+  return {
+    status: new Float64Array(new SharedArrayBuffer(STATUS_LENGTH * Float64Array.BYTES_PER_ELEMENT)),
+    takeRing: new Int16Array(new SharedArrayBuffer(TAKE_RING_FRAMES * 2 * Int16Array.BYTES_PER_ELEMENT)),
+  };
+}
+
+export const createOutput: CreateOutput = (onEvent) => {
+  const memory = createSharedMemory();
+  // Kept here too, so that loops load before the first tap and outlive a change of engine.
+  const loops = new Map<string, LoopAudio>();
+  const settings = new Map<'setScore' | 'setEffects', Command>();
+  let bufferMs = DEFAULT_BUFFER_MS;
+  let engine: RunningEngine | null = null;
+  let takeWriter: Remote<TakeWriter> | null = null;
+  let takeIsOpen = false;
+  let wanted = false;
+  let resumed = false;
+
+  function handleEngineEvent(event: EngineEvent): void {
+    if (event.type === 'takeStarted' && takeIsOpen) {
+      takeWriter?.follow().catch((error: Error) => onEvent({ type: 'takeFailed', message: error.message }));
+    }
+    onEvent(event);
+  }
+
+  function discardEngine(): void {
+    engine?.close();
+    engine = null;
+    resumed = false;
+  }
+
+  function handleCrash(): void {
+    onEvent({ type: 'interrupted' });
+    discardEngine();
+    onEvent({ type: 'restarted' });
+  }
+
+  /** The engine is made inside the first tap that needs it, as browsers ask, and again for a new buffer size. */
+  function ensureEngine(): RunningEngine {
+    if (engine && (wanted || engine.bufferMs === bufferMs)) return engine;
+    discardEngine();
+    const started = (engine = startEngine(memory, bufferMs, {
+      onEvent: handleEngineEvent,
+      onCrash: handleCrash,
+    }));
+    started.context.onstatechange = () => {
+      if (resumed && started.context.state !== 'running') onEvent({ type: 'interrupted' });
+    };
+    for (const loop of loops.values()) started.send({ type: 'loadLoop', loop });
+    for (const command of settings.values()) started.send(command);
+    return started;
+  }
+
+  return {
+    status: memory.status,
+    sharesMainThread: false,
+    get latencyMs() {
+      return engine ? (engine.context.baseLatency + (engine.context.outputLatency ?? 0)) * 1000 : 0;
+    },
+
+    async resume() {
+      // Without this, Safari lets the ringer switch mute the app.
+      if ('audioSession' in navigator) (navigator.audioSession as { type: string }).type = 'playback';
+      const { context, ready } = ensureEngine();
+      wanted = true;
+      try {
+        await Promise.all([context.resume(), ready]);
+        resumed = wanted;
+      } catch (error) {
+        discardEngine();
+        throw error;
+      }
+    },
+
+    async suspend() {
+      wanted = resumed = false;
+      await engine?.context.suspend();
+    },
+
+    setBufferMs(next) {
+      bufferMs = next;
+    },
+
+    async loadLoop(loop) {
+      const audio = await decodeLoop(loop);
+      engine?.send({ type: 'loadLoop', loop: audio });
+      loops.set(loop.id, audio);
+    },
+
+    unloadLoop(loopId) {
+      engine?.send({ type: 'unloadLoop', loopId });
+      loops.delete(loopId);
+    },
+
+    heldBytes: () =>
+      [...loops.values()].reduce(
+        (sum, { left, right }) => sum + left.byteLength + (right === left ? 0 : right.byteLength),
+        0,
+      ),
+
+    send(command) {
+      if (command.type === 'setScore' || command.type === 'setEffects') settings.set(command.type, command);
+      engine?.send(command);
+    },
+
+    async openTake(fileUri) {
+      takeWriter ??= wrap<TakeWriter>(new Worker(scriptUrl('take')));
+      await takeWriter.open(fileUri, memory);
+      takeIsOpen = true;
+    },
+
+    async closeTake(frames) {
+      takeIsOpen = false;
+      await takeWriter?.close(frames);
+    },
+  };
+};
