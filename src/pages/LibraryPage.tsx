@@ -1,5 +1,11 @@
 import { Page } from '@/components/Page';
+import type { TabPageProps } from '@/config/routes';
+import { TRACK_GRID_WIDTH, TrackGrid } from '@/features/catalogue/TrackGrid';
 
-export function LibraryPage() {
-  return <Page title="Library">{null}</Page>;
+export function LibraryPage({ navigation }: TabPageProps<'Library'>) {
+  return (
+    <Page title="Library" maxWidth={TRACK_GRID_WIDTH}>
+      <TrackGrid onOpen={(trackId) => navigation.navigate('TrackDetail', { trackId })} />
+    </Page>
+  );
 }

@@ -1,5 +1,75 @@
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
+import type { StackPageProps } from '@/config/routes';
+import { space, WIDE_WINDOW } from '@/config/theme';
+import { catalogue } from '@/features/catalogue/catalogue';
+import { LoopRow } from '@/features/catalogue/LoopRow';
+import { LoopsByPart } from '@/features/catalogue/LoopsByPart';
+import { stopPreview } from '@/features/catalogue/preview';
+import { TRACK_GRID_WIDTH } from '@/features/catalogue/TrackGrid';
+import { TrackHeading } from '@/features/catalogue/TrackHeading';
+import { AddLoopButton } from '@/features/remix/AddLoopButton';
+import { OpenRemixBar } from '@/features/remix/OpenRemixBar';
+import { previewInKey } from '@/features/remix/previewInKey';
+import { remixTrack } from '@/features/remix/remixTrack';
 
-export function TrackDetailPage() {
-  return <Page title="Track">{null}</Page>;
+export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDetail'>) {
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  useEffect(() => stopPreview, []);
+
+  const track = catalogue().tracks.find(({ id }) => id === route.params.trackId);
+  if (!track) {
+    return (
+      <Page title="Track" onBack={navigation.goBack}>
+        <EmptyState
+          icon={Disc3}
+          title="This track is not here"
+          message="Go back to the Library to pick another."
+        />
+      </Page>
+    );
+  }
+
+  const openStudio = () => navigation.popTo('Tabs', { screen: 'Studio' });
+  const remix = () => {
+    remixTrack(track.id);
+    openStudio();
+  };
+  const heading = (
+    <TrackHeading
+      track={track}
+      tall={wide}
+      action={<Button kind="primary" icon={WandSparkles} label="Remix this track" onPress={remix} />}
+    />
+  );
+
+  return (
+    <Page title={track.title} onBack={navigation.goBack} maxWidth={TRACK_GRID_WIDTH}>
+      <View style={styles.columns}>
+        {wide && <View style={styles.side}>{heading}</View>}
+        <LoopsByPart
+          track={track}
+          header={wide ? null : heading}
+          renderLoop={(loop) => (
+            <LoopRow
+              loop={loop}
+              onPreview={() => previewInKey(loop)}
+              action={<AddLoopButton loopId={loop.id} name={loop.name} />}
+            />
+          )}
+        />
+      </View>
+      <OpenRemixBar loopIds={track.loops.map(({ id }) => id)} onOpenStudio={openStudio} />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  side: { padding: space.lg },
+});

@@ -1,0 +1,92 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useMemo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Text } from '@/components/Text';
+import { Waveform } from '@/components/Waveform';
+import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
+import type { Loop } from '@/services/pack/format';
+import { waveformOf } from '@/services/pack/loopDetails';
+import { useSound } from '../runtime/useSound';
+import { PARTS } from './parts';
+import { previewProgress } from './previewProgress';
+
+interface Props {
+  loop: Loop;
+  /** Said after the name, such as the track where loops of several are listed. */
+  detail?: string;
+  onPreview: () => void;
+  /** A key at the row's end. */
+  action: ReactNode;
+}
+
+function PreviewShade() {
+  const style = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 - previewProgress.get() }] }));
+  return <Animated.View style={[styles.shade, style]} />;
+}
+
+/** A loop with its waveform. A tap anywhere but on its action previews it. */
+export function LoopRow({ loop, detail, onPreview, action }: Props) {
+  const previewing = useSound((sound) => sound.previewLoopId === loop.id);
+  const peaks = useMemo(() => waveformOf(loop), [loop]);
+  const { color } = PARTS[loop.partType];
+  const length = `${loop.bars} ${loop.bars === 1 ? 'bar' : 'bars'}`;
+  const Glyph = previewing ? Square : Play;
+  const ink = previewing ? colors.ink : color;
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="switch"
+        aria-checked={previewing}
+        aria-label={`Preview ${loop.name}, ${length}`}
+        onPress={onPreview}
+        style={({ pressed }) => [styles.preview, pressed && styles.pressed]}
+      >
+        <View style={[styles.pad, previewing && { backgroundColor: color }]}>
+          <Glyph size={16} color={ink} fill={ink} aria-hidden />
+        </View>
+        <View style={styles.body}>
+          <View style={styles.caption}>
+            <Text variant="item" numberOfLines={1} style={styles.name}>
+              {loop.name}
+              {detail ? <Text variant="small" color={colors.muted}>{`  ${detail}`}</Text> : null}
+            </Text>
+            <Text variant="legend" color={colors.muted}>
+              {length}
+            </Text>
+          </View>
+          <View>
+            <Waveform peaks={peaks} color={color} height={22} />
+            {previewing && <PreviewShade />}
+          </View>
+        </View>
+      </Pressable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  pressed: { opacity: 0.6 },
+  pad: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.key,
+    backgroundColor: colors.well,
+  },
+  body: { flex: 1, gap: 2 },
+  caption: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  name: { flex: 1 },
+  shade: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.ground,
+    opacity: 0.65,
+    transformOrigin: 'right',
+  },
+});

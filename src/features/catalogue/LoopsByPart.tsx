@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { colors, space } from '@/config/theme';
+import { PART_TYPES, type Loop, type Track } from '@/services/pack/format';
+import { PARTS } from './parts';
+
+interface Props {
+  track: Track;
+  header: ReactElement | null;
+  renderLoop: (loop: Loop) => ReactElement;
+}
+
+export function LoopsByPart({ track, header, renderLoop }: Props) {
+  const sections = PART_TYPES.map((part) => ({
+    key: part,
+    ...PARTS[part],
+    data: track.loops.filter((loop) => loop.partType === part),
+  })).filter(({ data }) => data.length > 0);
+  return (
+    <SectionList
+      sections={sections}
+      initialNumToRender={32}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => renderLoop(item)}
+      renderSectionHeader={({ section: { icon: Glyph, label, color } }) => (
+        <View style={styles.part}>
+          <Glyph size={18} color={color} aria-hidden />
+          <Text role="heading" aria-level={2} variant="legend" color={color}>
+            {label}
+          </Text>
+          <View style={styles.rule} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  part: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: colors.line },
+});

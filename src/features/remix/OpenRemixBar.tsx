@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
+import { colors, radius, space } from '@/config/theme';
+import { capRefusal } from '@/services/remix/addLoop';
+import { loopIdsOf } from '@/services/remix/extent';
+import { REFUSAL_MESSAGES } from '@/services/remix/refusal';
+import { catalogue } from '../catalogue/catalogue';
+import { useOpenRemix } from './openRemix';
+
+interface Props {
+  /** The loops on offer. If a cap keeps any of them out, the bar says so. */
+  loopIds: string[];
+  onOpenStudio: () => void;
+}
+
+/** Says where added loops go and how many more fit. */
+export function OpenRemixBar({ loopIds, onOpenStudio }: Props) {
+  const remix = useOpenRemix((state) => state.remix);
+  if (!remix) return null;
+  const refusal = loopIds.map((loopId) => capRefusal(remix, loopId, catalogue())).find(Boolean);
+  return (
+    <View style={styles.bar}>
+      {refusal ? (
+        <Text role="alert" variant="small" color={colors.readout}>
+          {REFUSAL_MESSAGES[refusal]}
+        </Text>
+      ) : null}
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="item" numberOfLines={1}>
+            {remix.title}
+          </Text>
+          <Text aria-live="polite" variant="small" color={colors.muted}>
+            {`${loopIdsOf(remix).size} of ${MAX_LOOPS_PER_REMIX} loops`}
+          </Text>
+        </View>
+        <Button label="Open Studio" onPress={onOpenStudio} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.panel,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});
