@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './tests/browser/support/chromium';
+
+export default defineConfig({
+  // Sound plays in real time, so tests that share the processor would drop out.
+  workers: 1,
+  // Long limits: they only catch a hang.
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  projects: ['browser', 'durability', 'services'].map((name) => ({
+    name,
+    testDir: `tests/${name}`,
+    testMatch: '**/*.spec.ts',
+  })),
+});

@@ -1,0 +1,28 @@
+// Builds whatever is stale of what `serve` needs.
+import { DEMO_PACK_DIR, WEB_APP_DIR } from '../cli/packagePaths';
+import { importedFiles, runIfStale, sourceFiles } from './build/stale';
+
+const ENGINE_FILE = 'dist/engine/engine.js';
+
+const demoPack = runIfStale({
+  name: 'demo pack',
+  output: DEMO_PACK_DIR,
+  inputs: () => importedFiles('packs/demo/buildDemoPack.ts'),
+  run: async () => (await import('../packs/demo/buildDemoPack')).buildDemoPack(DEMO_PACK_DIR),
+});
+
+const webApp = runIfStale({
+  name: 'browser app',
+  output: WEB_APP_DIR,
+  inputs: () =>
+    sourceFiles([
+      '{src,public,assets,scripts/build}/**',
+      '{index.ts,App.tsx,app.config.ts,publisher.json,package-lock.json}',
+    ]),
+  async run() {
+    // The engine is built here once it exists.
+    await (await import('./build/web')).buildWeb(WEB_APP_DIR, ENGINE_FILE);
+  },
+});
+
+await Promise.all([demoPack, webApp]);
