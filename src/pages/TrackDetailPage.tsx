@@ -54,7 +54,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
         {wide && <View style={styles.side}>{heading}</View>}
         <LoopsByPart
           track={track}
-          header={wide ? null : heading}
+          header={wide ? undefined : heading}
           renderLoop={(loop) => (
             <LoopRow
               loop={loop}

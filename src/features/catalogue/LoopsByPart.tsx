@@ -7,7 +7,7 @@ import { PARTS } from './parts';
 
 interface Props {
   track: Track;
-  header: ReactElement | null;
+  header?: ReactElement;
   renderLoop: (loop: Loop) => ReactElement;
 }
 

@@ -58,8 +58,8 @@ const takeWriter = {
   },
 
   /** Writes until closed, and rejects if a write fails. */
-  follow: () =>
-    new Promise<never>((_resolve, reject) => {
+  follow: (): Promise<void> =>
+    new Promise((_resolve, reject) => {
       timer = setInterval(() => {
         try {
           writeChunks(() => take.encoder.drain(take.status[Status.takeFrames]));
