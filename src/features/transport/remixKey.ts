@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import type { Key } from '@/services/pack/keys';
 import { soundingKey } from '@/services/remix/keyMatching';
+import type { Remix } from '@/services/remix/schema';
 import { catalogue } from '../catalogue/catalogue';
 import { useOpenRemix } from '../remix/openRemix';
 
@@ -8,10 +9,10 @@ import { useOpenRemix } from '../remix/openRemix';
 export const shortKeyName = (key: Key): string => key.replace(' major', '').replace(' minor', 'm');
 
 /** What the user chose, and the key that loops are shifted to because of it. */
-export const useRemixKey = () =>
+export const useRemixKey = (): { setting: Remix['key']; sounding: Key | null } =>
   useOpenRemix(
     useShallow(({ remix }) => ({
-      setting: remix?.key ?? ('auto' as const),
+      setting: remix?.key ?? 'auto',
       sounding: remix && soundingKey(remix, catalogue()),
     })),
   );
