@@ -17,7 +17,9 @@ const recordingSchema = z.object({
 
 export type Recording = z.output<typeof recordingSchema>;
 
-export const recordings = keptRecords({ name: 'recording', noun: 'recording', schema: recordingSchema });
+export const recordingKind = { name: 'recording', noun: 'recording', schema: recordingSchema };
+
+export const recordings = keptRecords(recordingKind);
 
 export const newestFirst = (a: Recording, b: Recording): number =>
   Date.parse(b.createdAt) - Date.parse(a.createdAt);

@@ -1,1 +1,4 @@
-export const createTakeFiles = () => ({});
+import { createFolder } from './createFolder';
+import { takeFilesIn } from './TakeFiles';
+
+export const createTakeFiles = () => takeFilesIn(createFolder());

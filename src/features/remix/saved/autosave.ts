@@ -38,11 +38,13 @@ function branchOff({ latest }: Draft): void {
 const save = (id: string): Promise<void> =>
   queueWrite(keyOf(id), async () => {
     const draft = drafts.get(id);
-    if (!draft || isSaved(draft)) return;
-    const remix = draft.latest;
-    const stamp = await stored.replace(id, draft.stamp, remix);
-    if (stamp === 'conflict') return branchOff(draft);
-    Object.assign(draft, { saved: remix, stamp });
+    if (!draft) return;
+    if (!isSaved(draft)) {
+      const remix = draft.latest;
+      const stamp = await stored.replace(id, draft.stamp, remix);
+      if (stamp === 'conflict') return branchOff(draft);
+      Object.assign(draft, { saved: remix, stamp });
+    }
     if (isSaved(draft) && !isOpen(id)) drafts.delete(id);
   });
 

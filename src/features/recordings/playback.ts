@@ -1,0 +1,100 @@
+import { makeMutable } from 'react-native-reanimated';
+import { create } from 'zustand';
+import { showNotice } from '@/components/notices';
+import type { PlayerEnd } from '@/services/audio/player/Player';
+import { services } from '../runtime/services';
+import { recordings, type Recording } from './recordings';
+import { useTakeUnderWay } from './take';
+
+interface Playback {
+  /** The recording that plays, or is paused part way. */
+  recordingId: string | null;
+  playing: boolean;
+  /** In whole seconds, so that text which shows it is drawn once a second. */
+  elapsedS: number;
+}
+
+const AT_REST: Playback = { recordingId: null, playing: false, elapsedS: 0 };
+
+export const usePlayback = create<Playback>(() => AT_REST);
+
+/** Moves on every screen frame. */
+export const playbackMs = makeMutable(0);
+
+let placeMs = 0;
+let frameRequest = 0;
+
+function moveTo(positionMs: number): void {
+  placeMs = positionMs;
+  playbackMs.set(positionMs);
+  const elapsedS = Math.floor(positionMs / 1000);
+  if (elapsedS !== usePlayback.getState().elapsedS) usePlayback.setState({ elapsedS });
+}
+
+function follow(): void {
+  moveTo(services().player.positionMs);
+  frameRequest = requestAnimationFrame(follow);
+}
+
+export function pausePlayback(): void {
+  if (!usePlayback.getState().playing) return;
+  cancelAnimationFrame(frameRequest);
+  moveTo(services().player.positionMs);
+  services().player.stop();
+  usePlayback.setState({ playing: false });
+}
+
+function rewind(): void {
+  pausePlayback();
+  moveTo(0);
+  usePlayback.setState(AT_REST);
+}
+
+function play({ id, fileUri, title }: Recording, fromMs: number): void {
+  const { audio, player } = services();
+  if (useTakeUnderWay.getState()) return showNotice('Finish the take that is being recorded first.');
+  pausePlayback();
+  if (audio.state.transport !== 'stopped') audio.stop();
+  if (audio.state.previewLoopId !== null) audio.stopPreview();
+  player.play(fileUri, fromMs, (end: PlayerEnd) => {
+    if (end === 'interrupted') return pausePlayback();
+    rewind();
+    if (end === 'failed') showNotice(`“${title}” could not be played. Its file may be missing, or another app has the sound.`);
+  });
+  usePlayback.setState({ recordingId: id, playing: true });
+  follow();
+}
+
+export function togglePlayback(recording: Recording): void {
+  const { recordingId, playing } = usePlayback.getState();
+  if (recordingId !== recording.id) return play(recording, 0);
+  if (playing) return pausePlayback();
+  play(recording, placeMs < recording.durationMs ? placeMs : 0);
+}
+
+/** Goes on playing from there if this recording was playing, and otherwise waits there. */
+export function seekPlayback(recording: Recording, toMs: number): void {
+  const { recordingId, playing } = usePlayback.getState();
+  if (playing && recordingId === recording.id && toMs < recording.durationMs) return play(recording, toMs);
+  pausePlayback();
+  usePlayback.setState({ recordingId: recording.id });
+  moveTo(toMs);
+}
+
+/** Gives way to the Studio and to previews, and lets go of a recording that is deleted. */
+export function startPlayback(): void {
+  const { audio } = services();
+  let before = audio.state;
+  audio.subscribe((event) => {
+    if (event.type !== 'state') return;
+    const { transport, previewLoopId } = event.state;
+    const songStarts = transport !== 'stopped' && before.transport === 'stopped';
+    const previewStarts = previewLoopId !== null && previewLoopId !== before.previewLoopId;
+    before = event.state;
+    if (songStarts || previewStarts) pausePlayback();
+  });
+  recordings.useRecords.subscribe((all) => {
+    const { recordingId } = usePlayback.getState();
+    if (recordingId !== null && !all.has(recordingId)) rewind();
+  });
+}

@@ -1,0 +1,23 @@
+import { showNotice } from '@/components/notices';
+import { queueWrite } from '../runtime/pendingWrites';
+import { services } from '../runtime/services';
+import { recordings, type Recording } from './recordings';
+import { takeCredit } from './takeCredit';
+
+/** The file goes first: that frees the room which removing the record may need, and leaves no file unlisted. */
+export async function deleteRecording({ id, fileUri }: Recording): Promise<void> {
+  await queueWrite(fileUri, () => services().takeFiles.remove(fileUri));
+  await recordings.remove(id);
+}
+
+/** Recordings outlive their remix. */
+export async function detachRecordings(remixId: string): Promise<void> {
+  const made = [...recordings.useRecords.getState().values()].filter((each) => each.remixId === remixId);
+  await Promise.all(made.map(({ id }) => recordings.change(id, { remixId: null })));
+}
+
+export async function handOverRecording({ fileUri, title }: Recording): Promise<void> {
+  await services()
+    .takeFiles.handOver(fileUri, title, takeCredit())
+    .catch(() => showNotice(`A copy of “${title}” could not be made. Free some storage space and try again.`));
+}

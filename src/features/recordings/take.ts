@@ -1,0 +1,93 @@
+import { v4 as uuid } from 'uuid';
+import { create } from 'zustand';
+import { showNotice } from '@/components/notices';
+import { MAX_TAKE_MS, MIN_FREE_BYTES } from '@/config/limits';
+import type { TakeEnd } from '@/services/audio/output/AudioSession';
+import { takeUri } from '@/services/files/TakeFiles';
+import { distinctTitle } from '@/services/remix/defaultTitle';
+import { clipsOf } from '@/services/remix/extent';
+import type { Remix } from '@/services/remix/schema';
+import { useOpenRemix } from '../remix/openRemix';
+import { services } from '../runtime/services';
+import { recordings, type Recording } from './recordings';
+import { sealTake, whileWriting } from './sealTake';
+
+/** A take ends here, while there is still room for its last frames and for the app's records. */
+const RESERVE_BYTES = 10_000_000;
+const SPACE_CHECK_MS = 1000;
+
+const NO_SPACE_MESSAGE = `Recording needs ${MIN_FREE_BYTES / 1e6} MB of free storage. Delete some recordings or other files, then try again.`;
+
+const END_MESSAGES: Record<TakeEnd, string | null> = {
+  asked: null,
+  longest: `A take lasts ${MAX_TAKE_MS / 60_000} minutes at most, so recording stopped. All of it is here.`,
+  interrupted: 'The sound was interrupted, so recording stopped. Everything up to then is here.',
+  storage: 'Storage is nearly full, so recording stopped. Everything up to then is here.',
+};
+
+/** True from the press on Record until the take's file is closed. */
+export const useTakeUnderWay = create<boolean>(() => false);
+
+/** The take that Review should open for. */
+export const useEndedTake = create<{ recordingId: string | null }>(() => ({ recordingId: null }));
+
+function newRecording(remix: Remix): Recording {
+  const id = uuid();
+  const titles = new Set(Array.from(recordings.useRecords.getState().values(), ({ title }) => title));
+  return {
+    id,
+    remixId: remix.id,
+    title: distinctTitle(remix.title, ' take', titles),
+    fileUri: takeUri(id),
+    durationMs: 0,
+    createdAt: new Date().toISOString(),
+    status: 'writing',
+  };
+}
+
+async function recordWhileSpaceLasts(fileUri: string): Promise<TakeEnd> {
+  const { audio, takeFiles } = services();
+  let outOfSpace = false;
+  const watch = setInterval(async () => {
+    outOfSpace ||= (await takeFiles.freeBytes()) < RESERVE_BYTES;
+    if (outOfSpace && audio.state.take !== 'none') audio.stop();
+  }, SPACE_CHECK_MS);
+  const end = await audio.record(fileUri).finally(() => clearInterval(watch));
+  return outOfSpace ? 'storage' : end;
+}
+
+async function recordTake(recording: Recording): Promise<void> {
+  // The record is what the next launch finds the take by, should the app die from here on.
+  void recordings.put(recording.id, recording);
+  const message = await recordWhileSpaceLasts(recording.fileUri).then(
+    (end) => END_MESSAGES[end],
+    (error: Error) => `Recording failed. ${error.message}`,
+  );
+  useTakeUnderWay.setState(false);
+  await sealTake(recording, (hasSound) => {
+    if (hasSound) useEndedTake.setState({ recordingId: recording.id });
+    if (message) showNotice(hasSound ? message : 'Recording stopped before any sound was kept. Try again.');
+  });
+}
+
+async function startTake(): Promise<void> {
+  const { remix } = useOpenRemix.getState();
+  if (!remix || clipsOf(remix).length === 0) return showNotice('Add a loop first, then record.');
+  useTakeUnderWay.setState(true);
+  if ((await services().takeFiles.freeBytes()) < MIN_FREE_BYTES) {
+    useTakeUnderWay.setState(false);
+    return showNotice(NO_SPACE_MESSAGE);
+  }
+  services().device.haptic('record');
+  const recording = newRecording(remix);
+  await whileWriting(recording.id, () => recordTake(recording));
+}
+
+/** Starts a take, or asks the one that runs to end on the next bar. */
+export function pressRecord(): void {
+  const { audio, device } = services();
+  if (!useTakeUnderWay.getState()) return void startTake();
+  if (audio.state.take !== 'recording') return;
+  device.haptic('record');
+  audio.finishTake();
+}

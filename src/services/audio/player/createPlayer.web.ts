@@ -1,0 +1,24 @@
+import { fileAt } from '../../files/opfs';
+import { playerFrom, type Player } from './Player';
+
+export function createPlayer(): Player {
+  // One element for good: Safari lets it play without a fresh tap once it has played after one.
+  const element = new Audio();
+
+  return playerFrom(async (fileUri, fromMs, end) => {
+    URL.revokeObjectURL(element.src);
+    element.src = URL.createObjectURL(await fileAt(fileUri));
+    element.currentTime = fromMs / 1000;
+    // The browser also pauses the element itself: for a call, or when headphones come out.
+    element.onpause = () => end(element.ended ? 'finished' : 'interrupted');
+    element.onerror = () => end('failed');
+    await element.play();
+    return {
+      positionMs: () => element.currentTime * 1000,
+      close() {
+        element.onpause = element.onerror = null;
+        element.pause();
+      },
+    };
+  });
+}

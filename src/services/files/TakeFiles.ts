@@ -1,0 +1,68 @@
+import { BLOCK_FRAMES } from '../audio/flac/format';
+import { flacHeader, HEADER_BYTES } from '../audio/flac/header';
+import { findWholeEnd } from '../audio/flac/wholeFrames';
+import { framesToMs, msToFrames } from '../audio/time/musicalTime';
+import { fileNameFor } from './fileName';
+import type { FileBody, Folder } from './Folder';
+
+/** Written into the file, so that it travels with every copy. */
+export interface TakeCredit {
+  artist: string;
+  line: string;
+}
+
+/** Everything that is done with a take once the output has stopped writing it. */
+export interface TakeFiles extends Pick<Folder, 'size' | 'freeBytes'> {
+  /** For streaming uploads. */
+  body(fileUri: string): Promise<FileBody>;
+  /** Cuts the file to its last whole frame and writes the total, which lets it seek. Gives its length in ms. */
+  seal(fileUri: string, credit: TakeCredit): Promise<number>;
+  /** Levels from 0 to 1, evenly spread over the take. */
+  peaks(fileUri: string, durationMs: number): Promise<number[]>;
+  /** Gives the user a tagged copy, through the share sheet or as a download. */
+  handOver(fileUri: string, title: string, credit: TakeCredit): Promise<void>;
+  remove(fileUri: string): Promise<void>;
+}
+
+export const takeUri = (recordingId: string): string => `takes/${recordingId}.flac`;
+
+const peaksUri = (fileUri: string) => `${fileUri}.peaks`;
+
+const headerFor = (totalFrames: number, { artist, line }: TakeCredit, title?: string) =>
+  flacHeader({ channels: 2, totalFrames, tags: { ...(title && { TITLE: title }), ARTIST: artist, COMMENT: line } });
+
+export function takeFilesIn(folder: Folder): TakeFiles {
+  const wholeEnd = async (fileUri: string) =>
+    findWholeEnd(await folder.size(fileUri), (offset, length) => folder.read(fileUri, offset, offset + length));
+
+  return {
+    size: folder.size,
+    body: folder.body,
+    freeBytes: folder.freeBytes,
+
+    // The title is left out, so that a rename never changes a file that is being played or uploaded.
+    async seal(fileUri, credit) {
+      const { byteLength, totalFrames } = await wholeEnd(fileUri);
+      if (byteLength > HEADER_BYTES) await folder.patch(fileUri, headerFor(totalFrames, credit), byteLength);
+      return framesToMs(totalFrames);
+    },
+
+    async peaks(fileUri, durationMs) {
+      const size = await folder.size(peaksUri(fileUri));
+      const levels = size > 0 ? await folder.read(peaksUri(fileUri), 0, size) : [];
+      // After a crash the two files may end at different blocks. The sound decides.
+      const blocks = Math.ceil(Math.round(msToFrames(durationMs)) / BLOCK_FRAMES);
+      return Array.from({ length: blocks }, (_, block) => (levels[block] ?? 0) / 255);
+    },
+
+    async handOver(fileUri, title, credit) {
+      const { totalFrames } = await wholeEnd(fileUri);
+      const copy = { name: `${fileNameFor(title)}.flac`, type: 'audio/flac' };
+      await folder.handOver(fileUri, headerFor(totalFrames, credit, title), copy);
+    },
+
+    async remove(fileUri) {
+      await Promise.all([folder.remove(fileUri), folder.remove(peaksUri(fileUri))]);
+    },
+  };
+}
