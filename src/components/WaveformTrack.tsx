@@ -23,7 +23,10 @@ export function WaveformTrack({ peaks, travel, height }: Props) {
   const headStyle = useAnimatedStyle(() => ({ transform: [{ translateX: travel.get() * width }] }));
   const shape = { peaks, height, maxBars: Math.round(width / BAR_PITCH) };
   return (
-    <View style={[styles.track, { height }]} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={[styles.track, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <View style={styles.clipped}>
           <Waveform {...shape} color={colors.outline} />

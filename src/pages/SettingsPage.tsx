@@ -1,5 +1,38 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Page } from '@/components/Page';
+import type { StackPageProps } from '@/config/routes';
+import { space, WIDE_WINDOW } from '@/config/theme';
+import { catalogue } from '@/features/catalogue/catalogue';
+import { useOpenRemix } from '@/features/remix/openRemix';
+import { changeSensitivity } from '@/features/remix/changeSensitivity';
+import { BufferSetting } from '@/features/settings/BufferSetting';
+import { Credits } from '@/features/settings/Credits';
+import { MemoryUse } from '@/features/settings/MemoryUse';
+import { SensitivitySetting } from '@/features/settings/SensitivitySetting';
 
-export function SettingsPage() {
-  return <Page title="Settings">{null}</Page>;
+const TWO_COLUMN_WIDTH = 1100;
+
+export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const sensitivity = useOpenRemix((state) => state.remix?.sensitivity);
+  return (
+    <Page title="Settings" onBack={navigation.goBack} maxWidth={wide ? TWO_COLUMN_WIDTH : undefined}>
+      <ScrollView contentContainerStyle={[styles.content, wide && styles.columns]}>
+        <View style={wide && styles.column}>
+          <SensitivitySetting inUse={sensitivity} onChange={changeSensitivity} />
+          <BufferSetting />
+          <MemoryUse />
+        </View>
+        <View style={wide && styles.column}>
+          <Credits pack={catalogue()} />
+        </View>
+      </ScrollView>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.lg },
+  columns: { flexDirection: 'row', gap: space.xl },
+  column: { flex: 1 },
+});

@@ -9,10 +9,11 @@ interface Props {
   recording: Recording;
   /** False where it is the page's only recording. */
   named?: boolean;
+  onPlay?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PlayKey({ recording, named = true, style }: Props) {
+export function PlayKey({ recording, named = true, onPlay, style }: Props) {
   const playing = usePlayback((state) => state.playing && state.recordingId === recording.id);
   const verb = playing ? 'Pause' : 'Play';
   return (
@@ -22,7 +23,10 @@ export function PlayKey({ recording, named = true, style }: Props) {
       kind={playing ? 'primary' : 'key'}
       icon={playing ? Pause : Play}
       label={named ? `${verb} ${recording.title}` : verb}
-      onPress={() => togglePlayback(recording)}
+      onPress={() => {
+        if (!playing) onPlay?.();
+        togglePlayback(recording);
+      }}
       style={style}
     />
   );

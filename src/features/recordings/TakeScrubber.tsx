@@ -50,6 +50,11 @@ export function TakeScrubber({ recording, height }: { recording: Recording; heig
 }
 
 const styles = StyleSheet.create({
-  well: { backgroundColor: colors.well, borderRadius: radius.panel, paddingVertical: space.sm, gap: space.xs },
+  well: {
+    backgroundColor: colors.well,
+    borderRadius: radius.panel,
+    paddingVertical: space.sm,
+    gap: space.xs,
+  },
   times: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.md },
 });

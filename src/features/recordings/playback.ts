@@ -59,7 +59,8 @@ function play({ id, fileUri, title }: Recording, fromMs: number): void {
   player.play(fileUri, fromMs, (end: PlayerEnd) => {
     if (end === 'interrupted') return pausePlayback();
     rewind();
-    if (end === 'failed') showNotice(`“${title}” could not be played. Its file may be missing, or another app has the sound.`);
+    if (end === 'failed')
+      showNotice(`“${title}” could not be played. Its file may be missing, or another app has the sound.`);
   });
   usePlayback.setState({ recordingId: id, playing: true });
   follow();

@@ -7,7 +7,7 @@ import { takeCredit } from './takeCredit';
 /** The file goes first: that frees the room which removing the record may need, and leaves no file unlisted. */
 export async function deleteRecording({ id, fileUri }: Recording): Promise<void> {
   await queueWrite(fileUri, () => services().takeFiles.remove(fileUri));
-  await recordings.remove(id);
+  void recordings.remove(id);
 }
 
 /** Recordings outlive their remix. */
@@ -19,5 +19,7 @@ export async function detachRecordings(remixId: string): Promise<void> {
 export async function handOverRecording({ fileUri, title }: Recording): Promise<void> {
   await services()
     .takeFiles.handOver(fileUri, title, takeCredit())
-    .catch(() => showNotice(`A copy of “${title}” could not be made. Free some storage space and try again.`));
+    .catch(() =>
+      showNotice(`A copy of “${title}” could not be made. Free some storage space and try again.`),
+    );
 }

@@ -29,11 +29,17 @@ export const takeUri = (recordingId: string): string => `takes/${recordingId}.fl
 const peaksUri = (fileUri: string) => `${fileUri}.peaks`;
 
 const headerFor = (totalFrames: number, { artist, line }: TakeCredit, title?: string) =>
-  flacHeader({ channels: 2, totalFrames, tags: { ...(title && { TITLE: title }), ARTIST: artist, COMMENT: line } });
+  flacHeader({
+    channels: 2,
+    totalFrames,
+    tags: { ...(title && { TITLE: title }), ARTIST: artist, COMMENT: line },
+  });
 
 export function takeFilesIn(folder: Folder): TakeFiles {
   const wholeEnd = async (fileUri: string) =>
-    findWholeEnd(await folder.size(fileUri), (offset, length) => folder.read(fileUri, offset, offset + length));
+    findWholeEnd(await folder.size(fileUri), (offset, length) =>
+      folder.read(fileUri, offset, offset + length),
+    );
 
   return {
     size: folder.size,

@@ -27,7 +27,8 @@ async function remove(path: string): Promise<void> {
 
 export const createFolder = (): Folder => ({
   size: (path) => fileAt(path).then((file) => file.size, ifMissing(0)),
-  read: async (path, start, end) => new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
+  read: async (path, start, end) =>
+    new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
   body: fileAt,
   patch,
   async handOver(path, head, { name, type }) {

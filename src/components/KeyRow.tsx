@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/config/theme';
+import { Button } from './Button';
+
+/** Keys that share a line, and take more lines when their words need them. */
+export const KeyRow = ({ children }: { children: ReactNode }) => <View style={styles.row}>{children}</View>;
+
+export const RowKey = (props: Omit<ComponentProps<typeof Button>, 'style'>) => (
+  <Button {...props} style={props.iconOnly ? undefined : styles.key} />
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  key: { flexGrow: 1, paddingHorizontal: space.sm, gap: space.xs + 2 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { LANE_COUNT } from '@/config/limits';
+import { colors, partColors, radius, space, TOUCH_TARGET } from '@/config/theme';
+import { clipBars, songBars } from '@/services/remix/extent';
+import type { Remix } from '@/services/remix/schema';
+import { catalogue } from '../../catalogue/catalogue';
+
+/** Each clip as a stroke, gathered into one path for each colour. An empty lane is a faint line. */
+function strokesOf(remix: Remix, bars: number): Map<string, string> {
+  const paths = new Map<string, string>();
+  const add = (color: string, stroke: string) => paths.set(color, (paths.get(color) ?? '') + stroke);
+  remix.lanes.forEach(({ clips }, lane) => {
+    if (clips.length === 0) add(colors.line, `M0 ${lane + 0.4}h${bars}v.2H0z`);
+    for (const clip of clips) {
+      const part = catalogue().entries.get(clip.loopId)?.loop.partType;
+      add(
+        part ? partColors[part] : colors.outline,
+        `M${clip.startBar} ${lane + 0.12}h${clipBars(clip)}v.76H${clip.startBar}z`,
+      );
+    }
+  });
+  return paths;
+}
+
+/** The arrangement in miniature, which tells remixes apart better than their titles do. */
+export function RemixThumbnail({ remix }: { remix: Remix }) {
+  const bars = Math.max(1, songBars(remix));
+  return (
+    <View style={styles.well}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${bars} ${LANE_COUNT}`}
+        preserveAspectRatio="none"
+      >
+        {Array.from(strokesOf(remix, bars), ([color, path]) => (
+          <Path key={color} d={path} fill={color} />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  well: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    padding: space.xs,
+    borderRadius: radius.key,
+    backgroundColor: colors.well,
+  },
+});
