@@ -24,7 +24,7 @@ export function DockTab({ name, shortName, on, selected, onSelect }: Props) {
         onPress={onSelect}
         style={[styles.tab, selected && styles.selected]}
       >
-        <View style={[styles.lamp, on && styles.lit]} />
+        <View style={[styles.lamp, selected && styles.recessed, on && styles.lit]} />
         <Text
           variant="legend"
           numberOfLines={1}
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.key },
   lamp: { width: 18, height: 4, borderRadius: 1, backgroundColor: colors.keyPressed },
+  recessed: { backgroundColor: colors.well },
   lit: { backgroundColor: colors.accent },
 });

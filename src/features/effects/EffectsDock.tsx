@@ -16,7 +16,7 @@ export interface DockMotion {
 }
 
 /** From this width there is room for every panel at once. */
-const ALL_PANELS_WIDTH = 1180;
+const ALL_PANELS_WIDTH = 1200;
 
 export function EffectsDock({ motion }: { motion: DockMotion | null }) {
   const allPanels = useWindowDimensions().width >= ALL_PANELS_WIDTH;
@@ -39,7 +39,7 @@ export function EffectsDock({ motion }: { motion: DockMotion | null }) {
             <EffectPanel type={type} />
           </View>
         ))}
-        {motion && <View style={[styles.module, styles.broad]}>{motion.panel}</View>}
+        {motion && <View style={[styles.module, styles.motion]}>{motion.panel}</View>}
       </View>
     );
   }
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
   keys: { width: 64, gap: space.xs },
   panel: { flex: 1 },
   module: { flex: 1, paddingLeft: space.md, borderLeftWidth: 1, borderLeftColor: colors.line },
-  broad: { flex: 1.35 },
+  broad: { flex: 1.3 },
+  motion: { minWidth: 276 },
 });

@@ -63,8 +63,8 @@ export function HoldKey() {
 const Legend = ({ ink }: { ink: string }) => (
   <>
     <IterationCw size={22} color={ink} />
-    <Text variant="legend" color={ink}>
-      Hold
+    <Text variant="legend" color={ink} maxFontSizeMultiplier={1.1} style={styles.legend}>
+      {'Hold\nto loop'}
     </Text>
   </>
 );
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.key,
     cursor: 'pointer',
   },
+  legend: { fontSize: 12, lineHeight: 14, textAlign: 'center' },
   raised: { backgroundColor: colors.key, borderBottomWidth: 3, borderBottomColor: colors.lip },
   sunk: { backgroundColor: colors.accent, borderTopWidth: 3, borderTopColor: colors.lip },
 });

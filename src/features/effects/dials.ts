@@ -67,6 +67,7 @@ const filterDials = (filter: 'lowFilter' | 'highFilter') => ({
   resonance: dial(filter, 'resonance', 'Resonance', { ...RESONANCE, log: true }, oneDecimal),
 });
 
+/** Each effect's dials, the one most worth playing first. */
 export const DIALS = {
   delay: {
     wet: dial('delay', 'wet', 'Wet', { min: 0, max: 1 }, percent),

@@ -10,5 +10,13 @@ export const dockStyles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   row: { flexDirection: 'row', gap: space.xs },
+  // Inset, so that a cap at the end of its travel is clear of the system's edge swipe.
+  sliders: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.sm,
+    minHeight: TOUCH_TARGET,
+  },
   key: { paddingHorizontal: space.sm, gap: space.xs },
 });

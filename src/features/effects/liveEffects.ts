@@ -1,4 +1,5 @@
 import { makeMutable } from 'react-native-reanimated';
+import { create } from 'zustand';
 import type { EffectParams } from '@/services/audio/engine/protocol';
 import type { EffectType } from '@/services/remix/schema';
 import { setEffect } from '@/services/remix/settingRules';
@@ -10,8 +11,12 @@ import { heardEffects, type EffectLayer } from './effectLayers';
 // Playing changes values many times a second. They go straight to the engine and to shared values, past React.
 const underFingers = new Map<Dial, number>();
 let looperHeld = false;
-let tilt: EffectLayer = {};
 let sent: EffectParams | undefined;
+
+const useTiltLayer = create<EffectLayer>(() => ({}));
+
+export const useTilted = ({ effect, param }: Dial): boolean =>
+  useTiltLayer((layer) => param in (layer[effect] ?? {}));
 
 /** True while the Looper repeats, by hand or by tilt. */
 export const looperSounding = makeMutable(false);
@@ -25,7 +30,7 @@ function handLayer(): EffectLayer {
 export function sendEffects(): void {
   const { remix } = useOpenRemix.getState();
   if (!remix) return;
-  const effects = heardEffects(remix.effects, tilt, handLayer());
+  const effects = heardEffects(remix.effects, useTiltLayer.getState(), handLayer());
   services().audio.setEffects(effects);
   for (const { read, heard } of ALL_DIALS) {
     if (!sent || read(sent) !== read(effects)) heard.set(read(effects));
@@ -60,6 +65,6 @@ export function holdLooper(held: boolean): void {
 }
 
 export function setTiltLayer(layer: EffectLayer): void {
-  tilt = layer;
+  useTiltLayer.setState(layer, true);
   sendEffects();
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Slider } from '@/components/Slider';
 import { SENSITIVITY } from '@/config/limits';
-import { colors } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import { setSensitivity } from '@/services/remix/settingRules';
 import { dockStyles } from '../effects/dockStyles';
 import { EFFECT_TYPES } from '../effects/effectNames';
@@ -58,9 +58,13 @@ export function MotionPanel() {
         format={times}
         color={on ? colors.accent : colors.outline}
         onChange={(value, gesture) => editRemix(setSensitivity(value), gesture)}
+        style={styles.slider}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, paddingHorizontal: 0 },
+  slider: { marginHorizontal: space.sm },
+});

@@ -4,7 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { colors, space } from '@/config/theme';
+import { space } from '@/config/theme';
 import { setLooping } from '@/services/remix/settingRules';
 import { editRemix, useOpenRemix } from '../remix/openRemix';
 import { useSound } from '../runtime/useSound';
@@ -34,7 +34,6 @@ export function Transport({ recordKey }: { recordKey: ReactNode }) {
         icon={Repeat}
         label="Looping"
         lit={looping}
-        litColor={colors.text}
         onPress={() => editRemix(setLooping(!looping))}
       />
     </View>

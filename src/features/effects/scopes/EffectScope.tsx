@@ -24,10 +24,12 @@ export function EffectScope({ type, color }: { type: EffectType; color: string }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && picture}
+      <View style={styles.rim} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   recess: { flex: 1, borderRadius: radius.key, backgroundColor: colors.well, overflow: 'hidden' },
+  rim: { position: 'absolute', inset: 0, borderRadius: radius.key, borderWidth: 2, borderColor: colors.well },
 });
