@@ -1,0 +1,64 @@
+import { expect, type Page } from '@playwright/test';
+import FFT from 'fft.js';
+import { addLoops, button, play } from './steps';
+
+export const slider = (page: Page, name: string) => page.getByRole('slider', { name, exact: true });
+export const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
+export const dockTab = (page: Page, name: string) => page.getByRole('tab', { name: `${name},` });
+
+export const expectReading = (page: Page, name: string, reading: string | RegExp) =>
+  expect(slider(page, name)).toHaveAttribute('aria-valuetext', reading);
+
+export async function newRemix(page: Page): Promise<void> {
+  await page.goto('/studio');
+  await button(page, 'New remix').tap();
+}
+
+/** Opens the app and plays one loop of the test pack at its own tempo, so that it is untouched. */
+export async function playLoop(page: Page, name: string): Promise<void> {
+  await page.goto('/');
+  await addLoops(page, 'Steady', [name]);
+  await setTempo(page, 120);
+  await play(page);
+}
+
+async function setTempo(page: Page, bpm: number): Promise<void> {
+  await page.getByRole('button', { name: 'Tempo,' }).click();
+  const change = bpm - parseInt((await slider(page, 'Tempo').getAttribute('aria-valuetext'))!);
+  for (let step = 0; step < Math.abs(change); step++) {
+    await slider(page, 'Tempo').press(change > 0 ? 'ArrowRight' : 'ArrowLeft');
+  }
+  await expectReading(page, 'Tempo', `${bpm} BPM`);
+  await page.getByRole('button', { name: 'Close' }).click();
+}
+
+const WINDOW = 4096;
+
+/** The mean power between two frequencies, in decibels from an arbitrary zero. */
+export function bandDb(samples: Int16Array, fromHz: number, toHz: number): number {
+  const fft = new FFT(WINDOW);
+  const spectrum = fft.createComplexArray();
+  const [first, last] = [fromHz, toHz].map((hz) => Math.round((hz * WINDOW) / 48_000));
+  const powers: number[] = [];
+  for (let start = 0; start + WINDOW <= samples.length; start += WINDOW / 2) {
+    const hann = (index: number) => Math.sin((Math.PI * index) / WINDOW) ** 2;
+    fft.realTransform(
+      spectrum,
+      Array.from({ length: WINDOW }, (_, index) => samples[start + index] * hann(index)),
+    );
+    for (let bin = first; bin <= last; bin++)
+      powers.push(spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2);
+  }
+  return 10 * Math.log10(powers.reduce((sum, power) => sum + power) / powers.length);
+}
+
+/** How alike a sound is to itself this much later: 1 for an exact repeat, and near 0 for noise. */
+export function likeness(samples: Int16Array, seconds: number): number {
+  const lag = Math.round(seconds * 48_000);
+  let [product, power] = [0, 0];
+  for (let frame = lag; frame < samples.length; frame++) {
+    product += samples[frame] * samples[frame - lag];
+    power += samples[frame] ** 2;
+  }
+  return product / power;
+}

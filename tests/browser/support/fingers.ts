@@ -1,0 +1,38 @@
+import type { Locator, Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A point halfway down an element, and this share of the way across it. */
+export async function pointOn(element: Locator, across = 0.5): Promise<Point> {
+  const { x, y, width, height } = (await element.boundingBox())!;
+  return { x: x + width * across, y: y + height / 2 };
+}
+
+/** Real touch input. Each call of the result puts one more finger down. */
+export async function fingersOn(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const down = new Set<Point & { id: number }>();
+  let nextId = 0;
+
+  return async function putDown(at: Point) {
+    const finger = { ...at, id: nextId++ };
+    down.add(finger);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [...down] });
+    return {
+      async slideTo(to: Point, steps = 10) {
+        for (let left = steps; left > 0; left--) {
+          finger.x += (to.x - finger.x) / left;
+          finger.y += (to.y - finger.y) / left;
+          await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [...down] });
+        }
+      },
+      async lift() {
+        down.delete(finger);
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [finger] });
+      },
+    };
+  };
+}
