@@ -1,6 +1,6 @@
 // What differs from one publisher's app to the next. The values stand in publisher.json.
 import { z } from 'zod';
-import settings from '../../publisher.json';
+import publisherJson from '../../publisher.json';
 
 /** The scheme of the app's links. Sign-in servers know it, so it is the same for every publisher. */
 export const APP_SCHEME = 'musicremix';
@@ -28,4 +28,16 @@ export function parsePublisher(input: unknown): Publisher {
   return parsed.data;
 }
 
-export const publisher = parsePublisher(settings);
+/** The defaults suit a development build, but a store would refuse them, or bind the app to them for good. */
+export function checkReadyForStores(settings: Publisher): void {
+  const unset = [
+    settings.bundleId.startsWith('example.') && 'bundleId',
+    !settings.contactEmail && 'contactEmail',
+    !settings.privacyPolicyUrl?.startsWith('https:') && 'privacyPolicyUrl',
+    settings.serverUrl?.startsWith('http:') && 'serverUrl',
+  ].filter(Boolean);
+  if (unset.length > 0)
+    throw new Error(`A store build needs your own ${unset.join(', ')} in publisher.json.`);
+}
+
+export const publisher = parsePublisher(publisherJson);

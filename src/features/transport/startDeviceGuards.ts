@@ -1,4 +1,5 @@
 import { showNotice } from '@/components/notices';
+import { saveNow } from '../remix/saved/autosave';
 import { services } from '../runtime/services';
 
 /** Answers what the device does to a playing app: dimming the screen, taking the sound and running out of memory. */
@@ -14,6 +15,7 @@ export function startDeviceGuards(): void {
   });
 
   device.onLowMemory(() => {
+    void saveNow();
     audio.freeMemory();
     showNotice('Memory is low, so playback stopped. Remove some loops, or close other apps.');
   });
