@@ -1,0 +1,94 @@
+// Stored data, made outside the app, for either platform to start with.
+import { BLOCK_FRAMES } from '../../../src/services/audio/flac/format';
+import { encodeFrame } from '../../../src/services/audio/flac/frame';
+import { flacHeader } from '../../../src/services/audio/flac/header';
+
+export const RATE = 48_000;
+
+export interface Stored {
+  /** Text by key. */
+  records?: Record<string, string>;
+  /** Bytes by path in the app's folder. */
+  files?: Record<string, Uint8Array>;
+}
+
+export const together = (...parts: Stored[]): Stored => ({
+  records: Object.assign({}, ...parts.map((part) => part.records)),
+  files: Object.assign({}, ...parts.map((part) => part.files)),
+});
+
+/** Numbers from 0 to 1 that are the same on every run. */
+export function seeded(seed: number): () => number {
+  return () => (seed = (Math.imul(seed, 1_664_525) + 1_013_904_223) >>> 0) / 2 ** 32;
+}
+
+const MOMENT = '2026-03-14T15:09:26.535Z';
+
+export const storedRemix = (id: string, fields = {}): Stored => ({
+  records: {
+    [`remix/${id}`]: JSON.stringify({
+      version: 1,
+      id,
+      title: id,
+      createdAt: MOMENT,
+      updatedAt: MOMENT,
+      ...fields,
+    }),
+  },
+});
+
+export const lastOpen = (remixId: string): Stored => ({
+  records: { 'openRemix/last': JSON.stringify({ version: 1, remixId }) },
+});
+
+export const recordingRecord = (id: string, fields = {}): Stored => ({
+  records: {
+    [`recording/${id}`]: JSON.stringify({
+      version: 1,
+      id,
+      remixId: null,
+      title: id,
+      fileUri: `takes/${id}.flac`,
+      durationMs: 0,
+      createdAt: MOMENT,
+      status: 'saved',
+      ...fields,
+    }),
+  },
+});
+
+/** A tone whose loudness swells and beats, so that each part of it differs from the rest. */
+export const takeSample = (frame: number): number =>
+  Math.round(
+    Math.sin(frame / 17) *
+      (0.6 - 0.4 * Math.cos(frame / 90_000)) *
+      Math.exp(-(frame % 22_500) / 15_000) *
+      28_000,
+  );
+
+/** A take as the output writes it, with the byte at which each frame ends. `sealed` adds the total. */
+export function writtenTake(seconds: number, { sealed = false } = {}) {
+  const totalFrames = Math.round(seconds * RATE);
+  const chunks = [flacHeader({ channels: 2, totalFrames: sealed ? totalFrames : 0 })];
+  const peaks = [];
+  const frameEnds = [];
+  for (let start = 0, bytes = chunks[0].length; start < totalFrames; start += BLOCK_FRAMES) {
+    const frames = Math.min(BLOCK_FRAMES, totalFrames - start);
+    const block = Int32Array.from({ length: BLOCK_FRAMES }, (_, index) => takeSample(start + index));
+    chunks.push(encodeFrame([block, block], frames, start / BLOCK_FRAMES));
+    peaks.push(Math.max(...block) / 128);
+    frameEnds.push({ bytes: (bytes += chunks.at(-1).length), frames: start + frames });
+  }
+  return { sound: new Uint8Array(Buffer.concat(chunks)), peaks: Uint8Array.from(peaks), frameEnds };
+}
+
+export function storedRecording(id: string, seconds: number, fields = {}): Stored {
+  const { sound, peaks } = writtenTake(seconds, { sealed: true });
+  return {
+    ...recordingRecord(id, { durationMs: seconds * 1000, ...fields }),
+    files: { [`takes/${id}.flac`]: sound, [`takes/${id}.flac.peaks`]: peaks },
+  };
+}
+
+/** The length that a FLAC file's header states, in frames. */
+export const statedFrames = (file: Uint8Array): number => Buffer.from(file).readUInt32BE(22);
