@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { colors } from '@/config/theme';
@@ -14,6 +14,17 @@ interface Props {
   height: number;
 }
 
+/** Each bar is the mean of its peaks, scaled to the tallest. The loudest of each would draw a full mix as a block. */
+function contourOf(peaks: readonly number[], maxBars: number): number[] {
+  const bars = Math.min(maxBars, peaks.length);
+  const means = Array.from({ length: bars }, (_, bar) => {
+    const covered = peaks.slice((bar * peaks.length) / bars, ((bar + 1) * peaks.length) / bars);
+    return covered.reduce((sum, peak) => sum + peak, 0) / covered.length;
+  });
+  const tallest = Math.max(...means) || 1;
+  return means.map((mean) => mean / tallest);
+}
+
 /** A waveform as a slider's track, lit up to the slider's place. Only transforms change as that moves. */
 export function WaveformTrack({ peaks, travel, height }: Props) {
   const [width, setWidth] = useState(0);
@@ -21,7 +32,8 @@ export function WaveformTrack({ peaks, travel, height }: Props) {
   const windowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (travel.get() - 1) * width }] }));
   const litStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (1 - travel.get()) * width }] }));
   const headStyle = useAnimatedStyle(() => ({ transform: [{ translateX: travel.get() * width }] }));
-  const shape = { peaks, height, maxBars: Math.round(width / BAR_PITCH) };
+  const contour = useMemo(() => contourOf(peaks, Math.round(width / BAR_PITCH)), [peaks, width]);
+  const shape = { peaks: contour, height, maxBars: contour.length };
   return (
     <View
       style={[styles.track, { height }]}

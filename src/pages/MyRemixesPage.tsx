@@ -56,7 +56,7 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
           <EmptyState
             icon={ListMusic}
             title="No remixes yet"
-            message="Everything that you make and record is kept here."
+            message="What you make and record is kept here."
           >
             <Button kind="primary" icon={Plus} label="New remix" onPress={newRemix} />
           </EmptyState>

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
@@ -14,6 +14,7 @@ import { PlayKey } from './PlayKey';
 import { deleteRecording } from './recordingActions';
 import { recordings, type Recording } from './recordings';
 import { TakeScrubber } from './TakeScrubber';
+import { TakeSources } from './TakeSources';
 
 const WAVEFORM_SHARE_OF_WINDOW = 0.24;
 
@@ -24,8 +25,7 @@ interface Props {
 }
 
 /** However Review is left, the take stays: only Discard deletes it. */
-function keepOnLeaving(id: string): void {
-  pausePlayback();
+function keep(id: string): void {
   const recording = recordings.get(id);
   if (recording?.status !== 'unsaved') return;
   void recordings.change(id, { status: 'saved' });
@@ -39,7 +39,15 @@ export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
 
-  useEffect(() => () => keepOnLeaving(id), [id]);
+  const discarded = useRef(false);
+
+  useEffect(
+    () => () => {
+      pausePlayback();
+      if (!discarded.current) keep(id);
+    },
+    [id],
+  );
   // Stored as it is typed, so that the title too outlives a closed window.
   useEffect(() => {
     if (title !== undefined && title !== recordings.get(id)?.title) void recordings.change(id, { title });
@@ -51,15 +59,16 @@ export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
     onSaved();
   }
 
-  async function discard() {
-    setAsking(false);
-    await deleteRecording(recording);
+  function discard() {
+    discarded.current = true;
     onDiscarded();
+    void deleteRecording(recording);
   }
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.review}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <TakeSources recording={recording} />
         <TakeScrubber recording={recording} height={Math.round(height * WAVEFORM_SHARE_OF_WINDOW)} />
         <PlayKey recording={recording} named={false} style={styles.play} />
         <TextField {...field} onSubmitEditing={save} />

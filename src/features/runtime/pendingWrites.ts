@@ -2,6 +2,8 @@ import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
 
 const RETRY_MS = 2000;
+/** A notice passes, so it comes back for as long as work is unsaved. */
+const REMINDER_MS = 30_000;
 
 export const SAVE_FAILED_MESSAGE =
   'Your latest changes could not be saved. Keep the app open and free some storage space: it will go on trying.';
@@ -13,6 +15,17 @@ const lastInLine = new Map<string, Promise<void>>();
 
 const countFailing = (step: number) => useFailingWrites.setState((count) => count + step);
 
+let reminder: ReturnType<typeof setInterval> | undefined;
+useFailingWrites.subscribe((count, before) => {
+  if (before === 0) {
+    showNotice(SAVE_FAILED_MESSAGE);
+    reminder = setInterval(() => showNotice(SAVE_FAILED_MESSAGE), REMINDER_MS);
+  } else if (count === 0) {
+    clearInterval(reminder);
+    showNotice('Everything is saved again.');
+  }
+});
+
 async function untilWritten(write: () => Promise<void>): Promise<void> {
   const succeeds = () =>
     write().then(
@@ -21,12 +34,10 @@ async function untilWritten(write: () => Promise<void>): Promise<void> {
     );
   if (await succeeds()) return;
 
-  if (useFailingWrites.getState() === 0) showNotice(SAVE_FAILED_MESSAGE);
   countFailing(1);
   do await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
   while (!(await succeeds()));
   countFailing(-1);
-  if (useFailingWrites.getState() === 0) showNotice('Everything is saved again.');
 }
 
 /**

@@ -41,9 +41,16 @@ export function takeFilesIn(folder: Folder): TakeFiles {
       folder.read(fileUri, offset, offset + length),
     );
 
+  /** Gives the take's frames. A phone that was too full to cut a torn end at sealing cuts it now. */
+  async function readyToSend(fileUri: string): Promise<number> {
+    const { byteLength, totalFrames } = await wholeEnd(fileUri);
+    if (byteLength < (await folder.size(fileUri))) await folder.patch(fileUri, new Uint8Array(), byteLength);
+    return totalFrames;
+  }
+
   return {
     size: folder.size,
-    body: folder.body,
+    body: (fileUri) => readyToSend(fileUri).then(() => folder.body(fileUri)),
     freeBytes: folder.freeBytes,
 
     // The title is left out, so that a rename never changes a file that is being played or uploaded.
@@ -62,7 +69,7 @@ export function takeFilesIn(folder: Folder): TakeFiles {
     },
 
     async handOver(fileUri, title, credit) {
-      const { totalFrames } = await wholeEnd(fileUri);
+      const totalFrames = await readyToSend(fileUri);
       const copy = { name: `${fileNameFor(title)}.flac`, type: 'audio/flac' };
       await folder.handOver(fileUri, headerFor(totalFrames, credit, title), copy);
     },

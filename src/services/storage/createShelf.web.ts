@@ -1,29 +1,39 @@
-import { openDB } from 'idb';
+import { openDB, type IDBPDatabase } from 'idb';
 import type { Shelf } from './Shelf';
 
 const DATABASE = 'music-remix';
 const STORE = 'records';
 
+type Schema = { [STORE]: { key: string; value: string } };
+
 /** IndexedDB, because localStorage loses its last seconds when the browser is killed. */
 export function createShelf(): Shelf {
-  const database = openDB<{ [STORE]: { key: string; value: string } }>(DATABASE, 1, {
-    upgrade: (created) => created.createObjectStore(STORE),
-  });
+  let connection: Promise<IDBPDatabase<Schema>> | undefined;
+  // A browser may drop the connection, as on a full disk. The next call then makes a new one.
+  const forget = () => (connection = undefined);
+  const database = () =>
+    (connection ??= openDB<Schema>(DATABASE, 1, {
+      upgrade: (created) => created.createObjectStore(STORE),
+      terminated: forget,
+    }).catch((error: Error) => {
+      forget();
+      throw new Error(`This browser will not let the app keep your work. ${error.message}`);
+    }));
   const otherTabs = new BroadcastChannel(DATABASE);
   let askedToPersist: Promise<boolean> | undefined;
 
   return {
     async entries(prefix) {
-      const { store } = (await database).transaction(STORE);
+      const { store } = (await database()).transaction(STORE);
       const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
       const [keys, texts] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
       return keys.map((key, index) => [key, texts[index]]);
     },
-    get: async (key) => (await (await database).get(STORE, key)) ?? null,
+    get: async (key) => (await (await database()).get(STORE, key)) ?? null,
     async update(key, change) {
       // Some browsers put the question to the user, so it waits until there is something to keep.
       askedToPersist ??= navigator.storage.persist();
-      const { store, done } = (await database).transaction(STORE, 'readwrite', { durability: 'strict' });
+      const { store, done } = (await database()).transaction(STORE, 'readwrite', { durability: 'strict' });
       const write = async () => {
         const before = (await store.get(key)) ?? null;
         const after = change(before);
