@@ -41,6 +41,7 @@ export function pausePlayback(): void {
   cancelAnimationFrame(frameRequest);
   moveTo(services().player.positionMs);
   services().player.stop();
+  services().device.keepAwake(false);
   usePlayback.setState({ playing: false });
 }
 
@@ -51,7 +52,7 @@ function rewind(): void {
 }
 
 function play({ id, fileUri, title }: Recording, fromMs: number): void {
-  const { audio, player } = services();
+  const { audio, device, player } = services();
   if (useTakeUnderWay.getState()) return showNotice('Finish the take that is being recorded first.');
   pausePlayback();
   if (audio.state.transport !== 'stopped') audio.stop();
@@ -62,6 +63,8 @@ function play({ id, fileUri, title }: Recording, fromMs: number): void {
     if (end === 'failed')
       showNotice(`“${title}” could not be played. Its file may be missing, or another app has the sound.`);
   });
+  // A phone that locks its screen stops the sound.
+  device.keepAwake(true);
   usePlayback.setState({ recordingId: id, playing: true });
   follow();
 }

@@ -37,6 +37,10 @@ export const storedRemix = (id: string, fields = {}): Stored => ({
   },
 });
 
+/** A remix of one four-bar loop, at the tempo of the browser tests' pack. */
+export const remixOfTone = (id: string, loopId = 'steady/tone'): Stored =>
+  storedRemix(id, { bpm: 120, lanes: [{ clips: [{ loopId, startBar: 0, repeats: 1, loopBars: 4 }] }] });
+
 export const lastOpen = (remixId: string): Stored => ({
   records: { 'openRemix/last': JSON.stringify({ version: 1, remixId }) },
 });

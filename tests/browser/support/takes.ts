@@ -1,0 +1,52 @@
+import { execFileSync } from 'node:child_process';
+import { expect, type Page } from '@playwright/test';
+import { button } from './steps';
+
+export const review = (page: Page) => page.getByRole('heading', { name: 'Review your take' });
+export const titleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
+export const notice = (page: Page, words: string | RegExp) => page.getByText(words).last();
+
+/** From the Studio. Resolves once the Record key shows this much time or more, and leaves the take running. */
+export async function recordFor(page: Page, seconds: number): Promise<void> {
+  await button(page, 'Record').click();
+  await expect
+    .poll(() => recordedSeconds(page), { timeout: 0, intervals: [100] })
+    .toBeGreaterThanOrEqual(seconds);
+}
+
+export async function recordedSeconds(page: Page): Promise<number> {
+  const [minutes, seconds] = (await button(page, 'Finish recording').innerText()).split(':').map(Number);
+  return minutes * 60 + seconds;
+}
+
+/** From the Studio to Review. */
+export async function makeTake(page: Page, seconds = 1): Promise<void> {
+  await recordFor(page, seconds);
+  await button(page, 'Stop').click();
+  await expect(review(page)).toBeVisible();
+}
+
+/** Call it before the page opens. The element that plays takes is then `takePlayer` in the page. */
+export const watchPlayer = (page: Page) =>
+  page.addInitScript(`{
+    const play = HTMLMediaElement.prototype.play;
+    HTMLMediaElement.prototype.play = function () { return play.call((window.takePlayer = this)); };
+  }`);
+
+/** Waits until the browser has decoded and played on from this place, and gives where it began. */
+export async function hearTake(page: Page, fromS = 0): Promise<number> {
+  const stretch = await page.waitForFunction(`{
+    const played = window.takePlayer?.played;
+    played?.length && played.end(0) > ${fromS} && played.end(0) - played.start(0) > 0.2 && [played.start(0)];
+  }`);
+  return ((await stretch.jsonValue()) as number[])[0];
+}
+
+/** The left channel, by a decoder that is not ours and that stops at the first fault. */
+export function decodeTake(file: Uint8Array): Int16Array {
+  const strict = ['-v', 'error', '-xerror', '-err_detect', 'explode+crccheck'];
+  const args = [...strict, '-i', '-', '-af', 'pan=mono|c0=c0', '-f', 's16le', '-'];
+  return new Int16Array(
+    new Uint8Array(execFileSync('ffmpeg', args, { input: file, maxBuffer: 2 ** 28 })).buffer,
+  );
+}
