@@ -1,4 +1,5 @@
 import { encodeFlac } from '@/services/audio/flac/encodeFlac';
+import { findOnsets } from '@/services/audio/stretch/findOnsets';
 import {
   type Loop,
   type Pack,
@@ -76,7 +77,7 @@ async function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Pr
     frames: left.length,
     channels: channels.length === 1 ? 1 : 2,
     sizeBytes: left.byteLength * channels.length,
-    onsets: packOnsets([]),
+    onsets: packOnsets(findOnsets(left, right)),
     waveform: packWaveform(waveformPeaks(draft)),
   };
 }

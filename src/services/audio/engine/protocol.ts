@@ -1,20 +1,16 @@
 // What a host says to the engine, and what it hears back. All of it is plain data that can cross threads.
 import { LANE_COUNT } from '@/config/limits';
-
-export interface LoopShape {
-  id: string;
-  bars: number;
-  /** Drums are stretched with short grains, pitched parts with long ones. */
-  percussive: boolean;
-  /** Frames where hits begin, ascending. */
-  onsets: readonly number[];
-}
+import type { DelayParams } from '../dsp/Delay';
+import type { FilterParams } from '../dsp/Filter';
+import type { LooperParams } from '../dsp/Looper';
+import type { StretchPlan, StretchSource } from '../stretch/plan';
 
 /** The one copy of a loop. A mono loop has the same array on both sides. */
-export interface LoopAudio extends LoopShape {
-  left: Int16Array;
-  right: Int16Array;
+export interface LoopAudio extends StretchSource {
+  id: string;
 }
+
+export type LoopShape = Omit<LoopAudio, 'left' | 'right'>;
 
 export interface ScoreClip {
   loopId: string;
@@ -38,17 +34,11 @@ export interface Score {
   loopRegion: BarRange | null;
 }
 
-export interface FilterParams {
-  enabled: boolean;
-  cutoffHz: number;
-  resonance: number;
-}
-
 export interface EffectParams {
-  looper: { enabled: boolean; lengthBeats: number; engaged: boolean };
+  looper: LooperParams;
   highFilter: FilterParams;
   lowFilter: FilterParams;
-  delay: { enabled: boolean; timeBeats: number; feedback: number; wet: number };
+  delay: DelayParams;
 }
 
 export type Command =
@@ -56,6 +46,7 @@ export type Command =
   | { type: 'unloadLoop'; loopId: string }
   | { type: 'setScore'; score: Score }
   | { type: 'setEffects'; effects: EffectParams }
+  /** Starts from the bar last sought, or from the region's start if that bar is outside it. */
   | { type: 'play' }
   /** Ends the song and any take at once, with a short fade. */
   | { type: 'stop' }
@@ -68,7 +59,24 @@ export type Command =
   /** Ends the song on the next bar, and the take when the echoes have died. */
   | { type: 'finishTake' };
 
+/** One tempo and key of a loop. */
+export interface Rendition {
+  loopId: string;
+  bpm: number;
+  semitones: number;
+}
+
+/** From the planner to the engine: how to play a rendition, or with no plan, to forget it. */
+export interface SpliceMessage extends Rendition {
+  type: 'splices';
+  plan: StretchPlan | null;
+}
+
 export type EngineEvent =
+  /** Answers every `play` and `startTake`, after all events of the run before. */
+  | { type: 'started' }
+  /** The ring and `Status.takeFrames` now belong to the new take. */
+  | { type: 'takeStarted' }
   /** The song has stopped, whether it was told to or ran out. */
   | { type: 'stopped' }
   /** The take's last frame is in the ring. */
@@ -104,4 +112,17 @@ export interface EngineMemory {
   status: Float64Array;
   /** Interleaved stereo. Frame `n` of a take is at `(n % TAKE_RING_FRAMES) * 2`. */
   takeRing: Int16Array;
+}
+
+export interface Engine {
+  /** Acts on the first block boundary at or after `atFrame`, or with none, on the next. */
+  send(message: Command | SpliceMessage, atFrame?: number): void;
+  /** Fills buffers of any length. Every sample is a 16-bit value divided by 32768. */
+  render(left: Float32Array, right: Float32Array): void;
+}
+
+export interface Planner {
+  send(command: Command): void;
+  /** Plans for a few milliseconds. False when there is nothing left to do until the next command. */
+  work(): boolean;
 }

@@ -1,0 +1,103 @@
+import { CUTOFF_HZ, RESONANCE, SAMPLE_RATE } from '@/config/limits';
+import { BLOCK_FRAMES, clamp, copy, createStereo, type Stereo } from './block';
+import { Ramp } from './Ramp';
+
+export interface FilterParams {
+  enabled: boolean;
+  cutoffHz: number;
+  resonance: number;
+}
+
+/** Coefficients are renewed this often in a sweep, which is too fine to hear as steps. */
+const STRIDE_FRAMES = 32;
+/** The share of the way to a new setting that each stride covers: a time constant of 10 ms. */
+const GLIDE = 1 / 16;
+/** Smaller state is dropped, before it decays into denormal numbers, which are slow. */
+const INAUDIBLE = 1e-9;
+
+const flushed = (state: number) => (state > INAUDIBLE || state < -INAUDIBLE ? state : 0);
+
+/**
+ * A 12 dB an octave state-variable filter with trapezoidal integrators. Its response is a biquad's, but its
+ * state means the same at every cutoff, so it stays stable however fast it is swept.
+ */
+export class Filter {
+  private readonly mix = new Ramp();
+  private readonly dry = createStereo();
+  private targetLogHz = 0;
+  private targetDamping = 1;
+  private logHz = 0;
+  /** 1 / Q. */
+  private damping = 1;
+  private bandLeft = 0;
+  private bandRight = 0;
+  private lowLeft = 0;
+  private lowRight = 0;
+
+  constructor(private readonly passes: 'low' | 'high') {}
+
+  set({ enabled, cutoffHz, resonance }: FilterParams): void {
+    this.mix.moveTo(enabled ? 1 : 0);
+    this.targetLogHz = Math.log(clamp(cutoffHz, CUTOFF_HZ.min, CUTOFF_HZ.max));
+    this.targetDamping = 1 / clamp(resonance, RESONANCE.min, RESONANCE.max);
+  }
+
+  reset(): void {
+    this.mix.settle();
+    this.empty();
+  }
+
+  process(block: Stereo): void {
+    const { mix } = this;
+    mix.advance();
+    if (mix.restsAt(0)) return;
+    if (mix.from === 0) this.empty();
+
+    const switching = !mix.restsAt(1);
+    if (switching) copy(block, this.dry);
+    for (let from = 0; from < BLOCK_FRAMES; from += STRIDE_FRAMES) this.filterStride(block, from);
+    if (switching) mix.blend(this.dry, block);
+
+    this.bandLeft = flushed(this.bandLeft);
+    this.bandRight = flushed(this.bandRight);
+    this.lowLeft = flushed(this.lowLeft);
+    this.lowRight = flushed(this.lowRight);
+  }
+
+  private empty(): void {
+    this.logHz = this.targetLogHz;
+    this.damping = this.targetDamping;
+    this.bandLeft = this.bandRight = this.lowLeft = this.lowRight = 0;
+  }
+
+  private filterStride({ left, right }: Stereo, from: number): void {
+    this.logHz += (this.targetLogHz - this.logHz) * GLIDE;
+    this.damping += (this.targetDamping - this.damping) * GLIDE;
+    const gain = Math.tan((Math.PI * Math.exp(this.logHz)) / SAMPLE_RATE);
+    const feedback = this.damping + gain;
+    const scale = 1 / (1 + gain * feedback);
+    const passesHigh = this.passes === 'high';
+
+    let { bandLeft, bandRight, lowLeft, lowRight } = this;
+    for (let i = from, to = from + STRIDE_FRAMES; i < to; i++) {
+      // Each integrator gives its state plus half a step, and keeps its state plus a whole one.
+      let high = (left[i] - feedback * bandLeft - lowLeft) * scale;
+      let band = bandLeft + gain * high;
+      let low = lowLeft + gain * band;
+      bandLeft = band + band - bandLeft;
+      lowLeft = low + low - lowLeft;
+      left[i] = passesHigh ? high : low;
+
+      high = (right[i] - feedback * bandRight - lowRight) * scale;
+      band = bandRight + gain * high;
+      low = lowRight + gain * band;
+      bandRight = band + band - bandRight;
+      lowRight = low + low - lowRight;
+      right[i] = passesHigh ? high : low;
+    }
+    this.bandLeft = bandLeft;
+    this.bandRight = bandRight;
+    this.lowLeft = lowLeft;
+    this.lowRight = lowRight;
+  }
+}

@@ -1,0 +1,75 @@
+import { BLOCK_FRAMES, copy, createStereo, FULL_SCALE, silence, type Stereo } from './block';
+
+/** Just under -1 dBFS, in 16-bit steps. */
+export const CEILING = 29200;
+
+/** The limiter hears this far ahead, and so delays the sound by as much. */
+export const LOOK_AHEAD_FRAMES = BLOCK_FRAMES;
+
+/** 32 ms: longer than half a cycle of the deepest bass, so the gain does not ride on its wave. */
+const HOLD_BLOCKS = 12;
+/** The share of the way back that each block covers: a time constant of 130 ms. */
+const RELEASE = 0.02;
+/** Nearer than this the gain snaps back, so that quiet sound passes bit for bit. */
+const RELEASED = 1e-4;
+
+/** Truncating a positive number rounds it, in a fraction of the time that Math.round takes on Hermes. */
+const ROUNDING_OFFSET = FULL_SCALE + 0.5;
+
+function peakOf(samples: Float64Array): number {
+  let high = 0;
+  let low = 0;
+  for (let i = 0; i < BLOCK_FRAMES; i++) {
+    const sample = samples[i];
+    if (sample > high) high = sample;
+    else if (sample < low) low = sample;
+  }
+  return Math.max(high, -low);
+}
+
+/**
+ * A look-ahead peak limiter, which also rounds the mix to 16 bits. The gain runs in a straight line across each
+ * block, between two values that are both low enough for that block's peak, so nothing can overshoot.
+ */
+export class Limiter {
+  /** The peak of the latest block, before limiting. */
+  inputPeak = 0;
+  private readonly waiting = createStereo();
+  private readonly recentPeaks = new Float64Array(HOLD_BLOCKS);
+  private newest = 0;
+  private gain = 1;
+
+  reset(): void {
+    silence(this.waiting);
+    this.recentPeaks.fill(0);
+    this.gain = 1;
+  }
+
+  /** Takes `block` in, and writes the block before it to `output`, where full scale is 1. */
+  process(block: Stereo, output: Stereo<Float32Array>): void {
+    this.inputPeak = Math.max(peakOf(block.left), peakOf(block.right));
+    const loudest = this.loudestRecentPeak();
+    const allowed = loudest > CEILING ? CEILING / loudest : 1;
+    const room = allowed - this.gain;
+    const nextGain = room < RELEASED ? allowed : this.gain + room * RELEASE;
+
+    const { left, right } = this.waiting;
+    const { left: outputLeft, right: outputRight } = output;
+    const step = (nextGain - this.gain) / BLOCK_FRAMES;
+    for (let i = 0, gain = this.gain; i < BLOCK_FRAMES; i++, gain += step) {
+      outputLeft[i] = ((left[i] * gain + ROUNDING_OFFSET) | 0) / FULL_SCALE - 1;
+      outputRight[i] = ((right[i] * gain + ROUNDING_OFFSET) | 0) / FULL_SCALE - 1;
+    }
+    this.gain = nextGain;
+    copy(block, this.waiting);
+  }
+
+  private loudestRecentPeak(): number {
+    const { recentPeaks } = this;
+    this.newest = (this.newest + 1) % HOLD_BLOCKS;
+    recentPeaks[this.newest] = this.inputPeak;
+    let loudest = 0;
+    for (let i = 0; i < HOLD_BLOCKS; i++) if (recentPeaks[i] > loudest) loudest = recentPeaks[i];
+    return loudest;
+  }
+}

@@ -1,0 +1,93 @@
+import type { BarGrid } from '../time/BarGrid';
+import { BLOCK_FRAMES, clamp, copy, createStereo, FADE_FRAMES, silence, type Stereo } from './block';
+import { Ramp } from './Ramp';
+import { createRing, readRing, RING_FRAMES, RING_MASK } from './ring';
+
+export interface LooperParams {
+  enabled: boolean;
+  lengthBeats: number;
+  engaged: boolean;
+}
+
+/**
+ * A beat repeater. Engaging it freezes the sound from the last grid line on, and a read head returns there at
+ * each later line. Each return is crossfaded just before the line, so the slice's attack repeats whole.
+ */
+export class Looper {
+  private readonly history = createRing();
+  private readonly slice = createRing();
+  private readonly live = createStereo();
+  private readonly returned = createStereo();
+  private readonly mix = new Ramp();
+  private held = false;
+  private interrupted = false;
+  private lengthBeats = 1;
+  private sliceFrame = 0;
+  /** How far the read head is behind the live sound. */
+  private lagFrames = 0;
+  /** The grid line on which the head next returns to the slice's start. */
+  private returnFrame = 0;
+
+  set({ enabled, engaged, lengthBeats }: LooperParams): void {
+    this.held = enabled && engaged;
+    this.lengthBeats = lengthBeats;
+  }
+
+  reset(): void {
+    this.mix.jumpTo(0);
+    this.interrupted = false;
+    silence(this.history);
+  }
+
+  /** Lets go of the slice. If the looper is still held, it then catches a new one. */
+  interrupt(): void {
+    this.interrupted = true;
+  }
+
+  process(block: Stereo, frame: number, grid: BarGrid): void {
+    const { mix } = this;
+    copy(block, this.history, frame & RING_MASK);
+    mix.moveTo(this.held && !this.interrupted ? 1 : 0);
+    mix.advance();
+    if (mix.to === 0) this.interrupted = false;
+    if (mix.restsAt(0)) return;
+
+    if (mix.from === 0) this.catchSlice(frame, grid);
+    // The slice goes on filling until its ring is full, so a longer length can be chosen while it repeats.
+    else if (frame + BLOCK_FRAMES <= this.sliceFrame - FADE_FRAMES + RING_FRAMES) {
+      copy(block, this.slice, frame & RING_MASK);
+    }
+
+    const switching = !mix.restsAt(1);
+    if (switching) copy(block, this.live);
+    this.repeat(block, frame, grid);
+    if (switching) mix.blend(this.live, block);
+  }
+
+  private catchSlice(frame: number, grid: BarGrid): void {
+    copy(this.history, this.slice);
+    // A line that is too near to fade towards counts as passed.
+    this.sliceFrame = grid.lineBefore(frame + FADE_FRAMES, this.lengthBeats);
+    this.returnFrame = this.sliceFrame;
+    this.lagFrames = 0;
+  }
+
+  private repeat(block: Stereo, frame: number, grid: BarGrid): void {
+    const returning = frame > this.returnFrame - FADE_FRAMES && frame < this.returnFrame;
+    if (!returning) this.returnFrame = grid.lineBefore(frame + FADE_FRAMES, this.lengthBeats, 1);
+    readRing(this.slice, frame - this.lagFrames, block);
+
+    const fadeStart = this.returnFrame - FADE_FRAMES;
+    if (frame + BLOCK_FRAMES <= fadeStart) return;
+    const { left, right } = block;
+    const { returned } = this;
+    const nextLagFrames = this.returnFrame - this.sliceFrame;
+    readRing(this.slice, frame - nextLagFrames, returned);
+    for (let i = 0; i < BLOCK_FRAMES; i++) {
+      const share = clamp((frame + i - fadeStart) / FADE_FRAMES, 0, 1);
+      left[i] += (returned.left[i] - left[i]) * share;
+      right[i] += (returned.right[i] - right[i]) * share;
+    }
+    if (frame + BLOCK_FRAMES >= this.returnFrame) this.lagFrames = nextLagFrames;
+  }
+}

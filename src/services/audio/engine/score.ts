@@ -1,0 +1,31 @@
+import { BPM } from '@/config/limits';
+import type { Score, ScoreClip } from './protocol';
+
+export const EMPTY_SCORE: Score = { bpm: BPM.default, lanes: [], loopRegion: null };
+
+// The audio thread calls these, so they use plain loops: a callback would allocate.
+
+export function clipAt({ lanes }: Score, lane: number, bar: number): ScoreClip | null {
+  if (lane >= lanes.length) return null;
+  const { clips } = lanes[lane];
+  for (let i = 0; i < clips.length; i++) {
+    if (clips[i].startBar <= bar && bar < clips[i].startBar + clips[i].bars) return clips[i];
+  }
+  return null;
+}
+
+export function endBarOf({ lanes }: Score): number {
+  let endBar = 0;
+  for (let lane = 0; lane < lanes.length; lane++) {
+    const { clips } = lanes[lane];
+    for (let i = 0; i < clips.length; i++) endBar = Math.max(endBar, clips[i].startBar + clips[i].bars);
+  }
+  return endBar;
+}
+
+/** Where play begins when it is cued at `bar`: there, unless that is outside what would be played. */
+export function startBarOf(score: Score, bar: number): number {
+  const { loopRegion } = score;
+  if (!loopRegion) return bar < endBarOf(score) ? bar : 0;
+  return bar >= loopRegion.startBar && bar < loopRegion.endBar ? bar : loopRegion.startBar;
+}

@@ -1,0 +1,131 @@
+import type { Stereo } from '../dsp/block';
+import { addResampledStrand } from '../dsp/resampler';
+import { addStrand, type Strand } from '../dsp/strand';
+import type { StretchPlan, StretchSource } from './plan';
+
+/** A resampled pass can begin between frames, which keeps high notes in phase from one pass to the next. */
+const STEPS_PER_FRAME = 1024;
+/** A hit that began this recently is still at its attack. */
+const ATTACK_FRAMES = 48;
+
+/** The frames of a buffer to add to, and the gains at both ends. `frame` is the engine's frame at index 0. */
+export interface Span {
+  frame: number;
+  from: number;
+  to: number;
+  fromGain: number;
+  toGain: number;
+}
+
+function grainAt(starts: number[], time: number): number {
+  let low = 0;
+  for (let high = starts.length; high - low > 1;) {
+    const middle = (low + high) >> 1;
+    if (starts[middle] <= time) low = middle;
+    else high = middle;
+  }
+  return low;
+}
+
+/** A crossfade's rising gain: two straight lines, which meet halfway at `midGain`. */
+const risingGain = (progress: number, midGain: number) =>
+  progress < 0.5 ? 2 * progress * midGain : 1 - 2 * (1 - progress) * (1 - midGain);
+
+/**
+ * Plays a loop by its plan. It keeps no playhead: each sample follows from its frame number alone, so a start in
+ * mid-loop gives exactly what playing up to there would have.
+ */
+export class Voice {
+  loop: StretchSource | null = null;
+  plan: StretchPlan | null = null;
+  private passStart = 0;
+  private passFrames = 1;
+  private readonly strand: Strand = { from: 0, to: 0, position: 0, rate: 1, gain: 0, gainStep: 0 };
+
+  /** Lays one pass between two exact frames. Frames outside it get the passes before and after. */
+  place(loop: StretchSource, plan: StretchPlan, start: number, end: number): void {
+    const steps = plan.rate === 1 ? 1 : STEPS_PER_FRAME;
+    this.loop = loop;
+    this.plan = plan;
+    this.passStart = Math.round(start * steps) / steps;
+    this.passFrames = Math.round(end * steps) / steps - this.passStart;
+  }
+
+  clear(): void {
+    this.loop = this.plan = null;
+  }
+
+  /** From 0 to 1 through the pass. */
+  progressAt(frame: number): number {
+    return this.timeAt(frame) / this.passFrames;
+  }
+
+  /** 0 while a hit is at its attack, and Infinity for a loop with no hits. */
+  framesToHit(frame: number): number {
+    if (!this.loop) return Infinity;
+    const { onsets, left } = this.loop;
+    const stretch = this.passFrames / left.length;
+    const since = this.timeAt(frame - ATTACK_FRAMES);
+    let nearest = Infinity;
+    for (let i = 0; i < onsets.length; i++) {
+      nearest = Math.min(nearest, (onsets[i] * stretch - since + this.passFrames) % this.passFrames);
+    }
+    return Math.max(0, Math.floor(nearest - ATTACK_FRAMES));
+  }
+
+  addTo(buffer: Stereo, span: Span): void {
+    const { plan, strand } = this;
+    if (!plan) return;
+    const { starts } = plan;
+    const gainStep = (span.toGain - span.fromGain) / (span.to - span.from);
+
+    // Each turn plays up to the next corner of the crossfades' gains.
+    for (strand.from = span.from; strand.from < span.to; strand.from = strand.to) {
+      const time = this.timeAt(span.frame + strand.from);
+      const grain = grainAt(starts, time);
+      const fadeFrames = plan.fadeFrames[grain];
+      const age = time - starts[grain];
+      const fading = age < fadeFrames;
+      const grainEnd = grain + 1 < starts.length ? starts[grain + 1] : Infinity;
+      const corner = fading ? starts[grain] + (age < fadeFrames / 2 ? fadeFrames / 2 : fadeFrames) : grainEnd;
+      const frames = Math.min(span.to - strand.from, Math.ceil(Math.min(corner, this.passFrames) - time));
+      strand.to = strand.from + frames;
+
+      const first = span.fromGain + (strand.from - span.from) * gainStep;
+      const last = first + (frames - 1) * gainStep;
+      if (!fading) {
+        this.addGrain(buffer, grain, time, first, last);
+        continue;
+      }
+      const midGain = plan.midGains[grain];
+      const from = age / fadeFrames;
+      const to = (age + frames - 1) / fadeFrames;
+      this.addGrain(buffer, grain, time, first * risingGain(from, midGain), last * risingGain(to, midGain));
+      this.addGrain(
+        buffer,
+        grain - 1,
+        time,
+        first * risingGain(1 - from, midGain),
+        last * risingGain(1 - to, midGain),
+      );
+    }
+  }
+
+  private timeAt(frame: number): number {
+    const time = frame - this.passStart;
+    return time - Math.floor(time / this.passFrames) * this.passFrames;
+  }
+
+  private addGrain(buffer: Stereo, grain: number, time: number, firstGain: number, lastGain: number): void {
+    const { loop, plan, strand } = this;
+    if (!loop || !plan) return;
+    const { rate, offsets } = plan;
+    const offset = grain === offsets.length - 1 ? loop.left.length - this.passFrames * rate : offsets[grain];
+    strand.position = offset + time * rate;
+    strand.rate = rate;
+    strand.gain = firstGain;
+    strand.gainStep = (lastGain - firstGain) / Math.max(1, strand.to - strand.from - 1);
+    if (rate === 1) addStrand(loop, strand, buffer);
+    else addResampledStrand(loop, strand, buffer);
+  }
+}

@@ -1,0 +1,78 @@
+import { msToFrames } from '../time/musicalTime';
+
+/** Energy is summed in cells of this length, which is also how finely a hit is placed. */
+const CELL_FRAMES = 4;
+const cells = (ms: number) => Math.round(msToFrames(ms) / CELL_FRAMES);
+
+const ATTACK_CELLS = cells(3);
+const LEAD_IN_CELLS = cells(10);
+/** A cycle of the lowest bass. Its waveform may have an edge in each cycle, and those edges are not hits. */
+const BASS_CYCLE_CELLS = cells(32);
+const MIN_GAP_CELLS = cells(15);
+
+/** Tilts the spectrum towards the treble, where attacks stand out from the notes ringing under them. */
+const EMPHASIS = 0.95;
+/** Energy this far under the loop's loudest attack counts as silence. */
+const FLOOR = 5e-4;
+/** A hit has this many times the energy of its lead-in... */
+const MIN_RISE = 3;
+/** ...and this many times the most that the last bass cycle held. */
+const MIN_NOVELTY = 1.5;
+
+function trebleEnergy(channels: Int16Array[]): Float64Array {
+  const frames = channels[0].length;
+  const energy = new Float64Array(Math.ceil(frames / CELL_FRAMES));
+  for (const samples of channels) {
+    for (let frame = 0, previous = samples[frames - 1]; frame < frames; previous = samples[frame++]) {
+      const treble = samples[frame] - EMPHASIS * previous;
+      energy[Math.floor(frame / CELL_FRAMES)] += treble * treble;
+    }
+  }
+  return energy;
+}
+
+/** A loop is a circle, so its end is the lead-in to its start. */
+const around = (values: Float64Array, index: number) =>
+  values[((index % values.length) + values.length) % values.length];
+
+/** For each cell, the mean of `length` cells that begin `offset` after it. */
+function movingMean(values: Float64Array, offset: number, length: number): Float64Array {
+  let sum = 0;
+  for (let i = 0; i < length; i++) sum += around(values, offset + i);
+  return values.map((_, cell) => {
+    const mean = Math.max(0, sum) / length;
+    sum += around(values, cell + offset + length) - around(values, cell + offset);
+    return mean;
+  });
+}
+
+function largest(values: Float64Array, from: number, to: number): number {
+  let most = 0;
+  for (let i = from; i < to; i++) most = Math.max(most, around(values, i));
+  return most;
+}
+
+/** The frames where hits begin, ascending: the places where treble energy rises most steeply. */
+export function findOnsets(left: Int16Array, right: Int16Array): number[] {
+  if (left.length === 0) return [];
+  const energy = trebleEnergy([left, right]);
+  const attack = movingMean(energy, 0, ATTACK_CELLS);
+  const leadIn = movingMean(energy, -LEAD_IN_CELLS, LEAD_IN_CELLS);
+  const floor = largest(attack, 0, attack.length) * FLOOR + 1;
+  const rise = attack.map((level, cell) => (level + floor) / (leadIn[cell] + floor));
+
+  const isSteepest = (cell: number) =>
+    rise[cell] >= around(rise, cell - 1) &&
+    rise[cell] > around(rise, cell + 1) &&
+    rise[cell] >= largest(rise, cell - MIN_GAP_CELLS, cell) &&
+    rise[cell] > largest(rise, cell + 1, cell + MIN_GAP_CELLS);
+  const isNovel = (cell: number) =>
+    largest(attack, cell, cell + LEAD_IN_CELLS) >
+    MIN_NOVELTY * largest(attack, cell - BASS_CYCLE_CELLS, cell - ATTACK_CELLS);
+
+  const onsets: number[] = [];
+  for (let cell = 0; cell < rise.length; cell++) {
+    if (rise[cell] >= MIN_RISE && isSteepest(cell) && isNovel(cell)) onsets.push(cell * CELL_FRAMES);
+  }
+  return onsets;
+}

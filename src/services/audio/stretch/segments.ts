@@ -1,0 +1,42 @@
+import { msToFrames } from '../time/musicalTime';
+import type { StretchSource } from './plan';
+
+/** The part of a loop from one hit to the next, and the frames of the stretched pass that it must fill. */
+export interface Segment {
+  sourceStart: number;
+  sourceEnd: number;
+  start: number;
+  end: number;
+}
+
+/** Hits nearer than this to the loop's start, or to each other, move as one. */
+const SHORTEST_FRAMES = msToFrames(2);
+/** A hit this near to the seam belongs to the downbeat. */
+const DOWNBEAT_FRAMES = msToFrames(10);
+
+export function opensWithHit({ onsets, left }: StretchSource): boolean {
+  if (onsets.length === 0) return false;
+  return onsets[0] < DOWNBEAT_FRAMES || onsets[onsets.length - 1] > left.length - DOWNBEAT_FRAMES;
+}
+
+/** Cuts a loop at its hits, and gives each the place that it has on the new grid. */
+export function segmentsOf(loop: StretchSource, passFrames: number, rate: number): Segment[] {
+  const loopFrames = loop.left.length;
+  const segments: Segment[] = [];
+  let sourceStart = 0;
+  let start = 0;
+  for (const onset of loop.onsets) {
+    const framesLeft = loopFrames - onset;
+    // The attack of an early downbeat runs across the seam, so it must not be stretched.
+    const end = Math.round(
+      framesLeft < DOWNBEAT_FRAMES ? passFrames - framesLeft / rate : (onset * passFrames) / loopFrames,
+    );
+    const shortest = Math.min(onset - sourceStart, framesLeft, 2 * (end - start));
+    if (shortest < SHORTEST_FRAMES) continue;
+    segments.push({ sourceStart, sourceEnd: onset, start, end });
+    sourceStart = onset;
+    start = end;
+  }
+  segments.push({ sourceStart, sourceEnd: loopFrames, start, end: passFrames });
+  return segments;
+}

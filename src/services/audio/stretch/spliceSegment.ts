@@ -1,0 +1,120 @@
+import { clamp } from '../dsp/block';
+import { bestMatch, likeness, phaseCorrection } from './matching';
+import { EQUAL_GAIN, EQUAL_POWER, type Splice, type StretchSource } from './plan';
+import type { Segment } from './segments';
+
+/** Lengths in frames. Each shrinks to fit a short segment. */
+export interface Grains {
+  /** The start of a hit, which is played once and whole. */
+  attack: number;
+  /** The size of jump to aim at. */
+  jump: number;
+  /** How far to either side of that the search goes. */
+  reach: number;
+  /** How much sound the search compares. */
+  window: number;
+  fade: number;
+  /** The fade that ends on the next hit. */
+  closingFade: number;
+}
+
+const DRUMS: Grains = { attack: 2400, jump: 1024, reach: 448, window: 512, fade: 384, closingFade: 256 };
+const PITCHED: Grains = { attack: 1440, jump: 1536, reach: 768, window: 1024, fade: 640, closingFade: 512 };
+
+export const grainsFor = (loop: StretchSource): Grains => (loop.percussive ? DRUMS : PITCHED);
+
+/** The most of a segment that counts as its attack. */
+const ATTACK_SHARE = 0.4;
+/** The most of the rest that one grain may play when sound is repeated, so that it has room to jump back. */
+const GRAIN_SHARE = 0.55;
+const ALIKE = 0.5;
+
+/** The crossfade that keeps the level from `previous` into a grain at `offset`. */
+export function spliceInto(
+  loop: StretchSource,
+  rate: number,
+  previous: Splice,
+  { start, offset, fadeFrames }: Omit<Splice, 'midGain'>,
+): Splice {
+  const leaving = Math.round(previous.offset + start * rate);
+  const entering = leaving + Math.round(offset - previous.offset);
+  const alike = likeness(loop, leaving, entering, fadeFrames * rate) > ALIKE;
+  return { start, offset, fadeFrames, midGain: alike ? EQUAL_GAIN : EQUAL_POWER };
+}
+
+/** Spreads the jumps that a segment needs evenly over what follows its attack. */
+function layOut(segment: Segment, rate: number, grains: Grains) {
+  const sourceFrames = segment.sourceEnd - segment.sourceStart;
+  const playedFrames = (segment.end - segment.start) * rate;
+  const attack = Math.min(grains.attack, Math.min(sourceFrames, playedFrames) * ATTACK_SHARE);
+  const surplus = sourceFrames - playedFrames;
+
+  let jumps: number;
+  let jumpFrames: number;
+  if (surplus > -1) {
+    // Sound is skipped. The splice onto the next hit takes a share, as it may cut a tail short.
+    jumps = Math.floor(Math.max(0, surplus) / grains.jump);
+    jumpFrames = surplus / (jumps + 1);
+  } else {
+    // Sound is repeated, and all of it before the last grain, which must not run into the next hit.
+    const fewestGrains = Math.ceil((playedFrames - attack) / ((sourceFrames - attack) * GRAIN_SHARE));
+    jumps = Math.max(Math.ceil(-surplus / grains.jump), fewestGrains - 1);
+    jumpFrames = surplus / jumps;
+  }
+  const bodyStart = segment.start + attack / rate;
+  const grainFrames = (segment.end - bodyStart) / (jumps + 1);
+  return {
+    jumps,
+    jumpFrames,
+    bodyStart,
+    grainFrames,
+    earliestSource: Math.ceil(segment.sourceStart + attack),
+  };
+}
+
+/**
+ * Waveform-similarity overlap-add between two hits: each jump lands where the sound is most like what it
+ * replaces. No grain replays the first hit's attack or reaches the second. Appends to `splices`, ending with the
+ * splice onto the second hit, and yields after each search.
+ */
+export function* spliceSegment(
+  loop: StretchSource,
+  segment: Segment,
+  rate: number,
+  splices: Splice[],
+): Generator<void, void> {
+  const grains = grainsFor(loop);
+  const { jumps, jumpFrames, bodyStart, grainFrames, earliestSource } = layOut(segment, rate, grains);
+  const fitted = (frames: number) => Math.min(frames, Math.floor(grainFrames / 2));
+  const fadeFrames = fitted(grains.fade);
+  let previous = splices[splices.length - 1];
+  const firstOffset = previous.offset;
+
+  for (let jump = 1; jump <= jumps; jump++) {
+    const start = Math.floor(bodyStart + jump * grainFrames);
+    const playedFrames = (grainFrames + 1 + (jump < jumps ? fadeFrames : 0)) * rate;
+    const latestSource = Math.floor(segment.sourceEnd - playedFrames);
+    const aim = Math.round(firstOffset + jump * jumpFrames + start * rate);
+    const highest = Math.min(latestSource, Math.max(aim + grains.reach, earliestSource + 2 * grains.reach));
+    const lowest = clamp(highest - 2 * grains.reach, Math.min(earliestSource, highest), highest);
+
+    const leaving = Math.round(previous.offset + start * rate);
+    if (leaving >= lowest && leaving <= highest) continue;
+    const windowFrames = Math.min(grains.window, segment.sourceEnd - Math.max(leaving, highest));
+    const match = bestMatch(loop, leaving, lowest, highest, windowFrames);
+    const fraction = rate === 1 ? 0 : phaseCorrection(loop, leaving, match, windowFrames);
+    const offset = previous.offset + match - leaving + fraction;
+    previous = spliceInto(loop, rate, previous, { start, offset, fadeFrames });
+    splices.push(previous);
+    yield;
+  }
+
+  const closingFrames = fitted(grains.closingFade);
+  splices.push(
+    spliceInto(loop, rate, previous, {
+      start: Math.floor(segment.end) - closingFrames,
+      offset: segment.sourceEnd - segment.end * rate,
+      fadeFrames: closingFrames,
+    }),
+  );
+}
