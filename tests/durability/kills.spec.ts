@@ -1,0 +1,83 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { expect, type Page } from '@playwright/test';
+import { slider } from '../browser/support/deck';
+import { soundCardOf, tapSoundCard } from '../browser/support/soundCard';
+import { button, openTab, saveTake } from '../browser/support/steps';
+import { decodeTake, recordFor, review } from '../browser/support/takes';
+import { seedBrowser, storedFile, storedFileNames, storedOfKind } from './support/browserStore';
+import { test } from './support/durabilityTest';
+import { lastOpen, RATE, remixOfTone, seeded, statedFrames, together } from './support/samples';
+
+const KILLS = 20;
+
+const tempoKey = (page: Page) => page.getByRole('button', { name: 'Tempo,' });
+const numberIn = (text: string | null) => Number(/\d+/.exec(text!)![0]);
+
+/** Steps the tempo with no pause, always to a new value. Gives each value, from the first, with when it showed. */
+async function editNonstop(page: Page, forMs: number) {
+  await tempoKey(page).click();
+  const shown = async () => numberIn(await slider(page, 'Tempo').getAttribute('aria-valuetext'));
+  const edits = [{ bpm: await shown(), at: 0 }];
+  const key = edits[0].bpm < 125 ? 'ArrowRight' : 'ArrowLeft';
+  for (const end = Date.now() + forMs; Date.now() < end; await pause(100)) {
+    await slider(page, 'Tempo').press(key);
+    edits.push({ bpm: await shown(), at: Date.now() });
+  }
+  return edits;
+}
+
+test(`killed at ${KILLS} seeded moments, the app loses at most 1 s of edits or 2 s of a take`, async ({
+  launch,
+}) => {
+  test.slow();
+  const random = seeded(6);
+  const savedTakes = new Map<string, Buffer>();
+  let browser = await launch();
+  await seedBrowser(browser.page, together(remixOfTone('Tune'), lastOpen('Tune')));
+  await tapSoundCard(browser.page);
+  await browser.page.goto('/studio');
+
+  for (let kill = 0; kill < KILLS; kill++) {
+    const recording = kill % 2 === 1;
+    // The first is the longest: five seconds of edits that never pause.
+    const busyMs = kill === 0 ? 5000 : 200 + random() * 2300;
+    if (recording) await recordFor(browser.page, 1);
+    const edits = await editNonstop(browser.page, busyMs);
+    const heard = recording ? await soundCardOf(browser.page).since(0) : new Int16Array();
+    const killedAt = Date.now();
+    await browser.kill();
+
+    browser = await launch();
+    const { page } = browser;
+    await tapSoundCard(page);
+    await page.goto('/studio');
+
+    if (recording) {
+      await expect(review(page)).toBeVisible();
+      await saveTake(page, `Kill ${kill}`);
+      const stored = async () =>
+        (await storedOfKind(page, 'recording')).find(({ title }) => title === `Kill ${kill}`);
+      await expect.poll(stored).toMatchObject({ status: 'saved' });
+      const file = await storedFile(page, (await stored()).fileUri);
+      const samples = decodeTake(file);
+      expect(statedFrames(file)).toBe(samples.length);
+      const sounded = heard.length - heard.findIndex((sample) => sample !== 0);
+      expect(sounded - samples.length, `frames lost in kill ${kill}`).toBeLessThan(2 * RATE);
+      savedTakes.set((await stored()).fileUri, file);
+      await openTab(page, 'Studio');
+    }
+
+    const allowed = edits.slice(edits.findLastIndex(({ at }) => at < killedAt - 1000)).map(({ bpm }) => bpm);
+    expect(allowed, `tempo after kill ${kill}`).toContain(
+      numberIn(await tempoKey(page).getAttribute('aria-label')),
+    );
+    expect(await storedOfKind(page, 'recording')).toHaveLength(savedTakes.size);
+  }
+
+  const { page } = browser;
+  for (const [fileUri, file] of savedTakes) expect((await storedFile(page, fileUri)).equals(file)).toBe(true);
+  expect(await storedFileNames(page)).toHaveLength(2 * savedTakes.size);
+  await openTab(page, 'My Remixes');
+  await expect(button(page, 'Open Tune')).toBeVisible();
+  expect(await storedOfKind(page, 'remix')).toHaveLength(1);
+});
