@@ -9,7 +9,13 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: true,
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: launchOptions(),
+    actionTimeout: 30_000,
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
   projects: ['browser', 'durability', 'services'].map((name) => ({
     name,
     testDir: `tests/${name}`,

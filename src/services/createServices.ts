@@ -3,6 +3,7 @@ import { createOutput } from './audio/output/createOutput';
 import { createPlayer } from './audio/player/createPlayer';
 import { createDevice } from './device/createDevice';
 import { createTakeFiles } from './files/createTakeFiles';
+import { createInput } from './input/createInput';
 import { createOnline } from './online/createOnline';
 import { createPackSource } from './packSource/createPackSource';
 import { createTiltSensor } from './sensors/createTiltSensor';
@@ -17,6 +18,7 @@ export const createServices = () => ({
   takeFiles: createTakeFiles(),
   tilt: createTiltSensor(),
   device: createDevice(),
+  input: createInput(),
   online: createOnline(),
 });
 
