@@ -1,28 +1,85 @@
+import { catalogueOf } from '@/services/pack/catalogue';
 import type { Pack } from '@/services/pack/format';
-import { coverFromFile } from './cover/cover';
-import { loadLoops } from './loadLoops';
-import { resolveFrom } from './manifest/paths';
+import type { Job, Progress } from './job';
+import { chosenFileOf, readChosenTracks, writeChosenManifest } from './manifest/chosenManifest';
 import { readManifest } from './manifest/readManifest';
+import type { Manifest, ManifestTrack } from './manifest/schema';
+import { packToReplace } from './packFolder';
+import { checkTrackFiles, type PreparedTrack, prepareTrack } from './prepareTrack';
 import { Problems } from './problems';
-import { peakOf, scaled } from './sound';
 import { writePack } from './writePack';
 
-export async function buildPack(manifestFile: string, outDir: string): Promise<Pack> {
-  const problems = new Problems();
-  const { manifest } = await readManifest(manifestFile, problems);
-  if (!manifest || problems.any) throw problems.report(manifestFile);
-  const listed = manifest.tracks;
+export interface TrackProgress extends Progress {
+  title: string;
+  /** Counted from 1. */
+  track: number;
+  tracks: number;
+}
 
-  async function* tracks() {
-    for (const track of listed) {
-      const located = track.loops.map((loop) => ({ ...loop, file: resolveFrom(manifestFile, loop.file) }));
-      const loops = await loadLoops(located, track.bpm, problems, () => {});
-      const cover = track.cover ? await coverFromFile(resolveFrom(manifestFile, track.cover)) : undefined;
-      const gain = 1 / Math.max(1, ...loops.map((loop) => peakOf(loop.sound)));
-      if (problems.any) continue;
-      yield { ...track, cover, loops: loops.map((loop) => ({ ...loop, sound: scaled(loop.sound, gain) })) };
+export interface TrackReport extends Omit<PreparedTrack, 'draft'> {
+  asked: ManifestTrack;
+}
+
+export interface BuildReport {
+  pack: Pack;
+  tracks: TrackReport[];
+  /** Present if any loops were chosen from stems. */
+  chosenFile?: string;
+  /** Ids that the replaced pack had and this one has not. */
+  lostLoopIds: string[];
+}
+
+/** Builds the pack that a manifest describes, or throws one error that lists every problem and changes nothing. */
+export async function buildPack(
+  manifestFile: string,
+  outDir: string,
+  onProgress: (progress: TrackProgress) => void = () => {},
+): Promise<BuildReport> {
+  const problems = new Problems();
+  const { manifest, outline } = await readManifest(manifestFile, problems);
+  const old = await packToReplace(outDir);
+  const jobFor = (index: number): Job => ({
+    manifestFile,
+    problems,
+    report: (progress) =>
+      onProgress({
+        ...progress,
+        title: outline[index].title ?? '',
+        track: index + 1,
+        tracks: outline.length,
+      }),
+  });
+
+  if (!manifest || problems.any) {
+    for (const [index, track] of outline.entries()) await checkTrackFiles(jobFor(index), track);
+    throw problems.report(manifestFile);
+  }
+
+  const hasStems = manifest.tracks.some((track) => track.stems);
+  const earlier = hasStems ? await readChosenTracks(manifestFile) : [];
+  const reports: TrackReport[] = [];
+
+  async function* draftsOf(source: Manifest) {
+    for (const [index, asked] of source.tracks.entries()) {
+      const prepared = await problems.attempt(() =>
+        prepareTrack(jobFor(index), asked, source.artist, earlier),
+      );
+      if (!prepared) continue;
+      reports.push({ asked, settled: prepared.settled, skipped: prepared.skipped });
+      yield prepared.draft;
     }
     if (problems.any) throw problems.report(manifestFile);
+    // Before the pack is swapped in, so that no loop reaches fans without a record of its id.
+    if (hasStems)
+      await writeChosenManifest(manifestFile, { ...source, tracks: reports.map(({ settled }) => settled) });
   }
-  return writePack(outDir, { ...manifest, tracks: tracks() });
+
+  const pack = await writePack(outDir, { ...manifest, tracks: draftsOf(manifest) });
+  const { entries } = catalogueOf(pack);
+  return {
+    pack,
+    tracks: reports,
+    chosenFile: hasStems ? chosenFileOf(manifestFile) : undefined,
+    lostLoopIds: old ? [...catalogueOf(old).entries.keys()].filter((id) => !entries.has(id)) : [],
+  };
 }

@@ -1,10 +1,11 @@
 import { SAMPLE_RATE } from '@/config/limits';
 import { barsToFrames, barsToMs, framesToMs } from '@/services/audio/time/musicalTime';
 import { LOOP_BARS } from '@/services/pack/format';
-import { decode, resampleLoop } from './decode/decode';
+import { counted } from './counted';
+import { decodeAtOwnRate, decodeSpan, resampleLoop } from './decode/decode';
 import type { AudioFile } from './decode/probe';
 import { Problem } from './problems';
-import { cutLoop } from './seam';
+import { BLEND_FRAMES, cutLoop } from './seam';
 import { framesOf, loopFrames, peakOf, type Sound } from './sound';
 
 /** How far a file's length may miss its bars. */
@@ -13,7 +14,6 @@ export const LENGTH_TOLERANCE_MS = 20;
 const MAX_PADDING_FRAMES = 2304;
 
 const inSeconds = (ms: number) => `${(ms / 1000).toFixed(3)} s`;
-export const inBars = (bars: number): string => (bars === 1 ? '1 bar' : `${bars} bars`);
 
 function wrongLength({ path }: AudioFile, lengthMs: number, bars: number, bpm: number): Problem {
   const fitting = LOOP_BARS.find((other) => Math.abs(barsToMs(other, bpm) / lengthMs - 1) < 0.01);
@@ -23,7 +23,7 @@ function wrongLength({ path }: AudioFile, lengthMs: number, bars: number, bpm: n
       : lengthMs > barsToMs(bars, bpm)
         ? 'Check the bars and BPM, or give a "startBar" to cut the loop from the file.'
         : 'Check the bars and BPM.';
-  const expected = `${inBars(bars)} at ${bpm} BPM would be ${inSeconds(barsToMs(bars, bpm))}`;
+  const expected = `${counted(bars, 'bar')} at ${bpm} BPM would be ${inSeconds(barsToMs(bars, bpm))}`;
   return new Problem(`${path} is ${inSeconds(lengthMs)} long, but ${expected}. ${advice}`);
 }
 
@@ -40,7 +40,7 @@ export async function wholeFileLoop(file: AudioFile, bars: number, bpm: number):
   const headerMs = (file.seconds ?? 0) * 1000;
   if (!file.lossy && headerMs > 2 * expectedMs) throw wrongLength(file, headerMs, bars, bpm);
 
-  const sound = await decode(file, 'own rate');
+  const sound = await decodeAtOwnRate(file);
   const lengthMs = (framesOf(sound) * 1000) / file.rate;
   const paddingMs = file.lossy ? (MAX_PADDING_FRAMES * 1000) / file.rate : 0;
   if (
@@ -67,19 +67,28 @@ function withLength(channel: Float32Array, frames: number): Float32Array {
   return fitted;
 }
 
-/** Some bars of a stem that has been decoded at the engine's rate. */
-export function loopFromStem(
-  stem: Sound,
-  { file, startBar, bars }: { file: string; startBar: number; bars: number },
-  bpm: number,
-): Sound {
-  const [lengthMs, endMs] = [framesToMs(framesOf(stem)), barsToMs(startBar + bars, bpm)];
-  const passage = `${inBars(bars)} from startBar ${startBar}`;
-  if (endMs > lengthMs + LENGTH_TOLERANCE_MS) {
-    throw new Problem(
-      `${file} is ${inSeconds(lengthMs)} long, but ${passage} at ${bpm} BPM would end at ${inSeconds(endMs)}.`,
-    );
-  }
-  const loop = cutLoop(stem, Math.round(barsToFrames(startBar, bpm)), loopFrames(bars, bpm));
-  return audible(loop, `${file}, for ${passage},`);
+export interface Passage {
+  /** Counted from 0. */
+  startBar: number;
+  bars: number;
+}
+
+/** Decodes as much of a stem as the passages need, and gives a function that cuts any one of them. */
+export async function openStem(file: AudioFile, passages: readonly Passage[], bpm: number) {
+  const startOf = ({ startBar }: Passage) => Math.round(barsToFrames(startBar, bpm));
+  const from = Math.max(0, Math.min(...passages.map(startOf)) - BLEND_FRAMES);
+  const to = Math.max(...passages.map((passage) => startOf(passage) + loopFrames(passage.bars, bpm)));
+  const span = await decodeSpan(file, from, to);
+  const reachedMs = framesOf(span) > 0 ? framesToMs(from + framesOf(span)) : (file.seconds ?? 0) * 1000;
+
+  return (passage: Passage): Sound => {
+    const endMs = barsToMs(passage.startBar + passage.bars, bpm);
+    const asked = `${counted(passage.bars, 'bar')} from startBar ${passage.startBar}`;
+    if (endMs > reachedMs + LENGTH_TOLERANCE_MS) {
+      const needed = `${asked} at ${bpm} BPM would end at ${inSeconds(endMs)}`;
+      throw new Problem(`${file.path} is ${inSeconds(reachedMs)} long, but ${needed}.`);
+    }
+    const loop = cutLoop(span, startOf(passage) - from, loopFrames(passage.bars, bpm));
+    return audible(loop, `${file.path}, for ${asked},`);
+  };
 }

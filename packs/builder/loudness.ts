@@ -1,6 +1,7 @@
 // Integrated loudness as ITU-R BS.1770-4 defines it.
 import { SAMPLE_RATE } from '@/config/limits';
 import { framesOf, type Sound } from './sound';
+import { mean } from './statistics';
 
 /** The standard's K-weighting at 48 kHz, as biquads (b0, b1, b2, a1, a2): a shelf for the head, then a low cut. */
 const K_WEIGHTING = [
@@ -13,7 +14,6 @@ const ABSOLUTE_GATE_LUFS = -70;
 const RELATIVE_GATE_LU = -10;
 
 const toLufs = (power: number) => -0.691 + 10 * Math.log10(power);
-const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
 function kWeighted(channel: Float32Array): Float32Array {
   const samples = channel.slice();
@@ -42,10 +42,10 @@ export function loudnessOf(sound: Sound): number {
   }
   const blocks = steps
     .slice(STEPS_PER_BLOCK - 1)
-    .map((_, first) => sum(steps.slice(first, first + STEPS_PER_BLOCK)) / STEPS_PER_BLOCK);
+    .map((_, first) => mean(steps.slice(first, first + STEPS_PER_BLOCK)));
   const loudnessAbove = (gateLufs: number) => {
     const passed = blocks.filter((power) => toLufs(power) > Math.max(gateLufs, ABSOLUTE_GATE_LUFS));
-    return toLufs(sum(passed) / (passed.length || 1));
+    return toLufs(mean(passed));
   };
   return loudnessAbove(loudnessAbove(ABSOLUTE_GATE_LUFS) + RELATIVE_GATE_LU);
 }

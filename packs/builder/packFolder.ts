@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { onExit } from 'signal-exit';
 import { type Pack, PACK_INDEX_FILE } from '@/services/pack/format';
 import { readPack } from '../readPack';
 
@@ -36,6 +38,8 @@ export async function replacePack(dir: string, build: (save: SaveAsset) => Promi
   const old = await packToReplace(dir);
   const staging = join(dir, STAGING);
   let leftover = (await mkdir(dir, { recursive: true })) ?? staging;
+  const tidy = () => rmSync(leftover, { recursive: true, force: true });
+  const forgetExit = onExit(tidy);
   try {
     await mkdir(staging, { recursive: true });
     const pack = await build(async (kind, extension, bytes) => {
@@ -57,6 +61,7 @@ export async function replacePack(dir: string, build: (save: SaveAsset) => Promi
     }
     return pack;
   } finally {
-    await rm(leftover, { recursive: true, force: true });
+    forgetExit();
+    tidy();
   }
 }

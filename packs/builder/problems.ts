@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 /** Something in the artist's manifest or files that they can put right. */
 export class Problem extends Error {}
 
@@ -25,7 +27,7 @@ export class Problems {
   }
 
   report(manifestFile: string): Error {
-    const count = this.found.size === 1 ? '1 problem' : `${this.found.size} problems`;
+    const count = counted(this.found.size, 'problem');
     // Files are read side by side, so the order in which problems turn up means nothing.
     const lines = [...this.found].sort(new Intl.Collator('en', { numeric: true }).compare);
     return new Error([`${manifestFile} has ${count}, so nothing was built:`, ...lines].join('\n  - '));

@@ -1,6 +1,7 @@
 import { framesOf, type Sound } from './sound';
 
-const BLEND_FRAMES = 384;
+/** 8 ms. */
+export const BLEND_FRAMES = 384;
 
 const rise = (frame: number) => Math.sin((Math.PI / 2) * ((frame + 1) / BLEND_FRAMES)) ** 2;
 

@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import sharp from 'sharp';
+import { Problem } from '../problems';
 
 /** Sharp at 200 points on a phone's densest screen, and light enough for a long list. */
 export const COVER_PIXELS = 600;
@@ -21,6 +23,12 @@ export async function coverFromFile(file: string): Promise<Cover> {
     .resize(COVER_PIXELS, COVER_PIXELS)
     .flatten()
     .jpeg({ quality: 85, mozjpeg: true })
-    .toBuffer();
+    .toBuffer()
+    .catch(() => {
+      const fault = existsSync(file)
+        ? 'is damaged, or is not a PNG, JPEG, WebP or TIFF picture'
+        : 'was not found';
+      throw new Problem(`${file} ${fault}.`);
+    });
   return { extension: 'jpg', bytes };
 }

@@ -5,7 +5,8 @@ import { inputArguments, runFfmpeg } from './ffmpeg';
 import type { AudioFile } from './probe';
 
 /** A file is held in memory whole, at 23 MB a minute. */
-export const MAX_FILE_MINUTES = 20;
+const MAX_FILE_MINUTES = 20;
+const MAX_FILE_SECONDS = MAX_FILE_MINUTES * 60;
 
 const RESAMPLE = `aresample=${SAMPLE_RATE}:filter_size=128:cutoff=0.97`;
 const RAW_OUTPUT = ['-f', 'f32le', 'pipe:1'];
@@ -18,25 +19,45 @@ function toStereo(channels: number): string {
   return `aformat=sample_fmts=flt,pan=stereo|c0=${side(0)}|c1=${side(1)}`;
 }
 
-/** The file's sound without its encoder's delay, in mono or stereo. */
-export async function decode(file: AudioFile, rate: 'own rate' | 'engine rate'): Promise<Sound> {
-  const tooLong = new Problem(`${file.path} is longer than the limit of ${MAX_FILE_MINUTES} minutes.`);
-  const maxSeconds = MAX_FILE_MINUTES * 60;
-  if ((file.seconds ?? 0) > maxSeconds) throw tooLong;
+/** Drops the encoder's delay, then applies `filters`, which give sound of the stated rate and channels. */
+async function decode(file: AudioFile, rate: number, channels: number, filters: string[]): Promise<Sound> {
+  const tooLong = () => new Problem(`${file.path} is longer than the limit of ${MAX_FILE_MINUTES} minutes.`);
+  if ((file.seconds ?? 0) > MAX_FILE_SECONDS) throw tooLong();
 
-  const filters = [`atrim=start_sample=${file.delayFrames}`, toStereo(file.channels)];
-  if (rate === 'engine rate') filters.push(RESAMPLE);
+  // Large blocks go through the filters and the pipe much faster than a codec's small ones.
+  const first = [
+    `atrim=start_sample=${file.delayFrames}`,
+    'asetnsamples=65536:pad=0',
+    toStereo(file.channels),
+  ];
   const args = [
-    ...['-xerror', '-err_detect', 'crccheck+explode', '-t', maxSeconds + 1],
+    ...['-xerror', '-err_detect', 'crccheck+explode', '-t', MAX_FILE_SECONDS + 1],
     // ffmpeg takes 24 bits stored in 32 for a floating-point format, and garbles them without a word.
     ...(file.codec === 'pcm_f24le' ? ['-c:a', 'pcm_s32le'] : []),
     ...inputArguments(file.path),
-    ...['-map', '0:a:0', '-af', filters.join(), ...RAW_OUTPUT],
+    ...['-map', '0:a:0', '-af', [...first, ...filters].join(), '-ac', channels, ...RAW_OUTPUT],
   ];
-  const sound = split(await runFfmpeg('ffmpeg', args, `${file.path} is damaged`), Math.min(file.channels, 2));
-  if (framesOf(sound) > maxSeconds * (rate === 'own rate' ? file.rate : SAMPLE_RATE)) throw tooLong;
+  const sound = split(await runFfmpeg('ffmpeg', args, `${file.path} is damaged`), channels);
+  if (framesOf(sound) > MAX_FILE_SECONDS * rate) throw tooLong();
   return sound;
 }
+
+const channelsKept = (file: AudioFile) => Math.min(file.channels, 2);
+
+export const decodeAtOwnRate = (file: AudioFile): Promise<Sound> =>
+  decode(file, file.rate, channelsKept(file), []);
+
+/** Part of a file at the engine's rate. It is shorter than asked if the file ends first. */
+export const decodeSpan = (file: AudioFile, fromFrame: number, toFrame: number): Promise<Sound> =>
+  // Seeking would be quicker, but it does not land on the exact frame in every format.
+  decode(file, SAMPLE_RATE, channelsKept(file), [
+    RESAMPLE,
+    `atrim=start_sample=${fromFrame}:end_sample=${toFrame}`,
+  ]);
+
+/** A quick, rough copy that is good enough to measure. */
+export const decodeMono = async (file: AudioFile, rate: number): Promise<Float32Array> =>
+  (await decode(file, rate, 1, [`aresample=${rate}`]))[0];
 
 /** Takes one pass of a loop to the engine's rate. The resampler hears the loop go round, so the seam stays whole. */
 export async function resampleLoop(loop: Sound, file: AudioFile, frames: number): Promise<Sound> {
@@ -56,6 +77,7 @@ export async function resampleLoop(loop: Sound, file: AudioFile, frames: number)
 
 function split(raw: Buffer, channels: number): Sound {
   const interleaved = new Float32Array(raw.buffer, raw.byteOffset, raw.length / 4);
+  if (channels === 1) return [interleaved];
   return Array.from({ length: channels }, (_, index) => {
     const channel = new Float32Array(interleaved.length / channels);
     for (let frame = 0; frame < channel.length; frame++)

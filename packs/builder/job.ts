@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { dirname, resolve } from 'node:path';
+import pMap from 'p-map';
+import type { Problems } from './problems';
+
+/** Each holds a decoded stem, so more would cost memory and save little time. */
+const FILES_AT_ONCE = Math.min(availableParallelism(), 4);
+
+export interface Progress {
+  /** Such as "listening to stems". */
+  stage: string;
+  done: number;
+  total: number;
+}
+
+/** What every step of the work on a track needs. */
+export interface Job {
+  manifestFile: string;
+  problems: Problems;
+  report(progress: Progress): void;
+}
+
+/** Where a path in the manifest leads, even if it was typed on Windows or a Mac stored its accents. */
+export function locate({ manifestFile }: Job, typed: string): string {
+  const forward = typed.replaceAll('\\', '/');
+  const places = [typed, forward.normalize('NFC'), forward.normalize('NFD')].map((spelling) =>
+    resolve(dirname(manifestFile), spelling),
+  );
+  return places.find((place) => existsSync(place)) ?? places[0];
+}
+
+/** Works on several files side by side, with progress. A file that has a problem gives undefined. */
+export function forEachFile<File, Result>(
+  { problems, report }: Job,
+  stage: string,
+  files: readonly File[],
+  work: (file: File) => Promise<Result>,
+): Promise<(Result | undefined)[]> {
+  let done = 0;
+  report({ stage, done, total: files.length });
+  const workAndReport = async (file: File) => {
+    const result = await problems.attempt(() => work(file));
+    report({ stage, done: ++done, total: files.length });
+    return result;
+  };
+  return pMap(files, workAndReport, { concurrency: FILES_AT_ONCE });
+}
