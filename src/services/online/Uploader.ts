@@ -1,0 +1,31 @@
+import type { TakeFiles } from '../files/TakeFiles';
+
+export const AUDIENCES = ['public', 'unlisted', 'private'] as const;
+export type Audience = (typeof AUDIENCES)[number];
+
+export interface Transfer {
+  /** The same on every retry, so that the service can tell a retry from a new upload. */
+  uploadId: string;
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress(fraction: number): void;
+}
+
+export interface UploadAttempt extends Transfer {
+  /** What the client noted during an earlier attempt by this account. Only the client can read it. */
+  checkpoint: string | null;
+  saveCheckpoint(checkpoint: string | null): void;
+}
+
+/** A place that takes a recording and gives back a link. It rejects with an OnlineFailure. */
+export interface Uploader<Options> {
+  upload(
+    fileUri: string,
+    title: string,
+    creditText: string,
+    options: Options & UploadAttempt,
+  ): Promise<{ remoteUrl: string }>;
+}
+
+/** The clients learn a take's size and pass on its handle. They never read it. */
+export type TakeReader = Pick<TakeFiles, 'size' | 'body'>;

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { MAX_UPLOAD_BYTES } from '@/config/limits';
+import { api, uploadPath } from '@/services/contract/api';
+import { hostedTakeSchema, hostedTakesSchema } from '@/services/contract/hosting';
+import { OAUTH } from '@/services/contract/oauth';
+import type { About } from '@/services/contract/service';
+import { checkSize, megabytes, Refused, TooLarge } from '../failures';
+import type { Host } from '../http/createHttp';
+import { secureUrlSchema } from '../secureUrl';
+import { createSession, type SessionTools } from '../signIn/createSession';
+import { revokeGrant } from '../signIn/credentials';
+import type { TakeReader, Transfer, Uploader } from '../Uploader';
+
+const NAME = 'the server';
+
+const takeSchema = hostedTakeSchema.extend({ url: secureUrlSchema });
+const takesSchema = hostedTakesSchema.extend({ takes: z.array(takeSchema) });
+
+/** The contest, and hosting for listen links. One sign-in serves both. `url` is null in a build with no server. */
+export function createOwnServer(url: string | null, tools: SessionTools, takes: TakeReader) {
+  const { http } = tools;
+  const session = createSession('contest', NAME, tools, (grant) => revokeGrant(http, grant));
+
+  function host(): Host {
+    if (!url) throw new Refused('This copy of the app has no server.');
+    return { name: NAME, url };
+  }
+
+  const getAbout = async (signal?: AbortSignal): Promise<About> =>
+    url
+      ? http(host(), { path: api.getAbout.path, reply: api.getAbout.response, signal })
+      : { accounts: false };
+
+  const signIn = (signal: AbortSignal) =>
+    session.signIn(
+      {
+        async findIssuer() {
+          // Asking first also keeps a user who is offline from a sign-in page that cannot load.
+          const about = await getAbout(signal);
+          return {
+            name: NAME,
+            id: about.accounts ? about.issuer : undefined,
+            apiUrl: host().url,
+            authorizeUrl: url + OAUTH.authorizePath,
+            tokenUrl: url + OAUTH.tokenPath,
+            revokeUrl: url + OAUTH.revokePath,
+            clientId: OAUTH.clientId,
+            scopes: [...OAUTH.scopes],
+            scheme: 'Bearer',
+          };
+        },
+        async readProfile(call) {
+          const { id, email } = await call({ path: api.getAccount.path, reply: api.getAccount.response });
+          // The address, not the name: it is what the user signs in with, and where a winner is written to.
+          return { userId: id, displayName: email };
+        },
+      },
+      signal,
+    );
+
+  async function deleteAccount(): Promise<void> {
+    await session.call({ method: 'DELETE', path: api.deleteAccount.path, reply: z.undefined() });
+    await session.forget();
+  }
+
+  const getOpenContest = () => http(host(), { path: api.getContest.path, reply: api.getContest.response });
+
+  const getMyEntries = (signal?: AbortSignal) =>
+    session.call({ path: api.getMyEntries.path, reply: api.getMyEntries.response, signal });
+
+  async function submitEntry(
+    contestId: string,
+    { fileUri, title }: { fileUri: string; title: string },
+    acceptedTermsVersion: string,
+    { uploadId, signal, onProgress }: Transfer,
+  ) {
+    checkSize(await takes.size(fileUri), MAX_UPLOAD_BYTES, 'the contest');
+    // An earlier try may have arrived though its reply did not, and then the file need not go again.
+    const entered = (await getMyEntries(signal)).find(({ contest }) => contest.id === contestId);
+    return (
+      entered ??
+      session.call({
+        method: 'PUT',
+        path: uploadPath(api.submitEntry, uploadId),
+        query: { contestId, title, termsVersion: acceptedTermsVersion },
+        take: { fileUri },
+        reply: api.submitEntry.response,
+        signal,
+        onProgress,
+      })
+    );
+  }
+
+  const getMyTakes = (signal?: AbortSignal) =>
+    session.call({ path: api.getMyTakes.path, reply: takesSchema, signal });
+
+  const removeTake = (uploadId: string) =>
+    session.call({ method: 'DELETE', path: uploadPath(api.removeTake, uploadId), reply: z.undefined() });
+
+  /** The listen page writes the credit itself, so that no caller can change it. */
+  const upload: Uploader<{ termsVersion: string; trackId?: string }>['upload'] = async (
+    fileUri,
+    title,
+    _creditText,
+    { uploadId, termsVersion, trackId, signal, onProgress },
+  ) => {
+    const sizeBytes = await takes.size(fileUri);
+    checkSize(sizeBytes, MAX_UPLOAD_BYTES, NAME);
+    const { takes: hosted, usedBytes, quotaBytes } = await getMyTakes(signal);
+    const earlier = hosted.find((take) => take.uploadId === uploadId);
+    if (earlier) return { remoteUrl: earlier.url };
+    if (usedBytes + sizeBytes > quotaBytes) {
+      const free = megabytes(Math.max(0, quotaBytes - usedBytes));
+      throw new TooLarge(
+        `This recording needs ${megabytes(sizeBytes)}, and you have ${free} left for links. Take a link down in Settings, then retry.`,
+      );
+    }
+    const take = await session.call({
+      method: 'PUT',
+      path: uploadPath(api.hostTake, uploadId),
+      query: { title, termsVersion, trackId },
+      take: { fileUri },
+      reply: takeSchema,
+      signal,
+      onProgress,
+    });
+    return { remoteUrl: take.url };
+  };
+
+  return {
+    url,
+    session,
+    signIn,
+    deleteAccount,
+    getAbout,
+    getOpenContest,
+    getMyEntries,
+    submitEntry,
+    getMyTakes,
+    removeTake,
+    upload,
+  };
+}

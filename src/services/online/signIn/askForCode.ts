@@ -1,0 +1,27 @@
+import { AuthRequest } from 'expo-auth-session';
+import { v4 as uuid } from 'uuid';
+import { Cancelled, SignInFailed } from '../failures';
+import type { Issuer } from './credentials';
+
+/** Shows the sign-in page at `url`, and gives the address that it ended on. */
+type Visit = (url: string, state: string) => Promise<string>;
+
+/** The front half of the OAuth code flow, with state and PKCE. */
+export async function askForCode(issuer: Issuer, redirectUri: string, visit: Visit) {
+  // No client secret here: the library would put it in the page's address.
+  const request = new AuthRequest({
+    clientId: issuer.clientId,
+    scopes: issuer.scopes,
+    redirectUri,
+    state: uuid(),
+  });
+  const url = await request.makeAuthUrlAsync({ authorizationEndpoint: issuer.authorizeUrl });
+  const result = request.parseReturnUrl(await visit(url, request.state));
+
+  if (result.type === 'error' && result.error?.code === 'access_denied') throw new Cancelled();
+  const { code, iss } = result.type === 'success' ? result.params : ({} as Record<string, string>);
+  if (!code || !request.codeVerifier || (issuer.id && iss !== issuer.id)) {
+    throw new SignInFailed(`Signing in to ${issuer.name} did not finish. Try again.`);
+  }
+  return { code, codeVerifier: request.codeVerifier };
+}
