@@ -1,5 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Page } from '@/components/Page';
+import type { TabPageProps } from '@/config/routes';
+import { WIDE_WINDOW } from '@/config/theme';
+import { ContestBoard } from '@/features/contest/ContestBoard';
 
-export function ContestPage() {
-  return <Page title="Contest">{null}</Page>;
+const TWO_COLUMN_WIDTH = 1100;
+
+export function ContestPage({ navigation }: TabPageProps<'Contest'>) {
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  return (
+    <Page title="Contest" maxWidth={wide ? TWO_COLUMN_WIDTH : undefined}>
+      <ContestBoard inSight={useIsFocused()} wide={wide} onOpenStudio={() => navigation.navigate('Studio')} />
+    </Page>
+  );
 }

@@ -1,0 +1,89 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { KeyRow, RowKey } from '@/components/KeyRow';
+import { publisher } from '@/config/publisher';
+import { space } from '@/config/theme';
+import { PRIVACY_PATH } from '@/services/contract/paths';
+import { services } from '../runtime/services';
+import { useAbout } from './about';
+import { AccountRow } from './AccountRow';
+import { useAccount } from './accounts';
+import { deleteAccount } from './disconnect';
+import { noticeFailure } from './failureMessage';
+import { signInToServer, signInToSoundCloud } from './signIn';
+
+export function ConnectedAccounts() {
+  const { about } = useAbout();
+  const own = useAccount('contest').account;
+  const soundCloudAccount = useAccount('audioService').account;
+  const [deletion, setDeletion] = useState<'asking' | 'working' | null>(null);
+
+  const { server, links } = services().online;
+  const hasAccounts = about?.accounts !== false;
+  const soundCloud = about?.accounts ? about.soundCloud : null;
+  const privacyUrl =
+    publisher.privacyPolicyUrl ?? (hasAccounts && server.url ? server.url + PRIVACY_PATH : null);
+
+  async function confirmDeletion(userId: string) {
+    setDeletion('working');
+    await deleteAccount(userId).catch(noticeFailure);
+    setDeletion(null);
+  }
+
+  return (
+    <View>
+      {(hasAccounts || own) && (
+        <AccountRow
+          service="contest"
+          name={publisher.appName}
+          hint="For contests and listen links"
+          onSignIn={signInToServer}
+        />
+      )}
+      <AccountRow service="social" name="Mastodon" hint="Press Share on a recording to sign in" />
+      {(soundCloud || soundCloudAccount) && (
+        <AccountRow
+          service="audioService"
+          name="SoundCloud"
+          hint="For uploads"
+          onSignIn={soundCloud ? () => signInToSoundCloud(soundCloud) : undefined}
+        />
+      )}
+      <View style={styles.keys}>
+        <KeyRow>
+          {privacyUrl && (
+            <RowKey
+              role="link"
+              icon={ExternalLink}
+              label="Privacy policy"
+              onPress={() => links.open(privacyUrl).catch(noticeFailure)}
+            />
+          )}
+          {own && (
+            <RowKey
+              label="Delete account"
+              busy={deletion === 'working'}
+              disabled={deletion === 'working'}
+              onPress={() => setDeletion('asking')}
+            />
+          )}
+        </KeyRow>
+      </View>
+      {own && deletion === 'asking' && (
+        <ConfirmDialog
+          title="Delete your account?"
+          message={`This deletes ${own.displayName} from ${publisher.appName} for good, with its contest entries and listen links. Your remixes and recordings stay on this device.`}
+          confirmLabel="Delete for good"
+          onConfirm={() => confirmDeletion(own.userId)}
+          onCancel={() => setDeletion(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { paddingTop: space.md },
+});

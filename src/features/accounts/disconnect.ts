@@ -1,0 +1,35 @@
+import { showNotice } from '@/components/notices';
+import type { SignInService } from '@/services/contract/oauth';
+import { services } from '../runtime/services';
+import { accounts, sessionOf, signedInUserId } from './accounts';
+import { signInToServer } from './signIn';
+import { cancelTransfers } from './transfers';
+
+const deletionListeners = new Set<(userId: string) => void>();
+
+export const onAccountDeleted = (listener: (userId: string) => void): void =>
+  void deletionListeners.add(listener);
+
+export async function disconnect(service: SignInService, serviceName: string): Promise<void> {
+  cancelTransfers((transfer) => transfer.service === service);
+  void accounts.remove(service);
+  const revoked = await sessionOf(service).signOut();
+  showNotice(
+    revoked
+      ? `Disconnected from ${serviceName}.`
+      : `Disconnected on this device, but ${serviceName} could not be told. It may still list this app.`,
+  );
+}
+
+/** The server removes the entries and listen links with it. Recordings on the device stay. */
+export async function deleteAccount(userId: string): Promise<void> {
+  if (!signedInUserId('contest')) await signInToServer();
+  if (signedInUserId('contest') !== userId) {
+    return showNotice('You signed in to another account, so nothing was deleted.');
+  }
+  cancelTransfers((transfer) => transfer.service === 'contest');
+  await services().online.server.deleteAccount();
+  void accounts.remove('contest');
+  deletionListeners.forEach((listener) => listener(userId));
+  showNotice('Your account is deleted, with its entries and links.');
+}

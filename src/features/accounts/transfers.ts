@@ -1,0 +1,52 @@
+import { create } from 'zustand';
+import { showNotice } from '@/components/notices';
+import type { SignInService } from '@/services/contract/oauth';
+import type { Transfer } from '@/services/online/Uploader';
+import { services } from '../runtime/services';
+
+export const CUT_OFF_MESSAGE = 'The app closed before this was sent. Retry to send it.';
+
+interface Subject {
+  uploadId: string;
+  service: SignInService;
+  recordingId: string;
+}
+
+export interface RunningTransfer extends Subject {
+  fraction: number;
+  cancel(): void;
+}
+
+/** The uploads under way in this tab or on this phone, by upload id. They outlive the sheet that began them. */
+export const useTransfers = create<Record<string, RunningTransfer | undefined>>(() => ({}));
+
+/** Uploads whose progress is on screen, so that their end needs no notice. */
+export const watchedUploads = new Set<string>();
+
+/** Does the work unless this or another tab is already sending that upload. */
+export const unlessSending = async (uploadId: string, work: () => Promise<void>): Promise<void> =>
+  useTransfers.getState()[uploadId] ? undefined : services().storage.whileHolding(`upload/${uploadId}`, work);
+
+export const runTransfer = (subject: Subject, work: (transfer: Transfer) => Promise<void>): Promise<void> =>
+  unlessSending(subject.uploadId, async () => {
+    const { uploadId } = subject;
+    const attempt = new AbortController();
+    const onProgress = (fraction: number) =>
+      useTransfers.setState({ [uploadId]: { ...subject, fraction, cancel: () => attempt.abort() } });
+    onProgress(0);
+    try {
+      await work({ uploadId, signal: attempt.signal, onProgress });
+    } finally {
+      useTransfers.setState({ [uploadId]: undefined });
+    }
+  });
+
+export function cancelTransfers(matches: (transfer: RunningTransfer) => boolean): void {
+  for (const transfer of Object.values(useTransfers.getState())) {
+    if (transfer && matches(transfer)) transfer.cancel();
+  }
+}
+
+export function noticeUnlessWatched(uploadId: string, message: string): void {
+  if (!watchedUploads.has(uploadId)) showNotice(message);
+}

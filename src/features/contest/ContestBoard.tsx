@@ -1,0 +1,117 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { EmptyState } from '@/components/EmptyState';
+import { colors, space } from '@/config/theme';
+import { useAccount } from '../accounts/accounts';
+import { RetryBanner } from '../accounts/RetryBanner';
+import { useContest } from './contest';
+import { ContestDetails, Prize } from './ContestDetails';
+import { ContestHeading } from './ContestHeading';
+import { Countdown } from './Countdown';
+import { CurrentEntry } from './CurrentEntry';
+import { EnterContestSheet } from './EnterContestSheet';
+import { EnterKey } from './EnterKey';
+import { enterRefusal } from './enterRefusal';
+import { entries, useEntriesQuery } from './entries';
+import { PastEntries } from './PastEntries';
+import { useContestStatus } from './useContestStatus';
+import { Win } from './Win';
+
+interface Props {
+  inSight: boolean;
+  wide: boolean;
+  onOpenStudio: () => void;
+}
+
+/** The whole of the Contest tab. */
+export function ContestBoard({ inSight, wide, onOpenStudio }: Props) {
+  const query = useContest(inSight);
+  const entriesQuery = useEntriesQuery(inSight);
+  const { signedIn } = useAccount('contest');
+  const status = useContestStatus(query.data, inSight);
+  const [entering, setEntering] = useState(false);
+
+  const { contest, clockOffsetMs = 0 } = query.data ?? {};
+  const begun = [...entries.useRecords().values()]
+    .filter((each) => each.status !== 'draft')
+    .sort((a, b) => b.contest.awardAt.localeCompare(a.contest.awardAt));
+  const entry = begun.find(({ contestId }) => contestId === contest?.id);
+  const win = begun.find((each) => each.status === 'winner' && !each.winSeen);
+  const past = <PastEntries past={begun.filter((each) => each !== entry)} />;
+
+  // A saved copy cannot be entered, but an entry that has failed can always be tried again.
+  const readOnly = query.isError && entry?.status !== 'failed';
+  const enterKey = contest && status && (
+    <EnterKey
+      entry={entry}
+      refusal={
+        enterRefusal(contest, status, entry) ?? (readOnly ? 'You can enter once the server answers.' : null)
+      }
+      onPress={() => setEntering(true)}
+    />
+  );
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <RetryBanner query={query} note={contest ? 'This is the contest as it was last seen.' : undefined} />
+        {!query.isError && signedIn && (
+          <RetryBanner query={entriesQuery} note="Your entries may be out of date." />
+        )}
+        {win && inSight && <Win entry={win} />}
+        {contest && status ? (
+          <View style={[styles.stack, wide && styles.columns]}>
+            <View style={[styles.stack, wide && styles.column]}>
+              <ContestHeading contest={contest} status={status} />
+              {entry && entry !== win && <CurrentEntry entry={entry} />}
+              {(status === 'open' || status === 'upcoming') && (
+                <Countdown
+                  verb={status === 'open' ? 'Closes' : 'Opens'}
+                  at={status === 'open' ? contest.closesAt : contest.opensAt}
+                  clockOffsetMs={clockOffsetMs}
+                  inSight={inSight}
+                />
+              )}
+              {!(win && entry === win) && <Prize prize={contest.prize} />}
+              {wide && enterKey}
+            </View>
+            <View style={[styles.stack, wide && styles.column]}>
+              <ContestDetails contest={contest} />
+              {past}
+            </View>
+          </View>
+        ) : (
+          <>
+            {query.isPending && <ActivityIndicator size="large" aria-label="Loading" style={styles.wait} />}
+            {query.data && !win && (
+              <EmptyState
+                icon={Trophy}
+                title="No contest running"
+                message="The next one will show here. Until then, keep a good take ready."
+              />
+            )}
+            {past}
+          </>
+        )}
+      </ScrollView>
+      {!wide && enterKey && <View style={styles.dock}>{enterKey}</View>}
+      {entering && <EnterContestSheet onOpenStudio={onOpenStudio} onClose={() => setEntering(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: space.lg, paddingTop: space.xs, gap: space.lg },
+  stack: { gap: space.lg },
+  columns: { flexDirection: 'row', gap: space.xxl },
+  column: { flex: 1 },
+  wait: { flexGrow: 1 },
+  dock: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.line,
+  },
+});

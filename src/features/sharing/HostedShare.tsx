@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import { Text } from '@/components/Text';
+import { colors } from '@/config/theme';
+import { useAbout } from '../accounts/about';
+import { failureMessage } from '../accounts/failureMessage';
+import { RetryBanner } from '../accounts/RetryBanner';
+import type { Recording } from '../recordings/recordings';
+import { ListenLinkForm } from './ListenLinkForm';
+import { keyOf, noteShare, shares, type ShareTarget, type Slot } from './shares';
+import { ShareSteps } from './ShareSteps';
+import { SoundCloudForm } from './SoundCloudForm';
+
+/** Sends a recording to wherever our server says: SoundCloud for an Upload if it is set up, else a listen page. */
+export function HostedShare({ recording, target }: { recording: Recording; target: ShareTarget }) {
+  const query = useAbout();
+  const { about, error, isFetchedAfterMount, errorUpdatedAt } = query;
+  const soundCloud = target === 'audioService' && about?.accounts ? about.soundCloud : null;
+  const destination = soundCloud ? 'soundCloud' : 'listenLink';
+  const recordingId = recording.id;
+  const slot: Slot = { recordingId, target, destination };
+
+  // Pressing Upload with no network fails there and then, not after a form has been filled in.
+  const failure = isFetchedAfterMount && about?.accounts !== false ? error : null;
+  useEffect(() => {
+    const status = shares.get(keyOf({ recordingId, destination }))?.status;
+    if (!failure || status === 'uploading' || status === 'done') return;
+    noteShare({ recordingId, target, destination }, { status: 'failed', error: failureMessage(failure) });
+  }, [failure, errorUpdatedAt, recordingId, target, destination]);
+
+  function form() {
+    if (!about) return error ? <RetryBanner query={query} /> : <ActivityIndicator aria-label="Loading" />;
+    if (soundCloud) return <SoundCloudForm recording={recording} slot={slot} app={soundCloud} />;
+    if (about.accounts) return <ListenLinkForm recording={recording} slot={slot} hosting={about.hosting} />;
+    return (
+      <Text color={colors.muted}>
+        This copy of the app has no server to upload to. Share posts to Mastodon without one, and Save or send
+        file gives you the recording itself.
+      </Text>
+    );
+  }
+
+  return (
+    <ShareSteps slot={slot} title={recording.title}>
+      {form()}
+    </ShareSteps>
+  );
+}

@@ -1,0 +1,69 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { KeyRow, RowKey } from '@/components/KeyRow';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/config/theme';
+import { noticeFailure } from '../accounts/failureMessage';
+import { WhileNotSigningIn } from '../accounts/WhileNotSigningIn';
+import { takeCredit } from '../recordings/takeCredit';
+import { services } from '../runtime/services';
+import { copyLink } from './copyLink';
+import { DESTINATION_FACTS, forgetShares, type ShareRecord } from './shares';
+import { TakeDownKey } from './TakeDownKey';
+
+/** What came of a share: its link, and what can be done with it. */
+export function SentLink({ share, url, title }: { share: ShareRecord; url: string; title: string }) {
+  const { links } = services().online;
+  const { service, done } = DESTINATION_FACTS[share.destination];
+  return (
+    <>
+      <View style={styles.display}>
+        <View style={styles.heading}>
+          <CircleCheck size={20} color={colors.success} aria-hidden />
+          <Text variant="item" role="alert" color={colors.success}>
+            {done}
+          </Text>
+        </View>
+        <Text selectable variant="readout" color={colors.readout}>
+          {url}
+        </Text>
+      </View>
+      <Button kind="primary" icon={Copy} label="Copy link" onPress={() => copyLink(url)} />
+      <WhileNotSigningIn service={service}>
+        <KeyRow>
+          {links.share && (
+            <RowKey
+              icon={Share2}
+              label="Send"
+              aria-label="Send to another app"
+              onPress={() => links.share?.(`“${title}”\n${takeCredit().line}\n${url}`).catch(noticeFailure)}
+            />
+          )}
+          <RowKey
+            role="link"
+            icon={ExternalLink}
+            label="Open"
+            onPress={() => links.open(url).catch(noticeFailure)}
+          />
+          {share.destination === 'listenLink' ? (
+            <TakeDownKey uploadId={share.id} ownerId={share.userId} title={title} />
+          ) : (
+            <RowKey
+              label={share.destination === 'mastodon' ? 'Post again' : 'Upload again'}
+              onPress={() => forgetShares(({ id }) => id === share.id)}
+            />
+          )}
+        </KeyRow>
+      </WhileNotSigningIn>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { padding: space.lg, gap: space.sm, borderRadius: radius.panel, backgroundColor: colors.well },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});
