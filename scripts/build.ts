@@ -2,8 +2,6 @@
 import { DEMO_PACK_DIR, WEB_APP_DIR } from '../cli/packagePaths';
 import { importedFiles, runIfStale, sourceFiles } from './build/stale';
 
-const ENGINE_FILE = 'dist/engine/engine.js';
-
 const demoPack = runIfStale({
   name: 'demo pack',
   output: DEMO_PACK_DIR,
@@ -19,10 +17,7 @@ const webApp = runIfStale({
       '{src,public,assets,scripts/build}/**',
       '{index.ts,App.tsx,app.config.ts,publisher.json,package-lock.json}',
     ]),
-  async run() {
-    // The engine is built here once it exists.
-    await (await import('./build/web')).buildWeb(WEB_APP_DIR, ENGINE_FILE);
-  },
+  run: async () => (await import('./build/web')).buildWeb(WEB_APP_DIR),
 });
 
 await Promise.all([demoPack, webApp]);

@@ -5,9 +5,11 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
+import { buildEngine, ENGINE_FILE } from './engine';
+import { addOfflineSupport } from './offline';
 import { sourceFiles } from './stale';
 
-/** The top level takes three times as long and saves two percent. */
+/** The top level is much slower for little gain. */
 const BROTLI_QUALITY = 10;
 
 async function exportApp(outDir: string): Promise<void> {
@@ -21,7 +23,7 @@ async function exportApp(outDir: string): Promise<void> {
   await rm(`${outDir}/metadata.json`);
 }
 
-async function bundleWorkers(outDir: string, engineFile: string): Promise<void> {
+async function bundleWorkers(outDir: string): Promise<void> {
   const workers = await sourceFiles(['src/**/*.worker.ts']);
   await build({
     entryPoints: workers.map((file) => ({ in: file, out: basename(file, '.worker.ts') })),
@@ -32,7 +34,8 @@ async function bundleWorkers(outDir: string, engineFile: string): Promise<void> 
     // The app's own setting would keep imports that only bring types.
     tsconfigRaw: { compilerOptions: { baseUrl: '.', paths: { '@/*': ['./src/*'] } } },
   });
-  void [copyFile, engineFile];
+  await buildEngine();
+  await copyFile(ENGINE_FILE, `${outDir}/workers/engine.js`);
 }
 
 async function precompress(outDir: string): Promise<void> {
@@ -43,8 +46,9 @@ async function precompress(outDir: string): Promise<void> {
   await Promise.all((await glob(`${outDir}/**/*.{js,ttf}`, { dot: true })).map(compress));
 }
 
-export async function buildWeb(outDir: string, engineFile: string): Promise<void> {
+export async function buildWeb(outDir: string): Promise<void> {
   await exportApp(outDir);
-  await bundleWorkers(outDir, engineFile);
+  await bundleWorkers(outDir);
+  await addOfflineSupport(outDir);
   await precompress(outDir);
 }

@@ -1,5 +1,6 @@
 // Encodes one take and writes it as it plays. Only a sync access handle keeps every byte when the browser is killed.
 import { expose } from 'comlink';
+import { handleAt } from '../../../files/opfs';
 import type {} from '../../engine/bundle';
 import { Status, type EngineMemory } from '../../engine/protocol';
 import type { TakeChunk, TakeEncoder } from '../../engine/takeEncoder';
@@ -10,19 +11,9 @@ importEngine();
 
 const WRITE_EVERY_MS = 250;
 
-interface SyncFile {
-  write(bytes: Uint8Array): number;
-  flush(): void;
-  close(): void;
-}
+type SyncFile = FileSystemSyncAccessHandle;
 
-async function createFile(path: string): Promise<SyncFile> {
-  const [folderName, fileName] = path.split('/');
-  const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle(folderName, { create: true });
-  const file = await folder.getFileHandle(fileName, { create: true });
-  return (file as unknown as { createSyncAccessHandle(): Promise<SyncFile> }).createSyncAccessHandle();
-}
+const createFile = async (path: string) => (await handleAt(path, { create: true })).createSyncAccessHandle();
 
 function append(file: SyncFile, bytes: Uint8Array): void {
   if (file.write(bytes) !== bytes.length) throw new Error('The storage is full.');
