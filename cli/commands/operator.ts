@@ -1,3 +1,12 @@
+import { addOperator as add } from '../../server/accounts/addOperator';
+import { PASSWORD_LINK_MS } from '../../server/accounts/createAuth';
+import { readSettings } from '../../server/settings';
+import { MINUTE_MS } from '../../server/time';
+
 export async function addOperator(email: string): Promise<void> {
-  throw new Error('This command is not written yet.');
+  const link = await add(readSettings(process.env), email);
+  const minutes = PASSWORD_LINK_MS / MINUTE_MS;
+  console.log(
+    `${email} is an operator. This link sets their password, once, within ${minutes} minutes:\n${link}`,
+  );
 }

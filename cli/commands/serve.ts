@@ -1,10 +1,45 @@
-import { serve as listen } from '@hono/node-server';
-import { appFiles } from '../../server/site/appFiles';
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { renderUnicodeCompact } from 'uqr';
+import { publisher } from '@/config/publisher';
+import { readPack } from '../../packs/readPack';
+import { readSettings, servesApp, type Settings } from '../../server/settings';
+import type { AppFolders } from '../../server/site/appFiles';
+import type { RunningServer } from '../../server/startServer';
 import { DEMO_PACK_DIR, WEB_APP_DIR } from '../packagePaths';
 
-export async function serve(options: { pack?: string; phone?: boolean }): Promise<void> {
-  const app = appFiles({ webDir: WEB_APP_DIR, packDir: options.pack ?? DEMO_PACK_DIR });
-  listen({ fetch: app.fetch, hostname: '127.0.0.1', port: Number(process.env.PORT ?? 8787) }, ({ port }) =>
-    console.log(`Music Remix is at http://127.0.0.1:${port}`),
+async function servePhone(settings: Settings, folders: AppFolders): Promise<RunningServer> {
+  const { startPhoneTrial } = await import('../../server/startPhoneTrial');
+  const server = await startPhoneTrial(settings, folders);
+  console.log(
+    [
+      renderUnicodeCompact(server.url, { border: 2 }),
+      `${publisher.appName} is at ${server.url}`,
+      'Scan the code with a phone on the same network. Its browser warns of a certificate that this',
+      'machine made: choose to continue. Anyone on this network can play the app and its loops.',
+    ].join('\n'),
   );
+  return server;
+}
+
+export async function serve(options: { pack?: string; phone?: boolean }): Promise<void> {
+  const settings = readSettings(process.env);
+  const folders = { webDir: WEB_APP_DIR, packDir: resolve(options.pack ?? DEMO_PACK_DIR) };
+  if ((options.phone || servesApp(settings)) && !existsSync(join(WEB_APP_DIR, 'index.html'))) {
+    throw new Error('The browser app is not built. Run `npm run build` first.');
+  }
+  const pack = await readPack(folders.packDir);
+
+  let server: RunningServer;
+  if (options.phone) {
+    server = await servePhone(settings, folders);
+  } else {
+    const { startServer } = await import('../../server/startServer');
+    server = await startServer({ settings, pack, ...folders });
+    console.log(`${publisher.appName} is at ${server.url}`);
+  }
+
+  // npm and tsx pass on a signal that the terminal has already sent, so a second one must do no harm.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await server.stop();
 }

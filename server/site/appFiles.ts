@@ -2,6 +2,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { etag } from 'hono/etag';
 import { secureHeaders } from 'hono/secure-headers';
+import { SERVER_PATH_PREFIXES } from '@/services/contract/paths';
 
 export interface AppFolders {
   webDir: string;
@@ -10,6 +11,11 @@ export interface AppFolders {
 
 /** A name that changes with the file's content, such as `index-3fa9c1d2.js` or `icon.3fa9c1d2@2x.png`. */
 const HASHED_NAME = /[./-][0-9a-f]{8,}(@\dx)?\.\w+$/;
+
+/** What must be answered before these files, or the app's page would stand in for a missing one. */
+export const SERVER_ROUTES = SERVER_PATH_PREFIXES.map((prefix) => prefix.replace(/\/?$/, '/*'));
+
+export const CACHE_FOR_GOOD = 'public, max-age=31536000, immutable';
 
 const appHeaders = secureHeaders({
   // Isolation lets the app share loops between threads.
@@ -34,7 +40,7 @@ const appHeaders = secureHeaders({
 const caching: MiddlewareHandler = async (c, next) => {
   await next();
   const lasting = c.res.ok && HASHED_NAME.test(c.req.path);
-  c.header('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+  c.header('Cache-Control', lasting ? CACHE_FOR_GOOD : 'no-cache');
 };
 
 /** The browser app at `/`, and its pack at `/pack/`. */

@@ -1,0 +1,63 @@
+import { html } from 'hono/html';
+import { publisher } from '@/config/publisher';
+import { PRIVACY_PATH } from '@/services/contract/paths';
+import { field, formError, type Form } from '../site/forms';
+import { narrowPage } from '../site/layout';
+import { emailInput, newPasswordInput, passwordInput } from './fields';
+import { ACCOUNT_PATHS } from './paths';
+
+/** Another account page, still carrying the app's request. */
+export const withRequest = (path: string, appRequest: URLSearchParams) =>
+  appRequest.size > 0 ? `${path}?${appRequest}` : path;
+
+export function signInPage(appRequest: URLSearchParams, form: Form, notice?: string) {
+  const fromApp = appRequest.size > 0;
+  const purpose = fromApp ? 'To enter contests and put your takes online.' : 'To the operator’s desk.';
+  return narrowPage(
+    'Sign in',
+    html`${notice ? html`<p class="notice" role="status">${notice}</p>` : html`<p class="muted">${purpose}</p>`}
+      <form method="post" action="${withRequest(ACCOUNT_PATHS.signIn, appRequest)}" class="panel stack">
+        ${formError(form)} ${emailInput(form)} ${passwordInput(form)}
+        <button class="key primary">Sign in</button>
+      </form>
+      <p class="links">
+        ${fromApp && html`<a href="${withRequest(ACCOUNT_PATHS.signUp, appRequest)}">Create an account</a>`}
+        <a href="${withRequest(ACCOUNT_PATHS.forgot, appRequest)}">Forgot it?</a>
+      </p>`,
+  );
+}
+
+export const signUpPage = (appRequest: URLSearchParams, form: Form) =>
+  narrowPage(
+    'Create an account',
+    html`<form method="post" class="panel stack">
+        ${formError(form)}
+        ${field(form, {
+          name: 'name',
+          label: 'Name',
+          autocomplete: 'nickname',
+          hint: 'Shown on the takes that you put online.',
+        })}
+        ${emailInput(form, 'So that we can reach you if you win. It is never shown.')}
+        ${newPasswordInput(form)}
+        <button class="key primary">Create account</button>
+      </form>
+      <p class="links">
+        <a href="${withRequest(ACCOUNT_PATHS.signIn, appRequest)}">I have an account</a>
+        <a href="${PRIVACY_PATH}">What we keep</a>
+      </p>`,
+  );
+
+export const consentPage = (email: string) =>
+  narrowPage(
+    'Continue to the app?',
+    html`<form method="post" class="panel stack">
+      <p>
+        ${publisher.appName} on this phone will be able to enter contests, put takes online and delete the
+        account of <strong>${email}</strong>.
+      </p>
+      <p class="muted">Allow it only if you came here from ${publisher.appName} just now.</p>
+      <button class="key primary" name="answer" value="allow">Allow</button>
+      <button class="key" name="answer" value="cancel">Cancel</button>
+    </form>`,
+  );

@@ -1,0 +1,59 @@
+import type { z } from 'zod';
+import type { soundCloudGrantSchema } from '@/services/contract/service';
+import { redirectUris } from '../accounts/oauthProvider';
+import type { Backend } from '../Backend';
+import { countAttempt } from '../rateLimit';
+import { Refusal } from '../Refusal';
+import type { Settings } from '../settings';
+
+/** Shorter than the app's patience, so that the app hears why. */
+const TIMEOUT_MS = 20_000;
+
+export const describeSoundCloud = (settings: Settings) =>
+  settings.SOUNDCLOUD_CLIENT_ID
+    ? {
+        clientId: settings.SOUNDCLOUD_CLIENT_ID,
+        authorizeUrl: new URL('/authorize', settings.SOUNDCLOUD_AUTH_URL).href,
+        apiUrl: new URL(settings.SOUNDCLOUD_API_URL).origin,
+      }
+    : null;
+
+/**
+ * SoundCloud wants a client secret that no app can keep. So we add it and pass the call on, to one fixed
+ * address, keeping and logging nothing.
+ */
+export async function brokerToken(
+  backend: Backend,
+  grant: z.output<typeof soundCloudGrantSchema>,
+  address: string,
+): Promise<Response> {
+  const { SOUNDCLOUD_CLIENT_ID, SOUNDCLOUD_CLIENT_SECRET, SOUNDCLOUD_AUTH_URL } = backend.settings;
+  if (!SOUNDCLOUD_CLIENT_ID || !SOUNDCLOUD_CLIENT_SECRET) {
+    throw new Refusal('notFound', 'This server is not connected to SoundCloud.');
+  }
+  if (
+    'redirect_uri' in grant &&
+    !redirectUris(backend.origins, 'audioService').includes(grant.redirect_uri)
+  ) {
+    throw new Refusal('badRequest', 'That is not one of this app’s redirects.');
+  }
+  await countAttempt(backend, 'soundCloudByAddress', address);
+
+  try {
+    const answer = await fetch(new URL('/oauth/token', SOUNDCLOUD_AUTH_URL), {
+      method: 'POST',
+      headers: { Accept: 'application/json' },
+      body: new URLSearchParams({
+        ...grant,
+        client_id: SOUNDCLOUD_CLIENT_ID,
+        client_secret: SOUNDCLOUD_CLIENT_SECRET,
+      }),
+      // A redirect would carry the secret elsewhere.
+      redirect: 'error',
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    return Response.json(await answer.json(), { status: answer.status });
+  } catch {
+    throw new Refusal('vendorUnreachable', 'SoundCloud did not answer. Try again in a moment.');
+  }
+}

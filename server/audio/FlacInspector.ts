@@ -1,0 +1,94 @@
+import { setImmediate } from 'node:timers/promises';
+import { FLACDecoder } from '@wasm-audio-decoders/flac';
+import { Refusal } from '../Refusal';
+import { MINUTE_MS } from '../time';
+import type { StreamInfo } from './flacHeaders';
+import { damaged, FlacSplitter, type Block } from './FlacSplitter';
+
+const WAVEFORM_BARS = 96;
+/** Checksums cover every block, but decoding is dearer, so only this many are decoded, evenly spread. */
+const DECODED_BLOCKS = 4 * WAVEFORM_BARS;
+const MIN_DECODE_STEP_FRAMES = 1024;
+
+let decoder: FLACDecoder | undefined;
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/**
+ * All uploads share the decoder, and the event loop with every other request. So they take turns, one chunk
+ * each time round the loop: a rush slows the uploads, and nothing else.
+ */
+function inTurn(work: () => Promise<void>): Promise<void> {
+  const turn = lastTurn.then(() => setImmediate()).then(work);
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+async function decodeMeanSquare({ bytes, frames }: Block): Promise<number> {
+  decoder ??= new FLACDecoder();
+  await decoder.ready;
+  const decoded = await decoder.decodeFrames([bytes]).catch(() => null);
+  if (!decoded || decoded.errors.length > 0 || decoded.samplesDecoded !== frames) {
+    // It may be left inside the bad block.
+    decoder = undefined;
+    throw damaged();
+  }
+  let sum = 0;
+  for (const channel of decoded.channelData) for (let at = 0; at < frames; at++) sum += channel[at] ** 2;
+  return sum / frames;
+}
+
+/** One byte a bar: its loudness against the loudest bar's. Peaks would show a limited mix as a brick. */
+function drawWaveform(meanSquares: number[]): string {
+  const perBar = meanSquares.length / WAVEFORM_BARS;
+  const levels = Array.from({ length: WAVEFORM_BARS }, (_, bar) => {
+    const covered = meanSquares.slice(Math.floor(bar * perBar), Math.ceil((bar + 1) * perBar));
+    return Math.sqrt(covered.reduce((sum, value) => sum + value) / covered.length);
+  });
+  const loudest = Math.max(...levels) || 1;
+  return Buffer.from(levels.map((level) => Math.round((255 * level) / loudest))).toString('base64');
+}
+
+/** Proves that a stream is FLAC audio within a length, by its blocks and never by its header's word. */
+export class FlacInspector {
+  private readonly splitter = new FlacSplitter();
+  private readonly meanSquares: number[] = [];
+  private totalFrames = 0;
+  private nextDecodeFrame = 0;
+
+  constructor(private readonly maxDurationMs: number) {}
+
+  push(chunk: Buffer): Promise<void> {
+    return inTurn(() => this.measure(this.splitter.push(chunk)));
+  }
+
+  async end() {
+    await inTurn(() => this.measure(this.splitter.end()));
+    return {
+      durationMs: Math.round((1000 * this.totalFrames) / this.stream.sampleRate),
+      waveform: drawWaveform(this.meanSquares),
+      totalBytes: this.stream.totalBytes(this.totalFrames),
+    };
+  }
+
+  /** Known once there is a block. */
+  private get stream() {
+    return this.splitter.stream as StreamInfo;
+  }
+
+  private async measure(blocks: Iterable<Block>): Promise<void> {
+    for (const block of blocks) {
+      const maxFrames = (this.maxDurationMs * this.stream.sampleRate) / 1000;
+      this.totalFrames += block.frames;
+      if (this.totalFrames > maxFrames) {
+        const minutes = Math.floor(this.maxDurationMs / MINUTE_MS);
+        throw new Refusal('tooLong', `This recording is longer than ${minutes} minutes. Send a shorter one.`);
+      }
+      if (this.totalFrames <= this.nextDecodeFrame) continue;
+
+      this.meanSquares.push(await decodeMeanSquare(block));
+      const expectedFrames = Math.min(this.stream.claimedFrames, maxFrames);
+      const stepFrames = Math.max(MIN_DECODE_STEP_FRAMES, expectedFrames / DECODED_BLOCKS);
+      this.nextDecodeFrame = Math.max(this.totalFrames, this.nextDecodeFrame + stepFrames);
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import { access, constants, mkdir, open, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileNameOf, type AudioStore } from './AudioStore';
+
+export async function openFolderStore(folder: string): Promise<AudioStore> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const pathOf = (id: string) => join(folder, fileNameOf(id));
+
+  return {
+    async write(id, fill) {
+      const file = await open(pathOf(id), 'wx', 0o600);
+      try {
+        const result = await fill(file);
+        await file.sync();
+        return result;
+      } finally {
+        await file.close();
+      }
+    },
+    read: async (id, range) => (await open(pathOf(id))).createReadStream(range),
+    remove: (id) => rm(pathOf(id), { force: true }),
+    check: () => access(folder, constants.W_OK),
+  };
+}

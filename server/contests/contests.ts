@@ -1,0 +1,87 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Contest, ContestStatus } from '@/services/contract/contest';
+import type { Backend } from '../Backend';
+import type { ContestRow, Database } from '../database/tables';
+import { notFound } from '../Refusal';
+
+export type ContestDetails = Omit<ContestRow, 'id' | 'closedAt' | 'termsVersion' | 'demo'>;
+
+export function statusAt(
+  now: Date,
+  { opensAt, closesAt, closedAt }: Pick<ContestRow, 'opensAt' | 'closesAt' | 'closedAt'>,
+): ContestStatus {
+  const time = now.toISOString();
+  if (closedAt) return 'closed';
+  if (time < opensAt) return 'upcoming';
+  return time < closesAt ? 'open' : 'judging';
+}
+
+export function describeContest(now: Date, row: ContestRow): Contest {
+  const { closedAt, demo, ...details } = row;
+  return { ...details, status: statusAt(now, row), demo: demo === 1 };
+}
+
+/** A data folder that began on someone's own machine still holds its demo, which the public must not see. */
+export const selectContests = ({ db, settings }: Backend) =>
+  db
+    .selectFrom('contests')
+    .selectAll()
+    .$if(settings.PUBLIC_URL !== undefined, (query) => query.where('demo', '=', 0));
+
+export const getContest = (backend: Backend, id: string): Promise<ContestRow> =>
+  selectContests(backend)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('contest'));
+
+/** The one that the app shows: open before upcoming before judging, and any real one before the demo. */
+export async function findCurrentContest(backend: Backend): Promise<Contest | null> {
+  const rows = await selectContests(backend).where('closedAt', 'is', null).orderBy('closesAt').execute();
+  const now = backend.now();
+  const contests = rows.map((row) => describeContest(now, row));
+  const real = contests.filter(({ demo }) => !demo);
+  const candidates = real.length > 0 ? real : contests;
+  return (
+    candidates.find(({ status }) => status === 'open') ??
+    candidates.find(({ status }) => status === 'upcoming') ??
+    candidates.at(-1) ??
+    null
+  );
+}
+
+/** What an entrant agrees to. Dates are left out, so that extending a deadline refuses nobody's upload. */
+function termsOf({ rules, prize, selectionMethod, winnerCount }: ContestDetails) {
+  const text = `${rules}\n\nPrize: ${prize}\n\nWinners: ${winnerCount}\n\nSelection: ${selectionMethod}`;
+  return { text, version: createHash('sha256').update(text).digest('hex').slice(0, 12) };
+}
+
+/** Creates the contest, or replaces the details of the one with this id. */
+export async function saveContest(
+  db: Database,
+  details: ContestDetails,
+  { id = randomUUID(), demo = 0 }: Partial<Pick<ContestRow, 'id' | 'demo'>> = {},
+): Promise<string> {
+  const terms = termsOf(details);
+  const changes = { ...details, termsVersion: terms.version };
+  await db.transaction().execute(async (transaction) => {
+    await transaction
+      .insertInto('contests')
+      .values({ ...changes, id, demo, closedAt: null })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
+      .execute();
+    await transaction
+      .insertInto('contestTerms')
+      .values({ contestId: id, ...terms })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
+  return id;
+}
+
+export async function closeContest({ db, now }: Backend, id: string): Promise<void> {
+  await db
+    .updateTable('contests')
+    .set({ closedAt: now().toISOString() })
+    .where('id', '=', id)
+    .where('closedAt', 'is', null)
+    .execute();
+}

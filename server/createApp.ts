@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import { Hono, type MiddlewareHandler } from 'hono';
+import { compress } from 'hono/compress';
+import { secureHeaders } from 'hono/secure-headers';
+import { APP_SCHEME, publisher } from '@/config/publisher';
+import { oauthRoutes } from './accounts/appSignIn';
+import { signInRoutes } from './accounts/signInRoutes';
+import { upkeepRoutes } from './accounts/upkeepRoutes';
+import { apiRoutes } from './api/apiRoutes';
+import type { Backend, NodeEnv } from './Backend';
+import { deskRoutes } from './desk/deskRoutes';
+import { appUrlOf, listenRoutes } from './hosting/listenRoutes';
+import { answerError } from './http/answerError';
+import { formSizeLimit, logRequests, noNulInAddress, ownFormsOnly, thisMachineOnly } from './http/guards';
+import { notFound } from './Refusal';
+import { servesApp } from './settings';
+import { appFiles, SERVER_ROUTES } from './site/appFiles';
+import { assetRoutes } from './site/assets';
+import { messagePage } from './site/layout';
+import { legalRoutes } from './site/legalRoutes';
+
+const pageHeaders = secureHeaders({
+  // With no-referrer, browsers would send our own forms with `Origin: null`.
+  referrerPolicy: 'same-origin',
+  strictTransportSecurity: false,
+  xFrameOptions: 'DENY',
+  contentSecurityPolicy: {
+    defaultSrc: ["'self'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'none'"],
+    // Browsers apply this to the redirect that follows a form.
+    formAction: ["'self'", `${APP_SCHEME}:`],
+  },
+});
+
+const privateByDefault: MiddlewareHandler = async (c, next) => {
+  await next();
+  if (!c.res.headers.has('Cache-Control')) c.header('Cache-Control', 'no-store');
+  c.header('X-Robots-Tag', 'noindex');
+};
+
+const httpsOnly: MiddlewareHandler = async (c, next) => {
+  await next();
+  c.header('Strict-Transport-Security', 'max-age=15552000');
+};
+
+async function checkHealth({ db, store, log }: Backend) {
+  const passes = (check: Promise<unknown>) =>
+    check.then(
+      () => true,
+      (err) => (log.error({ err }, 'health check failed'), false),
+    );
+  const [database, storage] = await Promise.all([passes(sql`select 1`.execute(db)), passes(store.check())]);
+  return { database, storage };
+}
+
+export function createApp(backend: Backend, webDir: string) {
+  const { settings, origins, packDir } = backend;
+
+  const app = new Hono<NodeEnv>()
+    .onError(answerError(backend.log))
+    .use(logRequests(backend), settings.PUBLIC_URL ? httpsOnly : thisMachineOnly(origins), noNulInAddress)
+    .on('ALL', SERVER_ROUTES, pageHeaders, privateByDefault, compress())
+    .route('/', apiRoutes(backend))
+    .route('/', oauthRoutes(backend))
+    // Every other post is a form on one of our pages.
+    .on('POST', ['/account/*', '/desk/*', '/listen/*'], ownFormsOnly(origins), formSizeLimit)
+    .route('/', signInRoutes(backend))
+    .route('/', upkeepRoutes(backend))
+    .route('/', deskRoutes(backend))
+    .route('/', listenRoutes(backend))
+    .route('/', legalRoutes(settings))
+    .route('/', assetRoutes)
+    .get('/health', async (c) => {
+      const health = await checkHealth(backend);
+      return c.json(health, health.database && health.storage ? 200 : 503);
+    })
+    .on('ALL', SERVER_ROUTES, () => {
+      throw notFound('page');
+    });
+
+  if (servesApp(settings)) return app.route('/', appFiles({ webDir, packDir }));
+  const getTheApp = { label: 'Open the app', href: appUrlOf(settings) };
+  return app.get('/', pageHeaders, (c) =>
+    c.html(
+      messagePage(publisher.appName, `Remix the music of ${backend.pack.artist} on your phone.`, getTheApp),
+    ),
+  );
+}

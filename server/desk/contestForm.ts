@@ -1,0 +1,84 @@
+import { html } from 'hono/html';
+import { z } from 'zod';
+import type { ContestRow } from '../database/tables';
+import { field, formError, line, paragraphs, type Form } from '../site/forms';
+
+const MAX_WINNERS = 100;
+const BAD_WINNER_COUNT = `Enter a whole number from 1 to ${MAX_WINNERS}.`;
+
+/** What a `datetime-local` field sends, read as UTC. */
+const utcTime = z
+  .string('Enter a date and a time.')
+  .pipe(z.iso.datetime({ local: true, error: 'Enter a date and a time.' }))
+  .transform((text) => new Date(text.replace(/Z?$/, 'Z')).toISOString());
+
+export const contestFormSchema = z
+  .object({
+    title: line(80, 'Give the contest a title.'),
+    summary: paragraphs(500, 'Say in a sentence or two what to do.'),
+    rules: paragraphs(30_000, 'The app stores require the full rules.'),
+    prize: paragraphs(500, 'Describe the prize.'),
+    selectionMethod: paragraphs(1000, 'Say who chooses the winners, and by what.'),
+    winnerCount: z.coerce
+      .number(BAD_WINNER_COUNT)
+      .int(BAD_WINNER_COUNT)
+      .min(1, BAD_WINNER_COUNT)
+      .max(MAX_WINNERS, BAD_WINNER_COUNT),
+    opensAt: utcTime,
+    closesAt: utcTime,
+    awardAt: utcTime,
+  })
+  .refine(({ opensAt, closesAt }) => opensAt < closesAt, {
+    path: ['closesAt'],
+    error: 'The deadline must come after the opening.',
+  })
+  .refine(({ closesAt, awardAt }) => closesAt <= awardAt, {
+    path: ['awardAt'],
+    error: 'The award date cannot come before the deadline.',
+  });
+
+const toMinute = (iso: string) => iso.slice(0, 'yyyy-mm-ddThh:mm'.length);
+
+export const newContestForm = (now: Date): Form => ({
+  values: { winnerCount: '1', opensAt: toMinute(now.toISOString()) },
+  errors: {},
+});
+
+export const formOfContest = ({ demo, closedAt, ...contest }: ContestRow): Form => ({
+  values: {
+    ...contest,
+    winnerCount: String(contest.winnerCount),
+    opensAt: toMinute(contest.opensAt),
+    closesAt: toMinute(contest.closesAt),
+    awardAt: toMinute(contest.awardAt),
+  },
+  errors: {},
+});
+
+export const contestForm = (heading: string, form: Form, cancelPath: string) =>
+  html`<h1>${heading}</h1>
+    ${formError(form)}
+    <form method="post" class="columns">
+      <div class="panel stack">
+        ${field(form, { name: 'title', label: 'Title' })}
+        ${field(form, { name: 'summary', label: 'Summary', rows: 2, hint: 'The first thing that fans read.' })}
+        ${field(form, { name: 'prize', label: 'Prize', rows: 2 })}
+        ${field(form, {
+          name: 'rules',
+          label: 'Full rules',
+          rows: 12,
+          hint: 'Plain text. Name the sponsor and who may enter. The app adds that the store is not a sponsor.',
+        })}
+      </div>
+      <div class="panel stack">
+        ${field(form, { name: 'opensAt', label: 'Opens (UTC)', type: 'datetime-local' })}
+        ${field(form, { name: 'closesAt', label: 'Deadline (UTC)', type: 'datetime-local' })}
+        ${field(form, { name: 'awardAt', label: 'Award date (UTC)', type: 'datetime-local' })}
+        ${field(form, { name: 'winnerCount', label: 'Number of winners', type: 'number' })}
+        ${field(form, { name: 'selectionMethod', label: 'How winners are chosen', rows: 3 })}
+        <div class="row">
+          <button class="key primary">Save contest</button>
+          <a class="key flat" href="${cancelPath}">Cancel</a>
+        </div>
+      </div>
+    </form>`;

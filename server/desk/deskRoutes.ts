@@ -1,0 +1,35 @@
+import { Hono } from 'hono';
+import { html } from 'hono/html';
+import { ACCOUNT_PATHS } from '../accounts/paths';
+import { isOperator } from '../accounts/users';
+import type { Backend } from '../Backend';
+import { countReportedTakes } from '../hosting/reports';
+import { narrowPage } from '../site/layout';
+import { contestRoutes } from './contestRoutes';
+import { deskLayout, signOutKey, type DeskEnv } from './deskLayout';
+import { entryRoutes } from './entryRoutes';
+import { DESK_PATH } from './paths';
+import { reportRoutes } from './reportRoutes';
+
+const NOT_AN_OPERATOR = narrowPage(
+  'For operators only',
+  html`<p>This account is not an operator’s. Whoever runs the server can make one with “operator add”.</p>
+    ${signOutKey}`,
+);
+
+/** The operator's desk. It takes a cookie only, so the app's token never opens it. */
+export function deskRoutes(backend: Backend) {
+  const { auth, db } = backend;
+
+  return new Hono<DeskEnv>()
+    .use(`${DESK_PATH}/*`, async (c, next) => {
+      const session = await auth.api.getSession({ headers: c.req.raw.headers });
+      if (!session) return c.redirect(ACCOUNT_PATHS.signIn, 303);
+      if (!(await isOperator(db, session.user.id))) return c.html(NOT_AN_OPERATOR, 403);
+      c.set('page', deskLayout(c.req.path, await countReportedTakes(db)));
+      await next();
+    })
+    .route('/', contestRoutes(backend))
+    .route('/', entryRoutes(backend))
+    .route('/', reportRoutes(backend));
+}

@@ -1,0 +1,56 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+import { z } from 'zod';
+import { APP_SCHEME } from '@/config/publisher';
+import { sendAudio } from '../audio/sendAudio';
+import type { Backend, NodeEnv } from '../Backend';
+import { clientAddress } from '../http/guards';
+import { countAttempt } from '../rateLimit';
+import { servesApp, type Settings } from '../settings';
+import { BLANK_FORM, handleForm, paragraphs } from '../site/forms';
+import { messagePage } from '../site/layout';
+import { listenPage, reportPage } from './listenPages';
+import { addReport, REPORT_REASONS } from './reports';
+import { getLiveTake, listenPath, type LiveTake } from './takes';
+
+const reportSchema = z.object({
+  reason: z.enum(REPORT_REASONS, 'Choose a reason.'),
+  details: paragraphs(1000),
+});
+
+/** Where to get or open the app. */
+export const appUrlOf = (settings: Settings): string =>
+  settings.APP_URL ?? (servesApp(settings) ? '/' : `${APP_SCHEME}://`);
+
+/** What a friend with the link sees. It needs no app and no account. */
+export function listenRoutes(backend: Backend) {
+  const { db, store, pack, packDir, origins, settings } = backend;
+
+  return new Hono<NodeEnv & { Variables: { take: LiveTake } }>()
+    .basePath('/listen/:id')
+    .use(async (c, next) => {
+      c.set('take', await getLiveTake(db, c.req.param('id') ?? ''));
+      await next();
+    })
+    .get('/', (c) => c.html(listenPage(c.var.take, { origin: origins[0], appUrl: appUrlOf(settings) })))
+    .get('/audio', (c) => sendAudio(c, store, c.var.take))
+    .get('/cover', (c, next) => {
+      const { coverAsset } = pack.tracks.find(({ id }) => id === c.var.take.trackId) ?? pack.tracks[0];
+      return serveStatic({ root: packDir, path: coverAsset })(c, next);
+    })
+    .get('/report', (c) => c.html(reportPage(c.var.take, BLANK_FORM)))
+    .post('/report', (c) => {
+      const { take } = c.var;
+      return handleForm(
+        c,
+        reportSchema,
+        (form) => reportPage(take, form),
+        async (report) => {
+          await countAttempt(backend, 'reportByAddress', clientAddress(backend, c));
+          await addReport(backend, { ...report, takeId: take.id });
+          const back = { label: 'Back to the remix', href: listenPath(take.id) };
+          return c.html(messagePage('Report sent', 'Thank you. An operator will listen to it.', back));
+        },
+      );
+    });
+}

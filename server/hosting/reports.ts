@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { releaseAudio } from '../audio/releaseAudio';
+import type { Backend } from '../Backend';
+import type { Database } from '../database/tables';
+import { getLiveTake, selectLiveTakes } from './takes';
+
+export const REPORT_REASONS = [
+  'It uses my work without permission',
+  'It is hateful or harassing',
+  'It is sexual or violent',
+  'It is spam, or not a remix',
+  'Something else',
+] as const;
+
+const SHOWN_TAKES = 25;
+const SHOWN_REPORTS = 10;
+
+export async function addReport(
+  { db, now }: Backend,
+  report: { takeId: string; reason: string; details: string },
+): Promise<void> {
+  await db
+    .insertInto('reports')
+    .values({ ...report, id: randomUUID(), createdAt: now().toISOString() })
+    .execute();
+}
+
+export async function countReportedTakes(db: Database): Promise<number> {
+  const { count } = await db
+    .selectFrom('reports')
+    .select((eb) => eb.fn.count('takeId').distinct().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+/** The takes that have waited longest, each with its first reports. */
+export async function listReportedTakes(db: Database) {
+  const waiting = await db
+    .selectFrom('reports')
+    .select(['takeId', (eb) => eb.fn.countAll().as('count')])
+    .groupBy('takeId')
+    .orderBy((eb) => eb.fn.min('createdAt'))
+    .limit(SHOWN_TAKES)
+    .execute();
+  const reported = waiting.map(async ({ takeId, count }) => {
+    const take = await selectLiveTakes(db).where('takes.id', '=', takeId).executeTakeFirst();
+    const reports = await db
+      .selectFrom('reports')
+      .selectAll()
+      .where('takeId', '=', takeId)
+      .orderBy('createdAt')
+      .limit(SHOWN_REPORTS)
+      .execute();
+    return take ? [{ take, reports, reportCount: Number(count) }] : [];
+  });
+  return (await Promise.all(reported)).flat();
+}
+
+export type ReportedTake = Awaited<ReturnType<typeof listReportedTakes>>[number];
+
+export async function dismissReports(db: Database, takeId: string): Promise<void> {
+  await db.deleteFrom('reports').where('takeId', '=', takeId).execute();
+}
+
+export async function removeTake(backend: Backend, takeId: string): Promise<void> {
+  const { audioId } = await getLiveTake(backend.db, takeId);
+  await backend.db.transaction().execute(async (transaction) => {
+    await transaction.updateTable('takes').set({ audioId: null }).where('id', '=', takeId).execute();
+    await dismissReports(transaction, takeId);
+  });
+  await releaseAudio(backend, [audioId]);
+}

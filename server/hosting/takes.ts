@@ -1,0 +1,116 @@
+import { randomBytes } from 'node:crypto';
+import { MAX_TAKE_MS } from '@/config/limits';
+import { publisher } from '@/config/publisher';
+import type { HostedTake } from '@/services/contract/hosting';
+import { creditLine } from '@/services/pack/credit';
+import { receiveAudio, type Upload } from '../audio/receiveAudio';
+import { releaseAudio } from '../audio/releaseAudio';
+import type { Backend } from '../Backend';
+import type { Database, TakeRow } from '../database/tables';
+import { Refusal } from '../Refusal';
+import { hostingTerms, quotaBytes } from './terms';
+
+export const listenPath = (takeId: string) => `/listen/${takeId}`;
+
+function describeTake({ origins }: Backend, take: TakeRow): HostedTake {
+  const { uploadId, title, durationMs, sizeBytes, createdAt } = take;
+  return { uploadId, title, url: origins[0] + listenPath(take.id), durationMs, sizeBytes, createdAt };
+}
+
+const selectTakes = (db: Database, userId: string) =>
+  db.selectFrom('takes').selectAll().where('userId', '=', userId);
+
+export async function listTakes(backend: Backend, userId: string) {
+  const rows = await selectTakes(backend.db, userId)
+    .where('audioId', 'is not', null)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  return {
+    takes: rows.map((row) => describeTake(backend, row)),
+    usedBytes: rows.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+    quotaBytes: quotaBytes(backend.settings),
+  };
+}
+
+export async function hostTake(backend: Backend, upload: Upload, trackId?: string): Promise<HostedTake> {
+  const { userId, uploadId, title, termsVersion } = upload;
+  const createdAt = backend.now().toISOString();
+
+  const findEarlier = async (db: Database) => {
+    const take = await selectTakes(db, userId).where('uploadId', '=', uploadId).executeTakeFirst();
+    if (take && !take.audioId)
+      throw new Refusal('takenDown', 'This take was removed for breaking the terms.');
+    return take && describeTake(backend, take);
+  };
+  const readQuota = async (db: Database) => {
+    const { usedBytes, quotaBytes } = await listTakes({ ...backend, db }, userId);
+    return (sizeBytes: number) => {
+      if (usedBytes + sizeBytes <= quotaBytes) return;
+      const quotaMb = backend.settings.HOSTING_QUOTA_MB;
+      throw new Refusal(
+        'quotaExceeded',
+        `This would go over your ${quotaMb} MB. Take an older upload down first.`,
+      );
+    };
+  };
+
+  const earlier = await findEarlier(backend.db);
+  if (earlier) return earlier;
+  if (termsVersion !== hostingTerms(backend.settings).termsVersion) {
+    throw new Refusal('termsChanged', 'The terms have changed. Read them and accept them again.');
+  }
+
+  return receiveAudio(backend, upload, {
+    // A take that stops by itself ends with a fade, just past the limit.
+    maxDurationMs: MAX_TAKE_MS + 1000,
+    admit: await readQuota(backend.db),
+    async keep(transaction, audio) {
+      const raced = await findEarlier(transaction);
+      if (raced) return raced;
+      // Other uploads may have ended since this one began.
+      const admit = await readQuota(transaction);
+      admit(audio.sizeBytes);
+
+      const take = {
+        // The id is all that keeps the link private.
+        id: randomBytes(16).toString('base64url'),
+        credit: creditLine(backend.pack.artist, publisher.appName),
+        trackId: trackId ?? null,
+        ...{ userId, uploadId, title, termsVersion, createdAt },
+        ...audio,
+      };
+      await transaction.insertInto('takes').values(take).execute();
+      return describeTake(backend, take);
+    },
+  });
+}
+
+export async function removeOwnTake(backend: Backend, userId: string, uploadId: string): Promise<void> {
+  const take = await backend.db
+    .deleteFrom('takes')
+    .where('userId', '=', userId)
+    .where('uploadId', '=', uploadId)
+    .where('audioId', 'is not', null)
+    .returning('audioId')
+    .executeTakeFirst();
+  if (take) await releaseAudio(backend, [take.audioId]);
+}
+
+/** A take that can be heard, with its maker. */
+export const selectLiveTakes = (db: Database) =>
+  db
+    .selectFrom('takes')
+    .innerJoin('user', 'user.id', 'takes.userId')
+    .selectAll('takes')
+    .select(['user.name', 'user.email'])
+    .where('audioId', 'is not', null)
+    .$narrowType<{ audioId: string }>();
+
+export const getLiveTake = (db: Database, id: string) =>
+  selectLiveTakes(db)
+    .where('takes.id', '=', id)
+    .executeTakeFirstOrThrow(
+      () => new Refusal('notFound', 'This remix has been taken down, or the link is not complete.'),
+    );
+
+export type LiveTake = Awaited<ReturnType<typeof getLiveTake>>;

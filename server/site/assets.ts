@@ -1,0 +1,54 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { Hono } from 'hono';
+import { colors, fonts, partColors } from '@/config/theme';
+import { CACHE_FOR_GOOD } from './appFiles';
+import { PAGE_SCRIPT } from './script';
+import { BASE_STYLES } from './styles/base';
+import { CONTROL_STYLES } from './styles/controls';
+import { DESK_STYLES } from './styles/desk';
+import { PLAYER_STYLES } from './styles/player';
+
+const require = createRequire(import.meta.url);
+
+const FONT_FILES = {
+  [fonts.body]: 'barlow/500Medium',
+  [fonts.legend]: 'barlow-semi-condensed/700Bold',
+  [fonts.readout]: 'share-tech-mono/400Regular',
+};
+
+export const assetRoutes = new Hono();
+
+/** Serves the content at an address that changes with it. */
+function publish(extension: string, type: string, content: string | Buffer<ArrayBuffer>): string {
+  const path = `/site/${createHash('sha256').update(content).digest('hex').slice(0, 16)}.${extension}`;
+  assetRoutes.get(path, (c) =>
+    c.body(content, 200, { 'Content-Type': type, 'Cache-Control': CACHE_FOR_GOOD }),
+  );
+  return path;
+}
+
+const fontFaces = Object.entries(FONT_FILES).map(([family, folder]) => {
+  const file = readFileSync(require.resolve(`@expo-google-fonts/${folder}/${family}.ttf`));
+  return `@font-face { font-family: ${family}; src: url(${publish('ttf', 'font/ttf', file)}); font-display: swap; }`;
+});
+
+const markBars = Object.values(partColors).map((color, index) => {
+  const height = [10, 20, 14, 22, 8][index];
+  return `<rect x="${4 + 5 * index}" y="${16 - height / 2}" width="4" height="${height}" rx="1" fill="${color}"/>`;
+});
+
+export const ASSET_PATHS = {
+  styles: publish(
+    'css',
+    'text/css; charset=utf-8',
+    [...fontFaces, BASE_STYLES, CONTROL_STYLES, PLAYER_STYLES, DESK_STYLES].join('\n'),
+  ),
+  script: publish('js', 'text/javascript; charset=utf-8', PAGE_SCRIPT),
+  mark: publish(
+    'svg',
+    'image/svg+xml',
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><rect width="32" height="32" rx="6" fill="${colors.well}"/>${markBars.join('')}</svg>`,
+  ),
+};

@@ -1,0 +1,88 @@
+import { colors, radius, space, WIDE_WINDOW } from '@/config/theme';
+import { css } from './css';
+
+export const DESK_STYLES = css`
+  .badge {
+    padding: 3px ${space.sm}px;
+    border-radius: ${radius.key}px;
+    background: ${colors.key};
+    white-space: nowrap;
+  }
+  .badge.open,
+  .badge.winner {
+    background: ${colors.success};
+    color: ${colors.ink};
+  }
+  .badge.judging,
+  .badge.shortlisted {
+    background: ${colors.readout};
+    color: ${colors.ink};
+  }
+  .badge.rejected {
+    color: ${colors.record};
+    background: ${colors.well};
+  }
+  .rows {
+    list-style: none;
+    padding: 0;
+    border-top: 1px solid ${colors.line};
+  }
+  .rows > li {
+    display: grid;
+    align-items: center;
+    gap: ${space.md}px ${space.xl}px;
+    padding: ${space.md}px 0;
+    border-bottom: 1px solid ${colors.line};
+    scroll-margin-top: 35vh;
+  }
+  .rows .full {
+    grid-column: 1 / -1;
+  }
+  .facts {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr));
+    gap: ${space.md}px;
+    padding: ${space.md}px ${space.lg}px;
+    background: ${colors.well};
+    border-radius: ${radius.panel}px;
+  }
+  .facts dt {
+    color: ${colors.muted};
+  }
+  .columns {
+    display: grid;
+    align-items: start;
+    gap: ${space.lg}px;
+  }
+  .empty {
+    padding: ${space.xxl}px 0;
+    text-align: center;
+    color: ${colors.muted};
+  }
+  .asks {
+    position: relative;
+  }
+  .asks details > form {
+    position: absolute;
+    z-index: 1;
+    top: 100%;
+    right: 0;
+    width: min(22rem, 100vw - ${2 * space.lg}px);
+    margin-top: ${space.sm}px;
+    border: 1px solid ${colors.outline};
+  }
+  @media (min-width: ${WIDE_WINDOW}px) {
+    .rows.sounds > li {
+      grid-template-columns: 3fr 4fr 19rem;
+    }
+    .rows.contests > li {
+      grid-template-columns: 1fr 1fr;
+    }
+    .rows .asks {
+      justify-content: end;
+    }
+    .columns {
+      grid-template-columns: 3fr 2fr;
+    }
+  }
+`;

@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+const unquote = (quotedPrintable: string) =>
+  quotedPrintable
+    .replaceAll('=\r\n', '')
+    .replace(/=([0-9A-F]{2})/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+
+/** A real SMTP server on loopback that keeps what it is sent. */
+export async function startMailbox() {
+  const letters: { to: string; body: string }[] = [];
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, session, done) {
+      const message = await text(stream);
+      letters.push({
+        to: session.envelope.rcptTo[0].address,
+        body: unquote(message.slice(message.indexOf('\r\n\r\n'))),
+      });
+      done();
+    },
+  });
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const lettersTo = (email: string) => letters.filter(({ to }) => to === email).map(({ body }) => body);
+
+  return {
+    url: `smtp://127.0.0.1:${listener.address().port}`,
+    lettersTo,
+    lastLinkTo: (email: string) =>
+      lettersTo(email)
+        .at(-1)!
+        .match(/https?:\S+/)![0],
+    stop: () => new Promise((resolve) => server.close(resolve)),
+  };
+}
+
+export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
