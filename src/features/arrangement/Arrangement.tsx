@@ -1,1 +1,38 @@
-export const Arrangement = () => null;
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Grid } from './grid/Grid';
+import { AddLoopsSheet } from './sheets/AddLoopsSheet';
+import { ClipSheet } from './sheets/ClipSheet';
+import { MixerSheet } from './sheets/MixerSheet';
+import { RenameRemixSheet } from './sheets/RenameRemixSheet';
+import { useRemix, useStudio, type SheetName } from './studio';
+import { StudioHeader } from './StudioHeader';
+import { useShortcuts } from './useShortcuts';
+
+const SHEETS: Record<SheetName, ReactNode> = {
+  addLoops: <AddLoopsSheet />,
+  clip: <ClipSheet />,
+  mixer: <MixerSheet />,
+  rename: <RenameRemixSheet />,
+};
+
+function OpenSheet() {
+  const name = useStudio((state) => state.sheet);
+  return name && SHEETS[name];
+}
+
+/** The open remix's header and grid. It fills the space that it is given. */
+export function Arrangement() {
+  const remixId = useRemix((remix) => remix.id);
+  useShortcuts();
+  useEffect(() => () => useStudio.setState(useStudio.getInitialState()), [remixId]);
+  return (
+    <View style={styles.arrangement}>
+      <StudioHeader />
+      <Grid key={remixId} />
+      <OpenSheet />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ arrangement: { flex: 1 } });

@@ -3,8 +3,15 @@ import { REFUSAL_MESSAGES } from '@/services/remix/refusal';
 import { catalogue } from '../catalogue/catalogue';
 import { useOpenRemix } from './openRemix';
 
-/** The words for the cap that keeps a loop out of the open remix, or null while it may be added. */
-export function useAddRefusal(loopId: string): string | null {
-  const refusal = useOpenRemix(({ remix }) => remix && capRefusal(remix, loopId, catalogue()));
-  return refusal && REFUSAL_MESSAGES[refusal];
+/** The words for the cap that keeps a loop, or any of several, out of the open remix. Null while there is none. */
+export function useAddRefusal(loopIds: string | string[]): string | null {
+  const refusal = useOpenRemix(
+    ({ remix }) =>
+      remix &&
+      [loopIds]
+        .flat()
+        .map((loopId) => capRefusal(remix, loopId, catalogue()))
+        .find(Boolean),
+  );
+  return refusal ? REFUSAL_MESSAGES[refusal] : null;
 }

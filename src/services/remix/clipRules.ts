@@ -1,7 +1,8 @@
 import { produce } from 'immer';
+import { SONG_BARS } from '@/config/limits';
 import { clamp } from './clamp';
 import { clipBars, clipEndBar, orderedLoopIds } from './extent';
-import { byStartBar, mostRepeats, nextFreeBar } from './layout';
+import { byStartBar, isFree, mostRepeats, nextFreeBar } from './layout';
 import type { Rule } from './refusal';
 import type { Clip, Remix } from './schema';
 
@@ -9,6 +10,8 @@ export interface PlacedClip {
   clip: Clip;
   laneIndex: number;
 }
+
+type Step = -1 | 0 | 1;
 
 export function findClip(remix: Remix, clipId: string): PlacedClip | null {
   for (const [laneIndex, lane] of remix.lanes.entries()) {
@@ -46,6 +49,20 @@ export const moveClip = (clipId: string, toLaneIndex: number, wantedBar: number)
     if (startBar === null) return 'noRoom';
     if (startBar === clip.startBar && laneIndex === fromIndex) return remix;
     return putClip(remix, { clip: { ...clip, startBar }, laneIndex });
+  });
+
+/** Moves a clip by whole steps in one direction until it is on a free spot, so that it hops over others. */
+export const stepClip = (clipId: string, { lanes = 0, bars = 0 }: { lanes?: Step; bars?: Step }): Rule =>
+  clipRule(clipId, (remix, { clip, laneIndex: fromIndex }) => {
+    for (let steps = 1; steps < SONG_BARS; steps++) {
+      const laneIndex = fromIndex + steps * lanes;
+      const moved = { ...clip, startBar: clip.startBar + steps * bars };
+      if (!(laneIndex in remix.lanes) || moved.startBar < 0 || clipEndBar(moved) > SONG_BARS) break;
+      if (isFree(without(remix.lanes[laneIndex].clips, clipId), moved.startBar, clipEndBar(moved))) {
+        return putClip(remix, { clip: moved, laneIndex });
+      }
+    }
+    return 'blocked';
   });
 
 /** A clip grows only as far as the next one. */

@@ -1,0 +1,124 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { formatDuration } from '@/components/formatDuration';
+import type { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { colors, radius, space, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
+import { songBars, songDurationMs } from '@/services/remix/extent';
+import type { Clip } from '@/services/remix/schema';
+import { PARTS } from '../catalogue/parts';
+import { redo, undo, useOpenRemix } from '../remix/openRemix';
+import { ClipActionKey } from './ClipActionKey';
+import { openSheet, useRemix, useSelectedClip, useStudio } from './studio';
+import { barCount, barsInWords, clipName, entryOf, rangeOf } from './words';
+
+/** On a phone, the selected clip and its keys take the title's place, so that the grid loses no height. */
+export function StudioHeader() {
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const clip = useSelectedClip()?.clip;
+  const canUndo = useOpenRemix((state) => state.past.length > 0);
+  const canRedo = useOpenRemix((state) => state.future.length > 0);
+  return (
+    <View style={styles.header}>
+      {(wide || !clip) && <RemixTitle />}
+      {clip && <ClipKeys clip={clip} wide={wide} />}
+      <Button kind="flat" iconOnly icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />
+      <Button kind="flat" iconOnly icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
+      <Button iconOnly={!wide} icon={Plus} label="Add loops" onPress={() => openSheet('addLoops')} />
+    </View>
+  );
+}
+
+function RemixTitle() {
+  const title = useRemix((remix) => remix.title);
+  const bars = useRemix(songBars);
+  const durationMs = useRemix(songDurationMs);
+  return (
+    <View role="heading" aria-label={title} style={styles.fill}>
+      <Caption
+        name={title}
+        icon={Pencil}
+        detail={`${barCount(bars)} · ${formatDuration(durationMs)}`}
+        verb="Rename"
+        onPress={() => openSheet('rename')}
+      />
+    </View>
+  );
+}
+
+function ClipKeys({ clip, wide }: { clip: Clip; wide: boolean }) {
+  const armed = useStudio((state) => state.armed);
+  const partType = entryOf(clip)?.loop.partType;
+  return (
+    <View style={[styles.clipKeys, !wide && styles.fill]}>
+      <View aria-live="polite" style={wide ? styles.clipCaption : styles.fill}>
+        <Caption
+          name={clipName(clip)}
+          color={armed ? colors.record : partType && PARTS[partType].color}
+          icon={ChevronDown}
+          detail={armed ? 'Lift to delete' : barsInWords(rangeOf(clip), '-')}
+          verb="Edit"
+          onPress={() => openSheet('clip')}
+        />
+      </View>
+      <ClipActionKey action="duplicate" clip={clip} kind="flat" iconOnly={!wide} />
+      <ClipActionKey action="delete" clip={clip} kind="flat" iconOnly={!wide} />
+    </View>
+  );
+}
+
+interface CaptionProps {
+  name: string;
+  detail: string;
+  /** What a press does, for screen readers. */
+  verb: string;
+  icon: Icon;
+  color?: string;
+  onPress: () => void;
+}
+
+function Caption({ name, detail, verb, icon: Glyph, color, onPress }: CaptionProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${verb} ${name}, ${detail}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.caption, pressed && styles.pressed]}
+    >
+      <View style={styles.nameRow}>
+        <Text variant="item" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+          {name}
+        </Text>
+        <Glyph size={13} color={colors.muted} aria-hidden />
+      </View>
+      <Text variant="readout" color={colors.readout} numberOfLines={1} style={styles.detail}>
+        {detail}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingRight: space.sm },
+  fill: { flex: 1 },
+  clipKeys: { flexDirection: 'row', alignItems: 'center' },
+  clipCaption: { maxWidth: 240 },
+  caption: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.key,
+    userSelect: 'none',
+  },
+  pressed: { backgroundColor: colors.keyPressed },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
+  detail: { fontSize: 13, lineHeight: 16 },
+});

@@ -1,0 +1,74 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useShallow } from 'zustand/react/shallow';
+import { LANE_COUNT } from '@/config/limits';
+import type { WheelTurn } from '@/services/input/Input';
+import { findClip } from '@/services/remix/clipRules';
+import { isAudible } from '@/services/remix/score';
+import { useAddedClipId } from '../../remix/addToRemix';
+import { services } from '../../runtime/services';
+import { currentRemix, useRemix } from '../studio';
+import { Backdrop } from './Backdrop';
+import { ClipDrag } from './ClipDrag';
+import { ClipView } from './ClipView';
+import { Playhead } from './Playhead';
+import { LaneStack, Timeline, windowStyle } from './Scrolled';
+import { Selection } from './Selection';
+import { useCanvasGesture } from './useCanvasGesture';
+import { furthestY, revealClip, scrollBy, zoomBy, type GridScale } from './viewport';
+
+const WHEEL_PER_DOUBLING = 240;
+
+function turnWheel({ deltaX, deltaY, zooms, x }: WheelTurn): void {
+  if (zooms) zoomBy(2 ** (-deltaY / WHEEL_PER_DOUBLING), x);
+  else if (furthestY() > 0) scrollBy(deltaX, deltaY);
+  else scrollBy(deltaX + deltaY, 0);
+}
+
+/** A loop may be added from another page, so it waits to be shown until the Studio is. */
+function useRevealAddedClip(): void {
+  const clipId = useAddedClipId();
+  useFocusEffect(
+    useCallback(() => {
+      const placed = clipId && findClip(currentRemix(), clipId);
+      if (placed) revealClip(placed, 'start');
+      useAddedClipId.setState(null);
+    }, [clipId]),
+  );
+}
+
+/** The lanes and their clips. One gesture serves them all, however many there are. */
+export function Canvas(scale: GridScale) {
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  const gesture = useCanvasGesture();
+  useEffect(() => services().input.onWheel(frame.current, turnWheel), []);
+  useRevealAddedClip();
+  return (
+    <GestureDetector gesture={gesture} enableContextMenu={false}>
+      <View ref={frame} collapsable={false} style={[StyleSheet.absoluteFill, windowStyle]}>
+        <LaneStack height={LANE_COUNT * scale.laneHeight}>
+          <Timeline>
+            <Backdrop zoomLevel={scale.zoomLevel} />
+            <Clips {...scale} />
+            <Selection laneHeight={scale.laneHeight} />
+          </Timeline>
+        </LaneStack>
+        <Playhead />
+        <ClipDrag {...scale} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** One flat list, so that a clip keeps a keyboard's or screen reader's focus when it changes lanes. */
+function Clips(scale: GridScale) {
+  const lanes = useRemix(useShallow((remix) => remix.lanes.map((lane) => lane.clips)));
+  const audible = useRemix(useShallow((remix) => remix.lanes.map((lane) => isAudible(lane, remix))));
+  return lanes.flatMap((clips, laneIndex) =>
+    clips.map((clip) => (
+      <ClipView key={clip.id} clip={clip} laneIndex={laneIndex} audible={audible[laneIndex]} {...scale} />
+    )),
+  );
+}

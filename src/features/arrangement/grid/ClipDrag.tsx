@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { colors } from '@/config/theme';
+import { clipBars } from '@/services/remix/extent';
+import { PARTS } from '../../catalogue/parts';
+import { entryOf } from '../words';
+import { CLIP_RADIUS, ClipFace } from './ClipFace';
+import { aimDrag, ghost, useDrag } from './drag';
+import { finger, useEdgeScroll } from './finger';
+import { aimOf, type Grip } from './grip';
+import { movingStyle } from './Scrolled';
+import { barAt, barWidth, laneAt, scrollX, scrollY, type GridScale } from './viewport';
+
+type Props = GridScale & { grip: Grip };
+
+/** Drawn over the grid during a drag: the clip under the finger, and its ghost where it will land. */
+export function ClipDrag(scale: GridScale) {
+  const grip = useDrag();
+  if (!grip) return null;
+  return (
+    <View aria-hidden style={styles.overlay}>
+      {grip.by === 'body' && <Carried grip={grip} {...scale} />}
+      <Ghost grip={grip} {...scale} />
+    </View>
+  );
+}
+
+function Carried({ grip, ...scale }: Props) {
+  const bars = clipBars(grip.clip);
+  const heldBars = grip.bar - grip.clip.startBar;
+  const { laneHeight } = scale;
+  const sized = useAnimatedStyle(() => ({ width: bars * barWidth.get() }));
+  const carried = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: finger.get().x - heldBars * barWidth.get() },
+      { translateY: finger.get().y - laneHeight / 2 },
+    ],
+  }));
+  return (
+    <Animated.View style={[styles.carried, { height: laneHeight }, movingStyle, sized, carried]}>
+      <ClipFace clip={grip.clip} audible {...scale} />
+    </Animated.View>
+  );
+}
+
+function Ghost({ grip, laneHeight }: Props) {
+  const partType = entryOf(grip.clip)?.loop.partType;
+  const fill = `${partType ? PARTS[partType].color : colors.muted}55`;
+  const refusedFill = `${colors.record}88`;
+
+  useEdgeScroll(grip.by === 'body');
+  useAnimatedReaction(
+    () => {
+      const { x, y } = finger.get();
+      return aimOf(grip, laneAt(y, scrollY.get()), barAt(x, scrollX.get()));
+    },
+    (aim, last) => {
+      const same =
+        last?.laneIndex === aim.laneIndex && last.startBar === aim.startBar && last.repeats === aim.repeats;
+      if (!same) scheduleOnRN(aimDrag, grip, aim);
+    },
+  );
+
+  const shaped = useAnimatedStyle(() => ({
+    width: ghost.get().bars * barWidth.get(),
+    borderColor: ghost.get().refused ? colors.record : colors.text,
+    backgroundColor: ghost.get().refused ? refusedFill : fill,
+  }));
+  const placed = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: ghost.get().startBar * barWidth.get() - scrollX.get() },
+      { translateY: ghost.get().laneIndex * laneHeight - scrollY.get() },
+    ],
+  }));
+  const byEnd = grip.by === 'end';
+  const guided = useAnimatedStyle(() => {
+    const { startBar, bars } = ghost.get();
+    return { transform: [{ translateX: (startBar + (byEnd ? bars : 0)) * barWidth.get() - scrollX.get() }] };
+  });
+  return (
+    <>
+      <Animated.View style={[styles.guide, movingStyle, guided]} />
+      <Animated.View
+        testID="ghost"
+        style={[styles.ghost, { height: laneHeight - 1 }, movingStyle, shaped, placed]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  carried: { position: 'absolute', opacity: 0.9 },
+  ghost: { position: 'absolute', borderWidth: 2, borderRadius: CLIP_RADIUS },
+  guide: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { colors } from '@/config/theme';
+import { playheadBar } from '../../transport/liveValues';
+import { finger } from './finger';
+import { movingStyle } from './Scrolled';
+import { barAt, barWidth, glideX, scrollX, viewSize } from './viewport';
+
+const CAP_SIZE = 6;
+
+const useAtPlayhead = () =>
+  useAnimatedStyle(() => ({
+    transform: [{ translateX: playheadBar.get() * barWidth.get() - scrollX.get() }],
+  }));
+
+/** The line across the lanes. It turns the page as it leaves the view, but never pulls back a user who looks elsewhere. */
+export function Playhead() {
+  useAnimatedReaction(
+    () => playheadBar.get(),
+    (bar, lastBar) => {
+      const [first, last] = [barAt(0), barAt(viewSize.get().width)];
+      const wasInView = lastBar !== null && lastBar >= first && lastBar <= last;
+      if (wasInView && (bar < first || bar > last) && !finger.get().down) {
+        glideX((Math.floor(bar) - 1) * barWidth.get());
+      }
+    },
+  );
+  return <Animated.View testID="playhead" style={[styles.line, movingStyle, useAtPlayhead()]} />;
+}
+
+/** Its head, on the ruler. */
+export function PlayheadCap() {
+  return <Animated.View style={[styles.cap, movingStyle, useAtPlayhead()]} />;
+}
+
+const styles = StyleSheet.create({
+  // Its dark edges keep it visible over the brightest clip.
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -2,
+    width: 4,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.well,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+  cap: {
+    position: 'absolute',
+    bottom: 0,
+    left: -CAP_SIZE,
+    borderTopWidth: CAP_SIZE + 2,
+    borderLeftWidth: CAP_SIZE,
+    borderRightWidth: CAP_SIZE,
+    borderColor: 'transparent',
+    borderTopColor: colors.text,
+    pointerEvents: 'none',
+  },
+});

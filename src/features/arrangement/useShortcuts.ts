@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { KeyPress } from '@/services/input/Input';
+import { redo, undo } from '../remix/openRemix';
+import { services } from '../runtime/services';
+import { togglePlay } from '../transport/togglePlay';
+import { CLIP_ACTIONS } from './clipActions';
+import { stepPlayhead } from './grid/rulerActions';
+import { zoomIn, zoomOut } from './grid/viewport';
+import { select, selectedClip } from './studio';
+
+const SHORTCUTS: Record<string, (() => void) | undefined> = {
+  Space: togglePlay,
+  'Mod+z': undo,
+  'Mod+Shift+z': redo,
+  'Mod+y': redo,
+  '+': zoomIn,
+  '=': zoomIn,
+  '-': zoomOut,
+  Escape: () => select(null),
+  ArrowLeft: () => stepPlayhead(-1),
+  ArrowRight: () => stepPlayhead(1),
+};
+
+/** One object for as long as a key is held, so that holding it is one undo step. */
+let gesture = {};
+
+function obey({ combo, repeated }: KeyPress): boolean {
+  if (!repeated) gesture = {};
+  const selected = selectedClip();
+  const action = Object.values(CLIP_ACTIONS).find(({ keys }) => keys.includes(combo));
+  if (selected && action) {
+    action.run(selected.clip, gesture);
+    return true;
+  }
+  const shortcut = SHORTCUTS[combo];
+  if (!(repeated && combo === 'Space')) shortcut?.();
+  return shortcut !== undefined;
+}
+
+const listen = () => services().input.onKey(obey);
+
+/** The keyboard plays the Studio while it is the page in view. */
+export const useShortcuts = (): void => useFocusEffect(listen);

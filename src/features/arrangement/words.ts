@@ -1,0 +1,37 @@
+import type { BarRange } from '@/services/audio/engine/protocol';
+import type { PlacedClip } from '@/services/remix/clipRules';
+import { clipEndBar } from '@/services/remix/extent';
+import type { Clip, Lane } from '@/services/remix/schema';
+import { catalogue } from '../catalogue/catalogue';
+import { PARTS } from '../catalogue/parts';
+
+/** Undefined while the clip's loop is missing from the pack. */
+export const entryOf = (clip: Clip) => catalogue().entries.get(clip.loopId);
+
+export const clipName = (clip: Clip): string => entryOf(clip)?.loop.name ?? clip.loopId;
+
+/** The part of a lane's first clip, which gives the lane its colour and, until it has one, its name. */
+export function partOf({ clips }: Lane) {
+  const partType = clips.map(entryOf).find(Boolean)?.loop.partType;
+  return partType && PARTS[partType];
+}
+
+export const defaultLaneName = (lane: Lane, laneIndex: number): string =>
+  partOf(lane)?.label ?? `Lane ${laneIndex + 1}`;
+
+export const laneName = (lane: Lane, laneIndex: number): string =>
+  lane.name.trim() || defaultLaneName(lane, laneIndex);
+
+export const barCount = (bars: number): string => (bars === 1 ? '1 bar' : `${bars} bars`);
+
+/** As the screen counts them, from 1. */
+export const barsInWords = ({ startBar, endBar }: BarRange, to = ' to '): string =>
+  endBar === startBar + 1 ? `bar ${endBar}` : `bars ${startBar + 1}${to}${endBar}`;
+
+export const rangeOf = (clip: Clip): BarRange => ({ startBar: clip.startBar, endBar: clipEndBar(clip) });
+
+/** All that the eye gets from a clip, for screen readers. */
+export function describeClip({ clip, laneIndex }: PlacedClip): string {
+  const source = entryOf(clip)?.track.title ?? 'missing from the pack';
+  return `${clipName(clip)}, ${source}, lane ${laneIndex + 1}, ${barsInWords(rangeOf(clip))}`;
+}
