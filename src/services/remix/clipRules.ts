@@ -41,12 +41,15 @@ const clipRule =
     return placed ? edit(remix, placed) : remix;
   };
 
-/** A clip dropped on another goes to the next bar where it fits. */
+/** A clip that jumped further than this from where it was dropped would seem to have vanished. */
+const FURTHEST_SNAP_BARS = 8;
+
+/** A clip dropped on another goes to the next bar where it fits, if that is near. */
 export const moveClip = (clipId: string, toLaneIndex: number, wantedBar: number): Rule =>
   clipRule(clipId, (remix, { clip, laneIndex: fromIndex }) => {
     const laneIndex = clamp(toLaneIndex, 0, remix.lanes.length - 1);
     const startBar = nextFreeBar(without(remix.lanes[laneIndex].clips, clipId), wantedBar, clipBars(clip));
-    if (startBar === null) return 'noRoom';
+    if (startBar === null || startBar > Math.max(0, wantedBar) + FURTHEST_SNAP_BARS) return 'taken';
     if (startBar === clip.startBar && laneIndex === fromIndex) return remix;
     return putClip(remix, { clip: { ...clip, startBar }, laneIndex });
   });

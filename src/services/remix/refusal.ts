@@ -5,6 +5,7 @@ export const REFUSAL_MESSAGES = {
   tooManyLoops: `A remix holds ${MAX_LOOPS_PER_REMIX} different loops at most. Remove one in the Studio to add another.`,
   tooMuchAudio: `A remix holds ${MAX_LOADED_BYTES / 1e6} MB of loops at most. Remove a long loop in the Studio to add this one.`,
   noRoom: `There is no room for that before bar ${SONG_BARS} ends. Shorten or delete a clip first.`,
+  taken: 'That spot is taken. Drop the clip on free bars, or in another lane.',
   blocked: 'There is no free spot that way.',
 } as const;
 

@@ -16,7 +16,7 @@ export const barsEvery = (step: number): number[] =>
 export const Backdrop = memo(function Backdrop({ zoomLevel }: { zoomLevel: number }) {
   const step = zoomLevel >= CLOSEST_LINES ? 1 : 4;
   return (
-    <View style={styles.backdrop}>
+    <View testID="all bars" style={styles.backdrop}>
       {barsEvery(step).map((startBar) => (
         <View
           key={startBar}

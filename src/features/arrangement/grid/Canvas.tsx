@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
@@ -27,6 +27,9 @@ function turnWheel({ deltaX, deltaY, zooms, x }: WheelTurn): void {
   else scrollBy(deltaX + deltaY, 0);
 }
 
+/** A browser follows a tap with a click, which would land on the sheet that the tap has just opened. */
+const preventClick = (event: GestureResponderEvent) => event.preventDefault();
+
 /** A loop may be added from another page, so it waits to be shown until the Studio is. */
 function useRevealAddedClip(): void {
   const clipId = useAddedClipId();
@@ -47,7 +50,12 @@ export function Canvas(scale: GridScale) {
   useRevealAddedClip();
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>
-      <View ref={frame} collapsable={false} style={[StyleSheet.absoluteFill, windowStyle]}>
+      <View
+        ref={frame}
+        collapsable={false}
+        onTouchEnd={preventClick}
+        style={[StyleSheet.absoluteFill, windowStyle]}
+      >
         <LaneStack height={LANE_COUNT * scale.laneHeight}>
           <Timeline>
             <Backdrop zoomLevel={scale.zoomLevel} />

@@ -10,6 +10,7 @@ import { editRemix } from '../../remix/openRemix';
 import { services } from '../../runtime/services';
 import { currentRemix, useStudio } from '../studio';
 import { ruleFor, type Aim, type Grip } from './grip';
+import { isInView, revealClip } from './viewport';
 
 interface Landing {
   laneIndex: number;
@@ -56,4 +57,6 @@ export function aimDrag(grip: Grip, aim: Aim): void {
 export function endDrag(grip: Grip, aim: Aim | null): void {
   if (aim) editRemix(ruleFor(grip, aim));
   useDrag.setState(null, true);
+  const placed = findClip(currentRemix(), grip.clip.id);
+  if (placed && !isInView(placed)) revealClip(placed, 'start');
 }
