@@ -1,23 +1,49 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useCallback } from 'react';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { KeyRow, RowKey } from '@/components/KeyRow';
 import { Page } from '@/components/Page';
 import { Sections } from '@/components/Sections';
 import type { TabPageProps } from '@/config/routes';
 import { space, WIDE_WINDOW } from '@/config/theme';
+import { EnterContestSheet } from '@/features/contest/EnterContestSheet';
 import { pausePlayback } from '@/features/recordings/playback';
 import { detachRecordings } from '@/features/recordings/recordingActions';
+import { useRecording } from '@/features/recordings/recordings';
 import { useRecordingsSection } from '@/features/recordings/useRecordingsSection';
 import { startNewRemix } from '@/features/remix/newRemix';
 import { useRemixesSection } from '@/features/remix/saved/useRemixesSection';
 import { StorageWarnings } from '@/features/runtime/StorageWarnings';
+import { ShareSheet } from '@/features/sharing/ShareSheet';
+import { ShareStatus } from '@/features/sharing/ShareStatus';
 
 const TWO_COLUMN_WIDTH = 1100;
+
+const WAYS_OUT = [
+  { target: 'social', label: 'Share', icon: Share2 },
+  { target: 'audioService', label: 'Upload', icon: CloudUpload },
+  { target: 'contest', label: 'Enter contest', icon: Trophy },
+] as const;
+
+interface Sending {
+  recordingId: string;
+  target: (typeof WAYS_OUT)[number]['target'];
+}
+
+function SendingSheet({ recordingId, target, onClose }: Sending & { onClose: () => void }) {
+  const recording = useRecording(recordingId);
+  if (!recording) return null;
+  if (target === 'contest') return <EnterContestSheet recording={recording} onClose={onClose} />;
+  return <ShareSheet recording={recording} target={target} onClose={onClose} />;
+}
 
 export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
@@ -28,7 +54,17 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
     onOpened: toStudio,
     onDeleting: detachRecordings,
   });
-  const recordings = useRecordingsSection();
+  const [sending, setSending] = useState<Sending | null>(null);
+  const recordings = useRecordingsSection({
+    renderStatus: (recordingId) => <ShareStatus recordingId={recordingId} />,
+    renderKeys: (recordingId) => (
+      <KeyRow>
+        {WAYS_OUT.map(({ target, ...key }) => (
+          <RowKey key={target} {...key} onPress={() => setSending({ recordingId, target })} />
+        ))}
+      </KeyRow>
+    ),
+  });
   const empty = remixes.count + recordings.count === 0;
   useFocusEffect(useCallback(() => pausePlayback, []));
 
@@ -69,6 +105,7 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
       ) : (
         <Sections sections={[remixes, recordings]} header={<StorageWarnings />} />
       )}
+      {sending && <SendingSheet {...sending} onClose={() => setSending(null)} />}
     </Page>
   );
 }

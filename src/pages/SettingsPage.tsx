@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
 import { space, WIDE_WINDOW } from '@/config/theme';
+import { ConnectedAccounts } from '@/features/accounts/ConnectedAccounts';
 import { catalogue } from '@/features/catalogue/catalogue';
 import { useOpenRemix } from '@/features/remix/openRemix';
 import { changeSensitivity } from '@/features/remix/changeSensitivity';
@@ -9,6 +10,8 @@ import { BufferSetting } from '@/features/settings/BufferSetting';
 import { Credits } from '@/features/settings/Credits';
 import { MemoryUse } from '@/features/settings/MemoryUse';
 import { SensitivitySetting } from '@/features/settings/SensitivitySetting';
+import { SettingsGroup } from '@/features/settings/SettingsGroup';
+import { SharedLinks } from '@/features/sharing/SharedLinks';
 
 const TWO_COLUMN_WIDTH = 1100;
 
@@ -24,6 +27,10 @@ export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {
           <MemoryUse />
         </View>
         <View style={wide && styles.column}>
+          <SettingsGroup title="Accounts">
+            <ConnectedAccounts />
+          </SettingsGroup>
+          <SharedLinks />
           <Credits pack={catalogue()} />
         </View>
       </ScrollView>

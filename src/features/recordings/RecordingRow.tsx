@@ -18,9 +18,9 @@ interface Props {
   unfolded: boolean;
   onToggle: () => void;
   /** Shown under the title, folded or not. */
-  status?: ReactNode;
+  status: ReactNode;
   /** Keys that other features add. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function RecordingRow({ recording, unfolded, onToggle, status, children }: Props) {

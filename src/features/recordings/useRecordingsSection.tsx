@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import type { Section } from '@/components/Sections';
 import { RecordingRow } from './RecordingRow';
-import { useRecordings, type Recording } from './recordings';
+import { useRecordings } from './recordings';
 
 interface Options {
-  renderStatus?: (recording: Recording) => ReactNode;
-  renderKeys?: (recording: Recording) => ReactNode;
+  renderStatus: (recordingId: string) => ReactNode;
+  renderKeys: (recordingId: string) => ReactNode;
 }
 
-export function useRecordingsSection({ renderStatus, renderKeys }: Options = {}): Section {
+export function useRecordingsSection({ renderStatus, renderKeys }: Options): Section {
   const recordings = useRecordings();
   // The newest lies open, ready to be shared, until the user opens another.
   const newestId = recordings.at(0)?.id;
@@ -27,9 +27,9 @@ export function useRecordingsSection({ renderStatus, renderKeys }: Options = {})
           onToggle={() =>
             setChoice({ id: recording.id === unfoldedId ? undefined : recording.id, whileNewest: newestId })
           }
-          status={renderStatus?.(recording)}
+          status={renderStatus(recording.id)}
         >
-          {renderKeys?.(recording)}
+          {renderKeys(recording.id)}
         </RecordingRow>
       ),
     })),

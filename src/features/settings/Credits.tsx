@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { KeyRow, RowKey } from '@/components/KeyRow';
+import { Button } from '@/components/Button';
 import { showNotice } from '@/components/notices';
 import { Text } from '@/components/Text';
 import { publisher } from '@/config/publisher';
@@ -10,11 +10,13 @@ import { SettingsGroup } from './SettingsGroup';
 const TYPEFACES =
   'Typefaces: Barlow and Share Tech Mono, under the SIL Open Font License. Icons: Lucide, under the ISC License.';
 
-const open = (url: string, shown: string) =>
-  Linking.openURL(url).catch(() => showNotice(`No app could open ${shown}.`));
+const writeTo = (address: string) =>
+  Linking.openURL(`mailto:${address}`).catch(() =>
+    showNotice(`No mail app could be opened. Write to ${address}.`),
+  );
 
 export function Credits({ pack }: { pack: Pick<Pack, 'artist' | 'licence' | 'credits'> }) {
-  const { contactEmail, privacyPolicyUrl } = publisher;
+  const { contactEmail } = publisher;
   return (
     <SettingsGroup title="Credits">
       <Text variant="item">{`Music by ${pack.artist}`}</Text>
@@ -23,22 +25,7 @@ export function Credits({ pack }: { pack: Pick<Pack, 'artist' | 'licence' | 'cre
           {line}
         </Text>
       ))}
-      <KeyRow>
-        {privacyPolicyUrl && (
-          <RowKey
-            role="link"
-            label="Privacy policy"
-            onPress={() => open(privacyPolicyUrl, privacyPolicyUrl)}
-          />
-        )}
-        {contactEmail && (
-          <RowKey
-            role="link"
-            label="Contact us"
-            onPress={() => open(`mailto:${contactEmail}`, contactEmail)}
-          />
-        )}
-      </KeyRow>
+      {contactEmail && <Button role="link" label="Contact us" onPress={() => writeTo(contactEmail)} />}
     </SettingsGroup>
   );
 }
