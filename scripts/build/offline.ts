@@ -1,9 +1,8 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { build } from 'esbuild';
 import sharp from 'sharp';
-import { getManifest } from 'workbox-build';
 import { publisher } from '@/config/publisher';
 import { colors } from '@/config/theme';
+import { buildServiceWorker, bundleOfflineScript } from './serviceWorker';
 
 const ICON_FILE = 'assets/icon.png';
 const ICON_SIZES = [192, 512];
@@ -33,37 +32,13 @@ const manifest = {
   })),
 };
 
-const bundle = (name: string, outfile: string, define = {}) =>
-  build({
-    entryPoints: [`src/services/offline/${name}.ts`],
-    outfile,
-    define: { 'process.env.NODE_ENV': '"production"', ...define },
-    bundle: true,
-    minify: true,
-    target: 'es2020',
-  });
-
-/** Lists every file in `outDir` with its hash, so any change to the build makes a new service worker. */
-export async function buildServiceWorker(outDir: string): Promise<void> {
-  const { manifestEntries } = await getManifest({
-    globDirectory: outDir,
-    globPatterns: ['**/*'],
-    // Workbox's own default would leave out the fonts, which Expo puts under a node_modules folder.
-    globIgnores: ['**/*.br', 'service-worker.js'],
-    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
-  });
-  await bundle('serviceWorker', `${outDir}/service-worker.js`, {
-    APP_FILES: JSON.stringify(manifestEntries),
-  });
-}
-
 /** Lets the finished build in `outDir` be installed and run with no network. */
 export async function addOfflineSupport(outDir: string): Promise<void> {
   const page = await readFile(`${outDir}/index.html`, 'utf8');
   await Promise.all([
     writeFile(`${outDir}/index.html`, page.replace('</head>', `${HEAD}</head>`)),
     writeFile(`${outDir}/manifest.webmanifest`, JSON.stringify(manifest)),
-    bundle('register', `${outDir}/register.js`),
+    bundleOfflineScript('register', `${outDir}/register.js`),
     ...ICON_SIZES.map((size) =>
       sharp(ICON_FILE)
         .resize(size)

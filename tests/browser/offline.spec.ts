@@ -7,7 +7,7 @@ import { expect, test as base, type Page } from '@playwright/test';
 import { Hono } from 'hono';
 import { loopFrames } from '../../packs/builder/sound';
 import { writePack } from '../../packs/builder/writePack';
-import { buildServiceWorker } from '../../scripts/build/offline';
+import { buildServiceWorker } from '../../scripts/build/serviceWorker';
 import { appFiles } from '../../server/site/appFiles';
 import { storedFile, storedOfKind } from '../durability/support/browserStore';
 import { addLoops, button, saveTake } from './support/steps';
