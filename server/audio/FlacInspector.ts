@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import { Refusal } from '../Refusal';
 import { MINUTE_MS } from '../time';
-import type { StreamInfo } from './flacHeaders';
-import { damaged, FlacSplitter, type Block } from './FlacSplitter';
+import { asFirstBlock, type Block, type StreamInfo } from './flacHeaders';
+import { damaged, FlacSplitter } from './FlacSplitter';
 
 const WAVEFORM_BARS = 96;
 /** Checksums cover every block, but decoding is dearer, so only this many are decoded, evenly spread. */
@@ -23,10 +23,11 @@ function inTurn(work: () => Promise<void>): Promise<void> {
   return turn;
 }
 
-async function decodeMeanSquare({ bytes, frames }: Block): Promise<number> {
+async function decodeMeanSquare(block: Block): Promise<number> {
+  const { frames } = block;
   decoder ??= new FLACDecoder();
   await decoder.ready;
-  const decoded = await decoder.decodeFrames([bytes]).catch(() => null);
+  const decoded = await decoder.decodeFrames([asFirstBlock(block)]).catch(() => null);
   if (!decoded || decoded.errors.length > 0 || decoded.samplesDecoded !== frames) {
     // It may be left inside the bad block.
     decoder = undefined;

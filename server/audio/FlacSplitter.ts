@@ -2,18 +2,15 @@ import { crc16 } from '@/services/audio/flac/crc';
 import { Refusal } from '../Refusal';
 import {
   MAX_FRAME_HEADER_BYTES,
-  readBlockFrames,
+  readBlockHeader,
   readStreamInfo,
   STREAM_START_BYTES,
+  type Block,
+  type BlockHeader,
   type StreamInfo,
 } from './flacHeaders';
 
-export interface Block {
-  bytes: Buffer;
-  frames: number;
-}
-
-export const notFlac = () =>
+const notFlac = () =>
   new Refusal('notAudio', 'This file is not a recording that we can play. Send mono or stereo FLAC audio.');
 export const damaged = () =>
   new Refusal('notAudio', 'This recording is damaged or cut short. Record it again, then send it.');
@@ -38,6 +35,7 @@ export class FlacSplitter {
   /** How far into `pending` the search for the next header has come. */
   private searched = 1;
   private falseHeaders = 0;
+  private nextNumber = 0;
 
   *push(chunk: Buffer): Generator<Block> {
     this.pending = Buffer.concat([this.pending, chunk]);
@@ -50,9 +48,14 @@ export class FlacSplitter {
     if (!stream) throw this.stream ? damaged() : notFlac();
     yield* this.split(stream, this.pending.length);
 
-    const frames = readBlockFrames(this.pending, 0, stream);
-    if (frames === 0 || crc16(this.pending, 0, this.pending.length) !== 0) throw damaged();
-    yield { bytes: this.pending, frames };
+    if (crc16(this.pending, 0, this.pending.length) !== 0) throw damaged();
+    yield { ...this.pendingHeader(stream), bytes: this.pending };
+  }
+
+  private pendingHeader(stream: StreamInfo): BlockHeader {
+    const header = readBlockHeader(this.pending, stream);
+    if (header?.number !== this.nextNumber) throw damaged();
+    return header;
   }
 
   /** Null until the first block is reached. */
@@ -78,15 +81,14 @@ export class FlacSplitter {
 
   private *split(stream: StreamInfo, searchEnd: number): Generator<Block> {
     while (searchEnd > this.searched) {
-      const frames = readBlockFrames(this.pending, 0, stream);
-      if (frames === 0) throw damaged();
-
+      const header = this.pendingHeader(stream);
       const end = this.findBlockEnd(stream, searchEnd);
-      if (this.searched > (frames + MAX_FRAME_HEADER_BYTES) * stream.channels * MAX_SAMPLE_BYTES)
+      if (this.searched > (header.frames + MAX_FRAME_HEADER_BYTES) * stream.channels * MAX_SAMPLE_BYTES)
         throw damaged();
       if (end === null) return;
 
-      yield { bytes: this.pending.subarray(0, end), frames };
+      yield { ...header, bytes: this.pending.subarray(0, end) };
+      this.nextNumber = header.nextNumber;
       this.pending = this.pending.subarray(end);
       searchEnd -= end;
       this.searched = 1;
@@ -99,7 +101,7 @@ export class FlacSplitter {
     const sync = pending.subarray(0, 2);
     for (let at = pending.indexOf(sync, this.searched); at >= 0 && at < searchEnd;) {
       this.searched = at;
-      if (readBlockFrames(pending, at, stream) > 0) {
+      if (readBlockHeader(pending.subarray(at), stream)) {
         if (crc16(pending, 0, at) === 0) return at;
         if (++this.falseHeaders > MAX_FALSE_HEADERS) throw damaged();
       }
