@@ -1,7 +1,7 @@
 import type { BarRange } from '@/services/audio/engine/protocol';
 import type { PlacedClip } from '@/services/remix/clipRules';
 import { clipEndBar } from '@/services/remix/extent';
-import type { Clip, Lane } from '@/services/remix/schema';
+import type { Clip, Lane, Remix } from '@/services/remix/schema';
 import { catalogue } from '../catalogue/catalogue';
 import { PARTS } from '../catalogue/parts';
 
@@ -12,15 +12,20 @@ export const clipName = (clip: Clip): string => entryOf(clip)?.loop.name ?? clip
 
 /** The part of a lane's first clip, which gives the lane its colour and, until it has one, its name. */
 export function partOf({ clips }: Lane) {
-  const partType = clips.map(entryOf).find(Boolean)?.loop.partType;
+  const partType = clips.length > 0 ? entryOf(clips[0])?.loop.partType : undefined;
   return partType && PARTS[partType];
 }
 
-export const defaultLaneName = (lane: Lane, laneIndex: number): string =>
-  partOf(lane)?.label ?? `Lane ${laneIndex + 1}`;
+/** As "Beat", "Beat 2" or "Lane 7". */
+export function defaultLaneName({ lanes }: Remix, laneIndex: number): string {
+  const part = partOf(lanes[laneIndex]);
+  if (!part) return `Lane ${laneIndex + 1}`;
+  const above = lanes.slice(0, laneIndex).filter((lane) => partOf(lane) === part).length;
+  return above === 0 ? part.label : `${part.label} ${above + 1}`;
+}
 
-export const laneName = (lane: Lane, laneIndex: number): string =>
-  lane.name.trim() || defaultLaneName(lane, laneIndex);
+export const laneName = (remix: Remix, laneIndex: number): string =>
+  remix.lanes[laneIndex].name.trim() || defaultLaneName(remix, laneIndex);
 
 export const barCount = (bars: number): string => (bars === 1 ? '1 bar' : `${bars} bars`);
 

@@ -28,7 +28,7 @@ function turnWheel({ deltaX, deltaY, zooms, x }: WheelTurn): void {
 }
 
 /** A browser follows a tap with a click, which would land on the sheet that the tap has just opened. */
-const preventClick = (event: GestureResponderEvent) => event.preventDefault();
+const preventClick = (event: GestureResponderEvent) => event.cancelable && event.preventDefault();
 
 /** A loop may be added from another page, so it waits to be shown until the Studio is. */
 function useRevealAddedClip(): void {

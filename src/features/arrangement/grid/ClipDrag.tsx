@@ -30,7 +30,10 @@ function Carried({ grip, ...scale }: Props) {
   const bars = clipBars(grip.clip);
   const heldBars = grip.bar - grip.clip.startBar;
   const { laneHeight } = scale;
-  const sized = useAnimatedStyle(() => ({ width: bars * barWidth.get() }));
+  const sized = useAnimatedStyle(() => ({
+    width: bars * barWidth.get(),
+    opacity: ghost.get().refused ? 0.45 : 0.9,
+  }));
   const carried = useAnimatedStyle(() => ({
     transform: [
       { translateX: finger.get().x - heldBars * barWidth.get() },
@@ -46,10 +49,10 @@ function Carried({ grip, ...scale }: Props) {
 
 function Ghost({ grip, laneHeight }: Props) {
   const partType = entryOf(grip.clip)?.loop.partType;
-  const fill = `${partType ? PARTS[partType].color : colors.muted}55`;
-  const refusedFill = `${colors.record}88`;
+  const byEnd = grip.by === 'end';
+  const tint = `${partType ? PARTS[partType].color : colors.muted}${byEnd ? '88' : '22'}`;
 
-  useEdgeScroll(grip.by === 'body');
+  useEdgeScroll(!byEnd);
   useAnimatedReaction(
     () => {
       const { x, y } = finger.get();
@@ -65,7 +68,6 @@ function Ghost({ grip, laneHeight }: Props) {
   const shaped = useAnimatedStyle(() => ({
     width: ghost.get().bars * barWidth.get(),
     borderColor: ghost.get().refused ? colors.record : colors.text,
-    backgroundColor: ghost.get().refused ? refusedFill : fill,
   }));
   const placed = useAnimatedStyle(() => ({
     transform: [
@@ -73,7 +75,6 @@ function Ghost({ grip, laneHeight }: Props) {
       { translateY: ghost.get().laneIndex * laneHeight - scrollY.get() },
     ],
   }));
-  const byEnd = grip.by === 'end';
   const guided = useAnimatedStyle(() => {
     const { startBar, bars } = ghost.get();
     return { transform: [{ translateX: (startBar + (byEnd ? bars : 0)) * barWidth.get() - scrollX.get() }] };
@@ -83,7 +84,7 @@ function Ghost({ grip, laneHeight }: Props) {
       <Animated.View style={[styles.guide, movingStyle, guided]} />
       <Animated.View
         testID="ghost"
-        style={[styles.ghost, { height: laneHeight - 1 }, movingStyle, shaped, placed]}
+        style={[styles.ghost, { height: laneHeight - 1, backgroundColor: tint }, movingStyle, shaped, placed]}
       />
     </>
   );
@@ -91,7 +92,7 @@ function Ghost({ grip, laneHeight }: Props) {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  carried: { position: 'absolute', opacity: 0.9 },
-  ghost: { position: 'absolute', borderWidth: 2, borderRadius: CLIP_RADIUS },
+  carried: { position: 'absolute' },
+  ghost: { position: 'absolute', borderWidth: 3, borderRadius: CLIP_RADIUS },
   guide: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
 });

@@ -21,7 +21,6 @@ export const CLIP_GAP = 2;
 const NAME_HEIGHT = 17;
 const NARROWEST_NAMED = 24;
 const PEAK_SPACING = 2;
-/** A longer clip's name stays in view while its start is scrolled away. */
 const STICKY_FROM_BARS = 8;
 
 interface Props extends GridScale {
@@ -91,7 +90,8 @@ function Repeats({ loop, repeats, ...drawing }: RepeatsProps) {
   );
 }
 
-function Sticky({ clip, children }: { clip: Clip; children: ReactNode }) {
+/** Keeps what it holds at the view's left edge once the clip's start has passed it. */
+export function Sticky({ clip, children }: { clip: Clip; children: ReactNode }) {
   const { startBar } = clip;
   const bars = clipBars(clip);
   const kept = useAnimatedStyle(() => ({

@@ -47,7 +47,7 @@ const LaneHeader = memo(function LaneHeader({ laneIndex, wide }: { laneIndex: nu
   const part = partOf(lane);
   const onFocus = () => scheduleOnUI(revealLane, laneIndex);
   const { solo, mute } = laneSwitches(lane, laneIndex);
-  const name = laneName(lane, laneIndex);
+  const name = useRemix((remix) => laneName(remix, laneIndex));
   return (
     <View style={styles.header}>
       <Pressable

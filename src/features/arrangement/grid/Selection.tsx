@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import { useSelectedClip, useStudio } from '../studio';
 import { rangeOf } from '../words';
-import { CLIP_RADIUS } from './ClipFace';
+import { CLIP_RADIUS, Sticky } from './ClipFace';
 import { useDrag } from './drag';
 import { overBars } from './Scrolled';
 
@@ -25,7 +25,11 @@ export function Selection({ laneHeight }: { laneHeight: number }) {
       ]}
     >
       <View style={[styles.cover, dragged ? styles.faded : armed ? styles.armed : styles.framed]}>
-        {armed && <Trash size={18} color={colors.ink} />}
+        {armed && (
+          <Sticky clip={selected.clip}>
+            <Trash size={20} color={colors.ink} style={styles.bin} />
+          </Sticky>
+        )}
       </View>
       {!dragged && !armed && (
         <View style={styles.handle}>
@@ -42,7 +46,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     borderRadius: CLIP_RADIUS,
-    alignItems: 'center',
     justifyContent: 'center',
   },
   framed: {
@@ -53,7 +56,8 @@ const styles = StyleSheet.create({
     outlineColor: colors.text,
   },
   faded: { backgroundColor: colors.scrim },
-  armed: { backgroundColor: colors.record },
+  armed: { backgroundColor: colors.record, overflow: 'hidden' },
+  bin: { marginLeft: space.sm },
   handle: {
     ...HANDLE,
     marginRight: -HANDLE.width + 3,

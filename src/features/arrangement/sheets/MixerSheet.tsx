@@ -45,6 +45,7 @@ function Legend({ text, style }: { text: string; style: TextStyle }) {
 
 const Strip = memo(function Strip({ laneIndex }: { laneIndex: number }) {
   const lane = useRemix((remix) => remix.lanes[laneIndex]);
+  const defaultName = useRemix((remix) => defaultLaneName(remix, laneIndex));
   const typing = useRef({});
   const { solo, mute } = laneSwitches(lane, laneIndex);
   return (
@@ -52,7 +53,7 @@ const Strip = memo(function Strip({ laneIndex }: { laneIndex: number }) {
       <TextInput
         aria-label={`Name of lane ${laneIndex + 1}`}
         value={lane.name}
-        placeholder={defaultLaneName(lane, laneIndex)}
+        placeholder={defaultName}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
         keyboardAppearance="dark"
