@@ -18,8 +18,8 @@ export interface Grains {
   closingFade: number;
 }
 
-const DRUMS: Grains = { attack: 2400, jump: 1024, reach: 448, window: 512, fade: 384, closingFade: 256 };
-const PITCHED: Grains = { attack: 1440, jump: 1536, reach: 768, window: 1024, fade: 640, closingFade: 512 };
+const DRUMS: Grains = { attack: 2400, jump: 1024, reach: 448, window: 512, fade: 384, closingFade: 256, far:0, ok:0, better:0 };
+const PITCHED: Grains = { attack: 1440, jump: 1536, reach: 768, window: 1024, fade: 640, closingFade: 512, far: 2400, ok: 0.005, better: 0.6 };
 
 export const grainsFor = (loop: StretchSource): Grains => (loop.percussive ? DRUMS : PITCHED);
 
@@ -99,9 +99,15 @@ export function* spliceSegment(
     const lowest = clamp(highest - 2 * grains.reach, Math.min(earliestSource, highest), highest);
 
     const leaving = Math.round(previous.offset + start * rate);
-    if (leaving >= lowest && leaving <= highest) continue;
-    const windowFrames = Math.min(grains.window, segment.sourceEnd - Math.max(leaving, highest));
-    const match = bestMatch(loop, leaving, lowest, highest, windowFrames);
+    if (jumpFrames < 0 ? leaving <= highest : leaving >= lowest && leaving <= latestSource) continue;
+    const [farLow, farHigh] = jumpFrames < 0 ? [Math.max(earliestSource, lowest - grains.far), lowest] : [highest, Math.min(latestSource, highest + grains.far)];
+    const windowFrames = Math.min(grains.window, segment.sourceEnd - Math.max(leaving, highest, farHigh));
+    let match = bestMatch(loop, leaving, lowest, highest, windowFrames);
+    const flaw = 1 - likeness(loop, leaving, match, windowFrames);
+    if (farHigh > farLow && flaw > grains.ok) {
+      const far = bestMatch(loop, leaving, farLow, farHigh, windowFrames);
+      if (1 - likeness(loop, leaving, far, windowFrames) < flaw * grains.better) match = far;
+    }
     const fraction = rate === 1 ? 0 : phaseCorrection(loop, leaving, match, windowFrames);
     const offset = previous.offset + match - leaving + fraction;
     previous = spliceInto(loop, rate, previous, { start, offset, fadeFrames });
