@@ -169,7 +169,7 @@ function Caption({
 
 const styles = StyleSheet.create({
   slider: { minHeight: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
-  touch: { position: 'absolute', inset: 0, borderRadius: radius.key, cursor: 'pointer' },
+  touch: { position: 'absolute', inset: 0, borderRadius: radius.key, outlineOffset: 2, cursor: 'pointer' },
   caption: { height: 18, justifyContent: 'center' },
   legend: { position: 'absolute', fontSize: 12 },
   readout: { width: '100%', height: 18, fontSize: 14, lineHeight: 18, textAlign: 'right' },

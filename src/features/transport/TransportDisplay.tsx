@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     height: 2,
+    transformOrigin: 'left',
     backgroundColor: colors.readout,
     pointerEvents: 'none',
   },

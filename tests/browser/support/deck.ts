@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import FFT from 'fft.js';
-import { addLoops, button, play } from './steps';
+import { clipOf, openStudioWith } from './grid';
+import { button, play } from './steps';
 
 export const slider = (page: Page, name: string) => page.getByRole('slider', { name, exact: true });
 export const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
@@ -14,22 +15,10 @@ export async function newRemix(page: Page): Promise<void> {
   await button(page, 'New remix').tap();
 }
 
-/** Opens the app and plays one loop of the test pack at its own tempo, so that it is untouched. */
-export async function playLoop(page: Page, name: string): Promise<void> {
-  await page.goto('/');
-  await addLoops(page, 'Steady', [name]);
-  await setTempo(page, 120);
+/** Opens the app and plays a four-bar loop of the test pack, untouched. */
+export async function playLoop(page: Page, name: 'noise' | 'tone'): Promise<void> {
+  await openStudioWith(page, [[clipOf(`steady/${name}`, 4, 0)]]);
   await play(page);
-}
-
-async function setTempo(page: Page, bpm: number): Promise<void> {
-  await page.getByRole('button', { name: 'Tempo,' }).click();
-  const change = bpm - parseInt((await slider(page, 'Tempo').getAttribute('aria-valuetext'))!);
-  for (let step = 0; step < Math.abs(change); step++) {
-    await slider(page, 'Tempo').press(change > 0 ? 'ArrowRight' : 'ArrowLeft');
-  }
-  await expectReading(page, 'Tempo', `${bpm} BPM`);
-  await page.getByRole('button', { name: 'Close' }).click();
 }
 
 const WINDOW = 4096;
