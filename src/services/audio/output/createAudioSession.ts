@@ -1,20 +1,9 @@
-import { MAX_TAKE_MS } from '@/config/limits';
 import type { Loop } from '../../pack/format';
 import { Status, type EffectParams, type Score } from '../engine/protocol';
-import { msToFrames } from '../time/musicalTime';
 import type { AudioOutput, CreateOutput, OutputEvent } from './AudioOutput';
 import type { AudioSession, SessionEvent, SessionState, TakeEnd } from './AudioSession';
 import { createLoopLoader, type LoopLoader } from './loopLoader';
-
-/** The engine begins its closing fade a little before the limit, so as never to pass it. */
-const NEARLY_LONGEST_FRAMES = msToFrames(MAX_TAKE_MS - 100);
-
-interface Take {
-  /** True once the engine has begun it; until then the status counts the take before. */
-  rolling: boolean;
-  cause: TakeEnd;
-  resolve(end: Promise<TakeEnd>): void;
-}
+import { RunningTake } from './RunningTake';
 
 class Session implements AudioSession {
   state: SessionState = {
@@ -34,7 +23,7 @@ class Session implements AudioSession {
   private scoreLoops: Loop[] = [];
   private effects: EffectParams | null = null;
   private preview: { loop: Loop; semitones: number } | null = null;
-  private take: Take | null = null;
+  private take: RunningTake | null = null;
   private seekBar = 0;
   /** After low memory, edits load nothing until the next Play. */
   private sparingMemory = false;
@@ -42,6 +31,7 @@ class Session implements AudioSession {
   private stops = 0;
   /** Until the engine answers a start, what it reports belongs to the run before. */
   private unansweredStarts = 0;
+  private engineSounds = false;
 
   constructor(createOutput: CreateOutput) {
     this.output = createOutput((event) => this.handle(event));
@@ -91,6 +81,7 @@ class Session implements AudioSession {
     this.stops++;
     this.output.send({ type: 'stop' });
     this.update({ transport: 'stopped' });
+    this.restIfSilent();
   }
 
   seek(bar: number): void {
@@ -105,9 +96,9 @@ class Session implements AudioSession {
     this.update({ previewLoopId: loop.id });
     const ready = await this.wake();
     if (this.preview !== preview) return;
-    if (ready && this.loader.has(loop.id))
-      this.output.send({ type: 'startPreview', loopId: loop.id, semitones });
-    else this.stopPreview();
+    if (!ready || !this.loader.has(loop.id)) return this.stopPreview();
+    this.engineSounds = true;
+    this.output.send({ type: 'startPreview', loopId: loop.id, semitones });
   }
 
   stopPreview(): void {
@@ -115,6 +106,7 @@ class Session implements AudioSession {
     this.preview = null;
     this.output.send({ type: 'stopPreview' });
     this.update({ previewLoopId: null });
+    this.restIfSilent();
     void this.holdLoops();
   }
 
@@ -126,16 +118,18 @@ class Session implements AudioSession {
     this.update({ take: 'recording' });
     try {
       await Promise.all([fromRest && this.getReady(), this.output.openTake(fileUri)]);
+      this.take = new RunningTake(this.output);
+      if (this.stops === stopsBefore) this.start('startTake', null);
+      else this.take.cutOff('asked');
+      return await this.take.ended;
     } catch (error) {
       if (fromRest) this.stop();
-      this.update({ take: 'none' });
       throw error;
+    } finally {
+      this.take = null;
+      this.update({ take: 'none' });
+      this.restIfSilent();
     }
-    return new Promise((resolve) => {
-      this.take = { rolling: false, cause: 'asked', resolve };
-      if (this.stops === stopsBefore && this.state.take === 'recording') this.start('startTake', null);
-      else this.abandonTake('asked');
-    });
   }
 
   finishTake(): void {
@@ -158,20 +152,18 @@ class Session implements AudioSession {
         this.unansweredStarts--;
         return;
       case 'takeStarted':
-        if (this.take) this.take.rolling = true;
-        return;
+        return this.take?.onStarted();
+      case 'takeEnded':
+        return this.take?.onEnded(event.frames);
+      case 'takeFailed':
+        this.stop();
+        return this.take?.cutOff('storage');
       case 'stopped':
         if (current && this.state.transport === 'playing') this.update({ transport: 'stopped' });
         return;
-      case 'takeEnded':
-        if (this.take?.rolling) this.closeTake(event.frames);
-        return;
-      case 'takeFailed':
-        this.stop();
-        return this.abandonTake('storage');
       case 'idle':
-        if (!this.wantsSound()) void this.output.suspend();
-        return;
+        if (current && !this.preview) this.engineSounds = false;
+        return this.restIfSilent();
       case 'interrupted':
         if (!this.wantsSound()) return;
         this.halt();
@@ -184,6 +176,10 @@ class Session implements AudioSession {
 
   private wantsSound(): boolean {
     return this.state.transport !== 'stopped' || this.state.take !== 'none' || this.preview !== null;
+  }
+
+  private restIfSilent(): void {
+    if (!this.engineSounds && !this.wantsSound()) void this.output.suspend();
   }
 
   private cueBar(): number {
@@ -209,6 +205,7 @@ class Session implements AudioSession {
     this.update({ sharesMainThread: this.output.sharesMainThread });
     this.loader.forgetFailures();
     await this.holdLoops();
+    this.restIfSilent();
     return true;
   }
 
@@ -224,31 +221,15 @@ class Session implements AudioSession {
   private start(type: 'play' | 'startTake', bar: number | null): void {
     if (bar !== null) this.output.send({ type: 'seek', bar });
     this.unansweredStarts++;
+    this.engineSounds = true;
     this.output.send({ type });
     this.update({ transport: 'playing' });
   }
 
-  /** Ends everything without waiting for the engine, which may never render again. */
   private halt(): void {
     this.stop();
     this.stopPreview();
-    this.abandonTake('interrupted');
-  }
-
-  private abandonTake(cause: TakeEnd): void {
-    if (!this.take) return;
-    this.take.cause = cause;
-    this.closeTake(this.take.rolling ? this.status[Status.takeFrames] : 0);
-  }
-
-  private closeTake(frames: number): void {
-    const { cause, resolve } = this.take!;
-    this.take = null;
-    const end = this.output.closeTake(frames).then(
-      (): TakeEnd => (frames >= NEARLY_LONGEST_FRAMES ? 'longest' : cause),
-      (): TakeEnd => 'storage',
-    );
-    resolve(end.finally(() => this.update({ take: 'none' })));
+    this.take?.cutOff('interrupted');
   }
 
   /** Tells a new engine everything, and carries on from where the last one was. */
@@ -257,11 +238,13 @@ class Session implements AudioSession {
     const wasPlaying = this.state.transport === 'playing';
     const bar = this.status[Status.bar];
     this.unansweredStarts = 0;
+    this.engineSounds = false;
     this.loader.forgetLoaded();
     if (this.score) this.output.send({ type: 'setScore', score: this.score });
     if (this.effects) this.output.send({ type: 'setEffects', effects: this.effects });
     this.update({ sharesMainThread: this.output.sharesMainThread });
     if (this.preview) void this.startPreview(this.preview.loop, this.preview.semitones);
+    this.restIfSilent();
     if (wasPlaying) void this.getReady().then((ready) => ready && this.start('play', bar));
   }
 

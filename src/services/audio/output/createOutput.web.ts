@@ -14,6 +14,9 @@ import type { CreateOutput } from './AudioOutput';
 import { decodeLoop } from './browser/decodeLoop';
 import { startEngine, type RunningEngine } from './browser/startEngine';
 
+/** Suspending drops what is still on its way out, which would cut the closing fade. */
+const DRAIN_MS = 400;
+
 function createSharedMemory(): EngineMemory {
   if (!isSecureContext) {
     throw new Error(
@@ -101,7 +104,8 @@ export const createOutput: CreateOutput = (onEvent) => {
 
     async suspend() {
       wanted = resumed = false;
-      await engine?.context.suspend();
+      await new Promise((resolve) => setTimeout(resolve, DRAIN_MS));
+      if (!wanted) await engine?.context.suspend();
     },
 
     setBufferMs(next) {

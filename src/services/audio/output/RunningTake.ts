@@ -1,0 +1,42 @@
+import { MAX_TAKE_MS } from '@/config/limits';
+import { Status } from '../engine/protocol';
+import { msToFrames } from '../time/musicalTime';
+import type { AudioOutput } from './AudioOutput';
+import type { TakeEnd } from './AudioSession';
+
+/** A take whose file is open. It ends once, by the engine or without it. */
+export class RunningTake {
+  /** Resolves when the file is closed. */
+  readonly ended: Promise<TakeEnd>;
+  private end!: (end: Promise<TakeEnd>) => void;
+  /** Until the engine has begun it, the status and the events are those of the take before. */
+  private phase: 'waiting' | 'rolling' | 'closed' = 'waiting';
+
+  constructor(private readonly output: AudioOutput) {
+    this.ended = new Promise((resolve) => (this.end = resolve));
+  }
+
+  onStarted(): void {
+    if (this.phase === 'waiting') this.phase = 'rolling';
+  }
+
+  onEnded(frames: number): void {
+    if (this.phase === 'rolling') this.close(frames, frames >= msToFrames(MAX_TAKE_MS) ? 'longest' : 'asked');
+  }
+
+  /** Keeps what has been played, without waiting for an engine that may never render again. */
+  cutOff(cause: TakeEnd): void {
+    if (this.phase !== 'closed')
+      this.close(this.phase === 'rolling' ? this.output.status[Status.takeFrames] : 0, cause);
+  }
+
+  private close(frames: number, cause: TakeEnd): void {
+    this.phase = 'closed';
+    this.end(
+      this.output.closeTake(frames).then(
+        () => cause,
+        () => 'storage',
+      ),
+    );
+  }
+}
