@@ -11,21 +11,34 @@ const TAP = `(() => {
   })\`;
   window.heardBlocks = [];
 
-  const addModule = AudioWorklet.prototype.addModule;
+  const { addModule } = AudioWorklet.prototype;
+  const prepare = (worklet) =>
+    (worklet.listening ??= addModule.call(worklet, URL.createObjectURL(new Blob([listener], { type: 'text/javascript' }))));
   AudioWorklet.prototype.addModule = async function (url) {
-    await (this.listening ??= addModule.call(this, URL.createObjectURL(new Blob([listener], { type: 'text/javascript' }))));
+    await prepare(this);
     return addModule.call(this, url);
   };
 
-  const connect = AudioNode.prototype.connect;
+  const { connect } = AudioNode.prototype;
+  const listenTo = (node) => {
+    const tap = new AudioWorkletNode(node.context, 'sound-card', { numberOfOutputs: 0 });
+    tap.port.onmessage = ({ data }) => heardBlocks.push(data);
+    connect.call(node, tap);
+  };
   AudioNode.prototype.connect = function (target, ...rest) {
-    if (target instanceof AudioDestinationNode && this instanceof AudioWorkletNode) {
-      const tap = new AudioWorkletNode(this.context, 'sound-card', { numberOfOutputs: 0 });
-      tap.port.onmessage = ({ data }) => heardBlocks.push(data);
-      connect.call(this, tap);
-      window.engineNode = this;
-    }
+    if (target instanceof AudioDestinationNode && this instanceof AudioWorkletNode) listenTo((window.engineNode = this));
     return connect.call(this, target, ...rest);
+  };
+
+  window.tapPlayer = () => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = async function () {
+      HTMLMediaElement.prototype.play = play;
+      const context = new AudioContext({ sampleRate: 48000, latencyHint: 0.1 });
+      await prepare(context.audioWorklet);
+      listenTo(context.createMediaElementSource(this));
+      return play.call(this);
+    };
   };
 
   window.readHeard = (fromFrame, channel) => {
@@ -59,5 +72,8 @@ export function soundCardOf(page: Page) {
     return (await since(start)).subarray(0, length);
   }
 
-  return { frames, since, listen };
+  /** From now on, listens to the player of recordings too. */
+  const tapPlayer = () => page.evaluate('tapPlayer()');
+
+  return { frames, since, listen, tapPlayer };
 }

@@ -1,0 +1,132 @@
+import { decodeWithFfmpeg, firstSound, lastSound, levelAt, rms, storedTake } from './support/measure';
+import { addLoops, button, openTab, openTrack, play, saveTake } from './support/steps';
+import { expect, soundTest, test } from './support/test';
+
+const SECOND = 48_000;
+
+test('acceptance check 1: a new remix is an empty 8-lane grid at 128 BPM, listed in My Remixes', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await openTab(page, 'Studio');
+  await button(page, 'New remix').click();
+
+  await expect(page.getByRole('button', { name: /^Lane \d/ })).toHaveCount(8);
+  await expect(page.getByTestId('clip')).toHaveCount(0);
+  await expect(button(page, 'Tempo, 128 BPM')).toBeVisible();
+  const title = await page.getByRole('heading').first().innerText();
+
+  await openTab(page, 'My Remixes');
+  await expect(button(page, `Open ${title}`)).toBeVisible();
+});
+
+test('acceptance check 2: a 17th loop is refused with the cap’s message, and the count stays 16', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await openTrack(page, 'Steady');
+  const adds = page.getByRole('button', { name: /^Add to remix/ });
+  await expect(adds).toHaveCount(17);
+  for (let loop = 0; loop < 16; loop++) await adds.nth(loop).click();
+
+  await expect(adds.last()).toBeDisabled();
+  await adds.last().click({ force: true });
+  await expect(page.getByRole('alert')).toContainText('16 different loops at most');
+  await expect(page.getByText('16 of 16 loops')).toBeVisible();
+  await expect(adds.first()).toBeEnabled();
+});
+
+soundTest('acceptance check 4: a 4-bar clip lasts 8.0 s at 120 BPM', async ({ page, sound }) => {
+  await page.goto('/');
+  // This loop was made at 150 BPM, so its length comes from the stretcher.
+  await addLoops(page, 'Swift', ['High Tone']);
+  await page.getByTestId('clip').press('Shift+ArrowLeft');
+  await button(page, 'Tempo, 128 BPM').click();
+  for (let bpm = 128; bpm > 120; bpm--) await button(page, 'Slower').click();
+  await button(page, 'Close').click();
+  await page.getByRole('switch', { name: 'Looping' }).click();
+
+  await play(page);
+  await expect(button(page, 'Play')).toBeVisible();
+
+  const heard = await sound.since(0);
+  expect(Math.abs(lastSound(heard) - firstSound(heard) - 8 * SECOND)).toBeLessThan(0.02 * SECOND);
+  expect(levelAt(heard.subarray(2 * SECOND, 2.2 * SECOND), 987.5)).toBeCloseTo(0.25, 1);
+});
+
+soundTest(
+  'acceptance check 6: a 30 s take is saved, and plays back with its effect moves',
+  async ({ page, sound }) => {
+    await page.goto('/');
+    await addLoops(page, 'Steady', ['Tone']);
+    await play(page);
+
+    await button(page, 'Record').click();
+    const start = await sound.frames();
+    await sound.listen(4);
+    await page.getByRole('slider', { name: 'Low filter cutoff' }).press('Home');
+    await sound.listen(30 - ((await sound.frames()) - start) / SECOND);
+    await button(page, 'Stop').click();
+    await saveTake(page, 'Into the deep');
+
+    await page.reload();
+    await expect(page.getByText(/ · 0:(29|3[0-2])$/)).toBeVisible();
+    await sound.tapPlayer();
+    await button(page, 'Play Into the deep').click();
+    await expect(button(page, 'Pause Into the deep')).toBeVisible();
+    await sound.listen(9);
+
+    const heard = await sound.since(0);
+    const secondAt = (seconds: number) =>
+      heard.subarray(firstSound(heard) + seconds * SECOND).subarray(0, SECOND);
+    expect(levelAt(secondAt(1).subarray(0, 4800), 440)).toBeCloseTo(0.25, 1);
+    expect(rms(secondAt(7))).toBeGreaterThan(0);
+    expect(rms(secondAt(7))).toBeLessThan(rms(secondAt(1)) / 50);
+    const [stored] = await decodeWithFfmpeg(await storedTake(page));
+    expect(Math.abs(stored.length / SECOND - 30)).toBeLessThan(2);
+  },
+);
+
+soundTest('one preview plays at a time, and leaving the track ends it', async ({ page, sound }) => {
+  await page.goto('/');
+  await openTrack(page, 'Steady');
+  const hears = (hz: number) => expect.poll(async () => levelAt(await sound.listen(0.2), hz));
+
+  await page.getByRole('switch', { name: /^Preview Tone/ }).click();
+  await hears(440).toBeGreaterThan(0.2);
+  await page.getByRole('switch', { name: /^Preview Voice/ }).click();
+  await hears(660).toBeGreaterThan(0.2);
+  await hears(440).toBeLessThan(0.001);
+  await expect(page.getByRole('switch', { checked: true })).toHaveCount(1);
+
+  await button(page, 'Back').click();
+  await expect.poll(() => page.evaluate('engineNode.context.state')).toBe('suspended');
+});
+
+soundTest(
+  'a damaged loop file is named, and the rest of the remix plays',
+  async ({ page, sound, request }) => {
+    const { tracks } = await (await request.get('/pack/pack.json')).json();
+    const { audioAsset } = tracks[0].loops.find(({ name }) => name === 'Voice');
+    await page.route(`**/${audioAsset}`, async (route) => {
+      const file = await (await route.fetch()).body();
+      await route.fulfill({ body: file.subarray(0, file.length / 2) });
+    });
+
+    await page.goto('/');
+    await addLoops(page, 'Steady', ['Tone', 'Voice']);
+    await play(page);
+    await expect(
+      page.getByText('“Voice” could not be loaded, so it is silent. Its file is damaged.'),
+    ).toBeVisible();
+    await expect.poll(async () => levelAt(await sound.listen(0.2), 440)).toBeGreaterThan(0.2);
+  },
+);
+
+test('with no pack to be had, the app says so and can try again', async ({ page }) => {
+  await page.route('**/pack.json', (route) => route.abort(), { times: 1 });
+  await page.goto('/');
+  await expect(page.getByText('The server cannot be reached.')).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});
