@@ -1,12 +1,8 @@
-import { FLACDecoder } from '@wasm-audio-decoders/flac';
+import { decodeFlac as decodeWithLibrary } from '../../../../../packs/decodeFlac';
 
 /** Decodes with libFLAC, which is not ours, and refuses a file in which it finds any error. */
 export async function decodeFlac(file: Uint8Array): Promise<Int16Array[]> {
-  const decoder = new FLACDecoder();
-  await decoder.ready;
-  // The library drops a last frame of only a few bytes unless something follows it.
-  const { channelData, errors } = await decoder.decodeFile(Buffer.concat([file, Buffer.alloc(16)]));
-  decoder.free();
+  const { channelData, errors } = await decodeWithLibrary(file);
   if (errors.length > 0) throw new Error(errors[0].message);
   return channelData.map((samples) => Int16Array.from(samples, (sample) => Math.round(sample * 32767)));
 }
