@@ -6,7 +6,7 @@ import { writePack } from '../../../packs/builder/writePack';
 
 const LEVEL = 0.25;
 
-const hiss = (frame: number) => ((Math.sin(frame * 12.9898) * 43_758.5453) % 1) * LEVEL;
+const hiss = (frame: number) => (2 * (Math.abs(Math.sin(frame * 12.9898) * 43_758.5453) % 1) - 1) * LEVEL;
 const tone = (hz: number) => (frame: number) => Math.cos((2 * Math.PI * hz * frame) / 48_000) * LEVEL;
 const clicks = (bpm: number) => (frame: number) => hiss(frame) * Math.exp(-(frame % (2_880_000 / bpm)) / 400);
 
