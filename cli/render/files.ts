@@ -1,5 +1,6 @@
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { getSystemErrorMap } from 'node:util';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 /** The system's own words, such as "no such file or directory", without Node's codes around them. */
 const reasonOf = (error: NodeJS.ErrnoException) =>
@@ -10,10 +11,10 @@ export async function readJson(file: string): Promise<unknown> {
     throw new Error(`${file} cannot be read: ${reasonOf(cause)}.`, { cause });
   });
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(legacyHookDecode(bytes));
   } catch (cause) {
     const reason = (cause as Error).message.replace(/[\p{C}\s]+/gu, ' ');
-    throw new Error(`${file} is not valid JSON in UTF-8: ${reason}`, { cause });
+    throw new Error(`${file} is not valid JSON: ${reason}`, { cause });
   }
 }
 

@@ -9,7 +9,7 @@ import {
   type Track,
 } from '@/services/pack/format';
 import type { Key } from '@/services/pack/keys';
-import { packOnsets, packWaveform, WAVEFORM_PEAKS_PER_BAR } from '@/services/pack/loopDetails';
+import { isPercussive, packOnsets, packWaveform, WAVEFORM_PEAKS_PER_BAR } from '@/services/pack/loopDetails';
 import type { Cover } from './cover/cover';
 import { drawCover } from './cover/drawCover';
 import { loopSlugOf, trackIdOf } from './ids';
@@ -77,7 +77,7 @@ async function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Pr
     frames: left.length,
     channels: channels.length === 1 ? 1 : 2,
     sizeBytes: left.byteLength * channels.length,
-    onsets: packOnsets(findOnsets(left, right)),
+    onsets: packOnsets(findOnsets(left, right, isPercussive(draft.part))),
     waveform: packWaveform(waveformPeaks(draft)),
   };
 }

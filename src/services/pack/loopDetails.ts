@@ -1,5 +1,5 @@
 import type { LoopShape } from '../audio/engine/protocol';
-import type { Loop } from './format';
+import type { Loop, PartType } from './format';
 
 export const WAVEFORM_PEAKS_PER_BAR = 32;
 
@@ -17,10 +17,12 @@ export const waveformOf = (loop: Loop): number[] =>
 export const packOnsets = (frames: readonly number[]): string =>
   frames.map((frame) => frame.toString(36)).join(' ');
 
+export const isPercussive = (part: PartType): boolean => part === 'beat';
+
 /** What the engine needs to know of a loop besides its samples. */
 export const shapeOf = (loop: Loop): LoopShape => ({
   id: loop.id,
   bars: loop.bars,
-  percussive: loop.partType === 'beat',
+  percussive: isPercussive(loop.partType),
   onsets: loop.onsets === '' ? [] : loop.onsets.split(' ').map((frame) => parseInt(frame, 36)),
 });

@@ -6,8 +6,11 @@ const cells = (ms: number) => Math.round(msToFrames(ms) / CELL_FRAMES);
 
 const ATTACK_CELLS = cells(3);
 const LEAD_IN_CELLS = cells(10);
-/** A cycle of the lowest bass. Its waveform may have an edge in each cycle, and those edges are not hits. */
-const BASS_CYCLE_CELLS = cells(32);
+/**
+ * A bass note can have an edge in every cycle, and a chord swells as its notes beat. Neither is a hit, so a rise
+ * is compared with this much of the past as well.
+ */
+const MEMORY_CELLS = { percussive: cells(32), pitched: cells(80) };
 const MIN_GAP_CELLS = cells(15);
 
 /** Tilts the spectrum towards the treble, where attacks stand out from the notes ringing under them. */
@@ -16,8 +19,10 @@ const EMPHASIS = 0.95;
 const FLOOR = 5e-4;
 /** A hit has this many times the energy of its lead-in... */
 const MIN_RISE = 3;
-/** ...and this many times the most that the last bass cycle held. */
+/** ...and this many times the most that the remembered past held. */
 const MIN_NOVELTY = 1.5;
+/** In drums a rise this steep is a hit whatever came before, as in a flam or a roll. */
+const SURE_DRUM_RISE = 5;
 
 function trebleEnergy(channels: Int16Array[]): Float64Array {
   const frames = channels[0].length;
@@ -53,7 +58,7 @@ function largest(values: Float64Array, from: number, to: number): number {
 }
 
 /** The frames where hits begin, ascending: the places where treble energy rises most steeply. */
-export function findOnsets(left: Int16Array, right: Int16Array): number[] {
+export function findOnsets(left: Int16Array, right: Int16Array, percussive: boolean): number[] {
   if (left.length === 0) return [];
   const energy = trebleEnergy([left, right]);
   const attack = movingMean(energy, 0, ATTACK_CELLS);
@@ -66,13 +71,16 @@ export function findOnsets(left: Int16Array, right: Int16Array): number[] {
     rise[cell] > around(rise, cell + 1) &&
     rise[cell] >= largest(rise, cell - MIN_GAP_CELLS, cell) &&
     rise[cell] > largest(rise, cell + 1, cell + MIN_GAP_CELLS);
+  const memory = percussive ? MEMORY_CELLS.percussive : MEMORY_CELLS.pitched;
+  const isSure = (cell: number) => percussive && rise[cell] >= SURE_DRUM_RISE;
   const isNovel = (cell: number) =>
     largest(attack, cell, cell + LEAD_IN_CELLS) >
-    MIN_NOVELTY * largest(attack, cell - BASS_CYCLE_CELLS, cell - ATTACK_CELLS);
+    MIN_NOVELTY * largest(attack, cell - memory, cell - ATTACK_CELLS);
 
   const onsets: number[] = [];
   for (let cell = 0; cell < rise.length; cell++) {
-    if (rise[cell] >= MIN_RISE && isSteepest(cell) && isNovel(cell)) onsets.push(cell * CELL_FRAMES);
+    if (rise[cell] >= MIN_RISE && isSteepest(cell) && (isSure(cell) || isNovel(cell)))
+      onsets.push(cell * CELL_FRAMES);
   }
   return onsets;
 }

@@ -3,6 +3,11 @@ import { clamp, type Stereo } from '../dsp/block';
 
 type Pcm = Stereo<Int16Array>;
 
+export interface FrameRange {
+  lowest: number;
+  highest: number;
+}
+
 /** The coarse search looks at one mean value for this many frames, which leaves the bass and low mids. */
 const COARSE_FRAMES = 16;
 const COARSE_STRIDE = 4;
@@ -32,8 +37,7 @@ function coarseOf({ left, right }: Pcm, from: number, count: number): Float64Arr
 function coarseMatch(
   loop: Pcm,
   frame: number,
-  lowest: number,
-  highest: number,
+  { lowest, highest }: FrameRange,
   windowFrames: number,
 ): number {
   const length = Math.floor(windowFrames / COARSE_FRAMES);
@@ -59,7 +63,7 @@ function coarseMatch(
   return lowest + best * COARSE_FRAMES;
 }
 
-function fineMatch(loop: Pcm, frame: number, lowest: number, highest: number, windowFrames: number): number {
+function fineMatch(loop: Pcm, frame: number, { lowest, highest }: FrameRange, windowFrames: number): number {
   const { left, right } = loop;
   const count = highest - lowest + 1;
   const distances = new Float64Array(count);
@@ -83,13 +87,17 @@ function fineMatch(loop: Pcm, frame: number, lowest: number, highest: number, wi
 export function bestMatch(
   loop: Pcm,
   frame: number,
-  lowest: number,
-  highest: number,
+  { lowest, highest }: FrameRange,
   windowFrames: number,
 ): number {
-  const near = coarseMatch(loop, frame, lowest, highest, windowFrames);
+  const near = coarseMatch(loop, frame, { lowest, highest }, windowFrames);
   const from = Math.max(lowest, Math.min(near + COARSE_FRAMES / 2, highest) - COARSE_FRAMES);
-  return fineMatch(loop, frame, from, Math.min(highest, from + COARSE_FRAMES), windowFrames);
+  return fineMatch(
+    loop,
+    frame,
+    { lowest: from, highest: Math.min(highest, from + COARSE_FRAMES) },
+    windowFrames,
+  );
 }
 
 /** The correlation of two windows, from -1 to 1. Two silences are alike. */

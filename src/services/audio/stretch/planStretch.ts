@@ -19,7 +19,7 @@ function slipToSeam(loop: StretchSource, splices: Splice[], rate: number, reach:
   const wanted = Math.floor(loop.left.length - window - reach - Math.max(0, gap));
   const centre = wanted + Math.round(gap);
   if (Math.min(wanted, centre - reach) < 0) return 0;
-  const match = bestMatch(loop, wanted, centre - reach, centre + reach, window);
+  const match = bestMatch(loop, wanted, { lowest: centre - reach, highest: centre + reach }, window);
   if (rate === 1) return match - centre;
   return match + phaseCorrection(loop, wanted, match, window) - wanted - gap;
 }

@@ -1,5 +1,4 @@
-import { clamp } from '../dsp/block';
-import { bestMatch, likeness, phaseCorrection } from './matching';
+import { bestMatch, likeness, phaseCorrection, type FrameRange } from './matching';
 import { EQUAL_GAIN, EQUAL_POWER, type Splice, type StretchSource } from './plan';
 import type { Segment } from './segments';
 
@@ -11,6 +10,8 @@ export interface Grains {
   jump: number;
   /** How far to either side of that the search goes. */
   reach: number;
+  /** How much further a jump may go, if the near ones all fit badly and a far one fits much better. */
+  farReach: number;
   /** How much sound the search compares. */
   window: number;
   fade: number;
@@ -18,8 +19,24 @@ export interface Grains {
   closingFade: number;
 }
 
-const DRUMS: Grains = { attack: 2400, jump: 1024, reach: 448, window: 512, fade: 384, closingFade: 256, far:0, ok:0, better:0 };
-const PITCHED: Grains = { attack: 1440, jump: 1536, reach: 768, window: 1024, fade: 640, closingFade: 512, far: 2400, ok: 0.005, better: 0.6 };
+const DRUMS: Grains = {
+  attack: 2400,
+  jump: 1024,
+  reach: 448,
+  farReach: 0,
+  window: 512,
+  fade: 384,
+  closingFade: 256,
+};
+const PITCHED: Grains = {
+  attack: 1440,
+  jump: 1280,
+  reach: 640,
+  farReach: 2880,
+  window: 1024,
+  fade: 640,
+  closingFade: 512,
+};
 
 export const grainsFor = (loop: StretchSource): Grains => (loop.percussive ? DRUMS : PITCHED);
 
@@ -28,6 +45,10 @@ const ATTACK_SHARE = 0.4;
 /** The most of the rest that one grain may play when sound is repeated, so that it has room to jump back. */
 const GRAIN_SHARE = 0.55;
 const ALIKE = 0.5;
+/** A near match with less unlikeness than this is not worth bettering. */
+const FLAWLESS = 0.005;
+/** A far match must leave at most this share of the near one's unlikeness. */
+const MUCH_BETTER = 0.7;
 
 /** The crossfade that keeps the level from `previous` into a grain at `offset`. */
 export function spliceInto(
@@ -72,6 +93,22 @@ function layOut(segment: Segment, rate: number, grains: Grains) {
   };
 }
 
+/** The notes of a chord come back into phase together only now and then, so they may need the far range. */
+function chooseLanding(
+  loop: StretchSource,
+  leaving: number,
+  near: FrameRange,
+  far: FrameRange,
+  windowFrames: number,
+) {
+  const nearMatch = bestMatch(loop, leaving, near, windowFrames);
+  if (far.lowest >= far.highest) return nearMatch;
+  const nearFlaw = 1 - likeness(loop, leaving, nearMatch, windowFrames);
+  if (nearFlaw < FLAWLESS) return nearMatch;
+  const farMatch = bestMatch(loop, leaving, far, windowFrames);
+  return 1 - likeness(loop, leaving, farMatch, windowFrames) < nearFlaw * MUCH_BETTER ? farMatch : nearMatch;
+}
+
 /**
  * Waveform-similarity overlap-add between two hits: each jump lands where the sound is most like what it
  * replaces. No grain replays the first hit's attack or reaches the second. Appends to `splices`, ending with the
@@ -85,6 +122,8 @@ export function* spliceSegment(
 ): Generator<void, void> {
   const grains = grainsFor(loop);
   const { jumps, jumpFrames, bodyStart, grainFrames, earliestSource } = layOut(segment, rate, grains);
+  const { reach, farReach } = grains;
+  const backward = jumpFrames < 0;
   const fitted = (frames: number) => Math.min(frames, Math.floor(grainFrames / 2));
   const fadeFrames = fitted(grains.fade);
   let previous = splices[splices.length - 1];
@@ -95,19 +134,18 @@ export function* spliceSegment(
     const playedFrames = (grainFrames + 1 + (jump < jumps ? fadeFrames : 0)) * rate;
     const latestSource = Math.floor(segment.sourceEnd - playedFrames);
     const aim = Math.round(firstOffset + jump * jumpFrames + start * rate);
-    const highest = Math.min(latestSource, Math.max(aim + grains.reach, earliestSource + 2 * grains.reach));
-    const lowest = clamp(highest - 2 * grains.reach, Math.min(earliestSource, highest), highest);
+    const highest = Math.min(latestSource, Math.max(aim + reach, earliestSource + 2 * reach));
+    const lowest = Math.min(highest, Math.max(earliestSource, highest - 2 * reach));
 
+    // After a long jump, the grain that is playing may be near enough to its place already.
     const leaving = Math.round(previous.offset + start * rate);
-    if (jumpFrames < 0 ? leaving <= highest : leaving >= lowest && leaving <= latestSource) continue;
-    const [farLow, farHigh] = jumpFrames < 0 ? [Math.max(earliestSource, lowest - grains.far), lowest] : [highest, Math.min(latestSource, highest + grains.far)];
-    const windowFrames = Math.min(grains.window, segment.sourceEnd - Math.max(leaving, highest, farHigh));
-    let match = bestMatch(loop, leaving, lowest, highest, windowFrames);
-    const flaw = 1 - likeness(loop, leaving, match, windowFrames);
-    if (farHigh > farLow && flaw > grains.ok) {
-      const far = bestMatch(loop, leaving, farLow, farHigh, windowFrames);
-      if (1 - likeness(loop, leaving, far, windowFrames) < flaw * grains.better) match = far;
-    }
+    if (backward ? leaving <= highest : leaving >= lowest && leaving <= latestSource) continue;
+
+    const far = backward
+      ? { lowest: Math.max(earliestSource, lowest - farReach), highest: lowest }
+      : { lowest: highest, highest: Math.min(latestSource, highest + farReach) };
+    const windowFrames = Math.min(grains.window, segment.sourceEnd - Math.max(leaving, highest, far.highest));
+    const match = chooseLanding(loop, leaving, { lowest, highest }, far, windowFrames);
     const fraction = rate === 1 ? 0 : phaseCorrection(loop, leaving, match, windowFrames);
     const offset = previous.offset + match - leaving + fraction;
     previous = spliceInto(loop, rate, previous, { start, offset, fadeFrames });
