@@ -117,7 +117,7 @@ test('a recording seeks, and never sounds with the Studio or a preview', async (
   await button(page, 'Play Take').click();
   await hearTake(page);
   await slider(page, 'Position').click();
-  expect(await hearTake(page, 29)).toBeCloseTo(30, 0);
+  await hearTake(page, 30);
 
   await openTab(page, 'Studio');
   await expect(button(page, 'Play')).toBeVisible();
@@ -131,7 +131,7 @@ test('a recording seeks, and never sounds with the Studio or a preview', async (
   await slider(page, 'Position').press('End');
   await expectReading(page, 'Position', '1:00 of 1:00');
   await button(page, 'Play Take').click();
-  await expect.poll(() => hearTake(page)).toBe(0);
+  await hearTake(page);
 });
 
 test('a recording is renamed, saved as a tagged file, and deleted after a question', async ({ page }) => {

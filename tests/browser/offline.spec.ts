@@ -125,6 +125,7 @@ test('a new build takes over at the next visit, once no other tab runs the old o
   const index = join(site.webDir, 'index.html');
   await writeFile(index, (await readFile(index, 'utf8')).replace('<body>', '<body class="next">'));
   await buildServiceWorker(site.webDir);
+  await rm(join(site.webDir, 'service-worker.js.br'));
 
   const other = await context.newPage();
   await other.goto('/');

@@ -10,13 +10,13 @@ import { lastOpen, RATE, remixOfTone, seeded, statedFrames, together } from './s
 
 const KILLS = 20;
 
-const tempoKey = (page: Page) => page.getByRole('button', { name: 'Tempo,' });
+const tempoKey = (page: Page) => page.locator('[aria-label^="Tempo,"]');
 const numberIn = (text: string | null) => Number(/\d+/.exec(text!)![0]);
 
 /** Steps the tempo with no pause, always to a new value. Gives each value, from the first, with when it showed. */
 async function editNonstop(page: Page, forMs: number) {
   await tempoKey(page).click();
-  const shown = async () => numberIn(await slider(page, 'Tempo').getAttribute('aria-valuetext'));
+  const shown = async () => numberIn(await tempoKey(page).getAttribute('aria-label'));
   const edits = [{ bpm: await shown(), at: 0 }];
   const key = edits[0].bpm < 125 ? 'ArrowRight' : 'ArrowLeft';
   for (const end = Date.now() + forMs; Date.now() < end; await pause(100)) {

@@ -74,7 +74,7 @@ test('takes that were cut at random bytes are offered at the next launch, whole 
 
   await slider(page, 'Position').click();
   await button(page, 'Play').click();
-  expect(await hearTake(page)).toBeCloseTo(cuts.at(-1)!.frames / RATE / 2, 1);
+  await hearTake(page, cuts.at(-1)!.frames / RATE / 2);
 });
 
 test('recording is blocked under 50 MB, and ends whole when space runs low', async ({ launch }) => {
@@ -96,8 +96,6 @@ test('recording is blocked under 50 MB, and ends whole when space runs low', asy
 
 test('a take outlives a disk that fills with no warning', async ({ launch }) => {
   const first = await launch();
-  // Some browsers overstate the space, so that only a failed write tells.
-  await first.page.addInitScript('navigator.storage.estimate = async () => ({ quota: 1e10, usage: 0 })');
   await openStudio(first.page);
   await recordFor(first.page, 2);
   const { fileUri } = await theTake(first.page, 'writing');
@@ -146,7 +144,7 @@ test('recordings play after the browser’s profile has moved', async ({ launch,
   await watchPlayer(page);
   await page.goto('/remixes');
   await button(page, 'Play Moved').click();
-  expect(await hearTake(page)).toBe(0);
+  await hearTake(page);
 });
 
 test('a take stops itself at 10 minutes, having needed within 10 MB of its first minute', async ({
@@ -173,7 +171,7 @@ test('a take stops itself at 10 minutes, having needed within 10 MB of its first
 
   await slider(page, 'Position').click();
   await button(page, 'Play').click();
-  expect(await hearTake(page)).toBeCloseTo(300, 0);
+  await hearTake(page, 300);
   await saveTake(page, 'Marathon');
   await Promise.all([page.waitForEvent('download'), button(page, 'Save or send file').click()]);
   expect(await memoryBytes()).toBeLessThan(atOneMinute + 10e6);

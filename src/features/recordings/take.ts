@@ -45,14 +45,26 @@ function newRecording(remix: Remix): Recording {
   };
 }
 
+/** When the device will not say, the take goes ahead: a write that fails ends it whole too. */
+const lacksRoom = (bytes: number): Promise<boolean> =>
+  services()
+    .takeFiles.hasRoom(bytes)
+    .then(
+      (room) => !room,
+      () => false,
+    );
+
 async function recordWhileSpaceLasts(fileUri: string): Promise<TakeEnd> {
-  const { audio, takeFiles } = services();
-  let outOfSpace = false;
+  const { audio } = services();
+  let [running, outOfSpace] = [true, false];
   const watch = setInterval(async () => {
-    outOfSpace ||= (await takeFiles.freeBytes()) < RESERVE_BYTES;
-    if (outOfSpace && audio.state.take !== 'none') audio.stop();
+    outOfSpace ||= await lacksRoom(RESERVE_BYTES);
+    if (outOfSpace && running) audio.stop();
   }, SPACE_CHECK_MS);
-  const end = await audio.record(fileUri).finally(() => clearInterval(watch));
+  const end = await audio.record(fileUri).finally(() => {
+    running = false;
+    clearInterval(watch);
+  });
   return outOfSpace ? 'storage' : end;
 }
 
@@ -74,7 +86,7 @@ async function startTake(): Promise<void> {
   const { remix } = useOpenRemix.getState();
   if (!remix || clipsOf(remix).length === 0) return showNotice('Add a loop first, then record.');
   useTakeUnderWay.setState(true);
-  if ((await services().takeFiles.freeBytes()) < MIN_FREE_BYTES) {
+  if (await lacksRoom(MIN_FREE_BYTES)) {
     useTakeUnderWay.setState(false);
     return showNotice(NO_SPACE_MESSAGE);
   }

@@ -13,5 +13,5 @@ export interface Folder {
   handOver(path: string, head: Uint8Array<ArrayBuffer>, copy: { name: string; type: string }): Promise<void>;
   /** Does nothing to a file that is not there. */
   remove(path: string): Promise<void>;
-  freeBytes(): Promise<number>;
+  hasRoom(bytes: number): Promise<boolean>;
 }

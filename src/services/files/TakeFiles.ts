@@ -12,7 +12,7 @@ export interface TakeCredit {
 }
 
 /** Everything that is done with a take once the output has stopped writing it. */
-export interface TakeFiles extends Pick<Folder, 'size' | 'freeBytes'> {
+export interface TakeFiles extends Pick<Folder, 'size' | 'hasRoom'> {
   /** For streaming uploads. */
   body(fileUri: string): Promise<FileBody>;
   /** Cuts the file to its last whole frame and writes the total, which lets it seek. Gives its length in ms. */
@@ -51,7 +51,7 @@ export function takeFilesIn(folder: Folder): TakeFiles {
   return {
     size: folder.size,
     body: (fileUri) => readyToSend(fileUri).then(() => folder.body(fileUri)),
-    freeBytes: folder.freeBytes,
+    hasRoom: folder.hasRoom,
 
     // The title is left out, so that a rename never changes a file that is being played or uploaded.
     async seal(fileUri, credit) {

@@ -69,5 +69,5 @@ export const createFolder = (): Folder => ({
     const file = fileAt(path);
     if (file.exists) file.delete();
   },
-  freeBytes: async () => Paths.availableDiskSpace,
+  hasRoom: async (bytes) => Paths.availableDiskSpace >= bytes,
 });

@@ -1,5 +1,6 @@
-import { wrap } from 'comlink';
+import { wrap, type Remote } from 'comlink';
 import type { Folder } from './Folder';
+import type { FolderWorker } from './folder.worker';
 import { fileAt, locate } from './opfs';
 
 /** Long enough for the browser to have begun the download. */
@@ -12,13 +13,30 @@ const ifMissing =
     throw error;
   };
 
-const patch: Folder['patch'] = (...request) => {
-  const worker = new Worker('/workers/patchFile.js');
-  return new Promise<void>((resolve, reject) => {
-    worker.onerror = () => reject(new Error('The file could not be opened for writing.'));
-    wrap<Folder['patch']>(worker)(...request).then(resolve, reject);
-  }).finally(() => worker.terminate());
-};
+function startWorker() {
+  const worker = new Worker('/workers/folder.js');
+  const lost = new Promise<never>((_resolve, reject) => {
+    worker.onerror = () => {
+      running = undefined;
+      reject(new Error('The app’s files could not be opened.'));
+    };
+  });
+  return { remote: wrap<FolderWorker>(worker), lost };
+}
+
+let running: { remote: Remote<FolderWorker>; lost: Promise<never> } | undefined;
+
+/** Rejects if the worker cannot be loaded, and the next call starts another. */
+function inWorker<Result>(call: (remote: Remote<FolderWorker>) => Promise<Result>): Promise<Result> {
+  running ??= startWorker();
+  return Promise.race([call(running.remote), running.lost]);
+}
+
+async function hasRoom(bytes: number): Promise<boolean> {
+  const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+  // Chromium overstates the quota, so that sites cannot tell devices apart by it. Only asking for the room tells.
+  return quota - usage >= bytes && inWorker((remote) => remote.canReserve(bytes));
+}
 
 async function remove(path: string): Promise<void> {
   const [folder, name] = await locate(path);
@@ -30,7 +48,7 @@ export const createFolder = (): Folder => ({
   read: async (path, start, end) =>
     new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
   body: fileAt,
-  patch,
+  patch: (path, head, length) => inWorker((remote) => remote.patch(path, head, length)),
   async handOver(path, head, { name, type }) {
     const copy = new Blob([head, (await fileAt(path)).slice(head.length)], { type });
     const href = URL.createObjectURL(copy);
@@ -38,8 +56,5 @@ export const createFolder = (): Folder => ({
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LINK_LIFE_MS);
   },
   remove: (path) => remove(path).catch(ifMissing(undefined)),
-  async freeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
-  },
+  hasRoom,
 });

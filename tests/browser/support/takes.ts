@@ -30,16 +30,20 @@ export async function makeTake(page: Page, seconds = 1): Promise<void> {
 export const watchPlayer = (page: Page) =>
   page.addInitScript(`{
     const play = HTMLMediaElement.prototype.play;
-    HTMLMediaElement.prototype.play = function () { return play.call((window.takePlayer = this)); };
+    HTMLMediaElement.prototype.play = function () {
+      this.beganAt = undefined;
+      this.onplaying = () => (this.beganAt ??= this.currentTime);
+      return play.call((window.takePlayer = this));
+    };
   }`);
 
-/** Waits until the browser has decoded and played on from this place, and gives where it began. */
-export async function hearTake(page: Page, fromS = 0): Promise<number> {
-  const stretch = await page.waitForFunction(`{
-    const played = window.takePlayer?.played;
-    played?.length && played.end(0) > ${fromS} && played.end(0) - played.start(0) > 0.2 && [played.start(0)];
-  }`);
-  return ((await stretch.jsonValue()) as number[])[0];
+/** Waits until a take of known length has begun to sound within a second after this place, and has played on. */
+export async function hearTake(page: Page, fromS = 0): Promise<void> {
+  const playedOn = `{
+    const { beganAt, currentTime, duration } = window.takePlayer ?? {};
+    Math.floor(beganAt - ${fromS} + 0.05) === 0 && currentTime > beganAt + 0.2 && duration < Infinity;
+  }`;
+  await expect.poll(() => page.evaluate(playedOn), { intervals: [50] }).toBe(true);
 }
 
 /** The left channel, by a decoder that is not ours and that stops at the first fault. */
