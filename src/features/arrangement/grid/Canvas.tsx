@@ -13,6 +13,7 @@ import { currentRemix, useRemix } from '../studio';
 import { Backdrop } from './Backdrop';
 import { ClipDrag } from './ClipDrag';
 import { ClipView } from './ClipView';
+import { LaneWaves } from './LaneWaves';
 import { Playhead } from './Playhead';
 import { LaneStack, Timeline, windowStyle } from './Scrolled';
 import { Selection } from './Selection';
@@ -74,9 +75,15 @@ export function Canvas(scale: GridScale) {
 function Clips(scale: GridScale) {
   const lanes = useRemix(useShallow((remix) => remix.lanes.map((lane) => lane.clips)));
   const audible = useRemix(useShallow((remix) => remix.lanes.map((lane) => isAudible(lane, remix))));
-  return lanes.flatMap((clips, laneIndex) =>
-    clips.map((clip) => (
-      <ClipView key={clip.id} clip={clip} laneIndex={laneIndex} audible={audible[laneIndex]} {...scale} />
-    )),
+  const laneProps = (laneIndex: number) => ({ laneIndex, audible: audible[laneIndex], ...scale });
+  return (
+    <>
+      {lanes.flatMap((clips, index) =>
+        clips.map((clip) => <ClipView key={clip.id} clip={clip} {...laneProps(index)} />),
+      )}
+      {lanes.map((clips, index) => (
+        <LaneWaves key={index} clips={clips} {...laneProps(index)} />
+      ))}
+    </>
   );
 }

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { SONG_BARS } from '@/config/limits';
 import { colors } from '@/config/theme';
-import { clipBars } from '@/services/remix/extent';
 import { PARTS } from '../../catalogue/parts';
-import { entryOf } from '../words';
+import { entryOf, rangeOf } from '../words';
 import { CLIP_RADIUS, ClipFace } from './ClipFace';
 import { aimDrag, ghost, useDrag } from './drag';
 import { finger, useEdgeScroll } from './finger';
 import { aimOf, type Grip } from './grip';
-import { movingStyle } from './Scrolled';
+import { LaneWaves } from './LaneWaves';
+import { movingStyle, overBars } from './Scrolled';
 import { barAt, barWidth, laneAt, scrollX, scrollY, type GridScale } from './viewport';
 
 type Props = GridScale & { grip: Grip };
@@ -26,23 +27,24 @@ export function ClipDrag(scale: GridScale) {
   );
 }
 
-function Carried({ grip, ...scale }: Props) {
-  const bars = clipBars(grip.clip);
-  const heldBars = grip.bar - grip.clip.startBar;
-  const { laneHeight } = scale;
+/** A lane that holds this clip alone, moved so that the bar which was taken hold of stays under the finger. */
+function Carried({ grip: { clip, bar }, laneHeight, zoomLevel }: Props) {
   const sized = useAnimatedStyle(() => ({
-    width: bars * barWidth.get(),
+    width: SONG_BARS * barWidth.get(),
     opacity: ghost.get().refused ? 0.45 : 0.9,
   }));
   const carried = useAnimatedStyle(() => ({
     transform: [
-      { translateX: finger.get().x - heldBars * barWidth.get() },
+      { translateX: finger.get().x - bar * barWidth.get() },
       { translateY: finger.get().y - laneHeight / 2 },
     ],
   }));
   return (
     <Animated.View style={[styles.carried, { height: laneHeight }, movingStyle, sized, carried]}>
-      <ClipFace clip={grip.clip} audible {...scale} />
+      <View style={[overBars(rangeOf(clip)), { height: laneHeight }]}>
+        <ClipFace clip={clip} audible zoomLevel={zoomLevel} />
+      </View>
+      <LaneWaves clips={[clip]} laneIndex={0} audible laneHeight={laneHeight} zoomLevel={zoomLevel} />
     </Animated.View>
   );
 }

@@ -19,7 +19,7 @@ interface Props extends PlacedClip, GridScale {
 }
 
 /** A clip in its place. Fingers are the canvas's business; this answers keyboards and screen readers. */
-export const ClipView = memo(function ClipView({ clip, laneIndex, audible, ...scale }: Props) {
+export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneHeight, zoomLevel }: Props) {
   const placed = { clip, laneIndex };
   const edit = () => useStudio.setState({ selectedId: clip.id, sheet: 'clip' });
 
@@ -53,12 +53,9 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, ...sc
       onAccessibilityTap={edit}
       onFocus={onFocus}
       onKeyDown={onKeyDown}
-      style={[
-        overBars(rangeOf(clip)),
-        { top: laneIndex * scale.laneHeight, height: scale.laneHeight, outlineWidth: 0 },
-      ]}
+      style={[overBars(rangeOf(clip)), { top: laneIndex * laneHeight, height: laneHeight, outlineWidth: 0 }]}
     >
-      <ClipFace clip={clip} audible={audible} {...scale} />
+      <ClipFace clip={clip} audible={audible} zoomLevel={zoomLevel} />
     </View>
   );
 });

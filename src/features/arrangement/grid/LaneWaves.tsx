@@ -1,0 +1,79 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Waveform } from '@/components/Waveform';
+import { colors } from '@/config/theme';
+import type { BarRange } from '@/services/audio/engine/protocol';
+import { WAVEFORM_PEAKS_PER_BAR, waveformOf } from '@/services/pack/loopDetails';
+import { PHRASE_BARS } from '@/services/remix/addLoop';
+import { clipBars } from '@/services/remix/extent';
+import { byStartBar } from '@/services/remix/layout';
+import type { Clip } from '@/services/remix/schema';
+import { entryOf } from '../words';
+import { NAME_HEIGHT } from './ClipFace';
+import { overBars } from './Scrolled';
+import type { GridScale } from './viewport';
+
+const PEAK_SPACING = 2;
+const BOTTOM_MARGIN = 7;
+const INK = `${colors.ink}90`;
+
+type Stretch = BarRange & { peaks: number[] };
+
+/**
+ * A lane's sound in unbroken stretches of a phrase at most. A drawing for each clip makes a full grid drop frames,
+ * and one for the whole lane would outgrow a phone's largest texture.
+ */
+function stretchesOf(clips: Clip[]): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const clip of [...clips].sort(byStartBar)) {
+    const loop = entryOf(clip)?.loop;
+    if (!loop) continue;
+    const peaks = waveformOf(loop);
+    for (let barsIn = 0; barsIn < clipBars(clip); barsIn++) {
+      const bar = clip.startBar + barsIn;
+      if (stretches.at(-1)?.endBar !== bar || bar % PHRASE_BARS === 0) {
+        stretches.push({ startBar: bar, endBar: bar, peaks: [] });
+      }
+      const stretch = stretches[stretches.length - 1];
+      const firstPeak = (barsIn % loop.bars) * WAVEFORM_PEAKS_PER_BAR;
+      stretch.peaks.push(...peaks.slice(firstPeak, firstPeak + WAVEFORM_PEAKS_PER_BAR));
+      stretch.endBar++;
+    }
+  }
+  return stretches;
+}
+
+interface Props extends GridScale {
+  clips: Clip[];
+  laneIndex: number;
+  audible: boolean;
+}
+
+/** The waveforms that lie over one lane's clips. */
+export const LaneWaves = memo(function LaneWaves({
+  clips,
+  laneIndex,
+  audible,
+  laneHeight,
+  zoomLevel,
+}: Props) {
+  const stretches = useMemo(() => stretchesOf(clips), [clips]);
+  return (
+    <View style={[styles.lane, { top: laneIndex * laneHeight + NAME_HEIGHT + 1 }]}>
+      {stretches.map((stretch) => (
+        <View key={stretch.startBar} style={overBars(stretch)}>
+          <Waveform
+            peaks={stretch.peaks}
+            color={audible ? INK : colors.outline}
+            height={laneHeight - NAME_HEIGHT - BOTTOM_MARGIN}
+            maxBars={((stretch.endBar - stretch.startBar) * zoomLevel) / PEAK_SPACING}
+          />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  lane: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+});
