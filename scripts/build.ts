@@ -1,6 +1,16 @@
-// Builds whatever is stale of what `serve` needs.
+// Builds whatever is stale of the three things that the package ships.
 import { DEMO_PACK_DIR, WEB_APP_DIR } from '../cli/packagePaths';
+import { buildCommand, COMMAND_ENTRY } from './build/command';
 import { importedFiles, runIfStale, sourceFiles } from './build/stale';
+
+const COMMAND_DIR = 'dist/cli';
+
+const command = runIfStale({
+  name: 'command',
+  output: COMMAND_DIR,
+  inputs: () => importedFiles(COMMAND_ENTRY),
+  run: () => buildCommand(COMMAND_DIR),
+});
 
 const demoPack = runIfStale({
   name: 'demo pack',
@@ -20,4 +30,4 @@ const webApp = runIfStale({
   run: async () => (await import('./build/web')).buildWeb(WEB_APP_DIR),
 });
 
-await Promise.all([demoPack, webApp]);
+await Promise.all([command, demoPack, webApp]);

@@ -1,4 +1,3 @@
-import { wrap, type Remote } from 'comlink';
 import { DEFAULT_BUFFER_MS } from '@/config/limits';
 import {
   STATUS_LENGTH,
@@ -8,10 +7,9 @@ import {
   type EngineMemory,
   type LoopAudio,
 } from '../engine/protocol';
-import type { TakeWriter } from '../workers/browser/take.worker';
-import { scriptUrl } from '../workers/browser/threads';
 import type { CreateOutput } from './AudioOutput';
 import { decodeLoop } from './browser/decodeLoop';
+import { openTakeFile, type TakeFile } from './browser/openTakeFile';
 import { startEngine, type RunningEngine } from './browser/startEngine';
 
 /** Suspending drops what is still on its way out, which would cut the closing fade. */
@@ -41,14 +39,13 @@ export const createOutput: CreateOutput = (onEvent) => {
   const settings = new Map<'setScore' | 'setEffects', Command>();
   let bufferMs = DEFAULT_BUFFER_MS;
   let engine: RunningEngine | null = null;
-  let takeWriter: Remote<TakeWriter> | null = null;
-  let takeIsOpen = false;
+  let take: TakeFile | null = null;
   let wanted = false;
   let resumed = false;
 
   function handleEngineEvent(event: EngineEvent): void {
-    if (event.type === 'takeStarted' && takeIsOpen) {
-      takeWriter?.follow().catch((error: Error) => onEvent({ type: 'takeFailed', message: error.message }));
+    if (event.type === 'takeStarted') {
+      take?.follow().catch((error: Error) => onEvent({ type: 'takeFailed', message: error.message }));
     }
     onEvent(event);
   }
@@ -135,14 +132,13 @@ export const createOutput: CreateOutput = (onEvent) => {
     },
 
     async openTake(fileUri) {
-      takeWriter ??= wrap<TakeWriter>(new Worker(scriptUrl('take')));
-      await takeWriter.open(fileUri, memory);
-      takeIsOpen = true;
+      take = await openTakeFile(fileUri, memory);
     },
 
     async closeTake(frames) {
-      takeIsOpen = false;
-      await takeWriter?.close(frames);
+      const closing = take?.close(frames);
+      take = null;
+      await closing;
     },
   };
 };

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@/config/limits';
 import type { Command, EngineEvent, EngineMemory } from '../../engine/protocol';
-import { PROCESSOR_NAME, scriptUrl } from '../../workers/browser/threads';
+import { NOT_LOADED, PROCESSOR_NAME, scriptUrl } from '../../workers/browser/threads';
 
 /** A browser keeps about four callbacks' worth of sound on its way out, and the hint sizes one callback. */
 const CALLBACKS_IN_FLIGHT = 4;
@@ -43,7 +43,9 @@ export function startEngine(
     return node.port;
   }
 
-  const ready = connect();
+  const ready = connect().catch((cause) => {
+    throw new Error(NOT_LOADED, { cause });
+  });
   // Whoever needs sound awaits `ready` and hears of a failure there.
   const whenReady = (use: (port: MessagePort) => void) => void ready.then(use, () => {});
 
