@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
     backgroundColor: colors.panel,
   },
   roomy: { gap: space.sm, paddingVertical: space.md },

@@ -43,7 +43,8 @@ soundTest('the deck can be played from the keyboard', async ({ page, sound }) =>
   const repeats = async () => likeness(await sound.listen(0.6), BEAT_SECONDS / 2);
   await playLoop(page, 'noise');
   await sound.listen(0.3);
-  await button(page, 'Hold to loop').focus();
+  await dockTab(page, 'Delay').press('Tab');
+  await expect(button(page, 'Hold to loop')).toBeFocused();
   await page.keyboard.down('Space');
   await expect.poll(repeats).toBeGreaterThan(0.9);
   await page.keyboard.up('Space');

@@ -14,7 +14,7 @@ export const dockStyles = StyleSheet.create({
   sliders: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.lg,
     paddingHorizontal: space.sm,
     minHeight: TOUCH_TARGET,
   },
