@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '@/components/Button';
@@ -15,15 +15,12 @@ interface Props {
 /** Shows keys that may begin a sign-in, and in their place the wait for it, with Cancel. */
 export function WhileNotSigningIn({ service, children }: Props) {
   const waiting = useSigningIn((signIn) => (signIn?.service === service ? signIn : null));
-  // A sign-in that ended after its sheet was closed would send a recording that nobody expects to go.
-  useEffect(() => () => waiting?.cancel(), [waiting]);
-
   if (!waiting) return children;
   return (
     <View style={styles.row}>
       <ActivityIndicator size={20} aria-hidden />
       <Text variant="small" aria-live="polite" style={styles.words}>
-        Finish signing in, in the window that opened.
+        Sign in through the window that opened.
       </Text>
       <Button label="Cancel" aria-label="Cancel sign-in" onPress={waiting.cancel} />
     </View>

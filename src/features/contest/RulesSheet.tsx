@@ -2,6 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Gift from 'lucide-react-native/icons/gift';
 import Scale from 'lucide-react-native/icons/scale';
+import { Divider } from 'react-native-paper';
 import { Fact } from '@/components/Fact';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -33,6 +34,7 @@ export function RulesSheet({ contest, onClose }: { contest: Contest; onClose: ()
         {`From ${formatDeadline(contest.opensAt)}\nUntil ${formatDeadline(contest.closesAt)}`}
       </Fact>
       <JudgingFacts contest={contest} />
+      <Divider />
       <Text selectable>{contest.rules}</Text>
       <SponsorNotice />
     </Sheet>

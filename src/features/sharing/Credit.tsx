@@ -1,9 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { Fact } from '@/components/Fact';
+import { takeCredit } from '../recordings/takeCredit';
 
-/** What goes out with a recording and cannot be edited. */
-export const Credit = ({ text }: { text: string }) => (
-  <Fact icon={Lock} label="Always goes with it">
-    {text}
+export const Credit = () => (
+  <Fact icon={Lock} label="Credit, always included">
+    {takeCredit().line}
   </Fact>
 );

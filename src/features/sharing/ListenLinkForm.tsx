@@ -15,7 +15,6 @@ import { signInToServer } from '../accounts/signIn';
 import { TermsConsent } from '../accounts/TermsConsent';
 import { catalogue } from '../catalogue/catalogue';
 import type { Recording } from '../recordings/recordings';
-import { takeCredit } from '../recordings/takeCredit';
 import { remixOf, savedRemixes } from '../remix/saved/savedRemixes';
 import { services } from '../runtime/services';
 import { acceptTerms, forgetAcceptedTerms, useHasAccepted } from './acceptedTerms';
@@ -57,9 +56,9 @@ export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion
         {`A page of its own on the ${publisher.appName} server. It plays in any browser.`}
       </Fact>
       <Fact icon={Users} label="Who can hear it">
-        Anyone who has the link, until you take it down.
+        Anyone who has the link, until you take it down. They see your name.
       </Fact>
-      <Credit text={takeCredit().line} />
+      <Credit />
       <TermsConsent
         noun="hosting terms"
         accepted={accepted}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Link2 from 'lucide-react-native/icons/link-2';
+import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -16,7 +17,6 @@ import type { Recording } from '../recordings/recordings';
 import { takeCredit } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
 import { AudienceChoice, type AudienceOption } from './AudienceChoice';
-import { Credit } from './Credit';
 import { sendShare } from './sendShare';
 import { noteShare, useShare, type Slot } from './shares';
 
@@ -75,7 +75,7 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
   const offline = limitsError instanceof Offline ? limitsError.message : null;
   return (
     <>
-      <Fact icon={AtSign} label="Posts as">
+      <Fact icon={AtSign} label="Posts the audio as">
         {account.displayName}
       </Fact>
       <TextField
@@ -87,7 +87,7 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
         hint={`${room} left`}
         error={room < 0 ? `${-room} too many. Shorten your words.` : null}
       />
-      <Credit text={caption} />
+      <Fact icon={Lock} label="The post ends with">{caption}</Fact>
       <AudienceChoice
         options={AUDIENCES}
         value={audience}

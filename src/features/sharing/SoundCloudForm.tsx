@@ -6,7 +6,6 @@ import { useAccount } from '../accounts/accounts';
 import { SendKey } from '../accounts/SendKey';
 import { signInToSoundCloud } from '../accounts/signIn';
 import type { Recording } from '../recordings/recordings';
-import { takeCredit } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
 import { AudienceChoice, type AudienceOption } from './AudienceChoice';
 import { Credit } from './Credit';
@@ -35,7 +34,7 @@ export function SoundCloudForm({
       <Fact icon={CloudUpload} label="Goes to">
         {signedIn ? `SoundCloud, as ${account?.displayName}` : 'Your SoundCloud account'}
       </Fact>
-      <Credit text={takeCredit().line} />
+      <Credit />
       <AudienceChoice
         options={AUDIENCES}
         value={audience}
