@@ -136,8 +136,11 @@ test('a new build takes over at the next visit, once no other tab runs the old o
   expect(await isWaiting()).toBe(true);
 
   await other.close();
-  await page.reload();
-  await expect(page.locator('body.next')).toBeVisible();
+  // The browser takes a moment to notice that a tab has gone.
+  await expect(async () => {
+    await page.reload();
+    await expect(page.locator('body.next')).toBeVisible({ timeout: 5000 });
+  }).toPass();
 });
 
 test('the server’s own pages are never answered from the cache', async ({ page }) => {

@@ -4,12 +4,24 @@ import { SERVICE_WORKER_URL, type OfflineRequest } from './messages';
 const ask = (worker: ServiceWorker | null | undefined, request: OfflineRequest) =>
   worker?.postMessage(request);
 
+const TAKE_OVER_MS = 5000;
+
+/** Reloads into the new build if it takes charge before the first touch, and so never in the middle of a take. */
+async function offerTakeOver(waiting: ServiceWorker): Promise<void> {
+  const untouched = new AbortController();
+  for (const touch of ['pointerdown', 'keydown']) addEventListener(touch, () => untouched.abort(), true);
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload(), {
+    signal: untouched.signal,
+  });
+  ask(waiting, 'takeOver');
+  // The old worker gives way only while it is idle, so it gets no work for now.
+  await new Promise((resolve) => setTimeout(resolve, TAKE_OVER_MS));
+}
+
 async function register(): Promise<void> {
   const { serviceWorker } = navigator;
-  // Only at the start of a visit, so that a new build never arrives in the middle of a take.
   const waiting = (await serviceWorker.getRegistration())?.waiting;
-  if (waiting) serviceWorker.addEventListener('controllerchange', () => location.reload());
-  ask(waiting, 'takeOver');
+  if (waiting) await offerTakeOver(waiting);
 
   await serviceWorker.register(SERVICE_WORKER_URL);
   const registration = await serviceWorker.ready;
