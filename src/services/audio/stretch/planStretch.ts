@@ -1,5 +1,5 @@
 import { barsToFrames } from '../time/musicalTime';
-import { bestMatch, phaseCorrection } from './matching';
+import { bestMatch, likeness, phaseCorrection } from './matching';
 import { FIRST_GRAIN, planOf, type Splice, type StretchPlan, type StretchSource } from './plan';
 import { opensWithHit, segmentsOf } from './segments';
 import { grainsFor, spliceInto, spliceSegment } from './spliceSegment';
@@ -9,6 +9,7 @@ const MAX_SLIP_FRAMES = 400;
 /** 3.5 cents. */
 const MAX_DETUNING = 0.002;
 const MAX_SLIP_PER_SPLICE_FRAMES = 2;
+const IN_PHASE = 0.95;
 
 /** How far the grain before the last should move, by at most `reach`, to be in phase with the last. */
 function slipToSeam(loop: StretchSource, splices: Splice[], rate: number, reach: number): number {
@@ -19,7 +20,13 @@ function slipToSeam(loop: StretchSource, splices: Splice[], rate: number, reach:
   const wanted = Math.floor(loop.left.length - window - reach - Math.max(0, gap));
   const centre = wanted + Math.round(gap);
   if (Math.min(wanted, centre - reach) < 0) return 0;
-  const match = bestMatch(loop, wanted, { lowest: centre - reach, highest: centre + reach }, window);
+  // A tone is in phase once in every cycle, and the nearest of those places disturbs least.
+  let match = centre;
+  for (const share of [1 / 16, 1 / 4, 1]) {
+    const frames = Math.ceil(reach * share);
+    match = bestMatch(loop, wanted, { lowest: centre - frames, highest: centre + frames }, window);
+    if (Math.abs(match - centre) < frames && likeness(loop, wanted, match, window) > IN_PHASE) break;
+  }
   if (rate === 1) return match - centre;
   return match + phaseCorrection(loop, wanted, match, window) - wanted - gap;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../dsp/block';
 import { msToFrames } from '../time/musicalTime';
 import type { StretchSource } from './plan';
 
@@ -14,6 +15,9 @@ const SHORTEST_FRAMES = msToFrames(2);
 /** A hit this near to the seam belongs to the downbeat. */
 const DOWNBEAT_FRAMES = msToFrames(10);
 
+/** Hits are not pushed closer than this, where they would be heard as one. */
+const FLAM_FRAMES = msToFrames(17);
+
 export function opensWithHit({ onsets, left }: StretchSource): boolean {
   if (onsets.length === 0) return false;
   return onsets[0] < DOWNBEAT_FRAMES || onsets[onsets.length - 1] > left.length - DOWNBEAT_FRAMES;
@@ -27,11 +31,14 @@ export function segmentsOf(loop: StretchSource, passFrames: number, rate: number
   let start = 0;
   for (const onset of loop.onsets) {
     const framesLeft = loopFrames - onset;
+    const onGrid = (onset * passFrames) / loopFrames;
+    const flamGap = onset === loop.onsets[0] ? 0 : Math.min(FLAM_FRAMES, (onset - sourceStart) / rate);
     // The attack of an early downbeat runs across the seam, so it must not be stretched.
+    const beforeSeam = passFrames - framesLeft / rate;
     const end = Math.round(
-      framesLeft < DOWNBEAT_FRAMES ? passFrames - framesLeft / rate : (onset * passFrames) / loopFrames,
+      framesLeft < DOWNBEAT_FRAMES ? beforeSeam : clamp(start + flamGap, onGrid, onGrid + FLAM_FRAMES),
     );
-    const shortest = Math.min(onset - sourceStart, framesLeft, 2 * (end - start));
+    const shortest = Math.min(onset - sourceStart, framesLeft, 2 * (end - start), 2 * (passFrames - end));
     if (shortest < SHORTEST_FRAMES) continue;
     segments.push({ sourceStart, sourceEnd: onset, start, end });
     sourceStart = onset;
