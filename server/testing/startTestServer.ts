@@ -50,7 +50,11 @@ export async function startTestServer({ isPublic, replicaCount = 1, ...options }
         startServer({ settings: readSettings(env), pack, packDir, webDir, now, logStream }),
       ),
     );
-  let servers = await start();
+  const cleanUp = async () => {
+    await mailbox?.stop();
+    await rm(folders.root, { recursive: true });
+  };
+  let servers = await start().catch((error) => cleanUp().then(() => Promise.reject(error)));
   const stopServers = () => Promise.all(servers.map((server) => server.stop()));
 
   return {
@@ -61,6 +65,7 @@ export async function startTestServer({ isPublic, replicaCount = 1, ...options }
       return servers.map(({ port }) => `http://127.0.0.1:${port}`);
     },
     env,
+    packDir,
     mailbox,
     logLines,
     now,
@@ -76,8 +81,7 @@ export async function startTestServer({ isPublic, replicaCount = 1, ...options }
     },
     async stop() {
       await stopServers();
-      await mailbox?.stop();
-      await rm(folders.root, { recursive: true });
+      await cleanUp();
     },
   };
 }

@@ -1,0 +1,133 @@
+import { expect, it } from 'vitest';
+import { publisher } from '@/config/publisher';
+import { api, uploadPath } from '@/services/contract/api';
+import { creditLine } from '@/services/pack/credit';
+import { reportPath, REPORTS_PATH } from '../../desk/paths';
+import { REPORT_REASONS } from '../../hosting/reports';
+import { RATE_LIMITS } from '../../rateLimit';
+import { signUpFan, type Fan } from '../fans';
+import { createVisitor, request } from '../site';
+import { noiseTake, SHORT_TAKE, silentTake } from '../takes';
+import { expectRefusal, heldBody } from '../uploads';
+import { QUOTA_MB, type Stage } from './stage';
+
+export function hostingCases(stage: Stage) {
+  const host = async (changes = {}) => {
+    const fan = await signUpFan(stage.server);
+    const take = await (await fan.host(changes)).json();
+    return { fan, ...take, id: take.url.split('/').at(-1) };
+  };
+  const takeDown = (fan: Fan, uploadId: string) =>
+    fan.call({ method: 'DELETE', path: uploadPath(api.removeTake, uploadId) });
+  const report = (url: string, details = '') =>
+    createVisitor(stage.server).post(`${url}/report`, { reason: REPORT_REASONS[0], details });
+
+  it('gives a private link to a page with the title, credit, cover and link previews', async () => {
+    const { url, fan } = await host({ trackId: 'second' });
+    expect(url).toMatch(new RegExp(`^${stage.server.url}/listen/[\\w-]{22}$`));
+
+    const response = await request(stage.server, url);
+    const page = await response.text();
+    const previews = [...page.matchAll(/property="og:(\w+)" content="([^"]*)"/g)].map((match) =>
+      match.slice(1),
+    );
+    expect(Object.fromEntries(previews)).toMatchObject({
+      title: 'Night drive, by Test fan',
+      description: creditLine('Test Artist', publisher.appName),
+      image: `${url}/cover`,
+      url,
+    });
+    expect(page).not.toContain(fan.email);
+    expect(response.headers.get('X-Robots-Tag')).toBe('noindex');
+    expect(await (await request(stage.server, `${url}/cover`)).text()).toBe('second cover');
+  });
+
+  it('serves the sound as FLAC only, whole or by range', async () => {
+    const { url } = await host();
+    const fetchRange = (range: string) => request(stage.server, `${url}/audio`, { headers: { range } });
+    const whole = await request(stage.server, `${url}/audio`);
+    expect(Object.fromEntries(whole.headers)).toMatchObject({
+      'content-type': 'audio/flac',
+      'x-content-type-options': 'nosniff',
+      'cache-control': 'no-store',
+    });
+    expect(SHORT_TAKE.equals(Buffer.from(await whole.arrayBuffer()))).toBe(true);
+
+    const size = SHORT_TAKE.length;
+    for (const [range, start, end] of [
+      ['5000-5009', 5000, 5009],
+      ['-10', size - 10, size - 1],
+    ] as const) {
+      const part = await fetchRange(`bytes=${range}`);
+      expect([part.status, part.headers.get('Content-Range')]).toEqual([
+        206,
+        `bytes ${start}-${end}/${size}`,
+      ]);
+      expect(Buffer.from(await part.arrayBuffer())).toEqual(SHORT_TAKE.subarray(start, end + 1));
+    }
+    expect((await fetchRange(`bytes=${size}-`)).status).toBe(416);
+  });
+
+  it('wants its terms accepted and real audio of a take’s length, and never hosts a retry twice', async () => {
+    const { fan, uploadId, url } = await host({ audio: silentTake(600) });
+    await expectRefusal(fan.host({ termsVersion: 'older' }), 409, 'termsChanged');
+    await expectRefusal(fan.host({ audio: '<html>'.repeat(20) }), 422, 'notAudio');
+    await expectRefusal(fan.host({ audio: silentTake(610) }), 422, 'tooLong');
+    expect((await (await fan.host({ uploadId })).json()).url).toBe(url);
+    expect(await stage.newFiles()).toHaveLength(1);
+  });
+
+  it('holds each account to its quota, also against uploads that run together', async () => {
+    const fan = await signUpFan(stage.server);
+    const take = noiseTake(3);
+    const bodies = [heldBody(take), heldBody(take), heldBody(take)];
+    const pending = bodies.map(({ audio }) => fan.host({ audio }));
+    await stage.audioFileCount(3);
+    for (const body of bodies) body.finish();
+    expect((await Promise.all(pending)).map(({ status }) => status).sort()).toEqual([200, 409, 409]);
+    await expectRefusal(fan.host({ audio: take }), 409, 'quotaExceeded');
+
+    const { takes, ...usage } = await fan.takes();
+    expect(usage).toEqual({ usedBytes: take.length, quotaBytes: QUOTA_MB * 1e6 });
+    await takeDown(fan, takes[0].uploadId);
+    expect((await fan.host({ audio: take })).status).toBe(200);
+  });
+
+  it('lets the owner, and nobody else, take it down', async () => {
+    const { fan, uploadId, url } = await host();
+    await takeDown(await signUpFan(stage.server), uploadId);
+    expect((await request(stage.server, url)).status).toBe(200);
+
+    expect((await takeDown(fan, uploadId)).status).toBe(204);
+    expect((await takeDown(fan, uploadId)).status).toBe(204);
+    for (const part of ['', '/audio', '/cover'])
+      expect((await request(stage.server, url + part)).status).toBe(404);
+    expect(await stage.newFiles()).toEqual([]);
+  });
+
+  it('brings reports to the desk, where a take is kept or removed for good', async () => {
+    const { fan, uploadId, url, id } = await host();
+    await report(url, 'That is my melody.');
+    expect(await stage.operator.read(REPORTS_PATH)).toContain('That is my melody.');
+    await stage.operator.post(`${reportPath(id)}/dismiss`);
+    expect(await stage.operator.read(REPORTS_PATH)).not.toContain(id);
+    expect((await request(stage.server, url)).status).toBe(200);
+
+    await report(url);
+    await stage.operator.post(`${reportPath(id)}/remove`);
+    expect((await request(stage.server, `${url}/audio`)).status).toBe(404);
+    expect(await stage.newFiles()).toEqual([]);
+    expect(await fan.takes()).toMatchObject({ takes: [], usedBytes: 0 });
+    await expectRefusal(fan.host({ uploadId }), 410, 'takenDown');
+  });
+
+  it('limits reports from one place', async () => {
+    const { url } = await host();
+    const { max, windowMs } = RATE_LIMITS.reportByAddress;
+    await stage.db.deleteFrom('rateLimits').execute();
+    for (let sent = 0; sent < max; sent++) expect((await report(url)).status).toBe(200);
+    expect((await report(url)).status).toBe(429);
+    stage.server.clock.advance(windowMs);
+    expect((await report(url)).status).toBe(200);
+  });
+}
