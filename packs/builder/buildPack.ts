@@ -1,6 +1,6 @@
 import { catalogueOf } from '@/services/pack/catalogue';
 import type { Pack } from '@/services/pack/format';
-import type { Job, Progress } from './job';
+import { createJob, type Progress } from './job';
 import { chosenFileOf, readChosenTracks, writeChosenManifest } from './manifest/chosenManifest';
 import { readManifest } from './manifest/readManifest';
 import type { Manifest, ManifestTrack } from './manifest/schema';
@@ -38,17 +38,15 @@ export async function buildPack(
   const problems = new Problems();
   const { manifest, outline } = await readManifest(manifestFile, problems);
   const old = await packToReplace(outDir);
-  const jobFor = (index: number): Job => ({
-    manifestFile,
-    problems,
-    report: (progress) =>
+  const jobFor = (index: number) =>
+    createJob(manifestFile, problems, (progress) =>
       onProgress({
         ...progress,
         title: outline[index].title ?? '',
         track: index + 1,
         tracks: outline.length,
       }),
-  });
+    );
 
   if (!manifest || problems.any) {
     for (const [index, track] of outline.entries()) await checkTrackFiles(jobFor(index), track);

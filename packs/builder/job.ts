@@ -2,10 +2,11 @@ import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { dirname, resolve } from 'node:path';
 import pMap from 'p-map';
+import { type AudioFile, probe } from './decode/probe';
 import type { Problems } from './problems';
 
-/** Each holds a decoded stem, so more would cost memory and save little time. */
-const FILES_AT_ONCE = Math.min(availableParallelism(), 4);
+/** One more than the cores, as a decoder waits while this thread measures. Each holds a stem in memory. */
+const FILES_AT_ONCE = Math.min(availableParallelism() + 1, 4);
 
 export interface Progress {
   /** Such as "listening to stems". */
@@ -19,6 +20,18 @@ export interface Job {
   manifestFile: string;
   problems: Problems;
   report(progress: Progress): void;
+  /** Reads a file's header, once however often it is asked. */
+  open(path: string): Promise<AudioFile>;
+}
+
+export function createJob(manifestFile: string, problems: Problems, report: Job['report']): Job {
+  const opened = new Map<string, Promise<AudioFile>>();
+  function open(path: string) {
+    const file = opened.get(path) ?? probe(path);
+    opened.set(path, file);
+    return file;
+  }
+  return { manifestFile, problems, report, open };
 }
 
 /** Where a path in the manifest leads, even if it was typed on Windows or a Mac stored its accents. */

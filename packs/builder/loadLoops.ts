@@ -1,4 +1,3 @@
-import { probe } from './decode/probe';
 import { forEachFile, type Job, locate } from './job';
 import { openStem, wholeFileLoop } from './loopSound';
 import type { Sound } from './sound';
@@ -21,7 +20,7 @@ export async function loadLoops<Source extends LoopSource>(
   const sounds = new Map<Source, Sound | undefined>();
 
   await forEachFile(job, 'cutting loops', [...new Set(loops.map((loop) => loop.file))], async (typed) => {
-    const file = await probe(locate(job, typed));
+    const file = await job.open(locate(job, typed));
     const own = loops.filter((loop) => loop.file === typed);
     for (const loop of own.filter((other) => !isCut(other))) {
       sounds.set(loop, await job.problems.attempt(() => wholeFileLoop(file, loop.bars, bpm)));

@@ -5,7 +5,7 @@ import { counted } from './counted';
 import { decodeAtOwnRate, decodeSpan, resampleLoop } from './decode/decode';
 import type { AudioFile } from './decode/probe';
 import { Problem } from './problems';
-import { BLEND_FRAMES, cutLoop } from './seam';
+import { AUDIBLE_CLICK, BLEND_FRAMES, cutLoop, seamClick } from './seam';
 import { framesOf, loopFrames, peakOf, type Sound } from './sound';
 
 /** How far a file's length may miss its bars. */
@@ -52,15 +52,16 @@ export async function wholeFileLoop(file: AudioFile, bars: number, bpm: number):
 
   const ownFrames = Math.round((barsToFrames(bars, bpm) * file.rate) / SAMPLE_RATE);
   const spareFrames = framesOf(sound) - ownFrames;
-  // Programs round a length up or down as they please, and one frame is no reason to touch the seam.
-  const fitted =
-    file.lossy || Math.abs(spareFrames) > 1
-      ? cutLoop(sound, 0, ownFrames)
-      : sound.map((channel) => withLength(channel, ownFrames));
+  const plain = sound.map((channel) => withLength(channel, ownFrames));
+  // Programs round a length up or down as they please, and one frame is no reason to touch the artist's seam.
+  const asMade = !file.lossy && Math.abs(spareFrames) <= 1;
+  const seamHolds = spareFrames >= -1 && seamClick(plain) < AUDIBLE_CLICK;
+  const fitted = asMade || seamHolds ? plain : cutLoop(sound, 0, ownFrames);
   const loop = file.rate === SAMPLE_RATE ? fitted : await resampleLoop(fitted, file, loopFrames(bars, bpm));
   return audible(loop, file.path);
 }
 
+/** A missing last frame is filled in halfway to the first. */
 function withLength(channel: Float32Array, frames: number): Float32Array {
   const fitted = new Float32Array(frames).fill((channel[channel.length - 1] + channel[0]) / 2, -1);
   fitted.set(channel.subarray(0, frames));

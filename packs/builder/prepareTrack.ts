@@ -1,5 +1,4 @@
 import { coverFromFile } from './cover/cover';
-import { probe } from './decode/probe';
 import { trackIdOf } from './ids';
 import { type Job, locate } from './job';
 import { loadLoops } from './loadLoops';
@@ -67,7 +66,7 @@ export async function checkTrackFiles(job: Job, { bpm, cover, stems, loops }: Tr
   await loadCover(job, cover);
   if (stems) await job.problems.attempt(() => findStems(locate(job, stems)));
   for (const { file, bars } of loops) {
-    if (file && !(bars && bpm)) await job.problems.attempt(() => probe(locate(job, file)));
+    if (file && !(bars && bpm)) await job.problems.attempt(() => job.open(locate(job, file)));
   }
   const measurable = loops.flatMap(({ file, bars, startBar }) =>
     file && bars ? [{ file, bars, startBar }] : [],

@@ -20,4 +20,8 @@ export function peakOf(sound: Sound, from = 0, to = framesOf(sound)): number {
 }
 
 export const scaled = (sound: Sound, gain: number): Sound =>
-  sound.map((channel) => channel.map((sample) => sample * gain));
+  sound.map((channel) => {
+    const samples = new Float32Array(channel.length);
+    for (let i = 0; i < samples.length; i++) samples[i] = channel[i] * gain;
+    return samples;
+  });

@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+
 // The part of each stem of the album. These are model-labelled: a language model read each file's name and
 // looked at its waveform, and at a spectrogram where the name left doubt, before the classifier was written.
 // Nobody listened.
@@ -23,10 +25,14 @@ const labels = {
   },
 };
 
-export const ALBUM = [
+const ALBUM = [
   { title: 'Sodium', number: 3, bpm: 140, key: 'G minor' },
   { title: 'Potassium', number: 4, bpm: 90, key: 'C major' },
 ] as const;
+
+/** The album's tracks as a manifest gives them. */
+export const albumTracks = (realAudio: string) =>
+  ALBUM.map(({ title, bpm, key }) => ({ title, bpm, key, stems: resolve(realAudio, 'album', title) }));
 
 /** Each stem's path inside the album's folder, with its track's tempo and its part. */
 export const LABELLED_STEMS = ALBUM.flatMap(({ title, number, bpm }) =>

@@ -31,7 +31,9 @@ async function decode(file: AudioFile, rate: number, channels: number, filters: 
     toStereo(file.channels),
   ];
   const args = [
-    ...['-xerror', '-err_detect', 'crccheck+explode', '-t', MAX_FILE_SECONDS + 1],
+    ...['-t', MAX_FILE_SECONDS + 1],
+    // Plain samples cannot be checked, and ffmpeg would call a WAV corrupt for having been written as a stream.
+    ...(file.codec.startsWith('pcm_') ? [] : ['-xerror', '-err_detect', 'crccheck+explode']),
     // ffmpeg takes 24 bits stored in 32 for a floating-point format, and garbles them without a word.
     ...(file.codec === 'pcm_f24le' ? ['-c:a', 'pcm_s32le'] : []),
     ...inputArguments(file.path),
@@ -57,7 +59,7 @@ export const decodeSpan = (file: AudioFile, fromFrame: number, toFrame: number):
 
 /** A quick, rough copy that is good enough to measure. */
 export const decodeMono = async (file: AudioFile, rate: number): Promise<Float32Array> =>
-  (await decode(file, rate, 1, [`aresample=${rate}`]))[0];
+  (await decode(file, rate, 1, [`aresample=${rate}:filter_size=8`, 'aformat=channel_layouts=mono']))[0];
 
 /** Takes one pass of a loop to the engine's rate. The resampler hears the loop go round, so the seam stays whole. */
 export async function resampleLoop(loop: Sound, file: AudioFile, frames: number): Promise<Sound> {

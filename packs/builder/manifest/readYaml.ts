@@ -4,6 +4,8 @@ import { isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
 import type { Problems } from '../problems';
 
 const MAX_MANIFEST_MB = 2;
+/** Enough for every loop of a large pack to share fields through an anchor. */
+const MAX_ALIAS_USES = 10_000;
 
 export interface YamlFile {
   data: unknown;
@@ -44,7 +46,7 @@ export async function readYaml(file: string, problems: Problems): Promise<YamlFi
       }
       if (key.value === 'license') key.value = 'licence';
       // In `title: Take #2` and `key: F #m`, YAML silently drops all from the # on.
-      if (value.type === 'PLAIN' && /^(\d|m(in(or)?|aj(or)?)?$)/i.test(value.comment ?? '')) {
+      if (value.type === 'PLAIN' && /^(\d| ?m(in(or)?|aj(or)?)?$)/i.test(value.comment ?? '')) {
         const lost = `"#${value.comment}" would be dropped as a comment`;
         problems.add(`line ${lineAt(value.range?.[0])}: ${lost}. Put quotes round the whole value.`);
       }
@@ -56,5 +58,5 @@ export async function readYaml(file: string, problems: Problems): Promise<YamlFi
     if (isNode(node)) return lineAt(node.range?.[0]);
     return path.length > 0 ? lineOf(path.slice(0, -1)) : 1;
   };
-  return { data: document.toJS(), lineOf };
+  return { data: document.toJS({ maxAliasCount: MAX_ALIAS_USES }), lineOf };
 }

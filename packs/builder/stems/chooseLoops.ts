@@ -5,8 +5,9 @@ import type { ManifestLoop, ManifestTrack } from '../manifest/schema';
 import type { Bar } from './bars';
 import { barsIn, choosePassages } from './choosePassages';
 import { findStems } from './findStems';
+import { identify, keptLoops } from './loopIds';
 import { placesInPhrase } from './phrases';
-import { isFullMix, nameStems } from './stemNames';
+import { isFullMix, nameStems, spell } from './stemNames';
 import { surveyStem } from './surveyStem';
 
 export interface Choice {
@@ -14,9 +15,6 @@ export interface Choice {
   loops: ManifestLoop[];
   skipped: { file: string; reason: string }[];
 }
-
-/** A stem is still the same one after its folder has moved, or it has been saved in another format. */
-const stemKey = (path: string) => posix.parse(path.replaceAll('\\', '/')).name.normalize().toLowerCase();
 
 /** Chooses loops from each of a track's stems that has none among `earlier`, the loops of its last build. */
 export async function chooseLoops(
@@ -39,28 +37,24 @@ export async function chooseLoops(
     });
 
   const listedIds = new Set(track.loops.map(loopSlugOf));
-  const kept = earlier.flatMap((loop) => {
-    const stem =
-      stems.find(({ file }) => typedPath(file) === loop.file) ??
-      stems.find(({ file }) => stemKey(file) === stemKey(loop.file));
-    return stem && !listedIds.has(loopSlugOf(loop)) ? [{ ...loop, file: typedPath(stem.file) }] : [];
-  });
-  const loops = [...track.loops, ...kept];
+  const kept = keptLoops(
+    earlier,
+    stems.map(({ file }) => typedPath(file)),
+  );
+  const loops = [...track.loops, ...kept.filter((loop) => !listedIds.has(loopSlugOf(loop)))];
   const cutsFrom = (file: string) => loops.filter((loop) => locate(job, loop.file) === join(folder, file));
   const fresh = new Set(stems.filter(({ file }) => cutsFrom(file).length === 0));
   if (fresh.size === 0) return { loops, skipped };
 
   // The stems already cut are measured too: they help to find the phrases, and no new loop may copy theirs.
-  const surveys = await forEachFile(job, 'listening to stems', stems, ({ file, words }) =>
-    surveyStem(join(folder, file), words, track.bpm),
+  const surveys = await forEachFile(job, 'listening to stems', stems, async ({ file, words }) =>
+    surveyStem(await job.open(join(folder, file)), words, track.bpm),
   );
   const measured = surveys.map((survey) => (survey && 'bars' in survey ? survey.bars : []));
   const places = placesInPhrase(measured);
   const barsOfCuts = (index: number): Bar[] =>
     cutsFrom(stems[index].file).flatMap(({ startBar = 0, bars }) => barsIn(measured[index], startBar, bars));
   const taken = stems.flatMap((_, index) => barsOfCuts(index));
-  // An id that has been out in the world is not given to another sound.
-  const usedIds = new Set([...loops, ...earlier].map(loopSlugOf));
 
   stems.forEach((stem, index) => {
     const survey = surveys[index];
@@ -69,20 +63,13 @@ export async function chooseLoops(
     const passages = choosePassages(survey.bars, places, taken);
     if (passages.length === 0)
       skipped.push({ file: stem.file, reason: 'it sounds the same as another stem' });
+    const { part } = survey;
+    const name = /[a-z]/.test(slugOf(stem.name)) ? stem.name : spell(part);
     for (const passage of passages) {
-      const name = unusedName(slugOf(stem.name) ? stem.name : track.title, usedIds);
-      loops.push({ id: slugOf(name), name, part: survey.part, ...passage, file: typedPath(stem.file) });
-      usedIds.add(slugOf(name));
+      const identity = identify({ part, ...passage }, name, loops, earlier);
+      loops.push({ ...identity, part, ...passage, file: typedPath(stem.file) });
     }
     taken.push(...barsOfCuts(index));
   });
   return { loops, skipped };
-}
-
-/** "Kick", then "Kick 2"; or "Synth 1", then "Synth 1 (2)". */
-function unusedName(stemName: string, usedIds: ReadonlySet<string>): string {
-  const numbered = (take: number) => (/\d$/.test(stemName) ? `${stemName} (${take})` : `${stemName} ${take}`);
-  let name = stemName;
-  for (let take = 2; usedIds.has(slugOf(name)); take++) name = numbered(take);
-  return name;
 }

@@ -11,6 +11,8 @@ const REPEAT_LIKENESS = 0.95;
 const COPY_FAMILIARITY = 0.8;
 /** Two stems may well share a rhythm, so between stems only the same recording is a copy. */
 const TWIN_FAMILIARITY = 0.985;
+/** About 10 dB under the stem's loudest bar. Anything fainter would be lost in a remix. */
+const MIN_LEVEL = 1 / 3;
 /** A further loop must be at least this good beside the stem's best. */
 const MIN_RELATIVE_SCORE = 0.55;
 /** Other things being equal, a whole phrase beats a scrap of one. */
@@ -26,11 +28,12 @@ export interface ChosenPassage {
 export const barsIn = (stem: readonly Bar[], startBar: number, bars: number): Bar[] =>
   range(bars, startBar).map((bar) => stem[bar] ?? SILENT_BAR);
 
-/** Mostly sound, and no longer than its idea. */
+/** Mostly sound, near the stem's full level somewhere, and no longer than its idea. */
 function isOneIdea(passage: Bar[]): boolean {
   const half = passage.length / 2;
   return (
     passage.filter((bar) => bar.sounds).length > half &&
+    passage.some((bar) => bar.level > MIN_LEVEL) &&
     (half < 1 || likeness(passage.slice(0, half), passage.slice(half)) < REPEAT_LIKENESS)
   );
 }

@@ -14,6 +14,7 @@ const IN_FULL = new Map(
     fx: 'FX',
     gtr: 'Guitar',
     hh: 'Hi-Hats',
+    hvy: 'Heavy',
     perc: 'Percussion',
     pno: 'Piano',
     prc: 'Percussion',
@@ -56,7 +57,7 @@ function distinguishing(names: string[][]): string[][] {
   });
 }
 
-function spell(word: string): string {
+export function spell(word: string): string {
   const lower = word.toLowerCase();
   return IN_FULL.get(lower) ?? lower.replace(/^./u, (letter) => letter.toUpperCase());
 }
@@ -82,8 +83,12 @@ export function nameStems(files: readonly string[], title: string, artist: strin
   }));
 }
 
+const MIX_WORDS = /master(ed)?|mix(down)?|bounce|instrumental|ref(erence)?|click-track|metronome/g;
+const VERSION_WORDS = /full|final|stereo|rough|original|pre|v?\d+|-/g;
+
 /** The whole song or a guide, which exports often put beside the stems. */
-export const isFullMix = (words: string): boolean =>
-  /^((full|final|stereo|rough|original|pre|v?\d+|master(ed)?|mix(down)?|bounce|instrumental|ref(erence)?|click-track|metronome)(-|$))*$/.test(
-    slugOf(words),
-  );
+export function isFullMix(words: string): boolean {
+  const slug = slugOf(words);
+  const rest = slug.replace(MIX_WORDS, '');
+  return slug === '' || (rest !== slug && rest.replace(VERSION_WORDS, '') === '');
+}

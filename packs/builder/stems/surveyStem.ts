@@ -1,6 +1,6 @@
 import type { PartType } from '@/services/pack/format';
 import { decodeMono } from '../decode/decode';
-import { probe } from '../decode/probe';
+import type { AudioFile } from '../decode/probe';
 import { type Bar, measureBars } from './bars';
 import { partFromSound } from './partFromSound';
 import { partsFromName } from './partsFromName';
@@ -10,8 +10,8 @@ import { timbreOf } from './timbre';
 export type Survey = { bars: Bar[]; part: PartType } | { useless: string };
 
 /** Measures a stem bar by bar and tells its part, from `words` of its name where they say and else from its sound. */
-export async function surveyStem(path: string, words: string, bpm: number): Promise<Survey> {
-  const samples = await decodeMono(await probe(path), SURVEY_RATE);
+export async function surveyStem(file: AudioFile, words: string, bpm: number): Promise<Survey> {
+  const samples = await decodeMono(file, SURVEY_RATE);
   const bars = measureBars(samples, bpm);
   if (bars.length === 0) return { useless: 'it is shorter than a bar' };
   if (!bars.some((bar) => bar.sounds)) return { useless: 'it is silent' };
