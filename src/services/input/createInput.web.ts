@@ -1,4 +1,5 @@
 import type { Input } from './Input';
+import { keepTapsAfterFlicks } from './keepTapsAfterFlicks.web';
 
 const TYPING = 'input:not([readonly]), textarea, select';
 const PRESSABLE = 'button, a, [role=button], [role=switch], [role=radio], [role=tab], [role=checkbox]';
@@ -17,6 +18,8 @@ function comboOf({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent): st
 }
 
 export function createInput(): Input {
+  keepTapsAfterFlicks();
+
   // Space presses a control that was reached by Tab, but not one that merely kept the focus after a click.
   let tabbing = false;
   addEventListener('pointerdown', () => (tabbing = false), true);

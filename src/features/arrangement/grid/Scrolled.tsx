@@ -3,7 +3,7 @@ import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SONG_BARS } from '@/config/limits';
 import type { BarRange } from '@/services/audio/engine/protocol';
-import { barWidth, scrollX, scrollY } from './viewport';
+import { barWidth, END_MARGIN, scrollX, scrollY } from './viewport';
 
 /** For the frame around what scrolls. A browser would itself scroll a `hidden` frame to whatever takes the focus. */
 export const windowStyle = { overflow: Platform.select({ web: 'clip', default: 'hidden' }) } as ViewStyle;
@@ -43,7 +43,8 @@ export function LaneStack({ height, children }: Props & { height: number }) {
 }
 
 const styles = StyleSheet.create({
-  timeline: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  // Unless it is cropped to its own size, Chromium paints every waveform again at each step of a scroll.
+  timeline: { position: 'absolute', top: 0, bottom: 0, left: 0, paddingRight: END_MARGIN, ...windowStyle },
   bars: { flex: 1 },
   stack: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

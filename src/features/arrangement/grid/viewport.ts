@@ -20,7 +20,7 @@ export const barWidth = makeMutable(16);
 export const viewSize = makeMutable({ width: 0, height: 0, laneHeight: TOUCH_TARGET });
 
 /** Room after the last bar, for the handle of a clip that ends there. */
-const END_MARGIN = 24;
+export const END_MARGIN = 24;
 const WIDEST_BAR = 96;
 /** A remix opens no smaller than this, at which four bars are as wide as a thumb. */
 const OPENING_BAR_WIDTH = TOUCH_TARGET / 4;
