@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import type { LoopAudio } from '@/services/audio/engine/protocol';
 import { type Loop, type Pack, PACK_INDEX_FILE, PACK_VERSION, packSchema } from '@/services/pack/format';
 import { shapeOf } from '@/services/pack/loopDetails';
+import { decodeFlac } from './decodeFlac';
 
 const REBUILD = 'Build the pack again.';
 
@@ -49,17 +49,6 @@ export async function readLoop(dir: string, loop: Loop): Promise<LoopAudio> {
   }
   const [left, right = left] = channelData.map(toStoredSamples);
   return { ...shapeOf(loop), left, right };
-}
-
-async function decodeFlac(bytes: Uint8Array) {
-  const decoder = new FLACDecoder();
-  await decoder.ready;
-  try {
-    // Without bytes after it, the decoder drops a very short last frame, such as a silent tail makes.
-    return await decoder.decodeFile(Buffer.concat([bytes, new Uint8Array(16)]));
-  } finally {
-    decoder.free();
-  }
 }
 
 /** The decoder divides by 32767 on both sides of zero. */

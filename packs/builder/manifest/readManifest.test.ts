@@ -31,6 +31,7 @@ test.each<[string, string | Buffer]>([
   ['with decomposed accents', CLEAN.normalize('NFD')],
   ['with a title that looks like a number', CLEAN.replace('"007"', '007')],
   ['with a decimal comma and a unit', CLEAN.replace('127.5', '127,5 BPM')],
+  ['pasted from a web page', CLEAN.replaceAll('  ', '\u00A0 ').replaceAll(': ', ':\u00A0')],
   ['with "license"', CLEAN.replace('licence', 'license')],
   ['with capitals and a Camelot key', CLEAN.replace('part: bass', 'part: Bass').replace('F# minor', '11A')],
   ['with an empty optional field and comments', CLEAN.replace('    loops:', '    cover:\n    loops: # mine')],

@@ -21,7 +21,10 @@ async function readText(file: string): Promise<string> {
   }
   const text = legacyHookDecode(await readFile(file));
   if (/[\uFFFD\0]/.test(text)) throw new Error(`${file} is not UTF-8 text. Save it as UTF-8 and try again.`);
-  return text.replace(/\r\n?/g, '\n');
+  // Text pasted from a web page is spaced with no-break spaces, which look the same but are not YAML's.
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/^[ \u00A0-]+|[:,]\u00A0/gm, (gap) => gap.replaceAll('\u00A0', ' '));
 }
 
 /** Reads every value as text, and leaves out fields that have none. Throws if the file is not YAML. */

@@ -22,14 +22,20 @@ const field = <T>(what: string, read: (text: string) => T | null | undefined) =>
 
 const number = (what: string, allows: (value: number) => boolean) =>
   field(what, (typed) => {
-    const digits = /^[-+]?\d+([.,]\d+)?(?=\s*(bpm|db)?$)/i.exec(typed.replace('−', '-'))?.[0];
+    const digits = /^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?(?=\s*(bpm|db)?$)/i.exec(
+      typed.normalize('NFKC').replace('−', '-'),
+    )?.[0];
     const value = Number(digits?.replace(',', '.'));
     return allows(value) ? value : null;
   });
 
-const text = field(`text of 1 to ${MAX_TEXT_LENGTH} characters`, (typed) =>
-  typed && typed.length <= MAX_TEXT_LENGTH ? typed.normalize().replace(/[\s\p{Cc}]+/gu, ' ') : null,
-);
+const text = field(`text of 1 to ${MAX_TEXT_LENGTH} characters`, (typed) => {
+  const line = typed
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  return line && line.length <= MAX_TEXT_LENGTH ? line : null;
+});
 const path = field('a path', (typed) => typed || null);
 
 export const loopSchema = z.strictObject(
@@ -37,7 +43,7 @@ export const loopSchema = z.strictObject(
     id: text.optional(),
     name: text,
     part: field(`one of ${PART_TYPES.join(', ')}`, (typed) =>
-      PART_TYPES.find((part) => [part, `${part}s`].includes(typed.toLowerCase())),
+      PART_TYPES.find((part) => [part, `${part}s`].includes(typed.normalize('NFKC').toLowerCase())),
     ),
     bars: field(`one of ${LOOP_BARS.join(', ')}`, (typed) =>
       LOOP_BARS.find((bars) => bars === Number(typed)),
