@@ -1,5 +1,7 @@
+import { assets, index } from '#phone/pack';
 import type { PackSource } from './PackSource';
 
-export function createPackSource(): PackSource {
-  throw new Error('No pack is bundled on phones yet.');
-}
+export const createPackSource = (): PackSource => ({
+  readPack: async () => index,
+  coverSource: (coverAsset) => assets[coverAsset],
+});

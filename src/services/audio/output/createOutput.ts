@@ -1,5 +1,125 @@
+import { DEFAULT_BUFFER_MS } from '@/config/limits';
+import { framesToMs, msToFrames } from '../time/musicalTime';
+import { PUMP_BLOCK_FRAMES } from '../workers/phone/createPump';
+import type { Report, Role } from '../workers/phone/messages';
+import { collectGarbage, viewEngineMemory } from '../workers/phone/sharedMemory';
 import type { CreateOutput } from './AudioOutput';
+import { allocateEngineMemory } from './phone/allocate';
+import { createSpeaker } from './phone/createSpeaker';
+import { decodeLoop } from './phone/decodeLoop';
+import { openTakeFile, type TakeFile } from './phone/openTakeFile';
+import { startThreads, type Threads } from './phone/startThreads';
 
-export const createOutput: CreateOutput = () => {
-  throw new Error('Sound is not wired up on phones yet.');
+/** Deep enough for the pump to sit out a slow render of the screen. */
+const MAIN_THREAD_BUFFER_MS = 341;
+/** What the system itself may still hold when the queue has emptied. */
+const SYSTEM_BUFFER_MS = 50;
+
+/** The phone's output. docs/phone.md explains its three threads. */
+export const createOutput: CreateOutput = (onEvent) => {
+  const memory = allocateEngineMemory();
+  const onMain = new Set<Role>();
+  const loopBytes = new Map<string, number>();
+  const speaker = createSpeaker(() => threads, interrupt);
+  let bufferMs: number = DEFAULT_BUFFER_MS;
+  let takeFile: TakeFile | null = null;
+  let wantsSound = false;
+  let lastRequest = 0;
+  let threads = startThreads({ memory, onMain, onReport, onFailure });
+  sendDepth();
+
+  function depthFrames(): number {
+    const depthMs = onMain.has('pump') ? MAIN_THREAD_BUFFER_MS : bufferMs;
+    return Math.round(msToFrames(depthMs) / PUMP_BLOCK_FRAMES) * PUMP_BLOCK_FRAMES;
+  }
+
+  function sendDepth(): void {
+    threads.tell('pump', { type: 'setDepth', frames: depthFrames() });
+  }
+
+  function onReport(report: Report): void {
+    if (report.type === 'takeChunk') takeFile?.append(report.chunk);
+    else onEvent(report.type === 'engineEvent' ? report.event : report);
+  }
+
+  function interrupt(): void {
+    const wasSounding = wantsSound;
+    wantsSound = false;
+    void speaker.discard();
+    if (wasSounding) onEvent({ type: 'interrupted' });
+  }
+
+  function restart(): void {
+    threads = startThreads({ memory, onMain, onReport, onFailure });
+    loopBytes.clear();
+    onEvent({ type: 'restarted' });
+    sendDepth();
+  }
+
+  function onFailure(role: Role, reason: string): void {
+    console.warn(`The sound’s ${role} failed: ${reason}`);
+    // On the main runtime there is nowhere left to go. To wait for the next Play keeps a bad fault from looping.
+    if (onMain.has(role)) return interrupt();
+    onMain.add(role);
+    void speaker.discard();
+    restart();
+    if (wantsSound) speaker.start().catch(interrupt);
+  }
+
+  return {
+    status: viewEngineMemory(memory).status,
+    get latencyMs() {
+      return framesToMs(depthFrames());
+    },
+    get sharesMainThread() {
+      return onMain.has('pump');
+    },
+
+    async resume() {
+      lastRequest++;
+      if (threads.stopped) restart();
+      wantsSound = true;
+      await speaker.start();
+    },
+    async suspend() {
+      const request = ++lastRequest;
+      wantsSound = false;
+      // The engine is done, but the end of its sound is still in the queue.
+      await new Promise<void>((resolve) => setTimeout(resolve, framesToMs(depthFrames()) + SYSTEM_BUFFER_MS));
+      if (request === lastRequest) await speaker.stop();
+    },
+    setBufferMs(ms) {
+      bufferMs = ms;
+      sendDepth();
+    },
+
+    async loadLoop(loop) {
+      const conversion = await decodeLoop(loop);
+      let converter: Threads;
+      do {
+        converter = threads;
+        await converter.ask('helper', { type: 'convert', ...conversion });
+      } while (converter !== threads);
+      threads.tellBoth({ type: 'loadLoop', loop: conversion.loop });
+      loopBytes.set(loop.id, loop.frames * loop.channels * Int16Array.BYTES_PER_ELEMENT);
+    },
+    unloadLoop(loopId) {
+      threads.tellBoth({ type: 'unloadLoop', loopId });
+      // Collecting stalls the screen for a moment, so here it waits until the last loop goes, as in low memory.
+      if (loopBytes.delete(loopId) && loopBytes.size === 0) collectGarbage();
+    },
+    heldBytes: () => [...loopBytes.values()].reduce((sum, bytes) => sum + bytes, 0),
+
+    send: (command) => threads.tellBoth({ type: 'command', json: JSON.stringify(command) }),
+
+    async openTake(fileUri) {
+      takeFile = openTakeFile(fileUri, (message) => onEvent({ type: 'takeFailed', message }));
+    },
+    async closeTake(frames) {
+      const closing = takeFile;
+      await threads.ask('helper', { type: 'closeTake', frames });
+      if (takeFile === closing) takeFile = null;
+      await closing?.close();
+    },
+  };
 };

@@ -1,0 +1,54 @@
+import type { EngineMemory } from '../../engine/protocol';
+import type { TakeChunk, TakeEncoder } from '../../engine/takeEncoder';
+import { commandOf, type Job, type Links, type ToHelper } from './messages';
+import { viewChannel, type SharedLoop, type SharedSamples } from './sharedMemory';
+
+/** The library's decoder divides each sample by this, so multiplying gives the exact integer back. */
+const DECODER_SCALE = 32768;
+
+function convert(decoded: SharedSamples, loop: SharedLoop): void {
+  for (let channel = 0; channel < loop.channels; channel++) {
+    const floats = decoded.getChannelData(channel);
+    const pcm = viewChannel(loop, channel);
+    for (let frame = 0, frames = pcm.length; frame < frames; frame++)
+      pcm[frame] = floats[frame] * DECODER_SCALE;
+  }
+}
+
+/** Everything that would starve the pump or freeze the screen: converting loops, finding splices, encoding takes. */
+export function createHelper(memory: EngineMemory, { toMain, toPeer }: Links): Job<ToHelper> {
+  const planner = RemixEngine.createPlanner(memory.status, (splices) =>
+    toPeer({ type: 'splices', json: JSON.stringify(splices) }),
+  );
+  let encoder: TakeEncoder | null = null;
+
+  function encode(nextChunk: () => TakeChunk | null | undefined): void {
+    try {
+      for (let chunk = nextChunk(); chunk; chunk = nextChunk()) toMain({ type: 'takeChunk', chunk });
+    } catch (error) {
+      encoder = null;
+      toMain({ type: 'takeFailed', message: (error as Error).message });
+    }
+  }
+
+  return {
+    receive(message) {
+      switch (message.type) {
+        case 'convert':
+          return convert(message.decoded, message.loop);
+        case 'takeStarted':
+          encoder = RemixEngine.createTakeEncoder(memory.takeRing);
+          return;
+        case 'progress':
+          return encode(() => encoder?.drain(message.takeFrames));
+        case 'closeTake':
+          encode(() => encoder?.finish(message.frames));
+          encoder = null;
+          return;
+        default:
+          planner.send(commandOf(message));
+      }
+    },
+    work: () => (planner.work() ? 0 : null),
+  };
+}

@@ -1,0 +1,66 @@
+import { SAMPLE_RATE } from '@/config/limits';
+import { Status, type EngineMemory } from '../../engine/protocol';
+import { commandOf, type Feed, type Job, type Links, type ToPump } from './messages';
+
+export const PUMP_BLOCK_FRAMES = 256;
+const TOP_UP_MS = 4;
+/** The helper hears of progress about twelve times a second. */
+const PROGRESS_FRAMES = 16 * PUMP_BLOCK_FRAMES;
+
+/** Runs the engine just far enough ahead of the sound card to keep the library's queue at its depth. */
+export function createPump(memory: EngineMemory, { toMain, toPeer }: Links): Job<ToPump> {
+  const engine = RemixEngine.createEngine(memory, (event) => {
+    if (event.type === 'takeStarted') toPeer({ type: 'takeStarted' });
+    toMain({ type: 'engineEvent', event });
+  });
+  let output: { feed: Feed; left: Float32Array; right: Float32Array } | null = null;
+  let depthFrames = 0;
+  /** The frame, by the sound card's clock, at which the queue will run dry. */
+  let queuedUntil = 0;
+  let renderedFrames = 0;
+
+  function topUp(): void {
+    if (!output) return;
+    const { feed, left, right } = output;
+    const playedFrames = () => Math.round(feed.context.currentTime * SAMPLE_RATE);
+    // The goal is fixed first, so that a phone too slow to keep up still gets to read its messages.
+    const goal = playedFrames() + depthFrames;
+    while (queuedUntil + PUMP_BLOCK_FRAMES <= goal) {
+      engine.render(left, right);
+      // After an underrun the queue starts again from now. The song is late, but loses nothing.
+      queuedUntil = Math.max(queuedUntil, playedFrames()) + PUMP_BLOCK_FRAMES;
+      feed.enqueueBuffer(feed.block.buffer);
+      renderedFrames += PUMP_BLOCK_FRAMES;
+      // A message and not a shared count: without Atomics, only a message is sure to arrive after the samples.
+      if (renderedFrames % PROGRESS_FRAMES === 0)
+        toPeer({ type: 'progress', takeFrames: memory.status[Status.takeFrames] });
+    }
+  }
+
+  return {
+    receive(message) {
+      switch (message.type) {
+        case 'splices':
+          return engine.send(JSON.parse(message.json));
+        case 'setDepth':
+          depthFrames = message.frames;
+          return;
+        case 'feed': {
+          const { feed } = message;
+          output = { feed, left: feed.block.getChannelData(0), right: feed.block.getChannelData(1) };
+          queuedUntil = 0;
+          return topUp();
+        }
+        case 'rest':
+          output = null;
+          return;
+        default:
+          engine.send(commandOf(message));
+      }
+    },
+    work() {
+      topUp();
+      return output ? TOP_UP_MS : null;
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Status } from '@/services/audio/engine/protocol';
+import { msToFrames } from '@/services/audio/time/musicalTime';
+import { launchApp } from '../jest/launchApp';
+import { phone } from '../jest/phone';
+import { addLoops, findButton, findText, press, until } from '../jest/steps';
+import { audio, hearsSound, isSilent, play } from './appSteps';
+
+/** Ends without a pause, so that whatever the test does next happens at this very moment of the take. */
+async function recordUntil(seconds: number): Promise<void> {
+  await press('Record');
+  await until(() => expect(audio().status[Status.takeFrames]).toBeGreaterThan(0));
+  const framesLeft = () => msToFrames(seconds * 1000) - audio().status[Status.takeFrames];
+  while (framesLeft() > msToFrames(1000)) await phone.listen(0.5);
+  while (framesLeft() > 0) phone.pull();
+}
+
+test('a call at 12 s keeps the take, which plays after a relaunch', async () => {
+  await launchApp();
+  await addLoops('Dawn', ['Kick', 'Bass']);
+  await play();
+  await recordUntil(12);
+
+  phone.ring();
+  await findText('Review your take');
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Before the call');
+  await press('Save');
+  await findButton('Play Before the call');
+  expect(await isSilent()).toBe(true);
+
+  phone.hangUp();
+  await press('Studio');
+  await play();
+
+  phone.disk.moveDocuments();
+  await launchApp();
+  await press('My Remixes', 'Play Before the call');
+  await until(() => expect(phone.sound.playingFile).toBeDefined());
+  expect(phone.sound.playingFile.duration).toBeCloseTo(12, 1);
+  await phone.listen(12);
+  await findButton('Play Before the call');
+});
+
+test.each([
+  ['leaving the app', () => phone.setAppState('background')],
+  [
+    'pulling the headphones out',
+    () => phone.sound.events.emit('routeChange', { reason: 'OldDeviceUnavailable' }),
+  ],
+  ['Bluetooth that takes the sound and never plays it', () => (phone.sound.running[0].dead = true)],
+])('%s stops the transport, keeps the take, and Play works afterwards', async (_name, happen) => {
+  await launchApp();
+  await addLoops('Dawn', ['Kick']);
+  await recordUntil(2);
+
+  happen();
+  await findText('Review your take');
+  expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({ text: /of 0:02/ });
+  await until(() => expect(phone.sound.running.length).toBe(0));
+
+  phone.setAppState('active');
+  await press('Back');
+  await play();
+});
+
+test('sound and take go on through Bluetooth connecting and through Control Centre', async () => {
+  await launchApp();
+  await addLoops('Dawn', ['Kick']);
+  await recordUntil(1);
+
+  phone.sound.events.emit('routeChange', { reason: 'NewDeviceAvailable' });
+  phone.setAppState('inactive');
+
+  await hearsSound();
+  expect(audio().state).toMatchObject({ transport: 'playing', take: 'recording' });
+});
