@@ -59,7 +59,8 @@ function Deck() {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.ground },
+  // Two thumbs at play must not be taken by a browser for a pinch.
+  page: { flex: 1, backgroundColor: colors.ground, touchAction: 'pan-x pan-y' },
   arrangement: { flex: 1 },
   deck: {
     gap: space.xs,

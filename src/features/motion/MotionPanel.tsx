@@ -3,23 +3,16 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Power from 'lucide-react-native/icons/power';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Slider } from '@/components/Slider';
 import { SENSITIVITY } from '@/config/limits';
 import { colors, space } from '@/config/theme';
 import { setSensitivity } from '@/services/remix/settingRules';
 import { dockStyles } from '../effects/dockStyles';
 import { EFFECT_TYPES } from '../effects/effectNames';
 import { editRemix, useOpenRemix } from '../remix/openRemix';
+import { SensitivitySlider } from '../settings/SensitivitySlider';
 import { AxisKey } from './AxisKey';
 import { calibrate } from './followTilt';
 import { switchMotion, useMotion, useMotionOn } from './motion';
-
-const SCALE = { ...SENSITIVITY, step: 0.1 };
-
-function times(sensitivity: number): string {
-  'worklet';
-  return `${sensitivity.toFixed(1)}×`;
-}
 
 export function MotionPanel() {
   const on = useMotionOn();
@@ -50,14 +43,10 @@ export function MotionPanel() {
           <AxisKey key={type} type={type} />
         ))}
       </View>
-      <Slider
-        label="Motion sensitivity"
-        legend="Sensitivity"
-        scale={SCALE}
+      <SensitivitySlider
         value={sensitivity}
-        format={times}
         color={on ? colors.accent : colors.outline}
-        onChange={(value, gesture) => editRemix(setSensitivity(value), gesture)}
+        onRelease={(value, gesture) => editRemix(setSensitivity(value), gesture)}
         style={styles.slider}
       />
     </View>
