@@ -33,8 +33,9 @@ program
   .description('make an operator, and print a one-time link to set their password')
   .action(async (email) => (await import('./commands/operator')).addOperator(email));
 
-// npm runs scripts in the package's folder, but people type paths from where they stand.
-if (process.env.npm_lifecycle_event && process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+// npm runs our own scripts in the checkout's root, but people type paths from where they stand.
+const { npm_lifecycle_script: script, INIT_CWD: typedIn } = process.env;
+if (script?.includes('cli/main.ts') && typedIn) process.chdir(typedIn);
 
 try {
   await program.parseAsync();

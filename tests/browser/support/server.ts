@@ -21,9 +21,10 @@ export interface Server {
 export async function startServer({
   packDir,
   env = {},
-}: { packDir?: string; env?: Record<string, string> } = {}): Promise<Server> {
+  command = CLI,
+}: { packDir?: string; env?: Record<string, string>; command?: string[] } = {}): Promise<Server> {
   const dataDir = await mkdtemp(join(tmpdir(), 'music-remix-data-'));
-  const child = spawn(process.execPath, [...CLI, 'serve', ...(packDir ? ['--pack', packDir] : [])], {
+  const child = spawn(process.execPath, [...command, 'serve', ...(packDir ? ['--pack', packDir] : [])], {
     env: { ...process.env, PORT: '0', DATA_DIR: dataDir, ...env },
   });
   const exited = once(child, 'exit');
