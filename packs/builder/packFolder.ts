@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { rmSync } from 'node:fs';
+import { readdirSync, rmdirSync, rmSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 import { onExit } from 'signal-exit';
 import { type Pack, PACK_INDEX_FILE } from '@/services/pack/format';
 import { readPack } from '../readPack';
@@ -37,8 +37,11 @@ export async function packToReplace(dir: string): Promise<Pack | null> {
 export async function replacePack(dir: string, build: (save: SaveAsset) => Promise<Pack>): Promise<Pack> {
   const old = await packToReplace(dir);
   const staging = join(dir, STAGING);
-  let leftover = (await mkdir(dir, { recursive: true })) ?? staging;
-  const tidy = () => rmSync(leftover, { recursive: true, force: true });
+  const firstMade = await mkdir(dir, { recursive: true });
+  const tidy = () => {
+    rmSync(staging, { recursive: true, force: true });
+    if (firstMade) removeIfEmpty(resolve(dir), resolve(firstMade));
+  };
   const forgetExit = onExit(tidy);
   try {
     await mkdir(staging, { recursive: true });
@@ -55,7 +58,6 @@ export async function replacePack(dir: string, build: (save: SaveAsset) => Promi
       await mkdir(dirname(join(dir, file)), { recursive: true });
       await rename(join(staging, file), join(dir, file));
     }
-    leftover = staging;
     for (const asset of old ? assetsOf(old) : []) {
       if (!assets.has(asset)) await rm(join(dir, asset), { force: true });
     }
@@ -64,4 +66,11 @@ export async function replacePack(dir: string, build: (save: SaveAsset) => Promi
     forgetExit();
     tidy();
   }
+}
+
+/** Takes away the folders that a failed build made, unless something else has been put in them since. */
+function removeIfEmpty(folder: string, topmost: string): void {
+  if (readdirSync(folder).length > 0) return;
+  rmdirSync(folder);
+  if (folder !== topmost) removeIfEmpty(dirname(folder), topmost);
 }

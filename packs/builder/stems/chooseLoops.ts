@@ -2,13 +2,14 @@ import { join, posix } from 'node:path';
 import { loopSlugOf, slugOf } from '../ids';
 import { forEachFile, type Job, locate } from '../job';
 import type { ManifestLoop, ManifestTrack } from '../manifest/schema';
+import { sum } from '../statistics';
 import type { Bar } from './bars';
 import { barsIn, choosePassages } from './choosePassages';
 import { findStems } from './findStems';
 import { identify, keptLoops } from './loopIds';
 import { placesInPhrase } from './phrases';
-import { isFullMix, nameStems, spell } from './stemNames';
-import { surveyStem } from './surveyStem';
+import { isFullMix, nameStems, spell, type StemName } from './stemNames';
+import { type Survey, surveyStem } from './surveyStem';
 
 export interface Choice {
   /** Every loop of the track: listed by the artist, kept from an earlier build or newly chosen. */
@@ -16,7 +17,16 @@ export interface Choice {
   skipped: { file: string; reason: string }[];
 }
 
-/** Chooses loops from each of a track's stems that has none among `earlier`, the loops of its last build. */
+interface Stem extends StemName {
+  /** Its name in the folder. */
+  file: string;
+  /** As a manifest would give it. */
+  typedPath: string;
+  /** The loops that it has given already. */
+  cuts: ManifestLoop[];
+}
+
+/** Chooses loops from each of a track's stems that has none, in the manifest or among `earlier`, its last build's. */
 export async function chooseLoops(
   job: Job,
   track: ManifestTrack & { stems: string },
@@ -25,51 +35,70 @@ export async function chooseLoops(
 ): Promise<Choice> {
   const folder = locate(job, track.stems);
   const { files, folders } = await findStems(folder);
-  const skipped = folders.map((name) => ({ file: `${name}/`, reason: 'folders inside are not searched' }));
-  const typedPath = (file: string) => posix.join(track.stems, file);
-
-  const stems = nameStems(files, track.title, artist)
-    .map((name, index) => ({ ...name, file: files[index] }))
-    .filter(({ file, words }) => {
-      const isMix = files.length > 1 && isFullMix(words);
-      if (isMix) skipped.push({ file, reason: 'its name says that it is not a stem' });
-      return !isMix;
-    });
+  const typedPaths = files.map((file) => posix.join(track.stems, file));
 
   const listedIds = new Set(track.loops.map(loopSlugOf));
-  const kept = keptLoops(
+  const kept = keptLoops(earlier, typedPaths).filter((loop) => !listedIds.has(loopSlugOf(loop)));
+  const settled = [...track.loops, ...kept];
+  const settledPaths = settled.map((loop) => locate(job, loop.file));
+
+  const found = nameStems(files, track.title, artist).map((name, index) => ({
+    ...name,
+    file: files[index],
+    typedPath: typedPaths[index],
+    cuts: settled.filter((_, at) => settledPaths[at] === join(folder, files[index])),
+  }));
+  const mixes = found.filter(({ words, cuts }) => files.length > 1 && cuts.length === 0 && isFullMix(words));
+  const stems = found.filter((stem) => !mixes.includes(stem));
+  const skipped = [
+    ...folders.map((name) => ({ file: `${name}/`, reason: 'folders inside are not searched' })),
+    ...mixes.map(({ file }) => ({ file, reason: 'its name says that it is not a stem' })),
+  ];
+  if (stems.every(({ cuts }) => cuts.length > 0)) return { loops: settled, skipped };
+
+  // Stems that have loops are measured too: they help to find the phrases, and no new loop may copy theirs.
+  const surveyed = await forEachFile(job, 'listening to stems', stems, async (stem) => ({
+    ...stem,
+    ...(await surveyStem(await job.open(join(folder, stem.file)), stem.words, track.bpm)),
+  }));
+  const fresh = chooseAmong(
+    surveyed.filter((stem) => stem !== undefined),
+    settled,
     earlier,
-    stems.map(({ file }) => typedPath(file)),
   );
-  const loops = [...track.loops, ...kept.filter((loop) => !listedIds.has(loopSlugOf(loop)))];
-  const cutsFrom = (file: string) => loops.filter((loop) => locate(job, loop.file) === join(folder, file));
-  const fresh = new Set(stems.filter(({ file }) => cutsFrom(file).length === 0));
-  if (fresh.size === 0) return { loops, skipped };
+  return { loops: [...settled, ...fresh.loops], skipped: [...skipped, ...fresh.skipped] };
+}
 
-  // The stems already cut are measured too: they help to find the phrases, and no new loop may copy theirs.
-  const surveys = await forEachFile(job, 'listening to stems', stems, async ({ file, words }) =>
-    surveyStem(await job.open(join(folder, file)), words, track.bpm),
-  );
-  const measured = surveys.map((survey) => (survey && 'bars' in survey ? survey.bars : []));
-  const places = placesInPhrase(measured);
-  const barsOfCuts = (index: number): Bar[] =>
-    cutsFrom(stems[index].file).flatMap(({ startBar = 0, bars }) => barsIn(measured[index], startBar, bars));
-  const taken = stems.flatMap((_, index) => barsOfCuts(index));
+function chooseAmong(
+  stems: (Stem & Survey)[],
+  settled: ManifestLoop[],
+  earlier: readonly ManifestLoop[],
+): Choice {
+  const places = placesInPhrase(stems.map((stem) => stem.bars));
+  const barsOf = (stem: Survey, cuts: ManifestLoop[]): Bar[] =>
+    cuts.flatMap(({ startBar = 0, bars }) => barsIn(stem.bars, startBar, bars));
+  const taken = stems.flatMap((stem) => barsOf(stem, stem.cuts));
+  const chosen: { loop: ManifestLoop; presence: number }[] = [];
+  const skipped: Choice['skipped'] = [];
 
-  stems.forEach((stem, index) => {
-    const survey = surveys[index];
-    if (!survey || !fresh.has(stem)) return;
-    if ('useless' in survey) return skipped.push({ file: stem.file, reason: survey.useless });
-    const passages = choosePassages(survey.bars, places, taken);
-    if (passages.length === 0)
-      skipped.push({ file: stem.file, reason: 'it sounds the same as another stem' });
-    const { part } = survey;
+  for (const stem of stems.filter(({ cuts }) => cuts.length === 0)) {
+    const { file, bars, part } = stem;
+    if (!part) {
+      skipped.push({ file, reason: bars.length === 0 ? 'it is shorter than a bar' : 'it is silent' });
+      continue;
+    }
+    const passages = choosePassages(bars, places, taken);
+    if (passages.length === 0) skipped.push({ file, reason: 'it sounds the same as another stem' });
+
     const name = /[a-z]/.test(slugOf(stem.name)) ? stem.name : spell(part);
     for (const passage of passages) {
-      const identity = identify({ part, ...passage }, name, loops, earlier);
-      loops.push({ ...identity, part, ...passage, file: typedPath(stem.file) });
+      const soFar = [...settled, ...chosen.map(({ loop }) => loop)];
+      const identity = identify({ part, ...passage }, name, soFar, earlier);
+      const loop = { ...identity, part, ...passage, file: stem.typedPath };
+      chosen.push({ loop, presence: sum(bars.map((bar) => bar.weight)) });
+      taken.push(...barsOf(stem, [loop]));
     }
-    taken.push(...barsOfCuts(index));
-  });
-  return { loops, skipped };
+  }
+  // The starter remix takes loops in the pack's order, so the stems that carry the song come first.
+  return { loops: chosen.sort((a, b) => b.presence - a.presence).map(({ loop }) => loop), skipped };
 }

@@ -8,7 +8,7 @@ describe('a stem’s name', () => {
       'beat',
       ['Kick In', 'BASS DRUM', 'kickdrum', 'OpenHiHat', 'Perc2', '909 Toms', '808 Kick', 'Synth Drums'],
     ],
-    ['bass', ['Sub', 'Bassline', 'SUBBASS', 'Reese 2', 'Synth Bass', 'Bass Guitar', '808']],
+    ['bass', ['Offbeat Sub', 'Bassline', 'SUBBASS', 'Reese 2', 'Synth Bass', 'Bass Guitar', '808']],
     ['lead', ['Pads', 'Rhodes', 'Arp Dist', 'Lead', 'Cowboy Guitar', 'Steel Drums', 'Juno', 'Piano Fill']],
     ['vocal', ['LeadVox', 'BVs', 'Vocal Chops', 'Vocal FX', 'Ad-libs', 'Choir Pad', 'Acapella', 'Voix']],
     ['fx', ['SFX', 'Synth Riser', 'Sub Drop', 'Reverse Cymbal', 'White Noise', 'Atmos', 'Downlifter']],

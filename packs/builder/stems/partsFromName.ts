@@ -18,8 +18,8 @@ const VOCABULARY: [PartType[], string][] = [
   [['fx'], 'sub-drop bass-drop sub-boom reverse-c* rev-cym* rev-crash drum-fx'],
   [
     ['beat'],
-    `*kick* kik kck kk bd *drum* drm dr kit *beat *snare* snr sn sd *clap* clp snap rim rimshot hat *hihat* hh ohh
-     chh oh top tom cym* ride perc* prc shaker* shk tamb* conga bongo cowbell clave* woodblock cabasa maraca
+    `*kick* kik kck kk bd *drum* drm dr kit beat breakbeat backbeat *snare* snr sn sd *clap* clp snap rim rimshot hat *hihat* hh ohh
+     chh top tom cym* ride perc* prc shaker* shk tamb* conga bongo cowbell clave* woodblock cabasa maraca
      guiro timbale tabla djembe cajon taiko triangle amen 909 707 606 linn* dmx overhead groove batterie bateria`,
   ],
   [['bass'], '*bass* sub bs reese wobble wub growl low-end basse bajo baixo'],

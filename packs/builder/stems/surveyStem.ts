@@ -7,14 +7,17 @@ import { partsFromName } from './partsFromName';
 import { SURVEY_RATE } from './spectrum';
 import { timbreOf } from './timbre';
 
-export type Survey = { bars: Bar[]; part: PartType } | { useless: string };
+export interface Survey {
+  bars: Bar[];
+  /** Absent if no bar sounds. */
+  part?: PartType;
+}
 
 /** Measures a stem bar by bar and tells its part, from `words` of its name where they say and else from its sound. */
 export async function surveyStem(file: AudioFile, words: string, bpm: number): Promise<Survey> {
   const samples = await decodeMono(file, SURVEY_RATE);
   const bars = measureBars(samples, bpm);
-  if (bars.length === 0) return { useless: 'it is shorter than a bar' };
-  if (!bars.some((bar) => bar.sounds)) return { useless: 'it is silent' };
+  if (!bars.some((bar) => bar.sounds)) return { bars };
   const allowed = partsFromName(words);
   return {
     bars,
