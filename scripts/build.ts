@@ -1,6 +1,7 @@
 // Builds whatever is stale of the three things that the package ships.
-import { DEMO_PACK_DIR, WEB_APP_DIR } from '../cli/packagePaths';
+import { WEB_APP_DIR } from '../cli/packagePaths';
 import { buildCommand, COMMAND_ENTRY } from './build/command';
+import { buildDemoPackIfStale } from './build/demoPack';
 import { importedFiles, runIfStale, sourceFiles } from './build/stale';
 
 const COMMAND_DIR = 'dist/cli';
@@ -10,13 +11,6 @@ const command = runIfStale({
   output: COMMAND_DIR,
   inputs: () => importedFiles(COMMAND_ENTRY),
   run: () => buildCommand(COMMAND_DIR),
-});
-
-const demoPack = runIfStale({
-  name: 'demo pack',
-  output: DEMO_PACK_DIR,
-  inputs: () => importedFiles('packs/demo/buildDemoPack.ts'),
-  run: async () => (await import('../packs/demo/buildDemoPack')).buildDemoPack(DEMO_PACK_DIR),
 });
 
 const webApp = runIfStale({
@@ -30,4 +24,4 @@ const webApp = runIfStale({
   run: async () => (await import('./build/web')).buildWeb(WEB_APP_DIR),
 });
 
-await Promise.all([command, demoPack, webApp]);
+await Promise.all([command, buildDemoPackIfStale(), webApp]);

@@ -32,7 +32,6 @@ export function Sheet({ title, onClose, scrolls = true, children }: Props) {
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <View
             style={[
               styles.panel,
@@ -55,6 +54,8 @@ export function Sheet({ title, onClose, scrolls = true, children }: Props) {
               children
             )}
           </View>
+          {/* Last in order, so that the focus starts inside the panel. */}
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         </KeyboardAvoidingView>
         <NoticeBar />
       </GestureHandlerRootView>
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   centred: { justifyContent: 'center' },
   panel: {
+    zIndex: 1,
     width: '100%',
     maxWidth: 560,
     maxHeight: '88%',
