@@ -8,10 +8,14 @@ import { ContestBoard } from '@/features/contest/ContestBoard';
 const TWO_COLUMN_WIDTH = 1100;
 
 export function ContestPage({ navigation }: TabPageProps<'Contest'>) {
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const width = Math.min(useWindowDimensions().width, TWO_COLUMN_WIDTH);
   return (
-    <Page title="Contest" maxWidth={wide ? TWO_COLUMN_WIDTH : undefined}>
-      <ContestBoard inSight={useIsFocused()} wide={wide} onOpenStudio={() => navigation.navigate('Studio')} />
+    <Page title="Contest" maxWidth={width >= WIDE_WINDOW ? TWO_COLUMN_WIDTH : undefined}>
+      <ContestBoard
+        inSight={useIsFocused()}
+        width={width}
+        onOpenStudio={() => navigation.navigate('Studio')}
+      />
     </Page>
   );
 }

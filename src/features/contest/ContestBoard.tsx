@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { EmptyState } from '@/components/EmptyState';
-import { colors, space } from '@/config/theme';
+import { colors, space, WIDE_WINDOW } from '@/config/theme';
 import { useAccount } from '../accounts/accounts';
 import { RetryBanner } from '../accounts/RetryBanner';
 import { useContest } from './contest';
 import { ContestDetails, Prize } from './ContestDetails';
 import { ContestHeading } from './ContestHeading';
 import { Countdown } from './Countdown';
+import { CoverShelf } from './Covers';
 import { CurrentEntry } from './CurrentEntry';
 import { EnterContestSheet } from './EnterContestSheet';
 import { EnterKey } from './EnterKey';
@@ -21,12 +22,13 @@ import { Win } from './Win';
 
 interface Props {
   inSight: boolean;
-  wide: boolean;
+  width: number;
   onOpenStudio: () => void;
 }
 
 /** The whole of the Contest tab. */
-export function ContestBoard({ inSight, wide, onOpenStudio }: Props) {
+export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
+  const wide = width >= WIDE_WINDOW;
   const query = useContest(inSight);
   const entriesQuery = useEntriesQuery(inSight);
   const { signedIn } = useAccount('contest');
@@ -61,11 +63,12 @@ export function ContestBoard({ inSight, wide, onOpenStudio }: Props) {
           <RetryBanner query={entriesQuery} note="Your entries may be out of date." />
         )}
         {win && inSight && <Win entry={win} />}
+        {wide && contest && !win && <CoverShelf width={width - 2 * space.lg} />}
         {contest && status ? (
           <View style={[styles.stack, wide && styles.columns]}>
             <View style={[styles.stack, wide && styles.column]}>
-              <ContestHeading contest={contest} status={status} />
-              {entry && entry !== win && <CurrentEntry entry={entry} />}
+              <ContestHeading contest={contest} status={status} withSleeve={!wide} />
+              {entry && entry !== win && <CurrentEntry entry={entry} open={status === 'open'} />}
               {(status === 'open' || status === 'upcoming') && (
                 <Countdown
                   verb={status === 'open' ? 'Closes' : 'Opens'}

@@ -3,9 +3,9 @@ import { colors, radius, space } from '@/config/theme';
 import type { ContestEntry } from './entries';
 import { EntryStatus } from './EntryStatus';
 
-export const CurrentEntry = ({ entry }: { entry: ContestEntry }) => (
+export const CurrentEntry = ({ entry, open }: { entry: ContestEntry; open: boolean }) => (
   <View style={styles.display}>
-    <EntryStatus entry={entry} heading="Your entry" />
+    <EntryStatus entry={entry} heading="Your entry" open={open} />
   </View>
 );
 

@@ -61,7 +61,7 @@ export function EnterContestSheet({ recording: given, onOpenStudio, onClose }: P
       return (
         <>
           <RetryBanner query={query} />
-          {entry && entry.status !== 'draft' && <CurrentEntry entry={entry} />}
+          {entry && entry.status !== 'draft' && <CurrentEntry entry={entry} open={status === 'open'} />}
           <Text color={colors.muted}>{refusal}</Text>
           <Button kind="primary" label="Done" onPress={onClose} />
         </>

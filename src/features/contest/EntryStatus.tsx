@@ -17,7 +17,8 @@ const LAMPS = {
   failed: { color: colors.record, label: 'Failed' },
 } satisfies Record<ContestEntry['status'], object>;
 
-function whatNext({ status, reason, contest }: ContestEntry): string | null {
+function whatNext({ status, reason, contest }: ContestEntry, open: boolean): string | null {
+  if (status === 'failed' && !open) return 'It did not reach the server while entries were open.';
   if (status === 'winner') return `Your prize: ${contest.prize}`;
   if (status !== 'submitted') return reason;
   return contest.status === 'closed'
@@ -25,12 +26,19 @@ function whatNext({ status, reason, contest }: ContestEntry): string | null {
     : `It is with the judges. Winners are named by ${formatDay(contest.awardAt)}.`;
 }
 
-/** An entry, how it stands and why. `heading` says which entry it is. */
-export function EntryStatus({ entry, heading }: { entry: ContestEntry; heading: string }) {
+interface Props {
+  entry: ContestEntry;
+  /** Says which entry it is. */
+  heading: string;
+  /** Whether its contest still takes entries. */
+  open: boolean;
+}
+
+export function EntryStatus({ entry, heading, open }: Props) {
   const fraction = useTransfers((all) => all[entry.id]?.fraction);
   const { color, label } = LAMPS[entry.status];
   const facts = [formatDuration(entry.durationMs), entry.submittedAt && formatMoment(entry.submittedAt)];
-  const next = whatNext(entry);
+  const next = whatNext(entry, open);
   return (
     <View style={styles.entry}>
       <View style={styles.line}>

@@ -33,7 +33,7 @@ export function PastEntries({ past }: { past: ContestEntry[] }) {
       <SectionHeading title="Past entries" count={past.length || undefined} />
       {past.map((entry) => (
         <View key={entry.id} style={[styles.row, styles.ruled]}>
-          <EntryStatus entry={entry} heading={entry.contest.title} />
+          <EntryStatus entry={entry} heading={entry.contest.title} open={false} />
         </View>
       ))}
       {offersSignIn && (

@@ -21,10 +21,12 @@ export function Win({ entry: { title, contest } }: { entry: ContestEntry }) {
       <Text role="heading" aria-level={2} variant="display" style={[styles.centred, styles.headline]}>
         You won
       </Text>
-      <Text style={styles.centred}>{`“${title}” is a winner of ${contest.title}.`}</Text>
-      <Prize prize={contest.prize} />
+      <Text style={styles.centred}>{`${contest.title}, with “${title}”`}</Text>
+      <View style={styles.prize}>
+        <Prize prize={contest.prize} />
+      </View>
       <Text variant="small" color={colors.muted} style={styles.centred}>
-        {`The organisers will write to ${email} about your prize.`}
+        {`The organisers will write to you at\n${email}`}
       </Text>
       <Button
         kind="flat"
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   lights: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.lg },
+  prize: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   centred: { textAlign: 'center' },
   headline: { fontSize: 48, lineHeight: 52 },
   close: { position: 'absolute', top: 0, right: 0 },

@@ -10,5 +10,6 @@ export function enterRefusal(
 ): string | null {
   if (status === 'upcoming') return `Entries open ${formatDeadline(contest.opensAt)}.`;
   if (status !== 'open') return `Entries closed ${formatDeadline(contest.closesAt)}.`;
+  if (entry?.status === 'submitted') return 'Your one entry is in. Good luck!';
   return entry?.remoteId ? 'You have used your one entry.' : null;
 }

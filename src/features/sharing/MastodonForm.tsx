@@ -87,7 +87,9 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
         hint={`${room} left`}
         error={room < 0 ? `${-room} too many. Shorten your words.` : null}
       />
-      <Fact icon={Lock} label="The post ends with">{caption}</Fact>
+      <Fact icon={Lock} label="The post ends with">
+        {caption}
+      </Fact>
       <AudienceChoice
         options={AUDIENCES}
         value={audience}

@@ -8,6 +8,7 @@ import { takeCredit } from '../recordings/takeCredit';
 import {
   allShares,
   DESTINATION_FACTS,
+  forgetShares,
   keyOf,
   noteShare,
   shares,
@@ -36,6 +37,11 @@ export async function sendShare<Options>(
 ): Promise<void> {
   const { service, done, failed } = DESTINATION_FACTS[slot.destination];
   const { id, ...before } = noteShare(slot, {});
+  // One that failed before the server had said where uploads go has nothing left to retry.
+  forgetShares(
+    (other) =>
+      other.recordingId === recording.id && other.id !== id && other.status === 'failed' && !other.userId,
+  );
   const note = (fields: Partial<ShareRecord>) => void shares.change(keyOf(slot), fields);
   try {
     if (!signedInUserId(service)) await route.signIn?.();

@@ -21,7 +21,7 @@ export class Cancelled extends OnlineFailure {
 
 export class SignInNeeded extends OnlineFailure {
   constructor(serviceName: string) {
-    super(`You are signed out of ${serviceName}. Sign in again to go on.`);
+    super(`You were signed out of ${serviceName}. Sign in again, then retry.`);
   }
 }
 

@@ -1,10 +1,12 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEMO_PACK_DIR, WEB_APP_DIR } from '../../../cli/packagePaths';
 import { newEmail, PASSWORD } from '../../../server/testing/fans';
 import { startTestServer, type TestServer } from '../../../server/testing/startTestServer';
+import { listen } from '../../../src/services/online/testing/listen';
 import { seedBrowser } from '../../durability/support/browserStore';
-import { recordingRecord, together, type Stored } from '../../durability/support/samples';
-import { button, openTab } from './steps';
+import { recordingRecord, together } from '../../durability/support/samples';
+import { button } from './steps';
 import { test as appTest } from './test';
 
 /** Each test gets a real server of its own, whose clock it can move. */
@@ -20,16 +22,30 @@ export const test = appTest.extend<{ site: TestServer; siteEnv: Record<string, s
 
 export const CREDIT = /A remix of music by .+, made with Music Remix\./;
 
-export const take = (title: string, seconds: number, flac: Uint8Array): Stored => {
-  const id = title.replace(/\W/g, '');
-  return { ...recordingRecord(id, { title, durationMs: seconds * 1000 }), files: { [`takes/${id}.flac`]: flac } };
-};
+export interface Take {
+  title: string;
+  seconds: number;
+  flac: Uint8Array;
+}
 
-/** Opens My Remixes on a device that holds these takes. */
-export async function launchWith(page: Page, ...takes: Stored[]): Promise<void> {
-  await seedBrowser(page, together(...takes));
-  await page.goto('/');
-  await openTab(page, 'My Remixes');
+/** Opens My Remixes on a device that holds these takes. They are streamed in, as some are very large. */
+export async function launchWith(page: Page, takes: Take[]): Promise<void> {
+  const records = takes.map(({ title, seconds }, index) =>
+    recordingRecord(`${index}`, { title, durationMs: seconds * 1000 }),
+  );
+  await seedBrowser(page, together(...records));
+  const source = await listen(({ url }, response) =>
+    response.writeHead(200, { 'Access-Control-Allow-Origin': '*' }).end(takes[Number(url!.slice(1))].flac),
+  );
+  await page.evaluate(`(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('takes', { create: true });
+    for (let index = 0; index < ${takes.length}; index++) {
+      const file = await folder.getFileHandle(index + '.flac', { create: true });
+      await (await fetch('${source.url}/' + index)).body.pipeTo(await file.createWritable());
+    }
+  })()`);
+  await source.stop();
+  await page.goto('/remixes');
 }
 
 export const sheet = (page: Page) => page.getByRole('dialog').last();
@@ -83,7 +99,12 @@ export async function signUpInSettings(page: Page): Promise<string> {
 export async function throttle(page: Page, bytesPerSecond: number): Promise<() => Promise<unknown>> {
   const devTools = await page.context().newCDPSession(page);
   const set = (uploadThroughput: number) =>
-    devTools.send('Network.emulateNetworkConditions', { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput });
+    devTools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
   await devTools.send('Network.enable');
   await set(bytesPerSecond);
   return () => set(-1);
@@ -93,3 +114,12 @@ export const uploadUnderWay = (page: Page) =>
   expect(page.getByRole('progressbar', { name: 'Upload' })).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
 
 export const shownLink = (page: Page) => sheet(page).getByText(/^http/).innerText();
+
+export async function expectAccessible(page: Page): Promise<void> {
+  // A sheet that is still fading in has too little contrast.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ playState }) => playState !== 'running'),
+  );
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
+  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isLoopback } from '../secureUrl';
 
-const HOST_NAME = /^[a-z\d-]+(\.[a-z\d-]+)+$/;
+const HOST_NAME = /^[^\s%.]+(\.[^\s%.]+)+$/;
 
 /** The host in a name, a web address or a handle. A profile's address names the server that showed it. */
 function hostPartOf(typed: string): string {

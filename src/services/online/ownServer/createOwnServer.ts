@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_UPLOAD_BYTES } from '@/config/limits';
+import { publisher } from '@/config/publisher';
 import { api, uploadPath } from '@/services/contract/api';
 import { hostedTakeSchema, hostedTakesSchema } from '@/services/contract/hosting';
 import { OAUTH } from '@/services/contract/oauth';
@@ -11,7 +12,7 @@ import { createSession, type SessionTools } from '../signIn/createSession';
 import { revokeGrant } from '../signIn/credentials';
 import type { TakeReader, Transfer, Uploader } from '../Uploader';
 
-const NAME = 'the server';
+const NAME = `the ${publisher.appName} server`;
 
 const takeSchema = hostedTakeSchema.extend({ url: secureUrlSchema });
 const takesSchema = hostedTakesSchema.extend({ takes: z.array(takeSchema) });

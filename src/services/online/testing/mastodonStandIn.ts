@@ -17,6 +17,7 @@ export async function startMastodonStandIn(overrides = {}) {
     polls: 1,
     conversionFails: false,
     privacy: 'public',
+    postsMovedTo: '',
     ...overrides,
   };
   const apps = new Map<string, { secret: string; redirectUri: string; scopes: string }>();
@@ -101,6 +102,7 @@ export async function startMastodonStandIn(overrides = {}) {
     return c.json({ id, url: `${server.url}/media/${id}` });
   });
   app.post('/api/v1/statuses', async (c) => {
+    if (settings.postsMovedTo) return c.redirect(settings.postsMovedTo, 307);
     const key = c.req.header('Idempotency-Key') ?? randomUUID();
     if (idempotencyKeys.has(key)) return c.json({ url: idempotencyKeys.get(key) });
     const { status: text, media_ids, visibility } = await c.req.json();
