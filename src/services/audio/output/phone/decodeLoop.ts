@@ -7,15 +7,17 @@ import { shapeOf } from '../../../pack/loopDetails';
 import type { SharedLoop, SharedSamples } from '../../workers/phone/sharedMemory';
 import { allocate, share } from './allocate';
 
+const DAMAGED = 'Its file is missing or damaged.';
+
 /** A loop's floats, decoded on the library's own thread, and the memory that will hold it as 16-bit samples. */
 export async function decodeLoop(loop: Loop): Promise<{ decoded: SharedSamples; loop: SharedLoop }> {
   // Given the asset itself, the library would read it through Base64 on Android, on this thread.
   const { localUri } = await Asset.fromModule(assets[loop.audioAsset]).downloadAsync();
-  if (!localUri) throw new Error('The loop’s file is missing.');
-  const decoded = await decodeAudioData(localUri, SAMPLE_RATE);
+  const decoded = await decodeAudioData(localUri!, SAMPLE_RATE).catch((cause) => {
+    throw new Error(DAMAGED, { cause });
+  });
   const { frames, channels } = loop;
-  if (decoded.length !== frames || decoded.numberOfChannels !== channels)
-    throw new Error('The loop’s file is damaged.');
+  if (decoded.length !== frames || decoded.numberOfChannels !== channels) throw new Error(DAMAGED);
   const pcm = allocate(channels, frames * Int16Array.BYTES_PER_ELEMENT);
   return {
     decoded: share(decoded),
