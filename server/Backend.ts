@@ -3,6 +3,7 @@ import type { Context } from 'hono';
 import type { Logger } from 'pino';
 import type { Pack } from '@/services/pack/format';
 import type { Auth } from './accounts/createAuth';
+import type { Mailer } from './accounts/mail';
 import type { AudioStore } from './audio/AudioStore';
 import type { Database } from './database/tables';
 import type { Settings } from './settings';
@@ -15,6 +16,7 @@ export interface Backend {
   db: Database;
   store: AudioStore;
   auth: Auth;
+  mailer: Mailer | null;
   pack: Pack;
   packDir: string;
   log: Logger;

@@ -60,7 +60,9 @@ export function createApp(backend: Backend, webDir: string) {
   const app = new Hono<NodeEnv>()
     .onError(answerError(backend.log))
     .use(logRequests(backend), settings.PUBLIC_URL ? httpsOnly : thisMachineOnly(origins), noNulInAddress)
-    .on('ALL', SERVER_ROUTES, pageHeaders, privateByDefault, compress())
+    .on('ALL', SERVER_ROUTES, pageHeaders, privateByDefault)
+    // Not the API: its answers are small, and would queue for the threads that write uploads.
+    .on('GET', ['/site/*', '/desk/*', '/listen/*'], compress())
     .route('/', apiRoutes(backend))
     .route('/', oauthRoutes(backend))
     // Every other post is a form on one of our pages.

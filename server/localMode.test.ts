@@ -1,8 +1,9 @@
 import { once } from 'node:events';
-import { stat, writeFile } from 'node:fs/promises';
+import { cp, mkdir, stat, writeFile } from 'node:fs/promises';
 import { get } from 'node:http';
 import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
+import Sqlite from 'better-sqlite3';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { api } from '@/services/contract/api';
 import { SERVER_PATH_PREFIXES } from '@/services/contract/paths';
@@ -13,6 +14,7 @@ import { beginSignIn, PASSWORD, readCurrentContest, signUpFan } from './testing/
 import { signInOperator } from './testing/operators';
 import { createVisitor, request } from './testing/site';
 import { startTestServer, type TestServer } from './testing/startTestServer';
+import { SHORT_TAKE } from './testing/takes';
 import { eventually, heldBody } from './testing/uploads';
 import { DAY_MS } from './time';
 
@@ -148,6 +150,25 @@ describe('a server on one’s own machine', () => {
     expect(await fan.entries()).toEqual([entry]);
     expect((await operator.open(DESK_PATH)).status).toBe(200);
     expect((await stat(join(own.env.DATA_DIR, 'secret'))).mode & 0o077).toBe(0);
+  });
+
+  it('comes back whole from a backup made as the manual says, while it ran', async () => {
+    const fan = await signUpFan(server);
+    const { url } = await (await fan.host()).json();
+    const { DATA_DIR } = server.env;
+    const backup = join(DATA_DIR, '../backup');
+    await mkdir(backup);
+    const database = new Sqlite(join(DATA_DIR, 'music-remix.sqlite'));
+    await database.backup(join(backup, 'music-remix.sqlite'));
+    database.close();
+    for (const name of ['audio', 'secret'])
+      await cp(join(DATA_DIR, name), join(backup, name), { recursive: true });
+
+    const restored = await startOwnServer({ env: { DATA_DIR: backup } });
+    expect((await request(restored, api.getAccount.path, { headers: fan.headers })).status).toBe(200);
+    expect(
+      SHORT_TAKE.equals(Buffer.from(await (await request(restored, `${url}/audio`)).arrayBuffer())),
+    ).toBe(true);
   });
 
   it('hides its demo when the same data is made public', async () => {

@@ -6,6 +6,7 @@ import { PRIVACY_PATH } from '@/services/contract/paths';
 import { ACCOUNT_PATHS } from './accounts/paths';
 import { RATE_LIMITS } from './rateLimit';
 import { beginSignIn, newEmail, PASSWORD, readCurrentContest, signInFan, signUpFan } from './testing/fans';
+import { startMailbox } from './testing/mailbox';
 import { signInOperator } from './testing/operators';
 import { createVisitor, request } from './testing/site';
 import { startTestServer, type TestServer } from './testing/startTestServer';
@@ -81,6 +82,17 @@ describe('a public server', () => {
     const { email } = await signUpFan(server);
     for (let tries = 0; tries < 9; tries++) await createVisitor(server).post(ACCOUNT_PATHS.forgot, { email });
     expect(server.mailbox!.lettersTo(email)).toHaveLength(RATE_LIMITS.mailByEmail.max);
+  });
+
+  it('says so when it cannot send mail, and makes no account that nobody could confirm', async () => {
+    const closed = await startMailbox();
+    await closed.stop();
+    const own = await startTestServer({ isPublic: true, env: { SMTP_URL: closed.url } });
+    onTestFinished(own.stop);
+    const fields = { name: 'Test fan', email: newEmail(), password: PASSWORD };
+    const submit = async (page: string) => (await createVisitor(own).post(page, fields)).text();
+    expect(await submit(ACCOUNT_PATHS.signUp)).toContain('We cannot send mail just now.');
+    expect(await submit(ACCOUNT_PATHS.signIn)).toContain('do not match an account');
   });
 
   it('counts guesses by the address that the proxy saw, not by one that the sender claims', async () => {

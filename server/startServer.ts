@@ -62,8 +62,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     if (!PUBLIC_URL) await openDemoContest(db, now());
     const listener = await listen({ host, port });
     const origins = originsOf(settings, listener.port);
-    const auth = createAuth({ settings, origins, db, secret, log, sendLink: createMailer(settings) });
-    const backend: Backend = { settings, origins, db, store, auth, pack, packDir, log, now };
+    const mailer = createMailer(settings);
+    const auth = createAuth({ settings, origins, db, secret, log, sendLink: mailer?.sendLink });
+    const backend: Backend = { settings, origins, db, store, auth, mailer, pack, packDir, log, now };
     listener.serve(createApp(backend, webDir));
     const stopHousekeeping = startHousekeeping(backend);
     await rememberPort(settings, listener.port);

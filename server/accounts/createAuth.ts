@@ -21,7 +21,7 @@ interface Options {
   db: Database;
   secret: string;
   log: Logger;
-  sendLink: SendLink | null;
+  sendLink?: SendLink;
 }
 
 /** Signs a user out everywhere: the app, the desk, and any link that would set their password. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Backend, RequestContext } from '../Backend';
 import { clientAddress } from '../http/guards';
 import { countAttempt, forgetAttempts } from '../rateLimit';
+import { Refusal } from '../Refusal';
 import { FieldError } from '../site/forms';
 import { emailField, passwordField } from './fields';
 import { authRefusal } from './users';
@@ -32,7 +33,12 @@ export async function checkPassword(
   return cookies;
 }
 
-export async function countMail(backend: Backend, c: RequestContext, email: string): Promise<void> {
+/** Comes before anything that sends a letter. better-auth only logs a failure to send, and the user would wait in vain. */
+export async function prepareToMail(backend: Backend, c: RequestContext, email: string): Promise<void> {
   await countAttempt(backend, 'mailByAddress', clientAddress(backend, c));
   await countAttempt(backend, 'mailByEmail', email);
+  await backend.mailer?.check().catch((err) => {
+    backend.log.error({ err }, 'the mail server cannot be used');
+    throw new Refusal('vendorUnreachable', 'We cannot send mail just now. Try again in a few minutes.');
+  });
 }

@@ -24,7 +24,13 @@ const LETTERS = {
 
 export type SendLink = (letter: keyof typeof LETTERS, to: string, link: string) => Promise<void>;
 
-export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): SendLink | null {
+export interface Mailer {
+  sendLink: SendLink;
+  /** Throws unless the mail server lets us in. */
+  check(): Promise<unknown>;
+}
+
+export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
   const transport = createTransport({
     url: SMTP_URL,
@@ -32,7 +38,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): SendLink | null
     connectionTimeout: 10_000,
     socketTimeout: 20_000,
   });
-  return async (letter, to, link) => {
+  const sendLink: SendLink = async (letter, to, link) => {
     const { subject, text } = LETTERS[letter];
     await transport.sendMail({
       from: MAIL_FROM,
@@ -41,4 +47,5 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): SendLink | null
       text: `${text(link)}\n\n${IGNORE}\n`,
     });
   };
+  return { sendLink, check: () => transport.verify() };
 }

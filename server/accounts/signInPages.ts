@@ -22,7 +22,7 @@ export function signInPage(appRequest: URLSearchParams, form: Form, notice?: str
       </form>
       <p class="links">
         ${fromApp && html`<a href="${withRequest(ACCOUNT_PATHS.signUp, appRequest)}">Create an account</a>`}
-        <a href="${withRequest(ACCOUNT_PATHS.forgot, appRequest)}">Forgot it?</a>
+        <a href="${withRequest(ACCOUNT_PATHS.forgot, appRequest)}">Forgot password</a>
       </p>`,
   );
 }

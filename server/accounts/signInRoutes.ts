@@ -7,7 +7,7 @@ import { countAttempt } from '../rateLimit';
 import { Refusal } from '../Refusal';
 import { BLANK_FORM, FieldError, handleForm, readFields } from '../site/forms';
 import { appRequestOf, continueToApp, setCookies } from './appSignIn';
-import { checkPassword, countMail, credentialsSchema } from './credentials';
+import { checkPassword, prepareToMail, credentialsSchema } from './credentials';
 import { emailField, nameField, newPasswordField } from './fields';
 import { ACCOUNT_PATHS } from './paths';
 import { consentPage, signInPage, signUpPage } from './signInPages';
@@ -41,7 +41,7 @@ export function signInRoutes(backend: Backend) {
         async (credentials) => {
           const cookies = await checkPassword(backend, c, credentials);
           if (cookies) return proceed(c, cookies);
-          await countMail(backend, c, credentials.email);
+          await prepareToMail(backend, c, credentials.email);
           await auth.api.sendVerificationEmail({ body: { email: credentials.email } });
           return askToConfirm(c, credentials.email);
         },
@@ -55,7 +55,7 @@ export function signInRoutes(backend: Backend) {
         (form) => signUpPage(appRequestOf(c), form),
         async (body) => {
           await countAttempt(backend, 'passwordFormByAddress', clientAddress(backend, c));
-          if (settings.PUBLIC_URL) await countMail(backend, c, body.email);
+          if (settings.PUBLIC_URL) await prepareToMail(backend, c, body.email);
           // A public server answers alike for a known address, and tells its owner by mail.
           const { headers, response } = await auth.api
             .signUpEmail({ body, returnHeaders: true })

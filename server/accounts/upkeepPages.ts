@@ -37,5 +37,5 @@ export const deletePage = (form: Form) =>
         ${formError(form)} ${emailInput(form)} ${passwordInput(form)}
         <button class="key danger">Delete my account</button>
       </form>
-      <p class="links"><a href="${ACCOUNT_PATHS.forgot}">Forgot it?</a></p>`,
+      <p class="links"><a href="${ACCOUNT_PATHS.forgot}">Forgot password</a></p>`,
   );

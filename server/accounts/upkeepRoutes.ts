@@ -9,7 +9,7 @@ import { Refusal } from '../Refusal';
 import { BLANK_FORM, handleForm } from '../site/forms';
 import { messagePage } from '../site/layout';
 import { appRequestOf } from './appSignIn';
-import { checkPassword, countMail, credentialsSchema } from './credentials';
+import { checkPassword, prepareToMail, credentialsSchema } from './credentials';
 import { emailField, newPasswordField } from './fields';
 import { ACCOUNT_PATHS } from './paths';
 import { signInPage } from './signInPages';
@@ -21,7 +21,7 @@ const spentLink = (remedy: string) =>
 
 /** Confirming an address, choosing a new password, and deleting an account. */
 export function upkeepRoutes(backend: Backend) {
-  const { auth, db, settings } = backend;
+  const { auth, db, mailer } = backend;
 
   const requireLinkOwner = async (token = '') => {
     const link = await (await auth.$context).internalAdapter.findVerificationValue(`reset-password:${token}`);
@@ -38,7 +38,7 @@ export function upkeepRoutes(backend: Backend) {
       return c.html(messagePage('Address confirmed', 'Go back to the app and sign in.'));
     })
     .use(ACCOUNT_PATHS.forgot, (_c, next) => {
-      if (settings.SMTP_URL) return next();
+      if (mailer) return next();
       throw new Refusal(
         'notFound',
         'This server sends no mail, so it cannot send you a link. Create another account. An operator gets a new link from the command “operator add”.',
@@ -51,7 +51,7 @@ export function upkeepRoutes(backend: Backend) {
         z.object({ email: emailField }),
         (form) => forgotPage(appRequestOf(c), form),
         async (body) => {
-          await countMail(backend, c, body.email);
+          await prepareToMail(backend, c, body.email);
           await auth.api.requestPasswordReset({ body });
           const notice = `If ${body.email} has an account, we have sent it a link. Choose a password there, then sign in here.`;
           return c.html(signInPage(appRequestOf(c), { values: body, errors: {} }, notice));

@@ -7,7 +7,7 @@ import { damaged, FlacSplitter } from './FlacSplitter';
 
 const WAVEFORM_BARS = 96;
 /** Checksums cover every block, but decoding is dearer, so only this many are decoded, evenly spread. */
-const DECODED_BLOCKS = 4 * WAVEFORM_BARS;
+const DECODED_BLOCKS = 3 * WAVEFORM_BARS;
 const MIN_DECODE_STEP_FRAMES = 1024;
 
 let decoder: FLACDecoder | undefined;

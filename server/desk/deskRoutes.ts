@@ -4,6 +4,7 @@ import { ACCOUNT_PATHS } from '../accounts/paths';
 import { isOperator } from '../accounts/users';
 import type { Backend } from '../Backend';
 import { countReportedTakes } from '../hosting/reports';
+import { Refusal } from '../Refusal';
 import { narrowPage } from '../site/layout';
 import { contestRoutes } from './contestRoutes';
 import { deskLayout, signOutKey, type DeskEnv } from './deskLayout';
@@ -24,6 +25,13 @@ export function deskRoutes(backend: Backend) {
   return new Hono<DeskEnv>()
     .use(`${DESK_PATH}/*`, async (c, next) => {
       const session = await auth.api.getSession({ headers: c.req.raw.headers });
+      // Staying at this address lets the browser send the form again, with all that was typed.
+      if (!session && c.req.method === 'POST') {
+        throw new Refusal(
+          'signInRequired',
+          'You are signed out, so that was not saved. Sign in at the desk in another tab, then reload this page.',
+        );
+      }
       if (!session) return c.redirect(ACCOUNT_PATHS.signIn, 303);
       if (!(await isOperator(db, session.user.id))) return c.html(NOT_AN_OPERATOR, 403);
       c.set('page', deskLayout(c.req.path, await countReportedTakes(db)));

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { Hono } from 'hono';
-import { colors, fonts, partColors } from '@/config/theme';
+import { colors, fonts } from '@/config/theme';
 import { CACHE_FOR_GOOD } from './appFiles';
 import { PAGE_SCRIPT } from './script';
 import { BASE_STYLES } from './styles/base';
@@ -34,10 +34,14 @@ const fontFaces = Object.entries(FONT_FILES).map(([family, folder]) => {
   return `@font-face { font-family: ${family}; src: url(${publish('ttf', 'font/ttf', file)}); font-display: swap; }`;
 });
 
-const markBars = Object.values(partColors).map((color, index) => {
-  const height = [10, 20, 14, 22, 8][index];
-  return `<rect x="${4 + 5 * index}" y="${16 - height / 2}" width="4" height="${height}" rx="1" fill="${color}"/>`;
-});
+/** The app's icon, simplified to stay sharp when small. */
+const MARK = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">
+  <g transform="rotate(-9 16 16)" fill="${colors.accent}">
+    <rect x="2" y="2" width="28" height="28" rx="4" opacity=".55"/>
+    <rect x="2" y="2" width="28" height="26" rx="4"/>
+    <path d="M7.5 12v6M11.75 8v14M16 10v10M20.25 6v18M24.5 11v8" stroke="${colors.ink}" stroke-width="2.6"/>
+  </g>
+</svg>`;
 
 export const ASSET_PATHS = {
   styles: publish(
@@ -46,9 +50,5 @@ export const ASSET_PATHS = {
     [...fontFaces, BASE_STYLES, CONTROL_STYLES, PLAYER_STYLES, DESK_STYLES].join('\n'),
   ),
   script: publish('js', 'text/javascript; charset=utf-8', PAGE_SCRIPT),
-  mark: publish(
-    'svg',
-    'image/svg+xml',
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><rect width="32" height="32" rx="6" fill="${colors.well}"/>${markBars.join('')}</svg>`,
-  ),
+  mark: publish('svg', 'image/svg+xml', MARK),
 };

@@ -81,7 +81,7 @@ interface Field {
 
 export function field(
   form: Form,
-  { name, label, type = 'text', rows, hint, autocomplete = 'off', optional }: Field,
+  { name, label, type = 'text', rows, hint, autocomplete = 'on', optional }: Field,
 ) {
   const error = form.errors[name];
   const value = type === 'password' ? '' : (form.values[name] ?? '');

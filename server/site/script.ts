@@ -60,6 +60,12 @@ for (const [index, player] of players.entries()) {
   });
 }
 
+document.addEventListener('toggle', ({ target }) => {
+  if (!target.open) return;
+  target.querySelector('form').scrollIntoView({ block: 'nearest' });
+  target.querySelector('textarea')?.focus();
+}, { capture: true });
+
 // A decision is posted in the background and its parts of the page are swapped, so the music plays on.
 document.addEventListener('submit', async (event) => {
   const form = event.target;
@@ -70,7 +76,6 @@ document.addEventListener('submit', async (event) => {
   const problem = row.querySelector('[role=alert]');
   try {
     const response = await fetch(form.action, { method: 'POST', body, headers: { 'X-Partial': 'true' } });
-    if (response.redirected) return location.reload();
     const answer = new DOMParser().parseFromString(await response.text(), 'text/html');
     if (!response.ok) return void (problem.textContent = answer.querySelector('main p').textContent);
     for (const part of answer.querySelectorAll('body > [id]')) document.getElementById(part.id).replaceWith(part);

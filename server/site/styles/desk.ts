@@ -40,7 +40,7 @@ export const DESK_STYLES = css`
   }
   .facts {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
     gap: ${space.md}px;
     padding: ${space.md}px ${space.lg}px;
     background: ${colors.well};
@@ -62,7 +62,14 @@ export const DESK_STYLES = css`
   .asks {
     position: relative;
   }
+  .asks summary {
+    display: flex;
+  }
+  .asks .error:empty {
+    position: absolute;
+  }
   .asks details > form {
+    scroll-margin: ${space.lg}px;
     position: absolute;
     z-index: 1;
     top: 100%;

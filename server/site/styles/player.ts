@@ -36,6 +36,9 @@ export const PLAYER_STYLES = css`
   .player noscript {
     grid-column: 1 / -1;
   }
+  .player .error:empty {
+    position: absolute;
+  }
   @keyframes waiting {
     to {
       opacity: 0.3;

@@ -19,9 +19,10 @@ export function entryCases(stage: Stage) {
     Buffer.from(await (await stage.operator.open(`${entryPath(id)}/audio`)).arrayBuffer());
 
   it('keeps an entry with its sound, and with the terms accepted and when', async () => {
+    const title = `Café ${'🎛'.repeat(55)}`;
     const fan = await signUpFan(stage.server);
-    const entry = await (await fan.enter(stage.contest, { title: '  Café 🎛 ' })).json();
-    expect(entry).toMatchObject({ title: 'Café 🎛', status: 'submitted', durationMs: 1000 });
+    const entry = await (await fan.enter(stage.contest, { title: `  ${title} ` })).json();
+    expect(entry).toMatchObject({ title, status: 'submitted', durationMs: 1000 });
     expect(await fan.entries()).toEqual([entry]);
     expect((await audioOf(entry.id)).equals(SHORT_TAKE)).toBe(true);
     expect(await stage.operator.read(`${stage.contest.path}/entries.csv`)).toContain(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_TITLE_LENGTH } from '@/config/limits';
+import { titleSchema } from '../remix/title';
 
 export const UPLOAD_CONTENT_TYPE = 'audio/flac';
 
@@ -8,12 +8,7 @@ export const uploadParamsSchema = z.object({
 });
 
 export const uploadQuerySchema = z.object({
-  title: z
-    .string('Give the recording a title.')
-    .trim()
-    .min(1, 'Give the recording a title.')
-    .max(MAX_TITLE_LENGTH, `A title has at most ${MAX_TITLE_LENGTH} characters.`)
-    .regex(/^\P{Cc}*$/u, 'A title is one line of text.'),
+  title: titleSchema,
   termsVersion: z
     .string('Accept the terms first.')
     .min(1, 'Accept the terms first.')
