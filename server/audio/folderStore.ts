@@ -3,7 +3,12 @@ import { join } from 'node:path';
 import { fileNameOf, type AudioStore } from './AudioStore';
 
 export async function openFolderStore(folder: string): Promise<AudioStore> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await mkdir(folder, { recursive: true, mode: 0o700 }).catch((cause) => {
+    throw new Error(
+      `${folder} cannot be made (${cause.code}). Set DATA_DIR to a folder that you can write to.`,
+      { cause },
+    );
+  });
   const pathOf = (id: string) => join(folder, fileNameOf(id));
 
   return {
