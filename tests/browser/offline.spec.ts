@@ -11,7 +11,8 @@ import { buildServiceWorker } from '../../scripts/build/serviceWorker';
 import { appFiles } from '../../server/site/appFiles';
 import { storedFile, storedOfKind } from '../durability/support/browserStore';
 import { addLoops, button, saveTake } from './support/steps';
-import { decodeTake, hearTake, makeTake, watchPlayer } from './support/takes';
+import { hearTake, makeTake, watchPlayer } from './support/takes';
+import { decodeTake } from '../durability/support/decodeTake';
 import { testPackDir } from './support/testPack';
 
 /** A site whose build and pack the test can change, and whose every answer it can withhold. */

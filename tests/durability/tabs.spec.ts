@@ -1,7 +1,8 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { slider } from '../browser/support/deck';
 import { button, openTab } from '../browser/support/steps';
-import { decodeTake, notice, recordFor, review, titleField } from '../browser/support/takes';
+import { notice, recordFor, review, titleField } from '../browser/support/takes';
+import { decodeTake } from './support/decodeTake';
 import { expect, test } from '../browser/support/test';
 import { seedBrowser, storedFile, storedOfKind } from './support/browserStore';
 import { lastOpen, RATE, remixOfTone, storedRecording, together } from './support/samples';

@@ -1,14 +1,6 @@
-import { Slider } from '@/components/Slider';
-import { SENSITIVITY } from '@/config/limits';
+import { SensitivitySlider } from './SensitivitySlider';
 import { changeSettings, useSettings } from './settings';
 import { SettingsGroup } from './SettingsGroup';
-
-const SCALE = { min: SENSITIVITY.min, max: SENSITIVITY.max, step: 0.1 };
-
-function formatSensitivity(sensitivity: number): string {
-  'worklet';
-  return `${sensitivity.toFixed(1)}×`;
-}
 
 interface Props {
   /** The open remix's own, which is shown in place of the default. */
@@ -21,12 +13,8 @@ export function SensitivitySetting({ inUse, onChange }: Props) {
   const reach = inUse === undefined ? 'new remixes' : 'the open remix and new ones';
   return (
     <SettingsGroup title="Motion" note={`Higher needs less tilt to move an effect. It applies to ${reach}.`}>
-      <Slider
-        label="Motion sensitivity"
-        legend="Sensitivity"
-        scale={SCALE}
+      <SensitivitySlider
         value={inUse ?? forNewRemixes}
-        format={formatSensitivity}
         onRelease={(sensitivity, gesture) => {
           void changeSettings({ sensitivity });
           onChange(sensitivity, gesture);

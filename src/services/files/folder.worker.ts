@@ -2,22 +2,31 @@
 import { expose } from 'comlink';
 import { handleAt } from './opfs';
 
-const PROBE_PATH = 'room-probe';
+const PROBE_FOLDER = 'room';
+/** Chromium rounds each file's claim up to a power of two, so room is claimed in pieces of such a size. */
+const PIECE_BYTES = 2 ** 23;
 
-async function change(handle: FileSystemFileHandle, edit: (file: FileSystemSyncAccessHandle) => void) {
+async function change(
+  handle: FileSystemFileHandle,
+  edit: (file: FileSystemSyncAccessHandle) => Promise<void> | void,
+) {
   const file = await handle.createSyncAccessHandle();
   try {
-    edit(file);
+    await edit(file);
   } finally {
     file.close();
   }
 }
 
-/** Grows an empty file and shrinks it again, which writes nothing but must pass the browser's quota. */
-const reserve = async (bytes: number) =>
-  change(await handleAt(PROBE_PATH, { create: true }), (file) => {
-    file.truncate(bytes);
-    file.truncate(0);
+/** Grows empty files and shrinks them again, which writes nothing but must pass the browser's quota. */
+const reserve = async (bytes: number, piece = 0): Promise<void> =>
+  change(await handleAt(`${PROBE_FOLDER}/${piece}`, { create: true }), async (file) => {
+    try {
+      file.truncate(Math.min(bytes, PIECE_BYTES));
+      if (bytes > PIECE_BYTES) await reserve(bytes - PIECE_BYTES, piece + 1);
+    } finally {
+      file.truncate(0);
+    }
   });
 
 const folderWorker = {
@@ -30,7 +39,7 @@ const folderWorker = {
 
   canReserve: (bytes: number): Promise<boolean> =>
     navigator.locks
-      .request(PROBE_PATH, () => reserve(bytes))
+      .request(PROBE_FOLDER, () => reserve(bytes))
       .then(
         () => true,
         (error: Error) => error.name !== 'QuotaExceededError',

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { expect, type Page } from '@playwright/test';
 import { button } from './steps';
 
@@ -44,13 +43,4 @@ export async function hearTake(page: Page, fromS = 0): Promise<void> {
     Math.floor(beganAt - ${fromS} + 0.05) === 0 && currentTime > beganAt + 0.2 && duration < Infinity;
   }`;
   await expect.poll(() => page.evaluate(playedOn), { intervals: [50] }).toBe(true);
-}
-
-/** The left channel, by a decoder that is not ours and that stops at the first fault. */
-export function decodeTake(file: Uint8Array): Int16Array {
-  const strict = ['-v', 'error', '-xerror', '-err_detect', 'explode+crccheck'];
-  const args = [...strict, '-i', '-', '-af', 'pan=mono|c0=c0', '-f', 's16le', '-'];
-  return new Int16Array(
-    new Uint8Array(execFileSync('ffmpeg', args, { input: file, maxBuffer: 2 ** 28 })).buffer,
-  );
 }

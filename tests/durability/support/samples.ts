@@ -61,14 +61,13 @@ export const recordingRecord = (id: string, fields = {}): Stored => ({
   },
 });
 
-/** A tone whose loudness swells and beats, so that each part of it differs from the rest. */
-export const takeSample = (frame: number): number =>
-  Math.round(
-    Math.sin(frame / 17) *
-      (0.6 - 0.4 * Math.cos(frame / 90_000)) *
-      Math.exp(-(frame % 22_500) / 15_000) *
-      28_000,
-  );
+const PERIOD_BLOCKS = 11;
+const period = Int32Array.from({ length: PERIOD_BLOCKS * BLOCK_FRAMES }, (_, frame) =>
+  Math.round(Math.sin(frame / 17) * Math.exp(-frame / 30_000) * 28_000),
+);
+
+/** A tone that is struck about once a second. */
+export const takeSample = (frame: number): number => period[frame % period.length];
 
 /** A take as the output writes it, with the byte at which each frame ends. `sealed` adds the total. */
 export function writtenTake(seconds: number, { sealed = false } = {}) {
@@ -78,9 +77,9 @@ export function writtenTake(seconds: number, { sealed = false } = {}) {
   const frameEnds = [];
   for (let start = 0, bytes = chunks[0].length; start < totalFrames; start += BLOCK_FRAMES) {
     const frames = Math.min(BLOCK_FRAMES, totalFrames - start);
-    const block = Int32Array.from({ length: BLOCK_FRAMES }, (_, index) => takeSample(start + index));
+    const block = period.subarray(start % period.length).subarray(0, BLOCK_FRAMES);
     chunks.push(encodeFrame([block, block], frames, start / BLOCK_FRAMES));
-    peaks.push(Math.max(...block) / 128);
+    peaks.push(255 * Math.exp(-(start % period.length) / 30_000));
     frameEnds.push({ bytes: (bytes += chunks.at(-1).length), frames: start + frames });
   }
   return { sound: new Uint8Array(Buffer.concat(chunks)), peaks: Uint8Array.from(peaks), frameEnds };
