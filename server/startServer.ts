@@ -17,7 +17,7 @@ import { originsOf, rememberPort } from './origins';
 import { DEFAULT_PORT, type Settings } from './settings';
 import type { AppFolders } from './site/appFiles';
 
-export interface ServerOptions extends AppFolders {
+interface ServerOptions extends AppFolders {
   settings: Settings;
   pack: Pack;
   now?: () => Date;

@@ -18,7 +18,7 @@ type Input<Call> = (Call extends { signedIn: true } ? { userId: string } : unkno
 
 type Output<Call> = Call extends { response: infer Schema } ? Parsed<Schema> | Response : void;
 
-export type Handlers = {
+type Handlers = {
   [Name in keyof Api]: (input: Input<Api[Name]>, c: RequestContext) => Promise<Output<Api[Name]>>;
 };
 

@@ -2,7 +2,7 @@ import type { FileHandle } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 
 /** Both ends are included, as in HTTP. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MAX_ENTRY_MS } from '@/config/limits';
+import { crc16 } from '@/services/audio/flac/crc';
 import { HEADER_BYTES } from '@/services/audio/flac/header';
 import { claiming, noiseTake, SHORT_TAKE, silentTake } from '../testing/takes';
 import { FlacInspector } from './FlacInspector';
@@ -66,6 +67,15 @@ describe('inspecting an upload', () => {
     ['a take cut inside a block', SHORT_TAKE.subarray(0, -100)],
   ])('refuses %s', async (_, file) => {
     expect(await refusalOf(file)).toBe('notAudio');
+  });
+
+  it('refuses a block that has its checksum but is not sound, and takes the next file', async () => {
+    const take = noiseTake(4096 / 48_000);
+    const reservedSubframeType = 0b100;
+    take[HEADER_BYTES + 6] = reservedSubframeType;
+    take.writeUInt16BE(crc16(take, HEADER_BYTES, take.length - 2), take.length - 2);
+    expect(await refusalOf(take)).toBe('notAudio');
+    expect(await refusalOf(SHORT_TAKE)).toBe('accepted');
   });
 
   it('notices any one bit changed in the sound', () =>

@@ -38,7 +38,7 @@ interface Upload extends AudioFacts {
   createdAt: string;
 }
 
-export interface EntryRow extends Upload {
+interface EntryRow extends Upload {
   contestId: string;
   audioId: string;
   state: EntryState;

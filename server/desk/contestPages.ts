@@ -4,7 +4,7 @@ import { countOf, timeOf } from '../site/format';
 import { askFirst, badge } from './deskLayout';
 import { contestPath, NEW_CONTEST_PATH } from './paths';
 
-export interface ListedContest extends Contest {
+interface ListedContest extends Contest {
   entryCount: number;
   /** The app shows one contest at a time. */
   inApp: boolean;

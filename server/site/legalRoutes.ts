@@ -17,6 +17,7 @@ const PRIVACY = html`<p>
   <p>
     If you put a take online: the recording and its title. Anyone with its link can hear it and see your name.
   </p>
+  <p>If you report a take: what you wrote, until an operator has dealt with it.</p>
   <p>
     To limit abuse, tries are counted for up to an hour under a hash of your network address. There are no
     adverts or trackers, and the only cookie keeps you signed in on these pages.

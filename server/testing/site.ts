@@ -46,8 +46,6 @@ export function createVisitor(site: Site, ownHeaders: Record<string, string> = {
   };
 }
 
-export type Visitor = ReturnType<typeof createVisitor>;
-
 export async function locationOf(pending: Response | Promise<Response>): Promise<string> {
   const response = await pending;
   const location = response.headers.get('Location');

@@ -7,7 +7,7 @@ import { startMailbox } from './mailbox';
 import { makeTestFolders } from './testFolders';
 
 /** Never contacted: requests go to the replicas on loopback. */
-export const TEST_PUBLIC_URL = 'https://remix.example';
+const TEST_PUBLIC_URL = 'https://remix.example';
 
 export const publicSettings = (smtpUrl: string) => ({
   PUBLIC_URL: TEST_PUBLIC_URL,
@@ -17,7 +17,7 @@ export const publicSettings = (smtpUrl: string) => ({
   MAIL_FROM: 'contest@remix.example',
 });
 
-export interface TestServerOptions {
+interface TestServerOptions {
   env?: Environment;
   webDir?: string;
   packDir?: string;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { uploadQuerySchema } from './uploads';
 
-export const CONTEST_STATUSES = ['upcoming', 'open', 'judging', 'closed'] as const;
+const CONTEST_STATUSES = ['upcoming', 'open', 'judging', 'closed'] as const;
 export type ContestStatus = (typeof CONTEST_STATUSES)[number];
 
 export const contestSchema = z.object({
