@@ -1,0 +1,107 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+import { storedRecording } from '../durability/support/samples';
+import { dockTab, toggle } from './support/deck';
+import { closeSheet, key, launchWith, sheet, signUpInSettings, test } from './support/online';
+import { button, openTab } from './support/steps';
+import { makeTake } from './support/takes';
+import { expect } from './support/test';
+import { tiltSensorOf } from './support/tilt';
+
+const RULES = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
+
+/** Soft, so that one run lists every screen's faults. */
+async function check(page: Page, screen: string): Promise<void> {
+  // Colours are judged once a sheet has faded in. Spinners never end.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ effect }) => effect!.getTiming().iterations === Infinity),
+  );
+  const { violations } = await new AxeBuilder({ page }).withTags(RULES).setLegacyMode().analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(serious, screen).toEqual([]);
+}
+
+async function checkSheet(opener: Locator, screen: string): Promise<void> {
+  const page = opener.page();
+  await opener.click();
+  await expect(sheet(page)).toBeVisible();
+  await check(page, screen);
+  await closeSheet(page);
+}
+
+const named = (page: Page, name: RegExp) => page.getByRole('button', { name }).first();
+
+test('axe finds nothing serious from the Library to Recording Review', async ({ page }) => {
+  await tiltSensorOf(page);
+  await page.goto('/studio');
+  await expect(button(page, 'New remix')).toBeVisible();
+  await check(page, 'Studio with no remix');
+  await button(page, 'New remix').click();
+  await check(page, 'Studio with empty lanes');
+
+  await openTab(page, 'Library');
+  await check(page, 'Library');
+  await named(page, /BPM/).click();
+  await expect(button(page, 'Remix this track')).toBeVisible();
+  await check(page, 'Track Detail');
+  await button(page, 'Remix this track').click();
+
+  await checkSheet(button(page, 'Add loops'), 'Add loops');
+  await checkSheet(named(page, /^Mixer, lane 1/), 'Mixer');
+  await checkSheet(named(page, /^Rename /), 'Rename');
+  await checkSheet(named(page, /^Tempo,/), 'Tempo');
+  await checkSheet(named(page, /^Key,/), 'Key');
+  await page.getByTestId('clip').first().focus();
+  await checkSheet(named(page, /^Edit /), 'Clip');
+
+  await dockTab(page, 'Motion').click();
+  await toggle(page, 'Motion').click();
+  await check(page, 'Studio');
+  const phone = page.viewportSize()!;
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(toggle(page, 'High filter')).toBeVisible();
+  await check(page, 'Studio with every effect');
+  await page.setViewportSize(phone);
+
+  await makeTake(page);
+  await check(page, 'Recording Review');
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Discard take')).toBeVisible();
+  await check(page, 'Discarding a take');
+  await button(page, 'Cancel').click();
+  await button(page, 'Save').click();
+  await named(page, /^Options for .* remix$/).click();
+  await check(page, 'My Remixes');
+});
+
+test('axe finds nothing serious in Settings, sharing and the contest', async ({ page }) => {
+  await page.goto('/remixes');
+  await expect(page.getByText('No remixes yet')).toBeVisible();
+  await check(page, 'My Remixes with nothing in it');
+
+  await launchWith(page, storedRecording('Take', 12));
+  await button(page, 'Settings').click();
+  await expect(button(page, 'Back')).toBeVisible();
+  await check(page, 'Settings');
+  await button(page, 'Back').click();
+  await checkSheet(button(page, 'Share'), 'Share');
+  await checkSheet(button(page, 'Upload'), 'Upload, signed out');
+  await signUpInSettings(page);
+  await checkSheet(button(page, 'Upload'), 'Upload');
+
+  await openTab(page, 'Contest');
+  await expect(button(page, 'Enter')).toBeEnabled();
+  await check(page, 'Contest');
+  await checkSheet(button(page, 'Official rules'), 'Official rules');
+  await button(page, 'Enter').click();
+  await expect(button(page, 'Choose Take')).toBeVisible();
+  await check(page, 'Choosing a recording');
+  await button(page, 'Choose Take').click();
+  await sheet(page).getByRole('checkbox').first().click();
+  await check(page, 'Entry form');
+  await key(sheet(page), 'Submit').click();
+  await expect(key(sheet(page), 'Done')).toBeVisible();
+  await check(page, 'Entry status');
+});
