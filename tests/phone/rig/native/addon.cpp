@@ -1,0 +1,87 @@
+// Installs the audio library's globals in Node, as its native module does on a phone, and exports the sound card.
+#include <audioapi/AudioAPIModuleInstaller.h>
+#include <audioapi/ios/core/IOSAudioPlayer.h>
+#include <malloc.h>
+#include "NodeRuntime.h"
+
+using audioapi::IOSAudioPlayer;
+using facebook::react::CallFunc;
+using facebook::react::CallInvoker;
+
+// The installer names the recorder, whose real source needs a microphone.
+namespace audioapi {
+AudioRecorderHostObject::AudioRecorderHostObject(
+    const std::shared_ptr<AudioEventHandlerRegistry> &, Runtime *, const std::shared_ptr<CallInvoker> &) {}
+AudioRecorderHostObject::~AudioRecorderHostObject() = default;
+} // namespace audioapi
+
+namespace {
+
+/// Lets the library's threads settle promises and fire events on JavaScript's.
+class NodeInvoker : public CallInvoker {
+ public:
+  NodeInvoker(napi_env env, NodeRuntime &runtime) {
+    auto run = [](napi_env env, napi_value, void *runtime, void *data) {
+      // Node passes no environment while it shuts down.
+      if (env) (*std::unique_ptr<CallFunc>(static_cast<CallFunc *>(data)))(*static_cast<NodeRuntime *>(runtime));
+    };
+    napi_value name = runtime.toNode(String::createFromAscii(runtime, "audio"));
+    napi_create_threadsafe_function(env, nullptr, nullptr, name, 0, 1, nullptr, nullptr, &runtime, run, &queue_);
+  }
+
+  void invokeAsync(CallFunc &&job) noexcept override {
+    napi_call_threadsafe_function(queue_, new CallFunc(std::move(job)), napi_tsfn_nonblocking);
+  }
+  void invokeSync(CallFunc &&) NOT_NEEDED
+
+ private:
+  napi_threadsafe_function queue_;
+};
+
+std::span<float> floatsOf(Runtime &runtime, const Value &value) {
+  auto array = value.asObject(runtime);
+  auto *bytes = array.getPropertyAsObject(runtime, "buffer").getArrayBuffer(runtime).data(runtime);
+  auto offset = static_cast<size_t>(array.getProperty(runtime, "byteOffset").asNumber());
+  auto length = static_cast<size_t>(array.getProperty(runtime, "length").asNumber());
+  return {reinterpret_cast<float *>(bytes + offset), length};
+}
+
+/// pull(left, right): adds the sound of every running context to two Float32Arrays of whole quanta.
+Value pull(Runtime &runtime, const Value &, const Value *args, size_t) {
+  auto left = floatsOf(runtime, args[0]);
+  auto right = floatsOf(runtime, args[1]);
+  for (size_t frame = 0; frame + IOSAudioPlayer::QUANTUM_FRAMES <= left.size(); frame += IOSAudioPlayer::QUANTUM_FRAMES)
+    for (auto *player : IOSAudioPlayer::all)
+      if (player->isRunning()) player->mixInto(&left[frame], &right[frame]);
+  return Value::undefined();
+}
+
+Value runningContexts(Runtime &, const Value &, const Value *, size_t) {
+  return static_cast<int>(std::ranges::count_if(IOSAudioPlayer::all, &IOSAudioPlayer::isRunning));
+}
+
+/// What C++ and typed arrays hold. Unlike the process's size, it falls as soon as memory is freed.
+Value allocatedBytes(Runtime &, const Value &, const Value *, size_t) {
+  auto heap = mallinfo2();
+  return static_cast<double>(heap.uordblks + heap.hblkhd);
+}
+
+} // namespace
+
+NAPI_MODULE_INIT() {
+  // Never freed: the library's objects use it until the process ends.
+  auto &runtime = *new NodeRuntime(env);
+  auto invoker = std::make_shared<NodeInvoker>(env, runtime);
+  auto events = std::make_shared<audioapi::AudioEventHandlerRegistry>(&runtime, invoker);
+  audioapi::AudioAPIModuleInstaller::injectJSIBindings(&runtime, invoker, events);
+
+  auto module = runtime.fromNode(exports).asObject(runtime);
+  auto define = [&](const char *name, HostFunctionType body) {
+    auto id = PropNameID::forAscii(runtime, name);
+    module.setProperty(runtime, id, Function::createFromHostFunction(runtime, id, 0, body));
+  };
+  define("pull", pull);
+  define("runningContexts", runningContexts);
+  define("allocatedBytes", allocatedBytes);
+  return exports;
+}
