@@ -112,3 +112,12 @@ test('the keyboard moves the playhead and sets the loop region', async ({ page }
     await playhead.press(key);
   await expect(button(page, 'Clear the loop region, bars 3 to 5')).toBeVisible();
 });
+
+test("a screen reader's clicks alone move, resize and delete a clip", async ({ page }) => {
+  await openStudioWith(page, [[clicks]]);
+  await page.getByTestId('clip').dispatchEvent('click');
+  for (const name of ['Move later', 'Move down', 'Lengthen']) await button(page, name).dispatchEvent('click');
+  await expectClips(page, [clicksAt('lane 2, bars 2 to 9')]);
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).dispatchEvent('click');
+  await expectClips(page, []);
+});

@@ -1,5 +1,6 @@
 import type { Input } from './Input';
 import { keepTapsAfterFlicks } from './keepTapsAfterFlicks.web';
+import { pressWithSpace } from './pressWithSpace.web';
 
 const TYPING = 'input:not([readonly]), textarea, select';
 const PRESSABLE = 'button, a, [role=button], [role=switch], [role=radio], [role=tab], [role=checkbox]';
@@ -19,6 +20,7 @@ function comboOf({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent): st
 
 export function createInput(): Input {
   keepTapsAfterFlicks();
+  pressWithSpace();
 
   // Space presses a control that was reached by Tab, but not one that merely kept the focus after a click.
   let tabbing = false;

@@ -1,5 +1,11 @@
 import { memo } from 'react';
-import { View, type AccessibilityActionEvent, type KeyDownEvent } from 'react-native';
+import {
+  Platform,
+  View,
+  type AccessibilityActionEvent,
+  type KeyDownEvent,
+  type PointerEvent,
+} from 'react-native';
 import type { PlacedClip } from '@/services/remix/clipRules';
 import { togglePlay } from '../../transport/togglePlay';
 import { CLIP_ACTIONS, type ClipActionName } from '../clipActions';
@@ -28,6 +34,9 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneH
     else CLIP_ACTIONS[actionName as ClipActionName].run(clip);
   }
 
+  // A browser's screen reader activates with a click that no button made.
+  const onClick = ({ nativeEvent }: PointerEvent) => nativeEvent.detail === 0 && edit();
+
   function onFocus() {
     select(clip.id);
     if (!isInView(placed)) revealClip(placed, 'start');
@@ -51,6 +60,7 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneH
       accessibilityActions={ACTIONS}
       onAccessibilityAction={onAccessibilityAction}
       onAccessibilityTap={edit}
+      onClick={Platform.select({ web: onClick })}
       onFocus={onFocus}
       onKeyDown={onKeyDown}
       style={[overBars(rangeOf(clip)), { top: laneIndex * laneHeight, height: laneHeight, outlineWidth: 0 }]}
