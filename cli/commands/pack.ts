@@ -1,10 +1,8 @@
 import { buildPack, type TrackProgress } from '../../packs/builder/buildPack';
 import { describeBuild } from '../../packs/builder/describeBuild';
+import { printable } from '../../packs/builder/wording';
 
 const { stdout } = process;
-
-/** A file's name may hold anything, and a terminal would obey it. */
-const printable = (line: string) => line.replace(/\p{Cc}/gu, ' ');
 
 function clearProgress() {
   if (!stdout.isTTY) return;
@@ -16,7 +14,7 @@ function clearProgress() {
 function showProgress({ title, track, tracks, stage, done, total }: TrackProgress) {
   const line = `[${track}/${tracks}] ${title}: ${stage}`;
   clearProgress();
-  if (stdout.isTTY) stdout.write(`${line}, ${done} of ${total}`.slice(0, stdout.columns - 1));
+  if (stdout.isTTY) stdout.write(`${line}, ${done} of ${total}`.slice(0, (stdout.columns || 80) - 1));
   else if (done === 0) console.log(line);
 }
 

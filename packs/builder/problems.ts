@@ -1,4 +1,4 @@
-import { counted } from './counted';
+import { counted, printable } from './wording';
 
 /** Something in the artist's manifest or files that they can put right. */
 export class Problem extends Error {}
@@ -12,7 +12,7 @@ export class Problems {
   }
 
   add(message: string): void {
-    this.found.add(message);
+    this.found.add(printable(message));
   }
 
   /** Gives undefined if the work meets a problem. Any other failure ends the build. */

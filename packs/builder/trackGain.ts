@@ -4,7 +4,7 @@ import { gainToDb, peakOf, type Sound } from './sound';
 import { mean } from './statistics';
 
 /** For a track's louder half of loops. Low enough that drums keep their peaks and eight lanes seldom reach the limiter. */
-export const TARGET_LUFS = -22;
+const TARGET_LUFS = -22;
 
 /** The louder half sets the level, so that a track with many faint extras is not turned up for them. */
 export function trackLoudness(loops: readonly Sound[]): number {

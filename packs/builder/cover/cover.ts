@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { Problem } from '../problems';
 
 /** Sharp at 200 points on a phone's densest screen, and light enough for a long list. */
-export const COVER_PIXELS = 600;
+const COVER_PIXELS = 600;
 
 export interface Cover {
   extension: 'png' | 'jpg';

@@ -4,7 +4,7 @@ import { framesOf, type Sound } from '../sound';
 import { inputArguments, runFfmpeg } from './ffmpeg';
 import type { AudioFile } from './probe';
 
-/** A file is held in memory whole, at 23 MB a minute. */
+/** Decoded sound is held in memory, at 23 MB a minute. */
 const MAX_FILE_MINUTES = 20;
 const MAX_FILE_SECONDS = MAX_FILE_MINUTES * 60;
 

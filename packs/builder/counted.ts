@@ -1,2 +1,0 @@
-/** "1 bar", "4 bars". */
-export const counted = (count: number, thing: string): string => `${count} ${thing}${count === 1 ? '' : 's'}`;
