@@ -12,5 +12,5 @@ export const RowKey = (props: Omit<ComponentProps<typeof Button>, 'style'>) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  key: { flexGrow: 1, paddingHorizontal: space.sm, gap: space.xs + 2 },
+  key: { flexGrow: 1, paddingHorizontal: space.xs, gap: space.xs + 1 },
 });

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp } from '../jest/launchApp';
+import { killApp, launchApp } from '../jest/launchApp';
 import { phone } from '../jest/phone';
 import { recordUntil } from '../jest/recordUntil';
 import { findButton, findText, press, until } from '../jest/steps';
@@ -64,6 +64,17 @@ test('killed while it records, the app loses at most 2 s', async () => {
   await recordUntil(5);
   await launchApp();
   expect(await wholeSeconds()).toBeGreaterThan(5 - MOST_LOST_S);
+});
+
+test('a take whose record could never be stored is found by its file', async () => {
+  await openStudio();
+  phone.storageFails = true;
+  await recordUntil(4);
+  await killApp();
+  phone.storageFails = false;
+  expect(storedOfKind('recording')).toEqual([]);
+  await launchApp();
+  expect(await wholeSeconds()).toBeGreaterThan(4 - MOST_LOST_S);
 });
 
 test('interrupted at 12 s, Review opens with 12 s', async () => {

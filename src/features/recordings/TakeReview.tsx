@@ -1,22 +1,32 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showNotice } from '@/components/notices';
 import { TextField } from '@/components/TextField';
 import { space } from '@/config/theme';
+import { clamp } from '@/services/remix/clamp';
 import { useTitleField } from '../remix/saved/useTitleField';
-import { pausePlayback } from './playback';
+import { rewindPlayback } from './playback';
 import { PlayKey } from './PlayKey';
 import { deleteRecording } from './recordingActions';
 import { recordings, type Recording } from './recordings';
 import { TakeScrubber } from './TakeScrubber';
 import { TakeSources } from './TakeSources';
 
-const WAVEFORM_SHARE_OF_WINDOW = 0.24;
+/** The waveform takes the height that the rest of the page leaves, within these. */
+const WAVEFORM_HEIGHT = { min: 120, max: 300 };
+const HEIGHT_OF_THE_REST = 480;
 
 interface Props {
   recording: Recording;
@@ -37,13 +47,19 @@ export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
   const { title, field } = useTitleField(recording.title);
   const [asking, setAsking] = useState(false);
   const { height } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const waveformHeight = clamp(
+    height - top - bottom - HEIGHT_OF_THE_REST,
+    WAVEFORM_HEIGHT.min,
+    WAVEFORM_HEIGHT.max,
+  );
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const discarded = useRef(false);
 
   useEffect(
     () => () => {
-      pausePlayback();
+      rewindPlayback();
       if (!discarded.current) keep(id);
     },
     [id],
@@ -67,9 +83,15 @@ export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.review}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scroller}
+        // The keyboard has taken the lower half, where the title was.
+        onLayout={() => Keyboard.isVisible() && scroller.current?.scrollToEnd()}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <TakeSources recording={recording} />
-        <TakeScrubber recording={recording} height={Math.round(height * WAVEFORM_SHARE_OF_WINDOW)} />
+        <TakeScrubber recording={recording} height={waveformHeight} />
         <PlayKey recording={recording} named={false} style={styles.play} />
         <TextField {...field} onSubmitEditing={save} />
       </ScrollView>

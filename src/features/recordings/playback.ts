@@ -45,7 +45,7 @@ export function pausePlayback(): void {
   usePlayback.setState({ playing: false });
 }
 
-function rewind(): void {
+export function rewindPlayback(): void {
   pausePlayback();
   moveTo(0);
   usePlayback.setState(AT_REST);
@@ -59,7 +59,7 @@ function play({ id, fileUri, title }: Recording, fromMs: number): void {
   if (audio.state.previewLoopId !== null) audio.stopPreview();
   player.play(fileUri, fromMs, (end: PlayerEnd) => {
     if (end === 'interrupted') return pausePlayback();
-    rewind();
+    rewindPlayback();
     if (end === 'failed')
       showNotice(`“${title}” could not be played. Its file may be missing, or another app has the sound.`);
   });
@@ -99,6 +99,6 @@ export function startPlayback(): void {
   });
   recordings.useRecords.subscribe((all) => {
     const { recordingId } = usePlayback.getState();
-    if (recordingId !== null && !all.has(recordingId)) rewind();
+    if (recordingId !== null && !all.has(recordingId)) rewindPlayback();
   });
 }

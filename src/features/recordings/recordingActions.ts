@@ -1,7 +1,7 @@
 import { showNotice } from '@/components/notices';
 import { queueWrite } from '../runtime/pendingWrites';
 import { services } from '../runtime/services';
-import { recordings, type Recording } from './recordings';
+import { everyRecording, recordings, type Recording } from './recordings';
 import { takeCredit } from './takeCredit';
 
 /** The file goes first: that frees the room which removing the record may need, and leaves no file unlisted. */
@@ -12,7 +12,7 @@ export async function deleteRecording({ id, fileUri }: Recording): Promise<void>
 
 /** Recordings outlive their remix. */
 export async function detachRecordings(remixId: string): Promise<void> {
-  const made = [...recordings.useRecords.getState().values()].filter((each) => each.remixId === remixId);
+  const made = everyRecording().filter((each) => each.remixId === remixId);
   await Promise.all(made.map(({ id }) => recordings.change(id, { remixId: null })));
 }
 

@@ -17,9 +17,18 @@ const recordingSchema = z.object({
 
 export type Recording = z.output<typeof recordingSchema>;
 
-export const recordingKind = { name: 'recording', noun: 'recording', schema: recordingSchema };
+export const recordings = keptRecords({ name: 'recording', noun: 'recording', schema: recordingSchema });
 
-export const recordings = keptRecords(recordingKind);
+export const everyRecording = (): Recording[] => [...recordings.useRecords.getState().values()];
+
+export const unsealedRecording = (
+  fields: Pick<Recording, 'id' | 'remixId' | 'title' | 'fileUri'>,
+): Recording => ({
+  ...fields,
+  durationMs: 0,
+  createdAt: new Date().toISOString(),
+  status: 'writing',
+});
 
 export const newestFirst = (a: Recording, b: Recording): number =>
   Date.parse(b.createdAt) - Date.parse(a.createdAt);

@@ -9,7 +9,7 @@ import { clipsOf } from '@/services/remix/extent';
 import type { Remix } from '@/services/remix/schema';
 import { useOpenRemix } from '../remix/openRemix';
 import { services } from '../runtime/services';
-import { recordings, type Recording } from './recordings';
+import { everyRecording, recordings, unsealedRecording, type Recording } from './recordings';
 import { sealTake, whileWriting } from './sealTake';
 
 /** A take ends here, while there is still room for its last frames and for the app's records. */
@@ -33,16 +33,8 @@ export const useEndedTake = create<{ recordingId: string | null }>(() => ({ reco
 
 function newRecording(remix: Remix): Recording {
   const id = uuid();
-  const titles = new Set(Array.from(recordings.useRecords.getState().values(), ({ title }) => title));
-  return {
-    id,
-    remixId: remix.id,
-    title: distinctTitle(remix.title, ' take', titles),
-    fileUri: takeUri(id),
-    durationMs: 0,
-    createdAt: new Date().toISOString(),
-    status: 'writing',
-  };
+  const title = distinctTitle(remix.title, ' take', new Set(everyRecording().map((each) => each.title)));
+  return unsealedRecording({ id, remixId: remix.id, title, fileUri: takeUri(id) });
 }
 
 /** When the device will not say, the take goes ahead: a write that fails ends it whole too. */
@@ -69,7 +61,7 @@ async function recordWhileSpaceLasts(fileUri: string): Promise<TakeEnd> {
 }
 
 async function recordTake(recording: Recording): Promise<void> {
-  // The record is what the next launch finds the take by, should the app die from here on.
+  // Stored now, so that a take which is cut off keeps its title and its remix.
   void recordings.put(recording.id, recording);
   const message = await recordWhileSpaceLasts(recording.fileUri).then(
     (end) => END_MESSAGES[end],

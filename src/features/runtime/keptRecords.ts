@@ -24,7 +24,7 @@ export function keptRecords<Value extends object>(kind: RecordKind<Value>) {
   }
 
   function report(id: string, { flaw }: Reading<Value>): void {
-    if (flaw) reportUnreadable({ key: keyOf(id), id, noun: kind.noun, flaw, remove: () => remove(id) });
+    if (flaw) reportUnreadable({ key: keyOf(id), noun: kind.noun, flaw, remove: () => remove(id) });
   }
 
   async function refresh(id: string): Promise<void> {
@@ -64,5 +64,8 @@ export function keptRecords<Value extends object>(kind: RecordKind<Value>) {
     return queueWrite(keyOf(id), () => stored.remove(id));
   }
 
-  return { useRecords, get, load, refresh, put, change, remove };
+  /** What storage holds this moment, which another tab's news may not have brought here yet. */
+  const readStored = (id: string) => stored.read(id);
+
+  return { useRecords, get, readStored, load, put, change, remove };
 }

@@ -4,7 +4,6 @@ import type { Flaw } from '@/services/storage/recordKind';
 
 export interface UnreadableRecord {
   key: string;
-  id: string;
   noun: string;
   flaw: Flaw;
   remove: () => void;

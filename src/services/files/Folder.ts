@@ -3,6 +3,8 @@ export type FileBody = Blob | string;
 
 /** What each platform gives for the app's own files. Paths are relative to the app's folder. */
 export interface Folder {
+  /** Of the files in a folder, if it is there. */
+  names(folderName: string): Promise<string[]>;
   /** 0 for a file that is not there. */
   size(path: string): Promise<number>;
   read(path: string, start: number, end: number): Promise<Uint8Array>;

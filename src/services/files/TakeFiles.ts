@@ -13,6 +13,8 @@ export interface TakeCredit {
 
 /** Everything that is done with a take once the output has stopped writing it. */
 export interface TakeFiles extends Pick<Folder, 'size' | 'hasRoom'> {
+  /** Of every take that has a file. */
+  takeIds(): Promise<string[]>;
   /** For streaming uploads. */
   body(fileUri: string): Promise<FileBody>;
   /** Cuts the file to its last whole frame and writes the total, which lets it seek. Gives its length in ms. */
@@ -24,7 +26,9 @@ export interface TakeFiles extends Pick<Folder, 'size' | 'hasRoom'> {
   remove(fileUri: string): Promise<void>;
 }
 
-export const takeUri = (recordingId: string): string => `takes/${recordingId}.flac`;
+const TAKES_FOLDER = 'takes';
+
+export const takeUri = (takeId: string): string => `${TAKES_FOLDER}/${takeId}.flac`;
 
 const peaksUri = (fileUri: string) => `${fileUri}.peaks`;
 
@@ -49,6 +53,8 @@ export function takeFilesIn(folder: Folder): TakeFiles {
   }
 
   return {
+    takeIds: async () =>
+      (await folder.names(TAKES_FOLDER)).flatMap((name) => /^([\w-]+)\.flac$/.exec(name)?.[1] ?? []),
     size: folder.size,
     body: (fileUri) => readyToSend(fileUri).then(() => folder.body(fileUri)),
     hasRoom: folder.hasRoom,

@@ -44,6 +44,10 @@ async function cut(file: File, length: number): Promise<void> {
 }
 
 export const createFolder = (): Folder => ({
+  async names(folderName) {
+    const folder = new Directory(Paths.document, folderName);
+    return folder.exists ? (folder.info().files ?? []) : [];
+  },
   async size(path) {
     const file = fileAt(path);
     return file.exists ? file.size : 0;

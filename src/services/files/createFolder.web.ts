@@ -38,12 +38,20 @@ async function hasRoom(bytes: number): Promise<boolean> {
   return quota - usage >= bytes && inWorker((remote) => remote.canReserve(bytes));
 }
 
+async function names(folderName: string): Promise<string[]> {
+  const [folder] = await locate(`${folderName}/`);
+  const found: string[] = [];
+  for await (const name of folder.keys()) found.push(name);
+  return found;
+}
+
 async function remove(path: string): Promise<void> {
   const [folder, name] = await locate(path);
   await folder.removeEntry(name);
 }
 
 export const createFolder = (): Folder => ({
+  names: (folderName) => names(folderName).catch(ifMissing([])),
   size: (path) => fileAt(path).then((file) => file.size, ifMissing(0)),
   read: async (path, start, end) =>
     new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),

@@ -6,6 +6,6 @@ export interface Shelf {
   update(key: string, change: (text: string | null) => string | null): Promise<void>;
   /** Tells of keys that another tab has written. */
   onChangeElsewhere(listener: (key: string) => void): void;
-  /** Does the work unless another tab holds the name. A tab that dies lets go. */
+  /** Does the work unless the name is held already, here or in another tab. A tab that dies lets go. */
   whileHolding(name: string, work: () => Promise<void>): Promise<void>;
 }

@@ -10,6 +10,8 @@ export function createShelf(): Shelf {
     return result;
   }
 
+  const held = new Set<string>();
+
   return {
     entries: (prefix) =>
       inTurn(async () => {
@@ -25,6 +27,10 @@ export function createShelf(): Shelf {
         await (after === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, after));
       }),
     onChangeElsewhere() {},
-    whileHolding: (_name, work) => work(),
+    async whileHolding(name, work) {
+      if (held.has(name)) return;
+      held.add(name);
+      await work().finally(() => held.delete(name));
+    },
   };
 }
