@@ -121,6 +121,12 @@ test('on a small phone, swipes scroll a grid full of clips both ways and move no
   await expect(button(page, 'Duplicate')).toBeHidden();
 });
 
+test('where the whole song is in view, a swipe on a clip drags it at once', async ({ page }) => {
+  await openStudioWith(page, [[clicks(0)]]);
+  await swipe(page, await spotOn(page, 0, 1), await spotOn(page, 1, 9));
+  await expectClips(page, ['Clicks, Steady, lane 2, bars 9 to 12']);
+});
+
 test('a pinch zooms, and so do the keys', async ({ page }) => {
   await openStudioWith(page, [[clicks(0, 4)]]);
   const opening = await barWidth(page);

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   carried: { position: 'absolute' },
   ghost: { position: 'absolute', borderWidth: 3, borderRadius: CLIP_RADIUS },
-  guide: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
+  guide: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline, opacity: 0.6 },
 });

@@ -4,7 +4,7 @@ import {
   View,
   type AccessibilityActionEvent,
   type KeyDownEvent,
-  type PointerEvent,
+  type GestureResponderEvent,
 } from 'react-native';
 import type { PlacedClip } from '@/services/remix/clipRules';
 import { togglePlay } from '../../transport/togglePlay';
@@ -35,7 +35,8 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneH
   }
 
   // A browser's screen reader activates with a click that no button made.
-  const onClick = ({ nativeEvent }: PointerEvent) => nativeEvent.detail === 0 && edit();
+  const onClick = ({ nativeEvent }: GestureResponderEvent) =>
+    'detail' in nativeEvent && nativeEvent.detail === 0 && edit();
 
   function onFocus() {
     select(clip.id);

@@ -5,6 +5,7 @@ import { colors } from '@/config/theme';
 import type { BarRange } from '@/services/audio/engine/protocol';
 import { WAVEFORM_PEAKS_PER_BAR, waveformOf } from '@/services/pack/loopDetails';
 import { PHRASE_BARS } from '@/services/remix/addLoop';
+import { clamp } from '@/services/remix/clamp';
 import { clipBars } from '@/services/remix/extent';
 import { byStartBar } from '@/services/remix/layout';
 import type { Clip } from '@/services/remix/schema';
@@ -13,7 +14,8 @@ import { NAME_HEIGHT } from './ClipFace';
 import { overBars } from './Scrolled';
 import type { GridScale } from './viewport';
 
-const PEAK_SPACING = 2;
+/** With fewer, each peak would hold a whole beat, and drums would be drawn as a solid block. */
+const FEWEST_PEAKS_PER_BAR = 8;
 const BOTTOM_MARGIN = 7;
 const INK = `${colors.ink}90`;
 
@@ -58,6 +60,7 @@ export const LaneWaves = memo(function LaneWaves({
   zoomLevel,
 }: Props) {
   const stretches = useMemo(() => stretchesOf(clips), [clips]);
+  const peaksPerBar = clamp(FEWEST_PEAKS_PER_BAR, zoomLevel / 2, zoomLevel);
   return (
     <View style={[styles.lane, { top: laneIndex * laneHeight + NAME_HEIGHT + 1 }]}>
       {stretches.map((stretch) => (
@@ -66,7 +69,7 @@ export const LaneWaves = memo(function LaneWaves({
             peaks={stretch.peaks}
             color={audible ? INK : colors.outline}
             height={laneHeight - NAME_HEIGHT - BOTTOM_MARGIN}
-            maxBars={((stretch.endBar - stretch.startBar) * zoomLevel) / PEAK_SPACING}
+            maxBars={(stretch.endBar - stretch.startBar) * peaksPerBar}
           />
         </View>
       ))}

@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
   },
   lit: {
     height: 38,
-    borderWidth: 3,
     borderColor: colors.accent,
     borderTopWidth: 6,
     backgroundColor: `${colors.accent}22`,

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   ruler: { flex: 1, flexDirection: 'row' },
   touch: { flex: 1 },
   position: { flex: 1, cursor: 'pointer', outlineOffset: -2 },
-  clear: { backgroundColor: colors.panel },
+  clear: { borderLeftWidth: 1, borderLeftColor: colors.line, backgroundColor: colors.panel },
   mark: {
     bottom: 0,
     height: 24,

@@ -22,7 +22,7 @@ export interface Aim {
 /** How far the end of a clip reaches into it, in points, and past it once it is selected. */
 const END_REACH = { mouse: 10, finger: TOUCH_TARGET / 2 };
 
-function endBarOf({ startBar, loopBars, repeats }: Clip): number {
+export function endBarOf({ startBar, loopBars, repeats }: Clip): number {
   'worklet';
   return startBar + loopBars * repeats;
 }

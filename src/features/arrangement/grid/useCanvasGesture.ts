@@ -16,8 +16,8 @@ import { CLIP_ACTIONS } from '../clipActions';
 import { currentRemix, openSheet, select, selectedClip, useRemix, useStudio } from '../studio';
 import { beginDrag, endDrag } from './drag';
 import { finger, liftFinger, moveFinger, putFinger, SLOP } from './finger';
-import { aimOf, clipAt, gripAt, type Grip } from './grip';
-import { barAt, barWidth, fling, furthestY, laneAt, scrollBy, zoomBy } from './viewport';
+import { aimOf, clipAt, endBarOf, gripAt, type Grip } from './grip';
+import { barAt, barWidth, fling, laneAt, scrollBy, viewSize, zoomBy } from './viewport';
 
 /** A finger that rests on a clip for this long has picked it up. One that leaves sooner scrolls. */
 const PICK_UP_MS = 180;
@@ -39,6 +39,15 @@ function arm(clipId: string): void {
 
 const disarm = () => useStudio.setState({ armed: false });
 const remove = (clip: Clip) => CLIP_ACTIONS.delete.run(clip);
+
+/** Then there is nothing to scroll to along that axis, so a swipe on a clip can only mean to drag it. */
+function showsEveryClip(lanes: Clip[][], axis: 'lanes' | 'bars'): boolean {
+  'worklet';
+  const { width, height } = viewSize.get();
+  return axis === 'lanes'
+    ? lanes.every((clips, index) => clips.length === 0 || (index >= laneAt(0) && index <= laneAt(height - 1)))
+    : lanes.flat().every((clip) => clip.startBar >= barAt(0) && endBarOf(clip) <= barAt(width));
+}
 
 /** A copy of React's state for the UI thread, which decides what a touch has hit. */
 function useMirror<Value>(value: Value) {
@@ -86,9 +95,8 @@ export function useCanvasGesture() {
     onActivate: ({ x, y, numberOfPointers }) => {
       const held = grip.get();
       const { fromX, fromY } = finger.get();
-      // Where every lane is in view, up and down cannot mean scrolling.
-      const leavesLane = furthestY() === 0 && Math.abs(y - fromY) > Math.abs(x - fromX);
-      const drags = held && numberOfPointers === 1 && (pickedUp.get() || (leavesLane && held.by === 'body'));
+      const axis = Math.abs(y - fromY) > Math.abs(x - fromX) ? 'lanes' : 'bars';
+      const drags = held && numberOfPointers === 1 && (pickedUp.get() || showsEveryClip(lanes.get(), axis));
       stopHolding(drags ? 'dragging' : 'scrolling');
       moveFinger(x, y);
       if (drags) scheduleOnRN(beginDrag, held);
