@@ -7,10 +7,10 @@ const COPY_CHUNK_BYTES = 2 ** 20;
 // Looked up each time, never stored: iOS moves the folder on every update.
 export const fileAt = (path: string) => new File(Paths.document, path);
 
-async function withHandle<Result>(file: File, mode: FileMode, use: (handle: FileHandle) => Promise<Result>) {
+async function withHandle<Result>(file: File, mode: FileMode, work: (handle: FileHandle) => Promise<Result>) {
   const handle = file.open(mode);
   try {
-    return await use(handle);
+    return await work(handle);
   } finally {
     handle.close();
   }
