@@ -13,6 +13,4 @@ export class Listeners {
   }
 
   count = (name: string): number => [...this.all].filter((entry) => entry.name === name).length;
-
-  clear = (): void => this.all.clear();
 }

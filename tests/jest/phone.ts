@@ -16,6 +16,7 @@ const factorySettings = () => ({
   /** Entries by service. */
   keychain: new Map<string, { username: string; password: string }>(),
   hasMotionSensor: true,
+  headphonesIn: false,
   memory: { usedBytes: 300e6, totalBytes: 4e9 },
   /** Files offered to the system's share sheet. */
   sharedUris: [] as string[],
@@ -64,6 +65,13 @@ export const phone = {
   hangUp(): void {
     phone.sound.inCall = false;
     if (phone.sound.observesInterruptions) phone.sound.events.emit('interruption', { type: 'ended' });
+  },
+
+  /** Wired or Bluetooth. Only iOS tells the app. */
+  setHeadphones(connected: boolean): void {
+    phone.headphonesIn = connected;
+    const reason = connected ? 'NewDeviceAvailable' : 'OldDeviceUnavailable';
+    if (process.env.EXPO_OS === 'ios') phone.sound.events.emit('routeChange', { reason });
   },
 
   setAppState(state: 'active' | 'inactive' | 'background'): void {

@@ -73,6 +73,7 @@ jest.doMock('expo-sharing', () => ({
 
 jest.doMock('react-native-device-info', () => ({
   getUsedMemory: async () => phone.memory.usedBytes,
+  isHeadphonesConnected: async () => phone.headphonesIn,
   getTotalMemory: async () => phone.memory.totalBytes,
 }));
 

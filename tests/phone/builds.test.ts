@@ -92,6 +92,8 @@ describe('expo export', () => {
 
       const code = await readFile(join(project, 'out', bundle));
       expect(code.includes('Another Artist')).toBe(true);
+      // Only the worklets plugin leaves a function's text in bytecode.
+      expect(code.includes('globalThis.receiveLetter=connectWorker(setup)')).toBe(true);
       // Bytes 8 to 11 hold the bytecode's version, and Hermes runs only its own.
       expect((await readFile(join(project, 'dist/phone/workers.hbc'))).subarray(0, 12)).toEqual(
         code.subarray(0, 12),

@@ -4,6 +4,12 @@ import { framesToMs } from '@/services/audio/time/musicalTime';
 import { firstDifference, joined, peakOf, phoneWithSong, startPerformance } from './performance';
 import { PULL_FRAMES } from './rig/startPhone';
 
+function muteWarnings() {
+  const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
+  onTestFinished(() => warn.mockRestore());
+  return warn;
+}
+
 /** Checks that `heard` is `expected` with one gap of silence in it, and gives the gap's length. */
 function onlyGapMs(heard: Float32Array, expected: Float32Array): number {
   const wholePulls = (frames: number) => frames - (frames % PULL_FRAMES);
@@ -40,11 +46,28 @@ test('a clock that is set back stalls the pump’s timer for less than a quarter
   expect(onlyGapMs(left, (await renderInNode(left.length)).left)).toBeLessThan(250);
 });
 
+test('a fault that follows the pump to the main runtime stops the sound until the next Play', async () => {
+  const { phone, output, events } = await startPerformance();
+  const warn = muteWarnings();
+  const fail = async (times: number) => {
+    output.send({ type: 'setEffects', effects: null });
+    await phone.listenUntil(() => warn.mock.calls.length === times);
+  };
+
+  await fail(1);
+  await fail(2);
+  await phone.listenUntil(() => phone.runningContexts() === 0);
+  expect(events).toEqual([{ type: 'restarted' }, { type: 'interrupted' }]);
+
+  await output.resume();
+  expect(events.at(-1)).toEqual({ type: 'restarted' });
+  expect(phone.runningContexts()).toBe(1);
+});
+
 /** The song playing through the app's session, which is what tells a new engine everything again. */
 async function playingSession() {
   const { phone, loops, score } = await phoneWithSong();
-  const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
-  onTestFinished(() => warn.mockRestore());
+  const warn = muteWarnings();
   const session = phone.app.createAudioSession(phone.app.createOutput);
   session.setScore(score, loops);
   await session.play();

@@ -6,17 +6,18 @@ import { services } from '../runtime/services';
 export function startDeviceGuards(): void {
   const { audio, device } = services();
 
-  let awake = false;
+  let playing = false;
   audio.subscribe((event) => {
     if (event.type === 'interrupted') showNotice('The sound was interrupted. Press Play to carry on.');
-    if (event.type !== 'state' || awake === (event.state.transport !== 'stopped')) return;
-    awake = !awake;
-    device.keepAwake(awake);
+    if (event.type !== 'state' || playing === (event.state.transport !== 'stopped')) return;
+    playing = !playing;
+    device.keepAwake(playing);
   });
 
   device.onLowMemory(() => {
+    const problem = playing ? 'Memory is low, so playback stopped.' : 'Memory is low.';
     void saveNow();
     audio.freeMemory();
-    showNotice('Memory is low, so playback stopped. Remove some loops, or close other apps.');
+    showNotice(`${problem} Remove some loops, or close other apps.`);
   });
 }

@@ -48,8 +48,8 @@ function shared(channels: number, bytes: number) {
 /** Struck saws and noise, in whole numbers, so that every engine makes the same loop. */
 function makeLoop(lane: number) {
   const frames = barsToFrames(LOOP.bars, LOOP.bpm);
-  const hitFrames = frames / (LOOP.bars * 8);
   const percussive = lane < 3;
+  const hitFrames = frames / LOOP.bars / (percussive ? 8 : 1);
   const pcm = shared(2, frames * 2);
   let noise = lane + 1;
   for (const channel of [0, 1]) {
@@ -87,7 +87,8 @@ function run(role: Role): void {
 }
 
 const tellBoth = (letter: Letter) => [mail.pump, mail.helper].forEach((box) => box.push(letter));
-const send = (command: object) => tellBoth({ type: 'command', json: JSON.stringify(command) });
+const letterFor = (command: object): Letter => ({ type: 'command', json: JSON.stringify(command) });
+const send = (command: object) => tellBoth(letterFor(command));
 
 const loops = OPTIONS.semitones.map((_, lane) => makeLoop(lane));
 loops.forEach((loop) => tellBoth({ type: 'loadLoop', loop }));
@@ -112,7 +113,7 @@ mail.pump.push(
 for (let blocks = 0; outcome.msPerSecond.length < OPTIONS.seconds; blocks++) {
   context.currentTime = (blocks * PUMP_BLOCK_FRAMES) / SAMPLE_RATE;
   if (blocks % BLOCKS_PER_EFFECT_MOVE === 0)
-    send({ type: 'setEffects', effects: effectsAt((context.currentTime / 4) % 1) });
+    mail.pump.push(letterFor({ type: 'setEffects', effects: effectsAt((context.currentTime / 4) % 1) }));
   if (context.currentTime >= outcome.msPerSecond.length + 1) {
     outcome.msPerSecond.push(spentMs);
     spentMs = { pump: 0, helper: 0 };

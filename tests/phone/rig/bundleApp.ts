@@ -6,7 +6,14 @@ import { build, type Plugin } from 'esbuild';
 export type Build = 'release' | 'development';
 
 /** startPhone.ts supplies these. */
-const FROM_THE_PHONE = ['react-native', 'expo-asset', 'expo-file-system', 'expo-sharing', '#phone/pack'];
+const FROM_THE_PHONE = [
+  'react-native',
+  'expo-asset',
+  'expo-file-system',
+  'expo-sharing',
+  'react-native-device-info',
+  '#phone/pack',
+];
 
 export const appFile = (kind: Build) => resolve(`.cache/phone/app.${kind}.cjs`);
 

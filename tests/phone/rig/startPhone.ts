@@ -58,6 +58,7 @@ export async function startPhone(packDir: string, kind: Build = 'release') {
     'react-native': reactNative(appState, () => setProxy(proxy)),
     'expo-file-system': fileSystemOn(disk),
     'expo-sharing': {},
+    'react-native-device-info': {},
     'expo-asset': {
       Asset: { fromModule: (localUri: string) => ({ downloadAsync: async () => ({ localUri }) }) },
     },

@@ -110,7 +110,12 @@ export const createOutput: CreateOutput = (onEvent) => {
     },
     heldBytes: () => [...loopBytes.values()].reduce((sum, bytes) => sum + bytes, 0),
 
-    send: (command) => threads.tellBoth({ type: 'command', json: JSON.stringify(command) }),
+    send(command) {
+      const message = { type: 'command', json: JSON.stringify(command) } as const;
+      // Effects move with every screen frame, and are nothing to the planner.
+      if (command.type === 'setEffects') threads.tell('pump', message);
+      else threads.tellBoth(message);
+    },
 
     async openTake(fileUri) {
       takeFile = openTakeFile(fileUri, (message) => onEvent({ type: 'takeFailed', message }));

@@ -1,5 +1,6 @@
 import { AudioManager } from 'react-native-audio-api';
 import { onLeaving } from '../../../device/onLeaving';
+import { onHeadphonesLost } from './onHeadphonesLost';
 
 /**
  * Asks the system for the sound, which must come before an AudioContext starts, each time.
@@ -13,12 +14,10 @@ export async function claimSound(onLost: () => void): Promise<() => void> {
   AudioManager.observeAudioInterruptions(true);
   await AudioManager.setAudioSessionActivity(true);
 
-  const subscriptions = [
-    AudioManager.addSystemEventListener('interruption', ({ type }) => type === 'began' && onLost()),
-    AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-      if (reason === 'OldDeviceUnavailable') onLost();
-    }),
-    { remove: onLeaving(onLost) },
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+  const calls = AudioManager.addSystemEventListener(
+    'interruption',
+    ({ type }) => type === 'began' && onLost(),
+  );
+  const listeners = [() => calls.remove(), onHeadphonesLost(onLost), onLeaving(onLost)];
+  return () => listeners.forEach((remove) => remove());
 }

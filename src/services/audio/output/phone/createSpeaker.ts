@@ -1,3 +1,4 @@
+import { takeTurns } from '../../../takeTurns';
 import { claimSound } from './claimSound';
 import { openSoundCard, type SoundCard } from './openSoundCard';
 import type { Threads } from './startThreads';
@@ -8,14 +9,8 @@ export function createSpeaker(currentThreads: () => Threads, onLost: () => void)
   let card: SoundCard | null = null;
   /** What ends each thing that listens or watches while the sound is on. */
   let watchers: (() => void)[] = [];
-  let turns = Promise.resolve();
-
-  /** Each step waits on the system and on the pump, and must not meet another half done. */
-  function inTurn(step: () => Promise<void>): Promise<void> {
-    const turn = turns.then(step);
-    turns = turn.catch(() => {});
-    return turn;
-  }
+  // Each step waits on the system and on the pump, and must not meet another half done.
+  const inTurn = takeTurns();
 
   async function restPump(): Promise<void> {
     await currentThreads().ask('pump', { type: 'rest' });

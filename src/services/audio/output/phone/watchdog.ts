@@ -2,10 +2,10 @@ import { ROLES, type Role } from '../../workers/phone/messages';
 import type { Threads } from './startThreads';
 
 // Patience is counted in checks and not in time, so that a busy main runtime never blames the others.
-export const CHECK_MS = 250;
+const CHECK_MS = 250;
 /** Bluetooth can take a couple of seconds to take the sound over. */
-export const CHECKS_FOR_CLOCK = 12;
-export const CHECKS_FOR_ANSWER = 20;
+const CHECKS_FOR_CLOCK = 12;
+const CHECKS_FOR_ANSWER = 20;
 
 function everyCheck(check: () => void): () => void {
   const timer = setInterval(check, CHECK_MS);
