@@ -7,11 +7,11 @@ import {
   type TextStyle,
 } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
-import { colors, typeScale } from '@/config/theme';
+import { colors, fonts } from '@/config/theme';
 
 interface Props {
   text: DerivedValue<string>;
-  /** Give it a width: the text changes without a new layout. */
+  /** Give it a font size, a width and a height: the text changes without a new layout. */
   style: StyleProp<TextStyle>;
 }
 
@@ -38,5 +38,6 @@ export function LiveReadout({ text, style }: Props) {
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
-  text: { ...typeScale.readout, color: colors.readout, padding: 0 },
+  // No line height: iOS would push an input's text down by it.
+  text: { fontFamily: fonts.readout, color: colors.readout, padding: 0, includeFontPadding: false },
 });

@@ -172,5 +172,5 @@ const styles = StyleSheet.create({
   touch: { position: 'absolute', inset: 0, borderRadius: radius.key, outlineOffset: 2, cursor: 'pointer' },
   caption: { height: 18, justifyContent: 'center' },
   legend: { position: 'absolute', fontSize: 12 },
-  readout: { width: '100%', height: 18, fontSize: 14, lineHeight: 18, textAlign: 'right' },
+  readout: { width: '100%', height: 20, fontSize: 14, textAlign: 'right' },
 });

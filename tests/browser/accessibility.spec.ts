@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
+import { SHORT_TAKE } from '../../server/testing/takes';
 import { dockTab, toggle } from './support/deck';
 import { closeSheet, key, launchWith, sheet, signUpInSettings, test } from './support/online';
 import { button, openTab } from './support/steps';
@@ -80,7 +81,7 @@ test('axe finds nothing serious in Settings, sharing and the contest', async ({ 
   await expect(page.getByText('No remixes yet')).toBeVisible();
   await check(page, 'My Remixes with nothing in it');
 
-  await launchWith(page, [{ title: 'Take', seconds: 12 }]);
+  await launchWith(page, [{ title: 'Take', seconds: 1, flac: SHORT_TAKE }]);
   await button(page, 'Settings').click();
   await expect(button(page, 'Back')).toBeVisible();
   await check(page, 'Settings');

@@ -175,7 +175,18 @@ test('where the browser guards motion, a button asks, and a refusal says how to 
   await newRemix(page);
   await dockTab(page, 'Motion').tap();
   await button(page, 'Allow motion').tap();
-  await expect(page.getByText('Motion was not allowed. Close the browser')).toBeVisible();
+  await expect(page.getByText('Motion is blocked. Allow motion sensors')).toBeVisible();
   await button(page, 'Allow motion').tap();
   await expect(toggle(page, 'Motion')).toBeVisible();
+});
+
+test('a sensor that is blocked in the site settings is not taken for a missing one', async ({
+  page,
+  context,
+}) => {
+  // Granting a list of permissions denies all others.
+  await context.grantPermissions(['clipboard-read']);
+  await newRemix(page);
+  await dockTab(page, 'Motion').tap();
+  await expect(page.getByText('Motion is blocked.')).toBeVisible();
 });

@@ -87,6 +87,7 @@ soundTest('tempo and key reach the sound while it plays', async ({ page, sound }
   await finger.slideTo({ ...(await pointOn(slider(page, 'Tempo'))), x: 389 });
   await finger.lift();
   await expect(button(page, 'Faster')).toBeDisabled();
+  // Chromium would spend a tap that follows a flick on stopping a fling.
   await button(page, 'Slower').tap();
   await button(page, 'Close').tap();
   await expect(button(page, 'Tempo, 179 BPM')).toBeVisible();

@@ -1,5 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import Power from 'lucide-react-native/icons/power';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -30,12 +28,10 @@ export function MotionPanel() {
         />
         <Button label="Calibrate" disabled={!on} onPress={calibrate} style={[dockStyles.key, styles.fill]} />
         <Button
-          icon={locked ? Lock : LockOpen}
           label="Lock"
           lit={locked}
           disabled={!on}
           onPress={() => useMotion.setState({ locked: !locked })}
-          style={dockStyles.key}
         />
       </View>
       <View style={dockStyles.row}>

@@ -10,7 +10,7 @@ export function MotionPermission({ refused }: { refused: boolean }) {
     <View style={dockStyles.panel}>
       <Text variant="small" color={colors.muted} aria-live="polite">
         {refused
-          ? 'Motion was not allowed. Close the browser fully, open this page again and choose Allow. If it does not ask, allow motion in its site settings.'
+          ? 'Motion is blocked. Allow motion sensors in the browser’s site settings and reload. In Safari, quit and reopen it, then choose Allow.'
           : 'Tilt the device to bend the sound. The browser will ask whether this page may read its motion.'}
       </Text>
       <Button label="Allow motion" onPress={() => services().tilt.askPermission()} />

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.key,
     backgroundColor: colors.well,
   },
-  figure: { width: 120, height: 52, fontSize: 44, lineHeight: 52, textAlign: 'center' },
+  figure: { width: 120, height: 56, fontSize: 44, textAlign: 'center' },
 });

@@ -50,7 +50,7 @@ function BarPosition() {
   return (
     <View accessible role="timer" aria-label={`Bar ${spokenBar}`} style={styles.cell}>
       <Legend>Bar</Legend>
-      <LiveReadout text={text} style={[styles.figure, styles.position]} />
+      <LiveReadout text={text} style={styles.position} />
     </View>
   );
 }
@@ -114,8 +114,8 @@ const styles = StyleSheet.create({
   setting: { borderLeftWidth: 1, borderLeftColor: colors.line, outlineOffset: -2 },
   pressed: { backgroundColor: colors.key },
   legend: { fontSize: 11, lineHeight: 13 },
-  figure: { fontSize: 18, lineHeight: 22, textAlign: 'center' },
-  position: { width: TOUCH_TARGET + 4, height: 22 },
+  figure: { fontSize: 18, lineHeight: 22 },
+  position: { width: TOUCH_TARGET + 4, height: 22, fontSize: 18, textAlign: 'center' },
   meter: {
     position: 'absolute',
     left: 0,

@@ -16,6 +16,13 @@ function onOrientation(listener: (up: Vector | null) => void): () => void {
   return () => removeEventListener('deviceorientation', onEvent);
 }
 
+/** Chromium sends the same nulls for a blocked sensor as for none. Other browsers do not know this permission. */
+const whyNoReading = (): Promise<TiltAccess> =>
+  navigator.permissions.query({ name: 'accelerometer' as PermissionName }).then(
+    ({ state }) => (state === 'denied' ? 'refused' : 'absent'),
+    () => 'absent',
+  );
+
 /** Reads the DOM's events, since expo-sensors claims a sensor in every browser and then throws. */
 export function createTiltSensor(): TiltSensor {
   let report: (access: TiltAccess) => void = () => {};
@@ -25,10 +32,13 @@ export function createTiltSensor(): TiltSensor {
       const silence = setTimeout(() => {
         if (guard()?.requestPermission) report('needsPermission');
       }, FIRST_EVENT_MS);
+      let hasRead = false;
       const stop = onOrientation((up) => {
         clearTimeout(silence);
-        report(up ? 'ready' : 'absent');
-        if (up) stop();
+        if (!up) return void whyNoReading().then((access) => hasRead || report(access));
+        hasRead = true;
+        stop();
+        report('ready');
       });
     },
     askPermission() {
