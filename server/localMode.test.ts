@@ -78,7 +78,12 @@ describe('a server on one’s own machine', () => {
   it('caches hashed files for good, revalidates the rest, and sends Brotli where it was built', async () => {
     const loop = await request(server, '/pack/loops/0123456789abcdef.flac');
     expect(loop.headers.get('Cache-Control')).toContain('immutable');
-    const etag = (await request(server, '/pack/pack.json')).headers.get('ETag')!;
+    const index = await request(server, '/pack/pack.json');
+    expect([index.headers.get('Content-Encoding'), (await index.json()).artist]).toEqual([
+      'gzip',
+      'Test Artist',
+    ]);
+    const etag = index.headers.get('ETag')!;
     expect((await request(server, '/pack/pack.json', { headers: { 'If-None-Match': etag } })).status).toBe(
       304,
     );

@@ -1,8 +1,10 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
+import { compress } from 'hono/compress';
 import { etag } from 'hono/etag';
 import { secureHeaders } from 'hono/secure-headers';
 import { SERVER_PATH_PREFIXES } from '@/services/contract/paths';
+import { PACK_INDEX_FILE } from '@/services/pack/format';
 
 export interface AppFolders {
   webDir: string;
@@ -49,12 +51,12 @@ export function appFiles({ webDir, packDir }: AppFolders) {
 
   return new Hono()
     .use(appHeaders, caching)
+    .use(`/pack/${PACK_INDEX_FILE}`, compress({ threshold: 0 }))
     .use((c, next) => (HASHED_NAME.test(c.req.path) ? next() : etag()(c, next)))
     .get(
       '/pack/*',
       serveStatic({
         root: packDir,
-        precompressed: true,
         rewriteRequestPath: (path) => path.slice('/pack'.length),
       }),
       (c) => c.notFound(),
