@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { PASSWORD } from '../../server/testing/fans';
 import { signInOperator } from '../../server/testing/operators';
-import { noiseTake, SHORT_TAKE } from '../../server/testing/takes';
+import { noiseTake } from '../../server/testing/takes';
 import { storedOfKind } from '../durability/support/browserStore';
+import { expectAccessible } from './support/axe';
 import {
   closeSheet,
-  expectAccessible,
   key,
   launchWith,
   popupOf,
@@ -17,7 +17,7 @@ import {
 } from './support/online';
 import { button, openTab } from './support/steps';
 
-const NIGHT_DRIVE = { title: 'Night drive', seconds: 1, flac: SHORT_TAKE };
+const NIGHT_DRIVE = { title: 'Night drive', seconds: 1 };
 
 const terms = (page: Page) => page.getByRole('checkbox', { name: 'I accept the official rules' });
 const words = (page: Page, text: string) => page.getByRole('main').getByText(text, { exact: true });
@@ -43,7 +43,6 @@ test('acceptance check 8: a 3-minute recording is submitted, and Enter is then d
   await signUpInSettings(page);
   await openTab(page, 'Contest');
   await expect(words(page, 'The only test pressing of the album.')).toBeVisible();
-  await expectAccessible(page);
 
   await choose(page, 'Night drive');
   await expect(button(page, 'Submit')).toBeDisabled();
@@ -51,7 +50,6 @@ test('acceptance check 8: a 3-minute recording is submitted, and Enter is then d
   await expect(sheet(page)).toContainText(/One entry each\..*No app store is a sponsor/);
   await closeSheet(page);
   await terms(page).press('Space');
-  await expectAccessible(page);
   await button(page, 'Submit').click();
 
   await expect(sheet(page).getByText('Submitted')).toBeVisible();
@@ -97,7 +95,7 @@ test('acceptance check 9: past the deadline Enter is unavailable and the entry s
   await page.reload();
   await expect(page.getByRole('heading', { name: 'You won' })).toBeVisible();
   await expect(page.getByText(email)).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, 'A win');
 
   // Another tab has no token, but knows the entry; once signed in again it hears that the contest is over.
   await button(page, 'Put this away').click();

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { noiseTake, SHORT_TAKE } from '../../server/testing/takes';
+import { noiseTake } from '../../server/testing/takes';
 import { storedOfKind, storedTexts } from '../durability/support/browserStore';
+import { expectAccessible } from './support/axe';
 import {
   closeSheet,
   CREDIT,
-  expectAccessible,
   launchWith,
   sheet,
   shownLink,
@@ -16,7 +16,7 @@ import {
 } from './support/online';
 import { button } from './support/steps';
 
-const NIGHT_DRIVE = { title: 'Night drive', seconds: 1, flac: SHORT_TAKE };
+const NIGHT_DRIVE = { title: 'Night drive', seconds: 1 };
 
 const terms = (page: Page) => page.getByRole('checkbox', { name: 'I accept the hosting terms' });
 const statuses = async (page: Page) => (await storedOfKind(page, 'share')).map(({ status }) => status);
@@ -36,7 +36,7 @@ test('acceptance check 7: offline, Upload fails; Retry succeeds online, and a fr
   context,
   browser,
 }) => {
-  await launchWith(page, [{ title: 'Night drive', seconds: 5, flac: noiseTake(5) }]);
+  await launchWith(page, [{ title: 'Night drive', seconds: 5 }]);
   await signUpInSettings(page);
 
   await context.setOffline(true);
@@ -46,7 +46,7 @@ test('acceptance check 7: offline, Upload fails; Retry succeeds online, and a fr
   await expect(sheet(page)).toContainText(CREDIT);
   await terms(page).click();
   await button(page, 'Retry').click();
-  await expectAccessible(page);
+  await expectAccessible(page, 'A failed upload');
   await expect.poll(() => statuses(page)).toEqual(['failed']);
 
   await context.setOffline(false);
@@ -70,7 +70,7 @@ test('an upload can be cancelled, comes back failed after a crash, and goes on b
   page,
   site,
 }) => {
-  await launchWith(page, [{ title: 'Night drive', seconds: 20, flac: noiseTake(20) }]);
+  await launchWith(page, [{ title: 'Night drive', seconds: 20 }]);
   await signUpInSettings(page);
   const unthrottle = await throttle(page, 100_000);
   await button(page, 'Upload').click();
@@ -106,7 +106,7 @@ test('a link can be taken down after its recording is deleted', async ({ page, r
 
   await button(page, 'Settings').click();
   await button(page, 'Take down Night drive').waitFor();
-  await expectAccessible(page);
+  await expectAccessible(page, 'Listen links');
   await button(page, 'Take down Night drive').click();
   await button(page, 'Take link down').click();
   await expect(page.getByText(/^No links yet/)).toBeVisible();

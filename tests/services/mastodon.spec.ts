@@ -3,12 +3,12 @@ import { expect, type Page } from '@playwright/test';
 import { SHORT_TAKE } from '../../server/testing/takes';
 import { listen } from '../../src/services/online/testing/listen';
 import { startMastodonStandIn } from '../../src/services/online/testing/mastodonStandIn';
-import { sha256 } from '../../src/services/online/testing/standIn';
+import { sha256 } from '../../src/services/online/testing/sha256';
+import { expectAccessible } from '../browser/support/axe';
 import {
   authorize,
   closeSheet,
   CREDIT,
-  expectAccessible,
   finishSignIn,
   launchWith,
   popupOf,
@@ -45,7 +45,7 @@ test('signs in with PKCE after a refusal, and posts what was shown to whom was c
   await expect(button(page, 'Post')).toBeDisabled();
   await words(page).fill('Made on the train');
   await page.getByRole('radio', { name: 'Followers' }).click();
-  await expectAccessible(page);
+  await expectAccessible(page, 'A post');
   await closeSheet(page);
   await button(page, 'Share').click();
   await button(page, 'Post').click();

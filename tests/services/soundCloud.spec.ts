@@ -2,7 +2,7 @@
 import { expect } from '@playwright/test';
 import { SHORT_TAKE } from '../../server/testing/takes';
 import { startSoundCloudStandIn } from '../../src/services/online/testing/soundCloudStandIn';
-import { sha256 } from '../../src/services/online/testing/standIn';
+import { sha256 } from '../../src/services/online/testing/sha256';
 import {
   authorize,
   closeSheet,

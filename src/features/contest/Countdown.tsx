@@ -17,7 +17,7 @@ interface Props {
 
 export function Countdown({ verb, at, clockOffsetMs, inSight }: Props) {
   const waitS = useServerClock(clockOffsetMs, inSight, (nowMs) => Math.ceil((Date.parse(at) - nowMs) / 1000));
-  const wait = splitWait(waitS * 1000);
+  const wait = splitWait(waitS);
   return (
     <View style={styles.display}>
       <View

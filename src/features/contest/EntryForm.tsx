@@ -72,7 +72,7 @@ export function EntryForm({ contest, recording, entry, unreachable, onChangeReco
             icon={Send}
             failure={lastTry?.status === 'failed' ? lastTry.reason : unreachable}
             disabled={!accepted}
-            onPress={() => submitEntry(contest, recording)}
+            onPress={() => void submitEntry(contest, recording)}
           />
         </>
       )}

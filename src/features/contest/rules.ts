@@ -16,8 +16,8 @@ export function lengthRefusal(durationMs: number): string | null {
   return `This recording is ${length} long, and an entry can be ${formatDuration(MAX_ENTRY_MS)} at most.`;
 }
 
-export function splitWait(waitMs: number) {
-  const seconds = Math.max(0, Math.ceil(waitMs / 1000));
+export function splitWait(waitS: number) {
+  const seconds = Math.max(0, waitS);
   return {
     days: Math.floor(seconds / 86_400),
     hours: Math.floor(seconds / 3600) % 24,

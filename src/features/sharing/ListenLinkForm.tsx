@@ -71,7 +71,7 @@ export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion
         icon={Upload}
         failure={share?.error ?? null}
         disabled={!accepted}
-        onPress={send}
+        onPress={() => void send()}
       />
       {reading && (
         <Sheet title="Hosting terms" onClose={() => setReading(false)}>

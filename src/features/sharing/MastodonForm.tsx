@@ -101,7 +101,9 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
         icon={Send}
         failure={share?.error ?? offline}
         disabled={room < 0}
-        onPress={() => sendShare(recording, slot, { client: online.mastodon, options: { words, audience } })}
+        onPress={() =>
+          void sendShare(recording, slot, { client: online.mastodon, options: { words, audience } })
+        }
       />
     </>
   );

@@ -46,7 +46,7 @@ export function SoundCloudForm({
         icon={Upload}
         failure={share?.error ?? null}
         onPress={() =>
-          sendShare(recording, slot, {
+          void sendShare(recording, slot, {
             client: services().online.soundCloud,
             options: { audience },
             signIn: () => signInToSoundCloud(app),

@@ -2,7 +2,7 @@ import { expect, test, type TestContext } from 'vitest';
 import { Cancelled, Offline, RateLimited, SignInFailed, TooLarge } from '../failures';
 import { connectMastodon } from '../testing/connect';
 import { answering, replyLost, unreachable } from '../testing/faultyLine';
-import { sha256 } from '../testing/standIn';
+import { sha256 } from '../testing/sha256';
 import { CREDIT, never, newUpload } from '../testing/testDevice';
 
 const AUDIO = Uint8Array.from({ length: 5000 }, (_, index) => index);

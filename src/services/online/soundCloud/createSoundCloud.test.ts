@@ -4,7 +4,7 @@ import { Cancelled, Offline, SignInFailed, SignInNeeded } from '../failures';
 import { connectSoundCloud, type SoundCloudStandIn } from '../testing/connect';
 import { unreachable } from '../testing/faultyLine';
 import { startSoundCloudStandIn } from '../testing/soundCloudStandIn';
-import { sha256 } from '../testing/standIn';
+import { sha256 } from '../testing/sha256';
 import { CREDIT, never, newUpload } from '../testing/testDevice';
 import { createSoundCloud } from './createSoundCloud';
 

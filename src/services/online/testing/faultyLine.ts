@@ -2,7 +2,7 @@ import { request as forward, type IncomingMessage, type ServerResponse } from 'n
 import { setTimeout as sleep } from 'node:timers/promises';
 import { listen } from './listen';
 
-type Pass = (options?: { overMs?: number; loseReply?: boolean }) => Promise<void>;
+type Pass = (options?: { overMs?: number; onReply?: () => void }) => Promise<void>;
 export type Fault = (request: IncomingMessage, response: ServerResponse, pass: Pass) => unknown;
 
 /** The connection dies as soon as it is made. */
@@ -10,7 +10,8 @@ export const unreachable: Fault = (request) => request.socket.destroy();
 /** Nothing is read and nothing is answered. */
 export const silent: Fault = () => {};
 /** The service does the work, and its answer never arrives. */
-export const replyLost: Fault = (_request, _response, pass) => pass({ loseReply: true });
+export const replyLost: Fault = (request, _response, pass) =>
+  pass({ onReply: () => request.socket.destroy() });
 export const slow =
   (overMs: number): Fault =>
   (_request, _response, pass) =>
@@ -29,15 +30,12 @@ export async function faultyLine(serviceUrl: string) {
     const call = `${request.method} ${request.url}`;
     calls.push(call);
 
-    const pass: Pass = async ({ overMs = 0, loseReply = false } = {}) => {
+    const pass: Pass = async ({ overMs = 0, onReply } = {}) => {
       const { host, ...headers } = request.headers;
       const onward = forward(
         serviceUrl + request.url,
         { method: request.method, headers, agent: false },
-        (reply) =>
-          loseReply
-            ? request.socket.destroy()
-            : reply.pipe(response.writeHead(reply.statusCode!, reply.headers)),
+        (reply) => (onReply ? onReply() : reply.pipe(response.writeHead(reply.statusCode!, reply.headers))),
       ).on('error', () => request.socket.destroy());
       const startMs = Date.now();
       let bytes = 0;

@@ -1,12 +1,11 @@
 // What the two vendors' stand-ins share. They are written from the vendors' documents, and refuse whatever
 // those do not allow, so they show that the clients follow the documents and not that the vendors do.
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { getRequestListener } from '@hono/node-server';
 import { Hono, type Context } from 'hono';
 import { cors } from 'hono/cors';
 import { listen } from './listen';
-
-export const sha256 = (bytes: Uint8Array | string) => createHash('sha256').update(bytes).digest('base64url');
+import { sha256 } from './sha256';
 
 export const hashOf = async (file: Blob) => sha256(new Uint8Array(await file.arrayBuffer()));
 

@@ -5,7 +5,7 @@ import { sendFile } from '../http/sendFile.web';
 import type { SessionTools } from '../signIn/createSession';
 import type { UploadAttempt } from '../Uploader';
 import { goThroughSignIn } from './signInPages';
-import { sha256 } from './standIn';
+import { sha256 } from './sha256';
 
 export const CREDIT = 'A remix of music by Test Artist, made with Music Remix.';
 export const never = () => new AbortController().signal;
