@@ -104,6 +104,7 @@ export function fileSystemOn(disk: Disk) {
   }
 
   class Directory extends Entry {
+    info = () => ({ files: fs.readdirSync(this.path) });
     create({ intermediates = false, idempotent = false } = {}) {
       if (this.exists && idempotent) return;
       if (this.exists) throw new Error('The directory already exists.');

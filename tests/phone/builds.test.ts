@@ -31,8 +31,8 @@ const md5 = async (...path: string[]) =>
     .update(await readFile(resolve(project, ...path)))
     .digest('hex');
 
-// Without the test runner's NODE_ENV, which would make these test builds.
-const { NODE_ENV: _, ...env } = process.env;
+// The test runner's NODE_ENV would make these test builds.
+const env = { ...process.env, NODE_ENV: undefined };
 const run = (command: string, args: string[]) =>
   promisify(execFile)(command, args, {
     cwd: project,
