@@ -1,4 +1,4 @@
-import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { getSystemErrorMap } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
@@ -6,15 +6,28 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 const reasonOf = (error: NodeJS.ErrnoException) =>
   getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.message;
 
-export async function readJson(file: string): Promise<unknown> {
-  const bytes = await readFile(file).catch((cause) => {
+const MAX_REMIX_MB = 2;
+
+async function readText(file: string): Promise<string> {
+  const unreadable = (cause: Error) => {
     throw new Error(`${file} cannot be read: ${reasonOf(cause)}.`, { cause });
-  });
+  };
+  if ((await stat(file).catch(unreadable)).size > MAX_REMIX_MB * 1e6) {
+    throw new Error(`${file} is not a remix: it is over the limit of ${MAX_REMIX_MB} MB.`);
+  }
+  return legacyHookDecode(await readFile(file).catch(unreadable));
+}
+
+export async function readJson(file: string): Promise<unknown> {
+  const text = await readText(file);
   try {
-    return JSON.parse(legacyHookDecode(bytes));
+    return JSON.parse(text);
   } catch (cause) {
-    const reason = (cause as Error).message.replace(/[\p{C}\s]+/gu, ' ');
-    throw new Error(`${file} is not valid JSON: ${reason}`, { cause });
+    // The parser's message counts characters, and may quote any bytes of the file.
+    const reason = (cause as Error).message
+      .replace(/ in JSON at position (\d+).*/, (_, at) => ` on line ${text.slice(0, at).split('\n').length}`)
+      .replace(/[\p{C}\s]+/gu, ' ');
+    throw new Error(`${file} is not valid JSON: ${reason}.`, { cause });
   }
 }
 

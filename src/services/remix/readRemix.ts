@@ -9,6 +9,8 @@ import { laneSchema, REMIX_VERSION, remixSchema, type Remix } from './schema';
 
 type Fields = Record<string, unknown>;
 
+const quoted = (values: readonly unknown[]) => values.map((value) => JSON.stringify(value)).join(' or ');
+
 const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
@@ -27,7 +29,7 @@ function toStoredForm(document: Fields, catalogue: Catalogue, problems: string[]
   const toClip = ({ laneId: _, ...clip }: Fields, path: string) => {
     const entry = catalogue.entries.get(clip.loopId as string);
     if (!entry && typeof clip.loopId === 'string') {
-      problems.push(`${path}.loopId: the pack has no loop ${JSON.stringify(clip.loopId)}`);
+      problems.push(`${path}.loopId: the pack has no loop ${quoted([clip.loopId])}`);
     }
     return { loopBars: entry?.loop.bars ?? 1, ...clip };
   };
@@ -73,22 +75,29 @@ function indexProblems(laneIndexes: unknown[]): string[] {
   });
 }
 
-function describe(issue: z.core.$ZodIssue): string {
-  const path = z.core.toDotPath(issue.path);
-  if (issue.code === 'unrecognized_keys') {
-    return `${path || 'top level'}: has no field ${issue.keys.map((key) => JSON.stringify(key)).join(' or ')}`;
-  }
-  if (issue.input === undefined && issue.code !== 'custom') return `${path}: is missing`;
-  const rule =
-    issue.code === 'invalid_value'
-      ? `must be ${issue.values.map((value) => JSON.stringify(value)).join(' or ')}`
-      : issue.message;
-  const quotesValue = issue.code !== 'custom' && typeof issue.input !== 'object';
-  return `${path}: ${rule}${quotesValue ? `, not ${JSON.stringify(issue.input)}` : ''}`;
-}
+const KINDS: Record<string, string> = {
+  array: 'a list',
+  object: 'an object',
+  boolean: 'true or false',
+  string: 'text',
+};
 
-const expectedKind: z.core.$ZodErrorMap = (issue) =>
-  issue.code === 'invalid_type' ? `must be of type ${issue.expected}` : undefined;
+/** Words for the rules to which the schema gives none of its own. */
+const plainRule: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code === 'invalid_type') return `must be ${KINDS[issue.expected]}`;
+  if (issue.code === 'invalid_value') return `must be ${quoted(issue.values)}`;
+  if (issue.code === 'unrecognized_keys') return `has no field ${quoted(issue.keys)}`;
+  if (issue.code === 'invalid_format') return 'must be a time such as "2027-01-31T12:00:00Z"';
+  return issue.code === 'too_small' ? 'must not be empty' : undefined;
+};
+
+function describe({ path, code, input, message }: z.core.$ZodIssue): string {
+  const subject = z.core.toDotPath(path) || 'top level';
+  if (code === 'custom') return `${subject}: ${message}`;
+  if (input === undefined) return `${subject}: is missing`;
+  const isWorthQuoting = input === null || (input !== '' && typeof input !== 'object');
+  return `${subject}: ${message}${isWorthQuoting ? `, not ${quoted([input])}` : ''}`;
+}
 
 /** The remix that a written document describes. Throws one error that lists every problem, a line each. */
 export function readRemix(document: unknown, catalogue: Catalogue): Remix {
@@ -96,7 +105,7 @@ export function readRemix(document: unknown, catalogue: Catalogue): Remix {
     throw new Error(`it must be an object such as { "version": ${REMIX_VERSION}, "lanes": [] }`);
   const problems: string[] = [];
   const { stored, laneIndexes } = toStoredForm(document, catalogue, problems);
-  const parsed = remixSchema.safeParse(stored, { reportInput: true, error: expectedKind });
+  const parsed = remixSchema.safeParse(stored, { reportInput: true, error: plainRule });
   problems.push(...(parsed.error?.issues.map(describe) ?? []), ...indexProblems(laneIndexes));
 
   // The lanes are checked on their own, so that a fault elsewhere does not hide theirs.

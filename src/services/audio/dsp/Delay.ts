@@ -93,6 +93,7 @@ export class Delay {
     let send = this.send.from;
     let feedback = this.feedback.from;
     let wet = this.wet.from;
+    const mask = RING_MASK;
     let read = echoFrame & RING_MASK;
     let write = frame & RING_MASK;
     for (let i = 0; i < BLOCK_FRAMES; i++) {
@@ -108,7 +109,7 @@ export class Delay {
       feedback += feedbackStep;
       wet += wetStep;
       write += 1;
-      read = read === RING_MASK ? 0 : read + 1;
+      read = (read + 1) & mask;
     }
   }
 }

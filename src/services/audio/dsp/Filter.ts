@@ -74,27 +74,33 @@ export class Filter {
     this.logHz += (this.targetLogHz - this.logHz) * GLIDE;
     this.damping += (this.targetDamping - this.damping) * GLIDE;
     const gain = Math.tan((Math.PI * Math.exp(this.logHz)) / SAMPLE_RATE);
-    const feedback = this.damping + gain;
-    const scale = 1 / (1 + gain * feedback);
-    const passesHigh = this.passes === 'high';
+    const { damping } = this;
+    // The two integrators feed each other with no delay. These solve that loop.
+    const a1 = 1 / (1 + gain * (gain + damping));
+    const a2 = gain * a1;
+    const a3 = gain * a2;
+    const passesLow = this.passes === 'low';
 
     let { bandLeft, bandRight, lowLeft, lowRight } = this;
-    for (let i = from, to = from + STRIDE_FRAMES; i < to; i++) {
-      // Each integrator gives its state plus half a step, and keeps its state plus a whole one.
-      let high = (left[i] - feedback * bandLeft - lowLeft) * scale;
-      let band = bandLeft + gain * high;
-      let low = lowLeft + gain * band;
+    let i = from;
+    const to = from + STRIDE_FRAMES;
+    do {
+      let input = left[i];
+      let drive = input - lowLeft;
+      let band = a1 * bandLeft + a2 * drive;
+      let low = lowLeft + a2 * bandLeft + a3 * drive;
       bandLeft = band + band - bandLeft;
       lowLeft = low + low - lowLeft;
-      left[i] = passesHigh ? high : low;
+      left[i] = passesLow ? low : input - damping * band - low;
 
-      high = (right[i] - feedback * bandRight - lowRight) * scale;
-      band = bandRight + gain * high;
-      low = lowRight + gain * band;
+      input = right[i];
+      drive = input - lowRight;
+      band = a1 * bandRight + a2 * drive;
+      low = lowRight + a2 * bandRight + a3 * drive;
       bandRight = band + band - bandRight;
       lowRight = low + low - lowRight;
-      right[i] = passesHigh ? high : low;
-    }
+      right[i] = passesLow ? low : input - damping * band - low;
+    } while (++i < to);
     this.bandLeft = bandLeft;
     this.bandRight = bandRight;
     this.lowLeft = lowLeft;

@@ -16,15 +16,15 @@ const RELEASED = 1e-4;
 /** Truncating a positive number rounds it, in a fraction of the time that Math.round takes on Hermes. */
 const ROUNDING_OFFSET = FULL_SCALE + 0.5;
 
-function peakOf(samples: Float64Array): number {
-  let high = 0;
-  let low = 0;
-  for (let i = 0; i < BLOCK_FRAMES; i++) {
-    const sample = samples[i];
-    if (sample > high) high = sample;
-    else if (sample < low) low = sample;
+function peakOf({ left, right }: Stereo): number {
+  let highestSquare = 0;
+  for (let i = 0; i < BLOCK_FRAMES; i += 1) {
+    const leftSample = left[i];
+    const rightSample = right[i];
+    if (leftSample * leftSample > highestSquare) highestSquare = leftSample * leftSample;
+    if (rightSample * rightSample > highestSquare) highestSquare = rightSample * rightSample;
   }
-  return Math.max(high, -low);
+  return Math.sqrt(highestSquare);
 }
 
 /**
@@ -32,8 +32,8 @@ function peakOf(samples: Float64Array): number {
  * block, between two values that are both low enough for that block's peak, so nothing can overshoot.
  */
 export class Limiter {
-  /** The peak of the latest block, before limiting. */
-  inputPeak = 0;
+  /** The input's peak over the time that the gain is held. */
+  recentPeak = 0;
   private readonly waiting = createStereo();
   private readonly recentPeaks = new Float64Array(HOLD_BLOCKS);
   private newest = 0;
@@ -47,9 +47,8 @@ export class Limiter {
 
   /** Takes `block` in, and writes the block before it to `output`, where full scale is 1. */
   process(block: Stereo, output: Stereo<Float32Array>): void {
-    this.inputPeak = Math.max(peakOf(block.left), peakOf(block.right));
-    const loudest = this.loudestRecentPeak();
-    const allowed = loudest > CEILING ? CEILING / loudest : 1;
+    this.hold(peakOf(block));
+    const allowed = this.recentPeak > CEILING ? CEILING / this.recentPeak : 1;
     const room = allowed - this.gain;
     const nextGain = room < RELEASED ? allowed : this.gain + room * RELEASE;
 
@@ -64,12 +63,12 @@ export class Limiter {
     copy(block, this.waiting);
   }
 
-  private loudestRecentPeak(): number {
+  private hold(peak: number): void {
     const { recentPeaks } = this;
     this.newest = (this.newest + 1) % HOLD_BLOCKS;
-    recentPeaks[this.newest] = this.inputPeak;
+    recentPeaks[this.newest] = peak;
     let loudest = 0;
     for (let i = 0; i < HOLD_BLOCKS; i++) if (recentPeaks[i] > loudest) loudest = recentPeaks[i];
-    return loudest;
+    this.recentPeak = loudest;
   }
 }

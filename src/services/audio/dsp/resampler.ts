@@ -1,7 +1,7 @@
 // Shifts pitch by reading a loop faster or slower, through an 8-tap windowed sinc. Cubic interpolation costs half
 // as much, but leaves false tones that are plain to hear on bright sound.
 import type { Stereo } from './block';
-import type { Strand } from './strand';
+import type { Strand } from './Strand';
 
 const TAPS = 8;
 /** Kernels are kept for this many positions between two frames. */
@@ -37,7 +37,6 @@ function kernelFor(fraction: number) {
 
 const KERNELS = Array.from({ length: PHASES }, (_, phase) => kernelFor((phase + 0.5) / PHASES));
 
-/** Adds a strand of any rate and position. It wraps around the loop's ends. */
 export function addResampledStrand(loop: Stereo<Int16Array>, strand: Strand, buffer: Stereo): void {
   const { left: loopLeft, right: loopRight } = loop;
   const { left, right } = buffer;
@@ -51,20 +50,27 @@ export function addResampledStrand(loop: Stereo<Int16Array>, strand: Strand, buf
   let l0 = 0, l1 = 0, l2 = 0, l3 = 0, l4 = 0, l5 = 0, l6 = 0, l7 = 0;
   // prettier-ignore
   let r0 = 0, r1 = 0, r2 = 0, r3 = 0, r4 = 0, r5 = 0, r6 = 0, r7 = 0;
-  // Starting a whole window behind makes the first pass fill it.
-  let phase = (strand.position - wholePosition + TAPS) * PHASES;
-  let read = (wholePosition - (TAPS / 2 - 1) + loopFrames) % loopFrames;
+  // Starting a window behind fills it before the first frame is made.
+  let phase = (strand.position - wholePosition + TAPS - 1) * PHASES;
+  let read = ((wholePosition | 0) - (TAPS / 2 - 1) + loopFrames) % loopFrames;
+  let { from: i, gain } = strand;
 
-  for (let i = strand.from, gain = strand.gain; i < to; i += 1, gain += gainStep, phase += phaseStep) {
-    // prettier-ignore
-    for (; phase >= PHASES; phase -= PHASES) {
-      l0 = l1; l1 = l2; l2 = l3; l3 = l4; l4 = l5; l5 = l6; l6 = l7; l7 = loopLeft[read];
-      r0 = r1; r1 = r2; r2 = r3; r3 = r4; r4 = r5; r5 = r6; r6 = r7; r7 = loopRight[read];
-      read += 1;
-      if (read === loopFrames) read = 0;
+  // Each turn takes in one frame of the loop, and makes every frame that falls in the middle of the window.
+  do {
+    l7 = loopLeft[read];
+    r7 = loopRight[read];
+    for (; phase < PHASES && i < to; i += 1, gain += gainStep, phase += phaseStep) {
+      const { k0, k1, k2, k3, k4, k5, k6, k7 } = kernels[phase | 0];
+      left[i] += gain * (k0 * l0 + k1 * l1 + k2 * l2 + k3 * l3 + k4 * l4 + k5 * l5 + k6 * l6 + k7 * l7);
+      right[i] += gain * (k0 * r0 + k1 * r1 + k2 * r2 + k3 * r3 + k4 * r4 + k5 * r5 + k6 * r6 + k7 * r7);
     }
-    const { k0, k1, k2, k3, k4, k5, k6, k7 } = kernels[phase | 0];
-    left[i] += gain * (k0 * l0 + k1 * l1 + k2 * l2 + k3 * l3 + k4 * l4 + k5 * l5 + k6 * l6 + k7 * l7);
-    right[i] += gain * (k0 * r0 + k1 * r1 + k2 * r2 + k3 * r3 + k4 * r4 + k5 * r5 + k6 * r6 + k7 * r7);
-  }
+    phase -= PHASES;
+    read += 1;
+    if (read === loopFrames) read = 0;
+    // prettier-ignore
+    {
+      l0 = l1; l1 = l2; l2 = l3; l3 = l4; l4 = l5; l5 = l6; l6 = l7;
+      r0 = r1; r1 = r2; r2 = r3; r3 = r4; r4 = r5; r5 = r6; r6 = r7;
+    }
+  } while (i < to);
 }

@@ -1,4 +1,5 @@
-import { BLOCK_FRAMES, clamp, FADE_FRAMES, FULL_SCALE, type Stereo } from '../dsp/block';
+import { BLOCK_FRAMES, clamp, FADE_FRAMES, FULL_SCALE } from '../dsp/block';
+import type { Mixer } from '../dsp/Mixer';
 import { Ramp } from '../dsp/Ramp';
 import type { StretchPlan, StretchSource } from '../stretch/plan';
 import { Voice, type Span } from '../stretch/Voice';
@@ -13,7 +14,12 @@ export type Occasion = 'start' | 'boundary' | 'change';
 
 /** A seam whose last samples are under this, about -54 dB, is a cut in silence and needs no fade. */
 const QUIET_SEAM = 64;
-const METER_STRIDE_FRAMES = 37;
+/** A drum hit hides the step of an unfaded entry. A note may begin too softly for that. */
+const SHORTEST_PITCHED_ENTRY_FRAMES = 96;
+
+/** Meters are read this often, from about a dozen samples. */
+export const METER_FRAMES = 4 * BLOCK_FRAMES;
+const METER_STRIDE_FRAMES = 43;
 
 const coincide = (frame: number, other: number) => Math.abs(frame - other) < 1e-3;
 
@@ -56,8 +62,10 @@ export class Lane {
     if (unbroken) return;
 
     this.enteredFrame = frame;
+    // The fade is over by the time that a hit comes.
+    const shortest = loop.percussive ? 0 : SHORTEST_PITCHED_ENTRY_FRAMES;
     const asCut = atPassStart && (occasion === 'start' || hasQuietSeam(loop));
-    this.entryFrames = asCut ? 0 : Math.min(FADE_FRAMES, voice.framesToHit(frame));
+    this.entryFrames = asCut ? 0 : clamp(voice.framesToHit(frame), shortest, FADE_FRAMES);
   }
 
   release(frame: number, occasion: Occasion): void {
@@ -72,11 +80,11 @@ export class Lane {
   }
 
   /** Adds frames `from` up to `to` of the block that begins on `frame`. */
-  addTo(block: Stereo, frame: number, from: number, to: number): void {
+  addTo(mixer: Mixer, frame: number, from: number, to: number): void {
     if (!this.voice.loop || this.gain.restsAt(0)) return;
     const entered = clamp(this.enteredFrame + this.entryFrames - frame, from, to);
-    if (from < entered) this.addSpan(block, frame, from, entered);
-    if (entered < to) this.addSpan(block, frame, entered, to);
+    if (from < entered) this.addSpan(mixer, frame, from, entered);
+    if (entered < to) this.addSpan(mixer, frame, entered, to);
   }
 
   /** A glance at the loop where it is playing, from 0 to 1. A meter needs no more, and every sample would cost too much. */
@@ -85,7 +93,7 @@ export class Lane {
     if (!loop) return 0;
     const { left, right } = loop;
     const from = Math.floor(this.voice.progressAt(frame) * left.length);
-    const to = Math.min(left.length, from + BLOCK_FRAMES);
+    const to = Math.min(left.length, from + METER_FRAMES);
     let peak = 0;
     for (let i = from; i < to; i += METER_STRIDE_FRAMES) {
       const sum = left[i] + right[i];
@@ -100,7 +108,7 @@ export class Lane {
     return age < this.entryFrames ? age / this.entryFrames : 1;
   }
 
-  private addSpan(block: Stereo, frame: number, from: number, to: number): void {
+  private addSpan(mixer: Mixer, frame: number, from: number, to: number): void {
     const { span, gain } = this;
     const step = gain.stepPerFrame();
     span.frame = frame;
@@ -108,6 +116,6 @@ export class Lane {
     span.to = to;
     span.fromGain = (gain.from + from * step) * this.entryGainAt(frame + from);
     span.toGain = (gain.from + to * step) * this.entryGainAt(frame + to);
-    this.voice.addTo(block, span);
+    this.voice.addTo(mixer, span);
   }
 }

@@ -1,5 +1,6 @@
-import { BLOCK_FRAMES, clamp, createStereo, FULL_SCALE, silence, type Stereo } from '../dsp/block';
+import { BLOCK_FRAMES, clamp, FULL_SCALE, type Stereo } from '../dsp/block';
 import { CEILING, LOOK_AHEAD_FRAMES } from '../dsp/Limiter';
+import { Mixer } from '../dsp/Mixer';
 import { Ramp } from '../dsp/Ramp';
 import { BarGrid } from '../time/BarGrid';
 import { barsToFrames } from '../time/musicalTime';
@@ -21,7 +22,7 @@ export class Preview {
   private readonly tails = new Tails();
   private readonly lane = new Lane(this.tails);
   private readonly songGain = new Ramp();
-  private readonly block = createStereo();
+  private readonly mixer = new Mixer();
 
   constructor(private readonly library: Library) {
     this.songGain.jumpTo(1);
@@ -54,7 +55,7 @@ export class Preview {
   /** `songGrid` is null unless the song is being heard. */
   joinInto(output: Stereo<Float32Array>, blockFrame: number, songGrid: BarGrid | null): void {
     if (!this.isActive()) return;
-    const { lane, block, songGain } = this;
+    const { lane, mixer, songGain } = this;
     // The song reaches the output late, through the limiter.
     const frame = blockFrame - LOOK_AHEAD_FRAMES;
     lane.gain.moveTo(songGrid ? PREVIEW_SHARE : 1);
@@ -66,8 +67,9 @@ export class Preview {
     const loop = this.loopId === null ? null : this.library.loop(this.loopId);
     if (loop && songGrid) this.cueInTime(loop, frame, songGrid);
     else if (loop) this.cueAlone(loop, frame);
-    silence(block);
-    lane.addTo(block, frame, 0, BLOCK_FRAMES);
+    mixer.begin();
+    lane.addTo(mixer, frame, 0, BLOCK_FRAMES);
+    const block = mixer.finish();
     this.tails.mixInto(block);
 
     const { left, right } = output;

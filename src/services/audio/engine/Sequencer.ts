@@ -1,5 +1,6 @@
 import { LANE_COUNT } from '@/config/limits';
 import { BLOCK_FRAMES, clamp, type Stereo } from '../dsp/block';
+import { Mixer } from '../dsp/Mixer';
 import { BarGrid } from '../time/BarGrid';
 import { Lane, type Occasion } from './Lane';
 import type { Library } from './Library';
@@ -10,6 +11,7 @@ import { Tails } from './Tails';
 /** Walks the score bar by bar, and mixes the lanes. */
 export class Sequencer {
   readonly grid = new BarGrid();
+  private readonly mixer = new Mixer();
   private readonly tails = new Tails();
   readonly lanes = Array.from({ length: LANE_COUNT }, () => new Lane(this.tails));
   score = EMPTY_SCORE;
@@ -81,22 +83,26 @@ export class Sequencer {
     return this.running ? clamp(this.grid.barAt(frame), this.bar, this.bar + 1 - 1e-9) : this.bar;
   }
 
-  addTo(block: Stereo, frame: number): void {
+  /** The mix of the block that begins on `frame`. It is good until the next call. */
+  render(frame: number): Stereo {
+    this.mixer.begin();
     if (this.running) {
       if (this.needsCue) this.cueLanes(frame, 'change', false);
       for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].gain.advance();
       const barLine = Math.max(0, Math.round(this.grid.frameOf(this.bar + 1)) - frame);
-      this.addLanes(block, frame, 0, Math.min(barLine, BLOCK_FRAMES));
+      this.addLanes(frame, 0, Math.min(barLine, BLOCK_FRAMES));
       if (barLine < BLOCK_FRAMES) {
         this.crossBarLine(frame + barLine);
-        this.addLanes(block, frame, barLine, BLOCK_FRAMES);
+        this.addLanes(frame, barLine, BLOCK_FRAMES);
       }
     }
+    const block = this.mixer.finish();
     this.tails.mixInto(block);
+    return block;
   }
 
-  private addLanes(block: Stereo, frame: number, from: number, to: number): void {
-    for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].addTo(block, frame, from, to);
+  private addLanes(frame: number, from: number, to: number): void {
+    for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].addTo(this.mixer, frame, from, to);
   }
 
   private crossBarLine(frame: number): void {

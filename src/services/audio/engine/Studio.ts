@@ -1,6 +1,7 @@
 import { LANE_COUNT } from '@/config/limits';
 import { BLOCK_FRAMES, FULL_SCALE, type Stereo } from '../dsp/block';
 import { CEILING } from '../dsp/Limiter';
+import { METER_FRAMES } from './Lane';
 import { Library } from './Library';
 import { Preview } from './Preview';
 import { Status, type Command, type EngineEvent, type EngineMemory, type SpliceMessage } from './protocol';
@@ -8,8 +9,8 @@ import { Recorder } from './Recorder';
 import { Sequencer } from './Sequencer';
 import { Transport } from './Transport';
 
-/** What is left of a meter's level after a block: it halves in 60 ms. */
-const METER_FALL = 0.97;
+/** What is left of a meter's level at the next reading: it halves in 60 ms. */
+const METER_FALL = 0.88;
 const IDLE: EngineEvent = { type: 'idle' };
 
 /** The whole engine, one block at a time: it routes each message to its part, and reports on them all. */
@@ -123,7 +124,8 @@ export class Studio {
   private writeMeters(): void {
     const { status, transport } = this;
     if (!transport.isSounding()) return void status.fill(0, Status.masterLevel);
-    const master = Math.min(transport.limiter.inputPeak, CEILING) / FULL_SCALE;
+    if (this.frame % METER_FRAMES !== 0) return;
+    const master = Math.min(transport.limiter.recentPeak, CEILING) / FULL_SCALE;
     status[Status.masterLevel] = Math.max(master, status[Status.masterLevel] * METER_FALL);
     for (let lane = 0, slot = Status.firstLaneLevel; lane < LANE_COUNT; lane++, slot++) {
       status[slot] = Math.max(this.sequencer.lanes[lane].levelAt(this.frame), status[slot] * METER_FALL);

@@ -34,7 +34,6 @@ export class Transport {
   /** Frames spent preparing, or in silence while ringing. */
   private waitedFrames = 0;
   private readonly fade = new Ramp();
-  private readonly mix = createStereo();
 
   constructor(
     private readonly sequencer: Sequencer,
@@ -87,10 +86,9 @@ export class Transport {
     if (this.phase === 'preparing') this.startWhenReady(frame);
     if (!this.isSounding()) return silence(output);
 
-    const { mix, fade, sequencer, recorder, effects } = this;
+    const { fade, sequencer, recorder, effects } = this;
     if (recorder.recording && recorder.heardFrames >= LAST_TAKE_FADE_FRAME) this.stop();
-    silence(mix);
-    sequencer.addTo(mix, frame);
+    const mix = sequencer.render(frame);
     // A held Looper would otherwise outlast the song for ever.
     if (!sequencer.running) effects.looper.interrupt();
     effects.process(mix, frame, sequencer.grid);
@@ -126,8 +124,8 @@ export class Transport {
 
   private ringOut(): void {
     this.phase = 'ringing';
-    this.waitedFrames = this.limiter.inputPeak < SILENT_PEAK ? this.waitedFrames + BLOCK_FRAMES : 0;
-    if (this.waitedFrames > this.effects.delay.gapFrames() + FADE_FRAMES) this.stop();
+    this.waitedFrames = this.limiter.recentPeak < SILENT_PEAK ? this.waitedFrames + BLOCK_FRAMES : 0;
+    if (this.waitedFrames > this.effects.delay.gapFrames()) this.stop();
   }
 
   private finish(): void {

@@ -14,9 +14,14 @@ export interface OfflineHost extends Pick<Engine, 'render'> {
   send(command: Command): void;
 }
 
+export const createMemory = (): EngineMemory => ({
+  status: new Float64Array(STATUS_LENGTH),
+  takeRing: new Int16Array(TAKE_RING_FRAMES * 2),
+});
+
 /** An engine and its planner on one thread. With no clock to keep up with, every plan is made before it is needed. */
 export function createOfflineHost(emit: (event: EngineEvent) => void): OfflineHost {
-  const memory = { status: new Float64Array(STATUS_LENGTH), takeRing: new Int16Array(TAKE_RING_FRAMES * 2) };
+  const memory = createMemory();
   const engine = createEngine(memory, emit);
   const planner = createPlanner(memory.status, (message) => engine.send(message));
   return {

@@ -1,6 +1,5 @@
-import type { Stereo } from '../dsp/block';
-import { addResampledStrand } from '../dsp/resampler';
-import { addStrand, type Strand } from '../dsp/strand';
+import type { Mixer } from '../dsp/Mixer';
+import type { Strand } from '../dsp/Strand';
 import type { StretchPlan, StretchSource } from './plan';
 
 /** A resampled pass can begin between frames, which keeps high notes in phase from one pass to the next. */
@@ -73,7 +72,7 @@ export class Voice {
     return Math.max(0, Math.floor(nearest - ATTACK_FRAMES));
   }
 
-  addTo(buffer: Stereo, span: Span): void {
+  addTo(mixer: Mixer, span: Span): void {
     const { plan, strand } = this;
     if (!plan) return;
     const { starts } = plan;
@@ -88,21 +87,21 @@ export class Voice {
       const fading = age < fadeFrames;
       const grainEnd = grain + 1 < starts.length ? starts[grain + 1] : Infinity;
       const corner = fading ? starts[grain] + (age < fadeFrames / 2 ? fadeFrames / 2 : fadeFrames) : grainEnd;
-      const frames = Math.min(span.to - strand.from, Math.ceil(Math.min(corner, this.passFrames) - time));
+      const frames = Math.min(span.to - strand.from, Math.ceil(Math.min(corner, this.passFrames) - time)) | 0;
       strand.to = strand.from + frames;
 
       const first = span.fromGain + (strand.from - span.from) * gainStep;
       const last = first + (frames - 1) * gainStep;
       if (!fading) {
-        this.addGrain(buffer, grain, time, first, last);
+        this.addGrain(mixer, grain, time, first, last);
         continue;
       }
       const midGain = plan.midGains[grain];
       const from = age / fadeFrames;
       const to = (age + frames - 1) / fadeFrames;
-      this.addGrain(buffer, grain, time, first * risingGain(from, midGain), last * risingGain(to, midGain));
+      this.addGrain(mixer, grain, time, first * risingGain(from, midGain), last * risingGain(to, midGain));
       this.addGrain(
-        buffer,
+        mixer,
         grain - 1,
         time,
         first * risingGain(1 - from, midGain),
@@ -116,7 +115,7 @@ export class Voice {
     return time - Math.floor(time / this.passFrames) * this.passFrames;
   }
 
-  private addGrain(buffer: Stereo, grain: number, time: number, firstGain: number, lastGain: number): void {
+  private addGrain(mixer: Mixer, grain: number, time: number, firstGain: number, lastGain: number): void {
     const { loop, plan, strand } = this;
     if (!loop || !plan) return;
     const { rate, offsets } = plan;
@@ -125,7 +124,6 @@ export class Voice {
     strand.rate = rate;
     strand.gain = firstGain;
     strand.gainStep = (lastGain - firstGain) / Math.max(1, strand.to - strand.from - 1);
-    if (rate === 1) addStrand(loop, strand, buffer);
-    else addResampledStrand(loop, strand, buffer);
+    mixer.add(loop, strand);
   }
 }

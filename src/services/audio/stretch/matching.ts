@@ -9,7 +9,7 @@ export interface FrameRange {
 }
 
 /** The coarse search looks at one mean value for this many frames, which leaves the bass and low mids. */
-const COARSE_FRAMES = 16;
+export const COARSE_FRAMES = 16;
 const COARSE_STRIDE = 4;
 
 /** Full-rate comparisons look at these places in their window. They are uneven, so no pitch can hide between them. */
@@ -90,14 +90,10 @@ export function bestMatch(
   { lowest, highest }: FrameRange,
   windowFrames: number,
 ): number {
-  const near = coarseMatch(loop, frame, { lowest, highest }, windowFrames);
-  const from = Math.max(lowest, Math.min(near + COARSE_FRAMES / 2, highest) - COARSE_FRAMES);
-  return fineMatch(
-    loop,
-    frame,
-    { lowest: from, highest: Math.min(highest, from + COARSE_FRAMES) },
-    windowFrames,
-  );
+  // The coarse search keeps clear of the range's ends, to leave the fine search room on both sides.
+  const margin = Math.min(COARSE_FRAMES, (highest - lowest) >> 1);
+  const near = coarseMatch(loop, frame, { lowest: lowest + margin, highest: highest - margin }, windowFrames);
+  return fineMatch(loop, frame, { lowest: near - margin, highest: near + margin }, windowFrames);
 }
 
 /** The correlation of two windows, from -1 to 1. Two silences are alike. */

@@ -1,15 +1,17 @@
 import { barsToFrames } from '../time/musicalTime';
-import { bestMatch, likeness, phaseCorrection } from './matching';
+import { bestMatch, COARSE_FRAMES, likeness, phaseCorrection } from './matching';
 import { FIRST_GRAIN, planOf, type Splice, type StretchPlan, type StretchSource } from './plan';
 import { opensWithHit, segmentsOf } from './segments';
 import { grainsFor, spliceInto, spliceSegment } from './spliceSegment';
 
-/** Half a cycle at 60 Hz. */
-const MAX_SLIP_FRAMES = 400;
-/** 3.5 cents. */
-const MAX_DETUNING = 0.002;
+/** Half a cycle at 40 Hz. */
+const MAX_SLIP_FRAMES = 600;
+/** 4 cents. */
+const MAX_DETUNING = 0.0023;
 const MAX_SLIP_PER_SPLICE_FRAMES = 2;
+/** The likeness that ends the search, and the least that is worth a slip. */
 const IN_PHASE = 0.95;
+const WORTHWHILE = 0.7;
 
 /** How far the grain before the last should move, by at most `reach`, to be in phase with the last. */
 function slipToSeam(loop: StretchSource, splices: Splice[], rate: number, reach: number): number {
@@ -25,8 +27,10 @@ function slipToSeam(loop: StretchSource, splices: Splice[], rate: number, reach:
   for (const share of [1 / 16, 1 / 4, 1]) {
     const frames = Math.ceil(reach * share);
     match = bestMatch(loop, wanted, { lowest: centre - frames, highest: centre + frames }, window);
-    if (Math.abs(match - centre) < frames && likeness(loop, wanted, match, window) > IN_PHASE) break;
+    const atEdge = Math.abs(match - centre) >= frames - COARSE_FRAMES;
+    if (!atEdge && likeness(loop, wanted, match, window) > IN_PHASE) break;
   }
+  if (likeness(loop, wanted, match, window) < WORTHWHILE) return 0;
   if (rate === 1) return match - centre;
   return match + phaseCorrection(loop, wanted, match, window) - wanted - gap;
 }
