@@ -60,3 +60,4 @@ export const TOUCH_TARGET = 44;
 /** From this width, pages use a second column. */
 export const WIDE_WINDOW = 840;
 export const READING_WIDTH = 720;
+export const TWO_COLUMN_WIDTH = 1100;

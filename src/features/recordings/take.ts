@@ -19,6 +19,8 @@ const SPACE_CHECK_MS = 1000;
 const NO_SPACE_MESSAGE = `Recording needs ${MIN_FREE_BYTES / 1e6} MB of free storage. Delete some recordings or other files, then try again.`;
 
 const END_MESSAGES: Record<TakeEnd, string | null> = {
+  memory:
+    'Memory is low, so recording stopped. Everything up to then is here. Remove some loops before the next take.',
   asked: null,
   longest: `A take lasts ${MAX_TAKE_MS / 60_000} minutes at most, so recording stopped. All of it is here.`,
   interrupted: 'The sound was interrupted, so recording stopped. Everything up to then is here.',

@@ -2,7 +2,7 @@ import type { Loop } from '../../pack/format';
 import type { EffectParams, Score } from '../engine/protocol';
 
 /** Why a take ended. */
-export type TakeEnd = 'asked' | 'longest' | 'interrupted' | 'storage';
+export type TakeEnd = 'asked' | 'longest' | 'interrupted' | 'memory' | 'storage';
 
 export interface SessionState {
   /** `starting` lasts while the device opens and loops are decoded. */

@@ -141,7 +141,7 @@ class Session implements AudioSession {
 
   freeMemory(): void {
     this.sparingMemory = true;
-    this.halt();
+    this.halt('memory');
     void this.holdLoops();
   }
 
@@ -166,7 +166,7 @@ class Session implements AudioSession {
         return this.restIfSilent();
       case 'interrupted':
         if (!this.wantsSound()) return;
-        this.halt();
+        this.halt('interrupted');
         void this.output.suspend();
         return this.emit({ type: 'interrupted' });
       case 'restarted':
@@ -226,15 +226,15 @@ class Session implements AudioSession {
     this.update({ transport: 'playing' });
   }
 
-  private halt(): void {
+  private halt(cause: TakeEnd): void {
     this.stop();
     this.stopPreview();
-    this.take?.cutOff('interrupted');
+    this.take?.cutOff(cause);
   }
 
   /** Tells a new engine everything, and carries on from where the last one was. */
   private restore(): void {
-    if (this.take) this.halt();
+    if (this.take) this.halt('interrupted');
     const wasPlaying = this.state.transport === 'playing';
     const bar = this.status[Status.bar];
     this.unansweredStarts = 0;
