@@ -40,7 +40,7 @@ export function EffectPanel({ type }: { type: EffectType }) {
         ))}
         {type === 'looper' && (
           <Text variant="small" color={colors.muted} maxFontSizeMultiplier={1.15} style={styles.fill}>
-            Repeats a slice while you hold. The song runs on.
+            {'Hold to repeat a slice.\nThe song stays in time.'}
           </Text>
         )}
       </View>

@@ -32,6 +32,7 @@ export function MotionPanel() {
           lit={locked}
           disabled={!on}
           onPress={() => useMotion.setState({ locked: !locked })}
+          style={[dockStyles.key, styles.lock]}
         />
       </View>
       <View style={dockStyles.row}>
@@ -51,5 +52,6 @@ export function MotionPanel() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, paddingHorizontal: 0 },
+  lock: { minWidth: 60 },
   slider: { marginHorizontal: space.sm },
 });
