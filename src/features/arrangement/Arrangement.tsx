@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Grid } from './grid/Grid';
@@ -5,7 +6,7 @@ import { AddLoopsSheet } from './sheets/AddLoopsSheet';
 import { ClipSheet } from './sheets/ClipSheet';
 import { MixerSheet } from './sheets/MixerSheet';
 import { RenameRemixSheet } from './sheets/RenameRemixSheet';
-import { useRemix, useStudio, type SheetName } from './studio';
+import { closeSheet, useRemix, useStudio, type SheetName } from './studio';
 import { StudioHeader } from './StudioHeader';
 import { useShortcuts } from './useShortcuts';
 
@@ -16,7 +17,11 @@ const SHEETS: Record<SheetName, ReactNode> = {
   rename: <RenameRemixSheet />,
 };
 
+/** A take that ends by itself opens Review, which a sheet left open would cover. */
+const closeOnLeaving = () => closeSheet;
+
 function OpenSheet() {
+  useFocusEffect(closeOnLeaving);
   const name = useStudio((state) => state.sheet);
   return name && SHEETS[name];
 }

@@ -27,8 +27,8 @@ export function createInput(): Input {
   addEventListener('pointerdown', () => (tabbing = false), true);
   addEventListener('keydown', ({ key }) => (tabbing ||= key === 'Tab'), true);
 
-  function isTaken({ key, target }: KeyboardEvent): boolean {
-    if (document.querySelector('[aria-modal=true]')) return true;
+  function isTaken({ key, target, defaultPrevented }: KeyboardEvent): boolean {
+    if (defaultPrevented || document.querySelector('[aria-modal=true]')) return true;
     if (!(target instanceof Element)) return false;
     return target.matches(TYPING) || (key === ' ' && tabbing && target.matches(PRESSABLE));
   }

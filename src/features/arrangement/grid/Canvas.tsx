@@ -1,32 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
-import type { WheelTurn } from '@/services/input/Input';
 import { findClip } from '@/services/remix/clipRules';
 import { isAudible } from '@/services/remix/score';
 import { useAddedClipId } from '../../remix/addToRemix';
-import { services } from '../../runtime/services';
 import { currentRemix, useRemix } from '../studio';
 import { Backdrop } from './Backdrop';
 import { ClipDrag } from './ClipDrag';
 import { ClipView } from './ClipView';
+import { useDrag } from './drag';
 import { LaneWaves } from './LaneWaves';
 import { Playhead } from './Playhead';
 import { LaneStack, Timeline, windowStyle } from './Scrolled';
 import { Selection } from './Selection';
 import { useCanvasGesture } from './useCanvasGesture';
-import { furthestY, revealClip, scrollBy, zoomBy, type GridScale } from './viewport';
-
-const WHEEL_PER_DOUBLING = 240;
-
-function turnWheel({ deltaX, deltaY, zooms, x }: WheelTurn): void {
-  if (zooms) zoomBy(2 ** (-deltaY / WHEEL_PER_DOUBLING), x);
-  else if (furthestY() > 0) scrollBy(deltaX, deltaY);
-  else scrollBy(deltaX + deltaY, 0);
-}
+import { revealClip, type GridScale } from './viewport';
 
 /** A browser follows a tap with a click, which would land on the sheet that the tap has just opened. */
 const preventClick = (event: GestureResponderEvent) => event.cancelable && event.preventDefault();
@@ -45,18 +36,13 @@ function useRevealAddedClip(): void {
 
 /** The lanes and their clips. One gesture serves them all, however many there are. */
 export function Canvas(scale: GridScale) {
-  const frame = useRef<ComponentRef<typeof View>>(null);
   const gesture = useCanvasGesture();
-  useEffect(() => services().input.onWheel(frame.current, turnWheel), []);
+  // Another remix can be opened under a finger, from another tab.
+  useEffect(() => () => useDrag.setState(null, true), []);
   useRevealAddedClip();
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>
-      <View
-        ref={frame}
-        collapsable={false}
-        onTouchEnd={preventClick}
-        style={[StyleSheet.absoluteFill, windowStyle]}
-      >
+      <View collapsable={false} onTouchEnd={preventClick} style={[StyleSheet.absoluteFill, windowStyle]}>
         <LaneStack height={LANE_COUNT * scale.laneHeight}>
           <Timeline>
             <Backdrop zoomLevel={scale.zoomLevel} />

@@ -9,6 +9,7 @@ import { Canvas } from './Canvas';
 import { FirstLoopPrompt } from './FirstLoopPrompt';
 import { LaneHeaders } from './LaneHeaders';
 import { Ruler } from './Ruler';
+import { useWheel } from './useWheel';
 import { useZoomLevel } from './useZoomLevel';
 import { fitSong, scrollBy, viewSize, zoomBy } from './viewport';
 import { ZoomKeys } from './ZoomKeys';
@@ -18,6 +19,7 @@ const HEADER_WIDTH = { narrow: 2 * TOUCH_TARGET, wide: 200 };
 export function Grid() {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const headers = { width: wide ? HEADER_WIDTH.wide : HEADER_WIDTH.narrow };
+  const wheelRef = useWheel(headers.width);
   const zoomLevel = useZoomLevel();
   const [laneHeight, setLaneHeight] = useState<number | null>(null);
 
@@ -42,7 +44,7 @@ export function Grid() {
   }
 
   return (
-    <View role="group" aria-label="Arrangement" style={styles.grid}>
+    <View ref={wheelRef} role="group" aria-label="Arrangement" style={styles.grid}>
       <View style={styles.rulerRow}>
         <ZoomKeys style={headers} />
         <Ruler zoomLevel={zoomLevel} />

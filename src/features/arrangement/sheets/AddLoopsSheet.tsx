@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View, type SectionListData } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '@/components/Button';
 import { Choices, type Choice } from '@/components/Choices';
@@ -9,8 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
 import { colors, space } from '@/config/theme';
-import type { CatalogueEntry } from '@/services/pack/catalogue';
-import { PART_TYPES, type PartType } from '@/services/pack/format';
+import { PART_TYPES, type Loop, type PartType } from '@/services/pack/format';
 import { clipsOf, loopIdsOf } from '@/services/remix/extent';
 import { catalogue } from '../../catalogue/catalogue';
 import { LoopRow } from '../../catalogue/LoopRow';
@@ -35,15 +34,32 @@ const PART_CHOICES: Choice<PartType | null>[] = [
   ...PART_TYPES.map((value) => ({ value, label: PARTS[value].label })),
 ];
 
-const matching = ({ partType, trackId }: Filter) =>
-  [...catalogue().entries.values()].filter(
-    ({ loop }) => loop.partType === (partType ?? loop.partType) && loop.trackId === (trackId ?? loop.trackId),
-  );
+const sectionsFor = ({ partType, trackId }: Filter) =>
+  catalogue()
+    .tracks.filter(({ id }) => trackId === null || id === trackId)
+    .map(({ id, title, loops }) => ({
+      key: id,
+      title,
+      data: loops.filter((loop) => partType === null || loop.partType === partType),
+    }))
+    .filter(({ data }) => data.length > 0);
 
-const renderEntry = ({ item: { loop, track } }: { item: CatalogueEntry }) => (
+const renderHeading = ({ section }: { section: SectionListData<Loop, { title: string }> }) => (
+  <Text
+    role="heading"
+    aria-level={2}
+    variant="legend"
+    color={colors.muted}
+    numberOfLines={1}
+    style={styles.heading}
+  >
+    {section.title}
+  </Text>
+);
+
+const renderLoop = ({ item: loop }: { item: Loop }) => (
   <LoopRow
     loop={loop}
-    detail={track.title}
     onPreview={() => previewInKey(loop)}
     action={<AddLoopButton loopId={loop.id} name={loop.name} />}
   />
@@ -51,7 +67,7 @@ const renderEntry = ({ item: { loop, track } }: { item: CatalogueEntry }) => (
 
 export function AddLoopsSheet() {
   const filter = useFilter();
-  const entries = matching(filter);
+  const sections = sectionsFor(filter);
   // A loop that has just been added would otherwise be heard twice.
   const clipCount = useRemix((remix) => clipsOf(remix).length);
   useEffect(() => stopPreview, [clipCount]);
@@ -65,26 +81,28 @@ export function AddLoopsSheet() {
         style={styles.parts}
       />
       <TrackChoices trackId={filter.trackId} onChange={(trackId) => useFilter.setState({ trackId })} />
-      <FlatList
+      <SectionList
         // A new filter starts at the top.
         key={`${filter.partType} ${filter.trackId}`}
-        data={entries}
-        keyExtractor={({ loop }) => loop.id}
-        renderItem={renderEntry}
+        sections={sections}
+        keyExtractor={({ id }) => id}
+        renderItem={renderLoop}
+        renderSectionHeader={renderHeading}
+        stickySectionHeadersEnabled
         windowSize={5}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title="No such loops" message="Try another part or track." />
         }
         contentContainerStyle={styles.list}
       />
-      <Footer entries={entries} />
+      <Footer loopIds={sections.flatMap(({ data }) => data.map(({ id }) => id))} />
     </Sheet>
   );
 }
 
-function Footer({ entries }: { entries: CatalogueEntry[] }) {
+function Footer({ loopIds }: { loopIds: string[] }) {
   const loopCount = useRemix((remix) => loopIdsOf(remix).size);
-  const refusal = useAddRefusal(entries.map(({ loop }) => loop.id));
+  const refusal = useAddRefusal(loopIds);
   return (
     <View style={styles.footer}>
       <Text
@@ -103,6 +121,7 @@ function Footer({ entries }: { entries: CatalogueEntry[] }) {
 const styles = StyleSheet.create({
   parts: { marginHorizontal: space.lg },
   list: { flexGrow: 1, paddingHorizontal: space.lg },
+  heading: { paddingVertical: space.xs, backgroundColor: colors.panel },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
