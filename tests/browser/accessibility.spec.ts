@@ -1,6 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
-import { SHORT_TAKE } from '../../server/testing/takes';
+import { expectAccessible } from './support/axe';
 import { dockTab, toggle } from './support/deck';
 import { closeSheet, key, launchWith, sheet, signUpInSettings, test } from './support/online';
 import { button, openTab } from './support/steps';
@@ -8,26 +7,11 @@ import { makeTake } from './support/takes';
 import { expect } from './support/test';
 import { tiltSensorOf } from './support/tilt';
 
-const RULES = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
-
-/** Soft, so that one run lists every screen's faults. */
-async function check(page: Page, screen: string): Promise<void> {
-  // Colours are judged once a sheet has faded in. Spinners never end.
-  await page.waitForFunction(() =>
-    document.getAnimations().every(({ effect }) => effect!.getTiming().iterations === Infinity),
-  );
-  const { violations } = await new AxeBuilder({ page }).withTags(RULES).setLegacyMode().analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(serious, screen).toEqual([]);
-}
-
 async function checkSheet(opener: Locator, screen: string): Promise<void> {
   const page = opener.page();
   await opener.click();
   await expect(sheet(page)).toBeVisible();
-  await check(page, screen);
+  await expectAccessible(page, screen);
   await closeSheet(page);
 }
 
@@ -37,15 +21,15 @@ test('axe finds nothing serious from the Library to Recording Review', async ({ 
   await tiltSensorOf(page);
   await page.goto('/studio');
   await expect(button(page, 'New remix')).toBeVisible();
-  await check(page, 'Studio with no remix');
+  await expectAccessible(page, 'Studio with no remix');
   await button(page, 'New remix').click();
-  await check(page, 'Studio with empty lanes');
+  await expectAccessible(page, 'Studio with empty lanes');
 
   await openTab(page, 'Library');
-  await check(page, 'Library');
+  await expectAccessible(page, 'Library');
   await named(page, /BPM/).click();
   await expect(button(page, 'Remix this track')).toBeVisible();
-  await check(page, 'Track Detail');
+  await expectAccessible(page, 'Track Detail');
   await button(page, 'Remix this track').click();
 
   await checkSheet(button(page, 'Add loops'), 'Add loops');
@@ -58,33 +42,33 @@ test('axe finds nothing serious from the Library to Recording Review', async ({ 
 
   await dockTab(page, 'Motion').click();
   await toggle(page, 'Motion').click();
-  await check(page, 'Studio');
+  await expectAccessible(page, 'Studio');
   const phone = page.viewportSize()!;
   await page.setViewportSize({ width: 1280, height: 800 });
   await expect(toggle(page, 'High filter')).toBeVisible();
-  await check(page, 'Studio with every effect');
+  await expectAccessible(page, 'Studio with every effect');
   await page.setViewportSize(phone);
 
   await makeTake(page);
-  await check(page, 'Recording Review');
+  await expectAccessible(page, 'Recording Review');
   await button(page, 'Discard').click();
   await expect(button(page, 'Discard take')).toBeVisible();
-  await check(page, 'Discarding a take');
+  await expectAccessible(page, 'Discarding a take');
   await button(page, 'Cancel').click();
   await button(page, 'Save').click();
   await named(page, /^Options for .* remix$/).click();
-  await check(page, 'My Remixes');
+  await expectAccessible(page, 'My Remixes');
 });
 
 test('axe finds nothing serious in Settings, sharing and the contest', async ({ page }) => {
   await page.goto('/remixes');
   await expect(page.getByText('No remixes yet')).toBeVisible();
-  await check(page, 'My Remixes with nothing in it');
+  await expectAccessible(page, 'My Remixes with nothing in it');
 
-  await launchWith(page, [{ title: 'Take', seconds: 1, flac: SHORT_TAKE }]);
+  await launchWith(page, [{ title: 'Take', seconds: 1 }]);
   await button(page, 'Settings').click();
   await expect(button(page, 'Back')).toBeVisible();
-  await check(page, 'Settings');
+  await expectAccessible(page, 'Settings');
   await button(page, 'Back').click();
   await checkSheet(button(page, 'Share'), 'Share');
   await checkSheet(button(page, 'Upload'), 'Upload, signed out');
@@ -93,15 +77,15 @@ test('axe finds nothing serious in Settings, sharing and the contest', async ({ 
 
   await openTab(page, 'Contest');
   await expect(button(page, 'Enter')).toBeEnabled();
-  await check(page, 'Contest');
+  await expectAccessible(page, 'Contest');
   await checkSheet(button(page, 'Official rules'), 'Official rules');
   await button(page, 'Enter').click();
   await expect(button(page, 'Choose Take')).toBeVisible();
-  await check(page, 'Choosing a recording');
+  await expectAccessible(page, 'Choosing a recording');
   await button(page, 'Choose Take').click();
   await sheet(page).getByRole('checkbox').first().click();
-  await check(page, 'Entry form');
+  await expectAccessible(page, 'Entry form');
   await key(sheet(page), 'Submit').click();
   await expect(key(sheet(page), 'Done')).toBeVisible();
-  await check(page, 'Entry status');
+  await expectAccessible(page, 'Entry status');
 });
