@@ -13,8 +13,11 @@ const RELEASE = 0.02;
 /** Nearer than this the gain snaps back, so that quiet sound passes bit for bit. */
 const RELEASED = 1e-4;
 
-/** Truncating a positive number rounds it, in a fraction of the time that Math.round takes on Hermes. */
-const ROUNDING_OFFSET = FULL_SCALE + 0.5;
+/**
+ * A double this large has no digits finer than a 16-bit step, so adding it and taking it away rounds to one.
+ * On Hermes that is several times faster than Math.round.
+ */
+const ROUNDER = (1.5 * 2 ** 52) / FULL_SCALE;
 
 function peakOf({ left, right }: Stereo): number {
   let highestSquare = 0;
@@ -54,10 +57,11 @@ export class Limiter {
 
     const { left, right } = this.waiting;
     const { left: outputLeft, right: outputRight } = output;
-    const step = (nextGain - this.gain) / BLOCK_FRAMES;
-    for (let i = 0, gain = this.gain; i < BLOCK_FRAMES; i++, gain += step) {
-      outputLeft[i] = ((left[i] * gain + ROUNDING_OFFSET) | 0) / FULL_SCALE - 1;
-      outputRight[i] = ((right[i] * gain + ROUNDING_OFFSET) | 0) / FULL_SCALE - 1;
+    const rounder = ROUNDER;
+    const step = (nextGain - this.gain) / BLOCK_FRAMES / FULL_SCALE;
+    for (let i = 0, gain = this.gain / FULL_SCALE; i < BLOCK_FRAMES; i += 1, gain += step) {
+      outputLeft[i] = left[i] * gain + rounder - rounder;
+      outputRight[i] = right[i] * gain + rounder - rounder;
     }
     this.gain = nextGain;
     copy(block, this.waiting);

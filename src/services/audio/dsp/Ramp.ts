@@ -25,6 +25,7 @@ export class Ramp {
 
   /** Call once before each block. */
   advance(): void {
+    if (this.from === this.target && this.to === this.target) return;
     this.from = this.to;
     if (this.blocksLeft > 1) this.to += (this.target - this.to) / this.blocksLeft--;
     else this.to = this.target;

@@ -11,7 +11,9 @@ export class Library {
   private readonly plans = new Map<string, SpliceMessage[]>();
 
   load(loop: LoopAudio): void {
-    this.loops.set(loop.id, { ...loop, untouched: untouchedPlan(loop) });
+    // Naming the fields gives every loop one shape, whatever the host sent, which keeps compiled code valid.
+    const { id, bars, percussive, onsets, left, right } = loop;
+    this.loops.set(id, { id, bars, percussive, onsets, left, right, untouched: untouchedPlan(loop) });
   }
 
   unload(loopId: string): void {
