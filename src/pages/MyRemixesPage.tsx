@@ -13,7 +13,7 @@ import { KeyRow, RowKey } from '@/components/KeyRow';
 import { Page } from '@/components/Page';
 import { Sections } from '@/components/Sections';
 import type { TabPageProps } from '@/config/routes';
-import { space, WIDE_WINDOW } from '@/config/theme';
+import { space, TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
 import { EnterContestSheet } from '@/features/contest/EnterContestSheet';
 import { pausePlayback } from '@/features/recordings/playback';
 import { detachRecordings } from '@/features/recordings/recordingActions';
@@ -24,8 +24,6 @@ import { useRemixesSection } from '@/features/remix/saved/useRemixesSection';
 import { StorageWarnings } from '@/features/runtime/StorageWarnings';
 import { ShareSheet } from '@/features/sharing/ShareSheet';
 import { ShareStatus } from '@/features/sharing/ShareStatus';
-
-const TWO_COLUMN_WIDTH = 1100;
 
 const WAYS_OUT = [
   { target: 'social', label: 'Share', icon: Share2 },

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
-import { space, WIDE_WINDOW } from '@/config/theme';
+import { space, TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
 import { ConnectedAccounts } from '@/features/accounts/ConnectedAccounts';
 import { catalogue } from '@/features/catalogue/catalogue';
 import { useOpenRemix } from '@/features/remix/openRemix';
@@ -12,8 +12,6 @@ import { MemoryUse } from '@/features/settings/MemoryUse';
 import { SensitivitySetting } from '@/features/settings/SensitivitySetting';
 import { SettingsGroup } from '@/features/settings/SettingsGroup';
 import { SharedLinks } from '@/features/sharing/SharedLinks';
-
-const TWO_COLUMN_WIDTH = 1100;
 
 export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;

@@ -1,15 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { takeTurns } from '../takeTurns';
 import type { Shelf } from './Shelf';
 
 export function createShelf(): Shelf {
   // AsyncStorage has no transactions, but a phone runs one copy of the app, so taking turns is enough.
-  let latest: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = latest.then(work);
-    latest = result.catch(() => {});
-    return result;
-  }
-
+  const inTurn = takeTurns();
   const held = new Set<string>();
 
   return {

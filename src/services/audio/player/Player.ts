@@ -1,3 +1,5 @@
+import { takeTurns } from '../../takeTurns';
+
 /** Why a take stopped playing without being told to. */
 export type PlayerEnd = 'finished' | 'interrupted' | 'failed';
 
@@ -21,14 +23,15 @@ export function playerFrom(stream: Stream): Player {
   let wanted: { positionMs: () => number } | null = null;
   let sounding: Sounding | null = null;
   // Streams open and close in turn, so that quick taps never leave two sounding.
-  let latest = Promise.resolve();
+  const inTurn = takeTurns();
 
   function stop(): void {
     wanted = null;
-    latest = latest
-      .then(() => sounding?.close())
-      .catch(() => {})
-      .then(() => void (sounding = null));
+    void inTurn(async () => {
+      const closing = sounding;
+      sounding = null;
+      await closing?.close();
+    });
   }
 
   return {
@@ -43,13 +46,11 @@ export function playerFrom(stream: Stream): Player {
         onEnd(why);
         if (wanted === request) stop();
       }
-      latest = latest
-        .then(async () => {
-          if (wanted !== request) return;
-          sounding = await stream(fileUri, fromMs, end);
-          request.positionMs = sounding.positionMs;
-        })
-        .catch(() => end('failed'));
+      inTurn(async () => {
+        if (wanted !== request) return;
+        sounding = await stream(fileUri, fromMs, end);
+        request.positionMs = sounding.positionMs;
+      }).catch(() => end('failed'));
     },
     stop,
   };
