@@ -7,7 +7,7 @@ import { colors, space, WIDE_WINDOW } from '@/config/theme';
 import { useAccount } from '../accounts/accounts';
 import { RetryBanner } from '../accounts/RetryBanner';
 import { useContest } from './contest';
-import { ContestDetails, Prize } from './ContestDetails';
+import { ContestDetails } from './ContestDetails';
 import { ContestHeading } from './ContestHeading';
 import { Countdown } from './Countdown';
 import { CoverShelf } from './Covers';
@@ -17,6 +17,7 @@ import { EnterKey } from './EnterKey';
 import { enterRefusal } from './enterRefusal';
 import { entries, useEntriesQuery } from './entries';
 import { PastEntries } from './PastEntries';
+import { Prize } from './Prize';
 import { useContestStatus } from './useContestStatus';
 import { Win } from './Win';
 

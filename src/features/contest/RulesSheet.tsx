@@ -1,27 +1,13 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Gift from 'lucide-react-native/icons/gift';
-import Scale from 'lucide-react-native/icons/scale';
 import { Divider } from 'react-native-paper';
 import { Fact } from '@/components/Fact';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { Contest } from '@/services/contract/contest';
-import { formatDay, formatDeadline } from './dates';
+import { formatDeadline } from './dates';
+import { JudgingFacts } from './JudgingFacts';
 import { SponsorNotice } from './SponsorNotice';
-
-export function JudgingFacts({ contest: { winnerCount, selectionMethod, awardAt } }: { contest: Contest }) {
-  return (
-    <>
-      <Fact icon={Scale} label={winnerCount === 1 ? 'One winner' : `${winnerCount} winners`}>
-        {selectionMethod}
-      </Fact>
-      <Fact icon={CalendarCheck} label="Awarded by">
-        {formatDay(awardAt)}
-      </Fact>
-    </>
-  );
-}
 
 export function RulesSheet({ contest, onClose }: { contest: Contest; onClose: () => void }) {
   return (

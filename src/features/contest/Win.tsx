@@ -5,8 +5,8 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/config/theme';
 import { useAccount } from '../accounts/accounts';
-import { Prize } from './ContestDetails';
 import { entries, type ContestEntry } from './entries';
+import { Prize } from './Prize';
 import { WinLights } from './WinLights';
 
 export function Win({ entry: { title, contest } }: { entry: ContestEntry }) {

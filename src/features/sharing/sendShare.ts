@@ -40,7 +40,11 @@ export async function sendShare<Options>(
   // One that failed before the server had said where uploads go has nothing left to retry.
   forgetShares(
     (other) =>
-      other.recordingId === recording.id && other.id !== id && other.status === 'failed' && !other.userId,
+      other.recordingId === recording.id &&
+      other.target === slot.target &&
+      other.id !== id &&
+      other.status === 'failed' &&
+      !other.userId,
   );
   const note = (fields: Partial<ShareRecord>) => void shares.change(keyOf(slot), fields);
   try {

@@ -13,6 +13,7 @@ export async function startSharing(): Promise<void> {
   recordings.useRecords.subscribe((now, before) => {
     const isDeleted = ({ recordingId }: { recordingId: string }) =>
       before.has(recordingId) && !now.has(recordingId);
+    // Entries too: there is no file left to send.
     cancelTransfers(isDeleted);
     forgetShares(isDeleted);
   });

@@ -47,7 +47,6 @@ export class Refused extends OnlineFailure {
   constructor(
     reason: string,
     readonly status?: number,
-    readonly code?: string,
   ) {
     super(reason);
   }

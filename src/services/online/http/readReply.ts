@@ -6,9 +6,7 @@ const MAX_REASON_LENGTH = 300;
 
 const words = z.string().trim().min(1).optional().catch(undefined);
 /** Our server's and SoundCloud's errors have `message`, OAuth's `error_description`, and Mastodon's `error`. */
-const errorBodySchema = z
-  .object({ code: words, message: words, error_description: words, error: words })
-  .catch({});
+const errorBodySchema = z.object({ message: words, error_description: words, error: words }).catch({});
 
 function parseJson(text: string): unknown {
   try {
@@ -31,15 +29,11 @@ function failureOf(reply: Reply, serviceName: string): Error {
   if (status === 429) return new RateLimited(serviceName, waitMsOf(reply));
   if (status < 400 || status >= 500) return new ServiceFault(serviceName);
 
-  const { code, message, error_description, error } = errorBodySchema.parse(parseJson(reply.text));
+  const { message, error_description, error } = errorBodySchema.parse(parseJson(reply.text));
   const reason = (message ?? error_description ?? error)?.slice(0, MAX_REASON_LENGTH);
   if (status === 413)
-    return new TooLarge(reason ?? `This recording is too large for ${serviceName}.`, status, code);
-  return new Refused(
-    reason ?? `It was refused by ${serviceName}, with no reason given (${status}).`,
-    status,
-    code,
-  );
+    return new TooLarge(reason ?? `This recording is too large for ${serviceName}.`, status);
+  return new Refused(reason ?? `It was refused by ${serviceName}, with no reason given (${status}).`, status);
 }
 
 /** The reply's JSON if it is a success of the expected shape. Otherwise it throws the failure that fits. */

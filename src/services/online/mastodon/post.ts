@@ -3,7 +3,7 @@ const LINK_LENGTH = 23;
 const BREAK = '\n\n';
 const WORD_JOINER = '\u2060';
 
-/** Never less than Mastodon's own count, which takes a joined emoji as one. */
+/** Mastodon counts a joined emoji as one, and so allows a little more than this does. */
 const lengthOf = (text: string): number => [...text.replace(LINK, 'x'.repeat(LINK_LENGTH))].length;
 
 /** The part of a post that the user cannot edit. Where a server allows too little, the title gives way. */

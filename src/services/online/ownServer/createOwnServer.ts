@@ -60,7 +60,11 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
     );
 
   async function deleteAccount(): Promise<void> {
-    await session.call({ method: 'DELETE', path: api.deleteAccount.path, reply: z.undefined() });
+    await session.call({
+      method: api.deleteAccount.method,
+      path: api.deleteAccount.path,
+      reply: z.undefined(),
+    });
     await session.forget();
   }
 
@@ -81,7 +85,7 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
     return (
       entered ??
       session.call({
-        method: 'PUT',
+        method: api.submitEntry.method,
         path: uploadPath(api.submitEntry, uploadId),
         query: { contestId, title, termsVersion: acceptedTermsVersion },
         take: { fileUri },
@@ -96,7 +100,11 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
     session.call({ path: api.getMyTakes.path, reply: takesSchema, signal });
 
   const removeTake = (uploadId: string) =>
-    session.call({ method: 'DELETE', path: uploadPath(api.removeTake, uploadId), reply: z.undefined() });
+    session.call({
+      method: api.removeTake.method,
+      path: uploadPath(api.removeTake, uploadId),
+      reply: z.undefined(),
+    });
 
   /** The listen page writes the credit itself, so that no caller can change it. */
   const upload: Uploader<{ termsVersion: string; trackId?: string }>['upload'] = async (
@@ -117,7 +125,7 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
       );
     }
     const take = await session.call({
-      method: 'PUT',
+      method: api.hostTake.method,
       path: uploadPath(api.hostTake, uploadId),
       query: { title, termsVersion, trackId },
       take: { fileUri },
