@@ -94,7 +94,7 @@ function Caption({ name, detail, verb, icon: Glyph, color, onPress }: CaptionPro
         <Text variant="item" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
           {name}
         </Text>
-        <Glyph size={13} color={colors.muted} aria-hidden />
+        <Glyph size={13} color={colors.muted} style={styles.glyph} aria-hidden />
       </View>
       <Text variant="readout" color={colors.readout} numberOfLines={1} style={styles.detail}>
         {detail}
@@ -120,5 +120,6 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.keyPressed },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1 },
+  glyph: { flexShrink: 0 },
   detail: { fontSize: 13, lineHeight: 16 },
 });
