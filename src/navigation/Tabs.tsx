@@ -1,8 +1,13 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Icon } from '@/components/Icon';
 import type { TabRoutes } from '@/config/routes';
@@ -26,6 +31,11 @@ export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

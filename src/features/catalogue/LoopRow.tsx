@@ -14,8 +14,6 @@ import { previewProgress } from './previewProgress';
 
 interface Props {
   loop: Loop;
-  /** Said after the name, such as the track where loops of several are listed. */
-  detail?: string;
   onPreview: () => void;
   /** A key at the row's end. */
   action: ReactNode;
@@ -27,7 +25,7 @@ function PreviewShade() {
 }
 
 /** A loop with its waveform. A tap anywhere but on its action previews it. */
-export function LoopRow({ loop, detail, onPreview, action }: Props) {
+export function LoopRow({ loop, onPreview, action }: Props) {
   const previewing = useSound((sound) => sound.previewLoopId === loop.id);
   const peaks = useMemo(() => waveformOf(loop), [loop]);
   const { color } = PARTS[loop.partType];
@@ -50,7 +48,6 @@ export function LoopRow({ loop, detail, onPreview, action }: Props) {
           <View style={styles.caption}>
             <Text variant="item" numberOfLines={1} style={styles.name}>
               {loop.name}
-              {detail ? <Text variant="small" color={colors.muted}>{`  ${detail}`}</Text> : null}
             </Text>
             <Text variant="legend" color={colors.muted}>
               {length}

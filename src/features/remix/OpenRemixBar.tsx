@@ -3,11 +3,9 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
 import { colors, radius, space } from '@/config/theme';
-import { capRefusal } from '@/services/remix/addLoop';
 import { loopIdsOf } from '@/services/remix/extent';
-import { REFUSAL_MESSAGES } from '@/services/remix/refusal';
-import { catalogue } from '../catalogue/catalogue';
 import { useOpenRemix } from './openRemix';
+import { useAddRefusal } from './useAddRefusal';
 
 interface Props {
   /** The loops on offer. If a cap keeps any of them out, the bar says so. */
@@ -18,13 +16,13 @@ interface Props {
 /** Says where added loops go and how many more fit. */
 export function OpenRemixBar({ loopIds, onOpenStudio }: Props) {
   const remix = useOpenRemix((state) => state.remix);
+  const refusal = useAddRefusal(loopIds);
   if (!remix) return null;
-  const refusal = loopIds.map((loopId) => capRefusal(remix, loopId, catalogue())).find(Boolean);
   return (
     <View style={styles.bar}>
       {refusal ? (
         <Text role="alert" variant="small" color={colors.readout}>
-          {REFUSAL_MESSAGES[refusal]}
+          {refusal}
         </Text>
       ) : null}
       <View style={styles.row}>
