@@ -2,10 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { Page } from '@/components/Page';
 import type { TabPageProps } from '@/config/routes';
-import { WIDE_WINDOW } from '@/config/theme';
+import { TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
 import { ContestBoard } from '@/features/contest/ContestBoard';
-
-const TWO_COLUMN_WIDTH = 1100;
 
 export function ContestPage({ navigation }: TabPageProps<'Contest'>) {
   const width = Math.min(useWindowDimensions().width, TWO_COLUMN_WIDTH);

@@ -13,6 +13,7 @@ import { button } from '../browser/support/steps';
 import { startSnac } from './support/snac';
 
 const test = onlineTest.extend<{ snac: Awaited<ReturnType<typeof startSnac>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   snac: async ({}, provide) => {
     const snac = await startSnac();
     await provide(snac);

@@ -16,6 +16,7 @@ import {
 import { button } from '../browser/support/steps';
 
 const test = onlineTest.extend<{ soundCloud: Awaited<ReturnType<typeof startSoundCloudStandIn>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   soundCloud: async ({}, provide) => {
     const soundCloud = await startSoundCloudStandIn();
     await provide(soundCloud);
