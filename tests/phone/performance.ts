@@ -63,10 +63,14 @@ export const firstDifference = (a: Float32Array, b: Float32Array): number =>
 export const peakOf = (sound: Float32Array): number =>
   sound.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 
-export const joined = (...parts: Stereo[]): Stereo => {
-  const join = (side: keyof Stereo) =>
-    new Float32Array(
-      Uint8Array.from(Buffer.concat(parts.map((part) => new Uint8Array(part[side].buffer)))).buffer,
-    );
-  return { left: join('left'), right: join('right') };
-};
+export function joined(...parts: Stereo[]): Stereo {
+  const frames = parts.reduce((sum, part) => sum + part.left.length, 0);
+  const whole = { left: new Float32Array(frames), right: new Float32Array(frames) };
+  let start = 0;
+  for (const { left, right } of parts) {
+    whole.left.set(left, start);
+    whole.right.set(right, start);
+    start += left.length;
+  }
+  return whole;
+}

@@ -85,6 +85,16 @@ async function playingSession() {
   return { phone, session, playsAgain, sabotage, failure };
 }
 
+test('after an interruption, Play begins with nothing left of the sound that was cut off', async () => {
+  const { phone, session } = await playingSession();
+  await phone.leaveApp();
+  expect(session.state.transport).toBe('stopped');
+
+  await session.play();
+  expect(peakOf((await phone.listen(0.08)).left)).toBe(0);
+  expect(peakOf((await phone.listen(1)).left)).toBeGreaterThan(0.3);
+});
+
 test('after a throw in the pump, the song carries on from the main runtime with a deeper queue', async () => {
   const { phone, session, playsAgain, sabotage, failure } = await playingSession();
   const bar = session.status[Status.bar];

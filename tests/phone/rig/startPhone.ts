@@ -103,6 +103,11 @@ export async function startPhone(packDir: string, kind: Build = 'release') {
     while (!hasHappened()) await listen(0.05);
   }
 
+  async function leaveApp(): Promise<void> {
+    appState.emit('change', 'background');
+    await listenUntil(() => addon.runningContexts() === 0);
+  }
+
   /** What the process holds outside the JavaScript heap, and in it, once all garbage is gone. */
   async function heldBytes(): Promise<number> {
     const { gc } = new Runtimes().create('collector').global;
@@ -110,6 +115,7 @@ export async function startPhone(packDir: string, kind: Build = 'release') {
     for (let round = 0; round < 5; round++) {
       gc();
       await setImmediate();
+      // Any call into the addon frees the references that C++ has dropped.
       addon.runningContexts();
     }
     return addon.allocatedBytes() + process.memoryUsage().heapUsed;
@@ -118,11 +124,10 @@ export async function startPhone(packDir: string, kind: Build = 'release') {
   return {
     app: module.exports,
     loops: pack.tracks.flatMap((track) => track.loops),
-    ...{ pack, runtimes, disk, listen, listenUntil, heldBytes },
+    ...{ pack, runtimes, disk, listen, listenUntil, leaveApp, heldBytes },
     runningContexts: (): number => addon.runningContexts(),
     async switchOff() {
-      appState.emit('change', 'background');
-      await listenUntil(() => addon.runningContexts() === 0);
+      await leaveApp();
       runtimes.clear();
       disk.erase();
     },

@@ -4,6 +4,7 @@ import { commandOf, type Feed, type Job, type Links, type ToPump } from './messa
 
 export const PUMP_BLOCK_FRAMES = 256;
 const TOP_UP_MS = 4;
+const FADE_OUT_BLOCKS = 4;
 /** The helper hears of progress about twelve times a second. */
 const PROGRESS_FRAMES = 16 * PUMP_BLOCK_FRAMES;
 
@@ -37,6 +38,13 @@ export function createPump(memory: EngineMemory, { toMain, toPeer }: Links): Job
     }
   }
 
+  function rest(): void {
+    if (!output) return;
+    // An interrupted engine has yet to fade out. Left until the next Play, that would be heard as a click.
+    for (let block = 0; block < FADE_OUT_BLOCKS; block++) engine.render(output.left, output.right);
+    output = null;
+  }
+
   return {
     receive(message) {
       switch (message.type) {
@@ -52,8 +60,7 @@ export function createPump(memory: EngineMemory, { toMain, toPeer }: Links): Job
           return topUp();
         }
         case 'rest':
-          output = null;
-          return;
+          return rest();
         default:
           engine.send(commandOf(message));
       }
