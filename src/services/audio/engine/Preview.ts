@@ -58,8 +58,9 @@ export class Preview {
     const { lane, mixer, songGain } = this;
     // The song reaches the output late, through the limiter.
     const frame = blockFrame - LOOK_AHEAD_FRAMES;
+    // Over the song it rises only as fast as the song makes room.
+    if (!lane.voice.loop) lane.gain.jumpTo(songGrid ? 0 : 1);
     lane.gain.moveTo(songGrid ? PREVIEW_SHARE : 1);
-    if (!lane.voice.loop) lane.gain.settle();
     lane.gain.advance();
     songGain.moveTo(this.loopId === null ? 1 : SONG_SHARE);
     songGain.advance();
