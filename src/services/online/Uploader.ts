@@ -27,5 +27,5 @@ export interface Uploader<Options> {
   ): Promise<{ remoteUrl: string }>;
 }
 
-/** The clients learn a take's size and pass on its handle. They never read it. */
+/** The clients learn a take's size and pass on its handle. They never read its sound. */
 export type TakeReader = Pick<TakeFiles, 'size' | 'body'>;
