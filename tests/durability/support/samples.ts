@@ -66,6 +66,8 @@ const period = Int32Array.from({ length: PERIOD_BLOCKS * BLOCK_FRAMES }, (_, fra
   Math.round(Math.sin(frame / 17) * Math.exp(-frame / 30_000) * 28_000),
 );
 
+const stereoPeriod = Int16Array.from({ length: 2 * period.length }, (_, at) => period[at >> 1]);
+
 /** A tone that is struck about once a second. */
 export const takeSample = (frame: number): number => period[frame % period.length];
 
@@ -77,8 +79,8 @@ export function writtenTake(seconds: number, { sealed = false } = {}) {
   const frameEnds = [];
   for (let start = 0, bytes = chunks[0].length; start < totalFrames; start += BLOCK_FRAMES) {
     const frames = Math.min(BLOCK_FRAMES, totalFrames - start);
-    const block = period.subarray(start % period.length).subarray(0, BLOCK_FRAMES);
-    chunks.push(encodeFrame([block, block], frames, start / BLOCK_FRAMES));
+    const block = stereoPeriod.subarray(2 * (start % period.length)).subarray(0, 2 * frames);
+    chunks.push(encodeFrame(block, 2, start / BLOCK_FRAMES));
     peaks.push(255 * Math.exp(-(start % period.length) / 30_000));
     frameEnds.push({ bytes: (bytes += chunks.at(-1).length), frames: start + frames });
   }

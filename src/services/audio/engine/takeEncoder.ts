@@ -5,6 +5,9 @@ import { TAKE_RING_FRAMES } from './protocol';
 /** Held back until the take ends, in case it is cut off with no fade of the engine's. */
 const CLOSING_FADE_FRAMES = 256;
 
+/** A waveform needs only some of the samples. An odd step takes them from both sides. */
+const PEAK_STRIDE = 17;
+
 export interface TakeChunk {
   /** One FLAC frame, to append to the take's file. */
   bytes: Uint8Array<ArrayBuffer>;
@@ -20,42 +23,38 @@ export interface TakeEncoder {
   finish(takeFrames: number): TakeChunk | null;
 }
 
+function peakOf(block: Int16Array): number {
+  let peak = 0;
+  for (let at = 0, end = block.length; at < end; at += PEAK_STRIDE) {
+    const sample = block[at];
+    if (sample > peak) peak = sample;
+    else if (-sample > peak) peak = -sample;
+  }
+  return Math.min(255, Math.ceil(peak / 128));
+}
+
+const fadedOut = (block: Int16Array, framesToLast: number) =>
+  block.map((sample, at) => sample * Math.min(1, (framesToLast - (at >> 1)) / CLOSING_FADE_FRAMES));
+
+const ringIndex = (frame: number) => (frame % TAKE_RING_FRAMES) * 2;
+
 /** Follows one take through the engine's ring. It throws if the ring has run over what was still unread. */
 export function createTakeEncoder(takeRing: Int16Array): TakeEncoder {
-  const block = [new Int32Array(BLOCK_FRAMES), new Int32Array(BLOCK_FRAMES)];
   let encodedFrames = 0;
 
-  const ringIndex = (frame: number) => (frame % TAKE_RING_FRAMES) * 2;
-
-  /** The ring's length is a whole number of blocks, so a block never wraps. Gives the block's peak. */
-  function readBlock(frames: number): number {
-    const [left, right] = block;
-    const ring = takeRing;
-    let peak = 0;
-    for (let index = 0, at = ringIndex(encodedFrames); index < frames; index++, at += 2) {
-      const sum = (left[index] = ring[at]) + (right[index] = ring[at + 1]);
-      if (sum > peak) peak = sum;
-      else if (-sum > peak) peak = -sum;
-    }
-    return Math.min(255, Math.ceil(peak / 256));
-  }
-
-  function fadeToward(lastFrame: number, frames: number): void {
-    for (let index = Math.max(0, lastFrame - CLOSING_FADE_FRAMES - encodedFrames); index < frames; index++) {
-      const gain = (lastFrame - encodedFrames - index) / CLOSING_FADE_FRAMES;
-      for (const samples of block) samples[index] *= gain;
-    }
-  }
-
   function nextChunk(takeFrames: number, fadeOut: boolean): TakeChunk {
-    if (takeFrames - encodedFrames > TAKE_RING_FRAMES)
-      throw new Error('The device could not write the take fast enough.');
-    const frames = Math.min(BLOCK_FRAMES, takeFrames - encodedFrames);
-    const peak = readBlock(frames);
-    if (fadeOut) fadeToward(takeFrames - 1, frames);
-    const bytes = encodeFrame(block, frames, encodedFrames / BLOCK_FRAMES);
+    const unreadFrames = takeFrames - encodedFrames;
+    if (unreadFrames > TAKE_RING_FRAMES) throw new Error('The device could not write the take fast enough.');
+    const frames = Math.min(BLOCK_FRAMES, unreadFrames);
+    // The ring's length is a whole number of blocks, so a block never wraps.
+    const block = takeRing.subarray(ringIndex(encodedFrames), ringIndex(encodedFrames) + 2 * frames);
+    const bytes = encodeFrame(
+      fadeOut ? fadedOut(block, unreadFrames - 1) : block,
+      2,
+      encodedFrames / BLOCK_FRAMES,
+    );
     encodedFrames += frames;
-    return { bytes, peaks: Uint8Array.of(peak) };
+    return { bytes, peaks: Uint8Array.of(peakOf(block)) };
   }
 
   return {

@@ -9,11 +9,14 @@ export function encodeFlac(
 ): Uint8Array<ArrayBuffer> {
   const totalFrames = channels[0].length;
   const parts = [flacHeader({ channels: channels.length, totalFrames, tags })];
-  const block = channels.map(() => new Int32Array(BLOCK_FRAMES));
+  const count = channels.length;
+  const block = new Int16Array(BLOCK_FRAMES * count);
   for (let start = 0; start < totalFrames; start += BLOCK_FRAMES) {
     const frames = Math.min(BLOCK_FRAMES, totalFrames - start);
-    channels.forEach((samples, channel) => block[channel].set(samples.subarray(start, start + frames)));
-    parts.push(encodeFrame(block, frames, start / BLOCK_FRAMES));
+    channels.forEach((samples, channel) => {
+      for (let frame = 0; frame < frames; frame++) block[frame * count + channel] = samples[start + frame];
+    });
+    parts.push(encodeFrame(block.subarray(0, frames * count), count, start / BLOCK_FRAMES));
   }
 
   const file = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));

@@ -59,8 +59,9 @@ export function flacHeader({ channels, totalFrames, tags = {} }: FlacInfo): Uint
   beginBlock(Block.comments, comments.length);
   writeBytes(comments);
 
-  const paddingBytes = HEADER_BYTES - writer.length - BLOCK_HEADER_BYTES;
+  const paddingBytes = HEADER_BYTES - writer.bitCount / 8 - BLOCK_HEADER_BYTES;
   if (paddingBytes < 0) throw new Error('The tags are too long for the file’s header.');
   beginBlock(Block.lastPadding, paddingBytes);
-  return writer.bytes;
+  writeBytes(new Array(paddingBytes).fill(0));
+  return writer.take();
 }
