@@ -130,3 +130,23 @@ test('with no pack to be had, the app says so and can try again', async ({ page 
   await button(page, 'Try again').click();
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
 });
+
+soundTest(
+  'when the system takes the sound away, the take is kept and Play works again',
+  async ({ page, sound }) => {
+    await page.goto('/');
+    await addLoops(page, 'Steady', ['Tone']);
+    await button(page, 'Record').click();
+    await sound.listen(2);
+    await page.evaluate('engineNode.context.suspend()');
+
+    await saveTake(page, 'Cut short');
+    const [take] = await decodeWithFfmpeg(await storedTake(page));
+    expect(take.length).toBeGreaterThan(1.5 * SECOND);
+    expect(take.at(-1)).toBe(0);
+
+    await openTab(page, 'Studio');
+    await play(page);
+    await expect.poll(async () => levelAt(await sound.listen(0.2), 440)).toBeGreaterThan(0.2);
+  },
+);

@@ -24,6 +24,14 @@ it('builds up, breaks down without the drums and bass, and comes back changed', 
   );
 });
 
+it('does not lay one kick over another when there are other beats', () => {
+  const loops = ['Heavy Kick', 'Kick', 'hats', 'perc'].map((name) => loopOf(name, 'beat'));
+  const [kicks, tops] = starterOf(trackOf(loops)).lanes.map(({ clips }) => [
+    ...new Set(clips.map((clip) => clip.loopId)),
+  ]);
+  expect([kicks, tops]).toEqual([[loops[0].id], [loops[2].id, loops[3].id]]);
+});
+
 it('makes a song with no silent bar from any track, and leaves room for others', () => {
   const anyLoop = fc.tuple(fc.constantFrom(...PART_TYPES), fc.constantFrom(...LOOP_BARS));
   const anyLoops = fc.oneof(

@@ -31,10 +31,11 @@ interface Cast {
   second: Loop;
 }
 
-/** Gives out loops in the artist's order, but a kick first: it is the one beat that every drop needs. */
+/** Gives out loops in the artist's order, but one kick first, since every drop needs it, and the rest last. */
 function castOf(track: Track): Cast[] {
-  const isKick = (loop: Loop) => Number(/kick/i.test(loop.name));
-  const unused = [...track.loops].sort((a, b) => isKick(b) - isKick(a));
+  const kicks = track.loops.filter((loop) => /kick/i.test(loop.name));
+  const others = track.loops.filter((loop) => !kicks.includes(loop));
+  const unused = [...kicks.slice(0, 1), ...others, ...kicks.slice(1)];
   const take = (parts: PartType[]) => {
     const index = parts
       .map((part) => unused.findIndex((loop) => loop.partType === part))

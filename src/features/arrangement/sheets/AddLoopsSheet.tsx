@@ -40,7 +40,9 @@ const sectionsFor = ({ partType, trackId }: Filter) =>
     .map(({ id, title, loops }) => ({
       key: id,
       title,
-      data: loops.filter((loop) => partType === null || loop.partType === partType),
+      data: (partType ? [partType] : PART_TYPES).flatMap((part) =>
+        loops.filter((loop) => loop.partType === part),
+      ),
     }))
     .filter(({ data }) => data.length > 0);
 

@@ -56,7 +56,8 @@ export const createOutput: CreateOutput = (onEvent) => {
     resumed = false;
   }
 
-  function handleCrash(): void {
+  /** An engine that was cut off in mid-sound would begin the next run with a click, so it goes too. */
+  function handleLoss(): void {
     onEvent({ type: 'interrupted' });
     discardEngine();
     onEvent({ type: 'restarted' });
@@ -68,10 +69,10 @@ export const createOutput: CreateOutput = (onEvent) => {
     discardEngine();
     const started = (engine = startEngine(memory, bufferMs, {
       onEvent: handleEngineEvent,
-      onCrash: handleCrash,
+      onCrash: handleLoss,
     }));
     started.context.onstatechange = () => {
-      if (resumed && started.context.state !== 'running') onEvent({ type: 'interrupted' });
+      if (resumed && started.context.state !== 'running') handleLoss();
     };
     for (const loop of loops.values()) started.send({ type: 'loadLoop', loop });
     for (const command of settings.values()) started.send(command);
