@@ -4,5 +4,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The pack's loops are bundled with the phone app.
 config.resolver.assetExts.push('flac');
+// In browsers a module runs when it is first used, so the Library does not wait for the Studio's code.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 
 module.exports = config;

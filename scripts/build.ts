@@ -19,7 +19,7 @@ const webApp = runIfStale({
   inputs: () =>
     sourceFiles([
       '{src,public,assets,scripts/build}/**',
-      '{index.ts,App.tsx,app.config.ts,publisher.json,package-lock.json}',
+      '{index.ts,App.tsx,app.config.ts,*.config.cjs,publisher.json,package-lock.json}',
     ]),
   run: async () => (await import('./build/web')).buildWeb(WEB_APP_DIR),
 });

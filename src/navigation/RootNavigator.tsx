@@ -46,13 +46,13 @@ export function RootNavigator() {
     <NavigationContainer ref={navigation} theme={theme} linking={links}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="TrackDetail" component={TrackDetailPage} options={{ title: 'Track' }} />
+        <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailPage} options={{ title: 'Track' }} />
         <Stack.Screen
           name="RecordingReview"
-          component={RecordingReviewPage}
+          getComponent={() => RecordingReviewPage}
           options={{ title: 'Recording' }}
         />
-        <Stack.Screen name="Settings" component={SettingsPage} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsPage} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -46,9 +46,13 @@ export function Tabs() {
       }}
     >
       <Tab.Screen name="Library" component={LibraryPage} options={tab('Library', Disc3)} />
-      <Tab.Screen name="Studio" component={StudioPage} options={tab('Studio', SlidersVertical)} />
-      <Tab.Screen name="MyRemixes" component={MyRemixesPage} options={tab('My Remixes', ListMusic)} />
-      <Tab.Screen name="Contest" component={ContestPage} options={tab('Contest', Trophy)} />
+      <Tab.Screen name="Studio" getComponent={() => StudioPage} options={tab('Studio', SlidersVertical)} />
+      <Tab.Screen
+        name="MyRemixes"
+        getComponent={() => MyRemixesPage}
+        options={tab('My Remixes', ListMusic)}
+      />
+      <Tab.Screen name="Contest" getComponent={() => ContestPage} options={tab('Contest', Trophy)} />
     </Tab.Navigator>
   );
 }
