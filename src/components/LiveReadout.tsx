@@ -6,7 +6,12 @@ import {
   type TextInputProps,
   type TextStyle,
 } from 'react-native';
-import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedReaction,
+  useSharedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import { colors, fonts } from '@/config/theme';
 
 interface Props {
@@ -18,10 +23,30 @@ interface Props {
 // A text input is the one native view whose words are a property that Reanimated can set.
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
+/** Nobody reads figures faster than this, and each change has the text shaped and painted anew. */
+const PAUSE_MS = 80;
+
+/** Follows `text` at once when it was at rest, and otherwise after each pause. */
+function usePaced(text: DerivedValue<string>): DerivedValue<string> {
+  const paced = useSharedValue(() => text.get());
+  const pausing = useSharedValue(false);
+  useAnimatedReaction(
+    () => (pausing.get() ? null : text.get()),
+    (next) => {
+      if (next === null || next === paced.get()) return;
+      paced.set(next);
+      pausing.set(true);
+      setTimeout(() => pausing.set(false), PAUSE_MS);
+    },
+  );
+  return paced;
+}
+
 /** Figures that change without a React render. Screen readers skip it, so its control must speak the value. */
 export function LiveReadout({ text, style }: Props) {
+  const shown = usePaced(text);
   const animatedProps = useAnimatedProps(
-    () => ({ text: text.get(), defaultValue: text.get() }) as TextInputProps,
+    () => ({ text: shown.get(), defaultValue: shown.get() }) as TextInputProps,
   );
   return (
     <View aria-hidden style={styles.untouchable}>
