@@ -2,8 +2,12 @@ import { SAMPLE_RATE } from '@/config/limits';
 import type { Command, EngineEvent, EngineMemory } from '../../engine/protocol';
 import { NOT_LOADED, PROCESSOR_NAME, scriptUrl } from '../../workers/browser/threads';
 
-/** A browser keeps about four callbacks' worth of sound on its way out, and the hint sizes one callback. */
-const CALLBACKS_IN_FLIGHT = 4;
+/**
+ * The hint sizes one callback, and a slider's move waits for the next. At the default buffer this makes it 13 ms:
+ * a short wait, yet long enough that a filter's glide is well under way within that one callback.
+ * A browser keeps about four on their way out, and has a shortest callback of its own.
+ */
+const CALLBACKS_PER_BUFFER = 7;
 
 export interface RunningEngine {
   readonly context: AudioContext;
@@ -22,7 +26,7 @@ export function startEngine(
 ): RunningEngine {
   const context = new AudioContext({
     sampleRate: SAMPLE_RATE,
-    latencyHint: bufferMs / CALLBACKS_IN_FLIGHT / 1000,
+    latencyHint: bufferMs / CALLBACKS_PER_BUFFER / 1000,
   });
   const planner = new Worker(scriptUrl('planner'));
   const splices = new MessageChannel();
