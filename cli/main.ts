@@ -34,8 +34,7 @@ program
   .action(async (email) => (await import('./commands/operator')).addOperator(email));
 
 // npm runs our own scripts in the checkout's root, but people type paths from where they stand.
-const { npm_lifecycle_script: script, INIT_CWD: typedIn } = process.env;
-if (script?.includes('cli/main.ts') && typedIn) process.chdir(typedIn);
+if (process.env.npm_lifecycle_script?.includes('cli/main.ts')) process.chdir(process.env.INIT_CWD ?? '.');
 
 try {
   await program.parseAsync();

@@ -6,7 +6,7 @@ import { runCli, startServer } from './support/server';
 import { addLoops, button, play, saveTake } from './support/steps';
 import { expect, soundTest as test } from './support/test';
 
-const { REAL_AUDIO } = process.env;
+const REAL_AUDIO = process.env.REAL_AUDIO;
 const CLOSING_FADE_FRAMES = 480;
 
 const loop = (name, part, bars, file) => ({ name, part, bars, file: join(REAL_AUDIO!, 'loops', file) });
