@@ -9,7 +9,11 @@ import { playheadBar } from '../../transport/liveValues';
 import { currentRemix, select } from '../studio';
 import { revealBars, turnPage } from './viewport';
 
-const currentBar = () => Math.floor(playheadBar.get());
+/** The drawn playhead follows a seek only on the next frame, and a quick second key comes before that. */
+function currentBar(): number {
+  const { transport, cueBar } = services().audio.state;
+  return Math.floor(transport === 'playing' ? playheadBar.get() : cueBar);
+}
 
 export function seek(wantedBar: number): void {
   const bar = clamp(wantedBar, 0, SONG_BARS - 1);
