@@ -11,9 +11,12 @@
       #root {
         height: 100%;
       }
+      html {
+        /* Else a sideways swipe can go Back, out of the app. */
+        overscroll-behavior: none;
+      }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         touch-action: manipulation;
         -webkit-tap-highlight-color: transparent;
       }

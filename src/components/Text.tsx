@@ -6,14 +6,13 @@ interface Props extends TextProps {
   color?: string;
 }
 
-// Legends and readouts sit on controls of a fixed size, so they grow less than prose does.
-const CONTROL_FONT_SCALE = 1.3;
+// Legends and readouts sit on controls of a fixed size, and page headings are large already.
+const GROWS_LESS = new Set(['legend', 'readout', 'display']);
 
 export function Text({ variant = 'body', color = colors.text, style, ...props }: Props) {
-  const onControl = variant === 'legend' || variant === 'readout';
   return (
     <NativeText
-      maxFontSizeMultiplier={onControl ? CONTROL_FONT_SCALE : 2}
+      maxFontSizeMultiplier={GROWS_LESS.has(variant) ? 1.3 : 2}
       style={[typeScale[variant], { color }, style]}
       {...props}
     />

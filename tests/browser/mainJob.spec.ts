@@ -150,3 +150,16 @@ soundTest(
     await expect.poll(async () => levelAt(await sound.listen(0.2), 440)).toBeGreaterThan(0.2);
   },
 );
+
+test('a page opened without HTTPS says why it cannot play', async ({ page, server }) => {
+  // Loopback counts as secure, so the app is given another name. The route answers it from the local server.
+  await page.route('http://insecure.test/**', async (route) => {
+    const response = await fetch(server.url + new URL(route.request().url()).pathname);
+    await route.fulfill({
+      contentType: response.headers.get('content-type')!,
+      body: Buffer.from(await response.arrayBuffer()),
+    });
+  });
+  await page.goto('http://insecure.test/');
+  await expect(page.getByText(/only on a page opened over HTTPS/)).toBeVisible();
+});

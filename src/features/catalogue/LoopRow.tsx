@@ -46,7 +46,7 @@ export function LoopRow({ loop, onPreview, action }: Props) {
         </View>
         <View style={styles.body}>
           <View style={styles.caption}>
-            <Text variant="item" numberOfLines={1} style={styles.name}>
+            <Text variant="item" numberOfLines={2} style={styles.name}>
               {loop.name}
             </Text>
             <Text variant="legend" color={colors.muted}>
