@@ -9,6 +9,7 @@ import {
 } from '../engine/protocol';
 import type { CreateOutput } from './AudioOutput';
 import { decodeLoop } from './browser/decodeLoop';
+import { createLoopMemory } from './browser/loopMemory';
 import { openTakeFile, type TakeFile } from './browser/openTakeFile';
 import { startEngine, type RunningEngine } from './browser/startEngine';
 
@@ -32,8 +33,11 @@ function createSharedMemory(): EngineMemory {
   };
 }
 
+const channelsOf = ({ left, right }: LoopAudio) => (left === right ? [left] : [left, right]);
+
 export const createOutput: CreateOutput = (onEvent) => {
   const memory = createSharedMemory();
+  const loopMemory = createLoopMemory();
   // Kept here too, so that loops load before the first tap and outlive a change of engine.
   const loops = new Map<string, LoopAudio>();
   const settings = new Map<'setScore' | 'setEffects', Command>();
@@ -50,6 +54,12 @@ export const createOutput: CreateOutput = (onEvent) => {
     onEvent(event);
   }
 
+  function forget(loopId: string): void {
+    const loop = loops.get(loopId);
+    if (loop) channelsOf(loop).forEach(loopMemory.release);
+    loops.delete(loopId);
+  }
+
   function discardEngine(): void {
     engine?.close();
     engine = null;
@@ -60,6 +70,8 @@ export const createOutput: CreateOutput = (onEvent) => {
   function handleLoss(): void {
     onEvent({ type: 'interrupted' });
     discardEngine();
+    // The session loads again what it still wants.
+    [...loops.keys()].forEach(forget);
     onEvent({ type: 'restarted' });
   }
 
@@ -111,21 +123,18 @@ export const createOutput: CreateOutput = (onEvent) => {
     },
 
     async loadLoop(loop) {
-      const audio = await decodeLoop(loop);
+      const audio = await decodeLoop(loop, loopMemory);
       engine?.send({ type: 'loadLoop', loop: audio });
       loops.set(loop.id, audio);
     },
 
     unloadLoop(loopId) {
       engine?.send({ type: 'unloadLoop', loopId });
-      loops.delete(loopId);
+      forget(loopId);
     },
 
     heldBytes: () =>
-      [...loops.values()].reduce(
-        (sum, { left, right }) => sum + left.byteLength + (right === left ? 0 : right.byteLength),
-        0,
-      ),
+      [...loops.values()].flatMap(channelsOf).reduce((sum, channel) => sum + channel.byteLength, 0),
 
     send(command) {
       if (command.type === 'setScore' || command.type === 'setEffects') settings.set(command.type, command);

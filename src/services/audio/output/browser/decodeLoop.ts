@@ -3,9 +3,12 @@ import type { Loop } from '../../../pack/format';
 import { shapeOf } from '../../../pack/loopDetails';
 import { fetchPackFile } from '../../../packSource/packFiles.web';
 import type { LoopAudio } from '../../engine/protocol';
+import type { LoopMemory } from './loopMemory';
 
-function toSharedIntegers(floats: Float32Array): Int16Array {
-  const samples = new Int16Array(new SharedArrayBuffer(floats.length * Int16Array.BYTES_PER_ELEMENT));
+let decoder: OfflineAudioContext | undefined;
+
+function toSharedIntegers(floats: Float32Array, memory: LoopMemory): Int16Array {
+  const samples = memory.allocate(floats.length);
   for (let frame = 0; frame < floats.length; frame++) {
     // Chromium scales the two signs differently.
     samples[frame] = Math.round(floats[frame] * (floats[frame] > 0 ? 32767 : 32768));
@@ -14,11 +17,12 @@ function toSharedIntegers(floats: Float32Array): Int16Array {
 }
 
 /** A loop's exact samples, in memory that the audio thread and the planner both read. */
-export async function decodeLoop(loop: Loop): Promise<LoopAudio> {
+export async function decodeLoop(loop: Loop, memory: LoopMemory): Promise<LoopAudio> {
   const file = await (await fetchPackFile(loop.audioAsset)).arrayBuffer();
-  const decoded = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(file).catch(() => null);
+  decoder ??= new OfflineAudioContext(1, 1, SAMPLE_RATE);
+  const decoded = await decoder.decodeAudioData(file).catch(() => null);
   if (decoded?.length !== loop.frames) throw new Error('Its file is damaged.');
-  const left = toSharedIntegers(decoded.getChannelData(0));
-  const right = decoded.numberOfChannels > 1 ? toSharedIntegers(decoded.getChannelData(1)) : left;
+  const left = toSharedIntegers(decoded.getChannelData(0), memory);
+  const right = decoded.numberOfChannels > 1 ? toSharedIntegers(decoded.getChannelData(1), memory) : left;
   return { ...shapeOf(loop), left, right };
 }
