@@ -15,10 +15,12 @@ export async function pointOn(element: Locator, across = 0.5): Promise<Point> {
 export async function fingersOn(page: Page) {
   const session = await page.context().newCDPSession(page);
   const down = new Set<Point & { id: number }>();
-  let nextId = 0;
 
   return async function putDown(at: Point) {
-    const finger = { ...at, id: nextId++ };
+    // A touch screen uses its ids again. With ever new ones, Chromium's table of touches fills and the page crashes.
+    let id = 0;
+    while ([...down].some((other) => other.id === id)) id++;
+    const finger = { ...at, id };
     down.add(finger);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [...down] });
     return {
