@@ -1,7 +1,7 @@
 /** Gesture Handler marks each view that it watches with this. */
 const GESTURE_VIEW = '[style*="touch-action: none"]';
 
-const claim = (event: Event) => event.preventDefault();
+const claim = (event: Event) => event.cancelable && event.preventDefault();
 
 /**
  * Chromium ends a quick drag with a fling even where nothing scrolls, and then spends the next tap on stopping it.
