@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 // Long limits: they only catch a hang. Speed is the benchmarks' business.
 const suite = (name: string, include: string[]) => ({
   extends: true as const,
-  test: { name, include, testTimeout: 300_000, hookTimeout: 600_000 },
+  test: { name, include, testTimeout: 300_000, hookTimeout: 600_000, expect: { poll: { timeout: 60_000 } } },
 });
 
 export default defineConfig({
