@@ -1,3 +1,5 @@
+import { clamp } from '@/config/clamp';
+
 /** How a slider's travel, from 0 to 1, stands for its values. */
 export interface SliderScale {
   min: number;
@@ -11,11 +13,6 @@ export interface SliderScale {
 }
 
 const PRESSES_ACROSS = 50;
-
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
 
 export function travelOf(value: number, { min, max, log }: SliderScale): number {
   'worklet';

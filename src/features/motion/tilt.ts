@@ -1,4 +1,4 @@
-import { clamp } from '@/components/sliderScale';
+import { clamp } from '@/config/clamp';
 import { RADIANS_PER_DEGREE, type Vector } from '@/services/sensors/upward';
 
 /** X is roll and Y is pitch. The right edge down and the top edge away are positive. */
