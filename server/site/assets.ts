@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { Hono } from 'hono';
-import { colors, fonts } from '@/config/theme';
+import { FILLING_SCALE, ICON_ART, iconSvg } from '@/config/appIcon';
+import { fonts } from '@/config/theme';
 import { CACHE_FOR_GOOD } from './appFiles';
 import { PAGE_SCRIPT } from './script';
 import { BASE_STYLES } from './styles/base';
@@ -34,15 +35,6 @@ const fontFaces = Object.entries(FONT_FILES).map(([family, folder]) => {
   return `@font-face { font-family: ${family}; src: url(${publish('ttf', 'font/ttf', file)}); font-display: swap; }`;
 });
 
-/** The app's icon, simplified to stay sharp when small. */
-const MARK = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">
-  <g transform="rotate(-9 16 16)" fill="${colors.accent}">
-    <rect x="2" y="2" width="28" height="28" rx="4" opacity=".55"/>
-    <rect x="2" y="2" width="28" height="26" rx="4"/>
-    <path d="M7.5 12v6M11.75 8v14M16 10v10M20.25 6v18M24.5 11v8" stroke="${colors.ink}" stroke-width="2.6"/>
-  </g>
-</svg>`;
-
 export const ASSET_PATHS = {
   styles: publish(
     'css',
@@ -50,5 +42,5 @@ export const ASSET_PATHS = {
     [...fontFaces, BASE_STYLES, CONTROL_STYLES, PLAYER_STYLES, DESK_STYLES].join('\n'),
   ),
   script: publish('js', 'text/javascript; charset=utf-8', PAGE_SCRIPT),
-  mark: publish('svg', 'image/svg+xml', MARK),
+  mark: publish('svg', 'image/svg+xml', iconSvg(ICON_ART.key, 32, FILLING_SCALE)),
 };
