@@ -7,7 +7,7 @@ import { readSecret } from './accounts/secret';
 import type { AudioStore } from './audio/AudioStore';
 import { openFolderStore } from './audio/folderStore';
 import type { Backend } from './Backend';
-import { openDemoContest } from './contests/demoContest';
+import { settleDemoContest } from './contests/demoContest';
 import { createApp } from './createApp';
 import { openDatabase } from './database/openDatabase';
 import { startHousekeeping } from './housekeeping';
@@ -59,7 +59,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const db = await openDatabase(settings, log);
   try {
     const secret = await readSecret(settings);
-    if (!PUBLIC_URL) await openDemoContest(db, now());
+    if (!PUBLIC_URL) await settleDemoContest(db, now());
     const listener = await listen({ host, port });
     const origins = originsOf(settings, listener.port);
     const mailer = createMailer(settings);

@@ -33,17 +33,15 @@ export const getContest = (backend: Backend, id: string): Promise<ContestRow> =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('contest'));
 
-/** The one that the app shows: open before upcoming before judging, and any real one before the demo. */
+/** The one that the app shows: open before upcoming before judging. */
 export async function findCurrentContest(backend: Backend): Promise<Contest | null> {
   const rows = await selectContests(backend).where('closedAt', 'is', null).orderBy('closesAt').execute();
   const now = backend.now();
   const contests = rows.map((row) => describeContest(now, row));
-  const real = contests.filter(({ demo }) => !demo);
-  const candidates = real.length > 0 ? real : contests;
   return (
-    candidates.find(({ status }) => status === 'open') ??
-    candidates.find(({ status }) => status === 'upcoming') ??
-    candidates.at(-1) ??
+    contests.find(({ status }) => status === 'open') ??
+    contests.find(({ status }) => status === 'upcoming') ??
+    contests.at(-1) ??
     null
   );
 }
@@ -77,10 +75,10 @@ export async function saveContest(
   return id;
 }
 
-export async function closeContest({ db, now }: Backend, id: string): Promise<void> {
+export async function closeContest(db: Database, now: Date, id: string): Promise<void> {
   await db
     .updateTable('contests')
-    .set({ closedAt: now().toISOString() })
+    .set({ closedAt: now.toISOString() })
     .where('id', '=', id)
     .where('closedAt', 'is', null)
     .execute();

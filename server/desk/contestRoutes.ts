@@ -8,6 +8,7 @@ import {
   saveContest,
   selectContests,
 } from '../contests/contests';
+import { settleDemoContest } from '../contests/demoContest';
 import { countEntries } from '../contests/judging';
 import { FieldError, handleForm, type Form } from '../site/forms';
 import { contestForm, contestFormSchema, formOfContest, newContestForm } from './contestForm';
@@ -36,9 +37,11 @@ export function contestRoutes(backend: Backend) {
     })
     .get(NEW_CONTEST_PATH, (c) => c.html(formPage(c.var.page)(newContestForm(now()))))
     .post(NEW_CONTEST_PATH, (c) =>
-      handleForm(c, contestFormSchema, formPage(c.var.page), async (details) =>
-        c.redirect(contestPath(await saveContest(db, details)), 303),
-      ),
+      handleForm(c, contestFormSchema, formPage(c.var.page), async (details) => {
+        const id = await saveContest(db, details);
+        await settleDemoContest(db, now());
+        return c.redirect(contestPath(id), 303);
+      }),
     )
     .get(`${contestPath(':id')}/edit`, async (c) => {
       const contest = await getContest(backend, c.req.param('id'));
@@ -57,7 +60,7 @@ export function contestRoutes(backend: Backend) {
     })
     .post(`${contestPath(':id')}/close`, async (c) => {
       const { id } = await getContest(backend, c.req.param('id'));
-      await closeContest(backend, id);
+      await closeContest(db, now(), id);
       return c.redirect(contestPath(id), 303);
     });
 }
