@@ -33,6 +33,21 @@ export const selectEntries = (db: Database, contestId: string) =>
 
 export type JudgedEntry = Awaited<ReturnType<ReturnType<typeof selectEntries>['execute']>>[number];
 
+/** An entry's place in that order, which outlives the entry. */
+export const placeOf = ({ createdAt, id }: JudgedEntry): string => `${createdAt}_${id}`;
+
+/** How many of these entries come no later than a place. */
+export async function countUpTo(entries: ReturnType<typeof selectEntries>, place: string): Promise<number> {
+  const [createdAt, id = ''] = place.split('_');
+  const { count } = await entries
+    .clearSelect()
+    .clearOrderBy()
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where((eb) => eb(eb.refTuple('entries.createdAt', 'entries.id'), '<=', eb.tuple(createdAt, id)))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
 export const getEntry = (db: Database, id: string) =>
   db
     .selectFrom('entries')

@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import type { EntryCounts, JudgedEntry } from '../contests/judging';
+import { placeOf, type EntryCounts, type JudgedEntry } from '../contests/judging';
 import { ENTRY_STATES, type EntryState } from '../database/tables';
 import { timeOf } from '../site/format';
 import { player } from '../site/player';
@@ -14,6 +14,8 @@ export interface EntryView {
   contestId: string;
   show: EntryState | 'all';
   page: number;
+  /** Where the last page ended. It overrides `page`: deciding takes entries off a list, and moves the rest up. */
+  after?: string;
   canNameWinners: boolean;
 }
 
@@ -25,15 +27,17 @@ const TABS = {
   rejected: 'Rejected',
 };
 
-const queryOf = ({ show, page }: EntryView) => `?show=${show}&page=${page}`;
+const queryOf = ({ show, page, after }: EntryView) =>
+  `?${new URLSearchParams(after ? { show, after } : { show, page: String(page) })}`;
 export const viewPath = (view: EntryView) => contestPath(view.contestId) + queryOf(view);
+const pagePath = (view: EntryView, page: number) => viewPath({ ...view, page, after: undefined });
 
 // The three parts that have an id are swapped in place after a decision.
 
 export const entryTabs = (view: EntryView, counts: EntryCounts) =>
   html`<nav id="tabs" class="row" aria-label="Entries">
     ${(['all', ...ENTRY_STATES] as const).map((show) =>
-      tab(TABS[show], viewPath({ ...view, show, page: 1 }), show === view.show, counts[show]),
+      tab(TABS[show], pagePath({ ...view, show }, 1), show === view.show, counts[show]),
     )}
   </nav>`;
 
@@ -76,19 +80,21 @@ const entryRow = (entry: JudgedEntry, view: EntryView) =>
     ${entryTitle(entry)} ${player(entry, `${entryPath(entry.id)}/audio`)} ${entryKeys(entry, view)}
   </li>`;
 
-function pager(view: EntryView, pageCount: number) {
-  const turn = (label: string, page: number) =>
-    page >= 1 && page <= pageCount && html`<a class="key" href="${viewPath({ ...view, page })}">${label}</a>`;
+function pager(view: EntryView, entries: JudgedEntry[], skipped: number, total: number) {
+  const end = skipped + entries.length;
+  const previous = pagePath(view, Math.ceil(skipped / ENTRIES_PER_PAGE));
+  const next = viewPath({ ...view, after: placeOf(entries[entries.length - 1]) });
   return html`<nav class="row spread" aria-label="Pages">
-    <span class="readout">Page ${view.page} of ${pageCount}</span>
-    <div class="row">${turn('Previous', view.page - 1)} ${turn('Next', view.page + 1)}</div>
+    <span class="readout">${skipped + 1}–${end} of ${total}</span>
+    <div class="row">
+      ${skipped > 0 && html`<a class="key" href="${previous}">Previous</a>`}
+      ${end < total && html`<a class="key" href="${next}">Next</a>`}
+    </div>
   </nav>`;
 }
 
-export const countPages = (entryCount: number) => Math.max(1, Math.ceil(entryCount / ENTRIES_PER_PAGE));
-
-export function entryList(view: EntryView, counts: EntryCounts, entries: JudgedEntry[]) {
-  const pageCount = countPages(counts[view.show]);
+export function entryList(view: EntryView, counts: EntryCounts, entries: JudgedEntry[], skipped: number) {
+  const total = counts[view.show];
   const empty =
     counts.all > 0
       ? 'No entries here. Choose All to see the others.'
@@ -102,5 +108,5 @@ export function entryList(view: EntryView, counts: EntryCounts, entries: JudgedE
         </ul>`
       : html`<p class="empty">${empty}</p>`
   }
-  ${pageCount > 1 && pager(view, pageCount)}`;
+  ${entries.length > 0 && entries.length < total && pager(view, entries, skipped, total)}`;
 }

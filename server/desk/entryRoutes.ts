@@ -4,7 +4,14 @@ import { z } from 'zod';
 import { sendAudio } from '../audio/sendAudio';
 import type { Backend, RequestContext } from '../Backend';
 import { describeContest, getContest } from '../contests/contests';
-import { canNameWinners, countEntries, decideEntry, getEntry, selectEntries } from '../contests/judging';
+import {
+  canNameWinners,
+  countEntries,
+  countUpTo,
+  decideEntry,
+  getEntry,
+  selectEntries,
+} from '../contests/judging';
 import { ENTRY_STATES, type ContestRow } from '../database/tables';
 import { parseOrRefuse } from '../Refusal';
 import { paragraphs, readFields } from '../site/forms';
@@ -12,7 +19,6 @@ import { contestHeading } from './contestPages';
 import type { DeskEnv } from './deskLayout';
 import { entriesCsv } from './entriesCsv';
 import {
-  countPages,
   ENTRIES_PER_PAGE,
   entryKeys,
   entryList,
@@ -27,6 +33,7 @@ import { contestPath, entryPath } from './paths';
 const viewSchema = z.object({
   show: z.enum([...ENTRY_STATES, 'all']).catch('all'),
   page: z.coerce.number().int().min(1).catch(1),
+  after: z.string().optional(),
 });
 
 const decisionSchema = z.discriminatedUnion('state', [
@@ -51,14 +58,14 @@ export function entryRoutes(backend: Backend) {
       const contest = await getContest(backend, c.req.param('id'));
       const counts = await countEntries(db, contest.id);
       const view = viewOf(c, contest);
-      view.page = Math.min(view.page, countPages(counts[view.show]));
 
       const all = selectEntries(db, contest.id);
-      const entries = await (view.show === 'all' ? all : all.where('state', '=', view.show))
-        .limit(ENTRIES_PER_PAGE)
-        .offset((view.page - 1) * ENTRIES_PER_PAGE)
-        .execute();
-      const body = html`${contestHeading(describeContest(now(), contest))}${entryList(view, counts, entries)}`;
+      const shown = view.show === 'all' ? all : all.where('state', '=', view.show);
+      const asked = view.after ? await countUpTo(shown, view.after) : (view.page - 1) * ENTRIES_PER_PAGE;
+      const lastPage = Math.max(1, Math.ceil(counts[view.show] / ENTRIES_PER_PAGE));
+      const skipped = asked < counts[view.show] ? asked : (lastPage - 1) * ENTRIES_PER_PAGE;
+      const entries = await shown.limit(ENTRIES_PER_PAGE).offset(skipped).execute();
+      const body = html`${contestHeading(describeContest(now(), contest))}${entryList(view, counts, entries, skipped)}`;
       return c.html(c.var.page(contest.title, body));
     })
     .get(`${contestPath(':id')}/entries.csv`, async (c) => {

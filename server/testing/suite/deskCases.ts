@@ -7,6 +7,8 @@ import { seedEntries } from '../seedEntries';
 import { expectRefusal, heldBody } from '../uploads';
 import type { Stage } from './stage';
 
+const idsIn = (page: string) => page.match(/(?<=id="entry-)[^"]+/g)!;
+
 export function deskCases(stage: Stage) {
   const edit = (changes: Record<string, string>) =>
     stage.operator.post(`${stage.contest.path}/edit`, contestFields(stage.server.now(), changes));
@@ -91,11 +93,23 @@ export function deskCases(stage: Stage) {
     expect((await entry.seen()).contest.status).toBe('closed');
   });
 
+  it('skips no undecided entry when the page is turned after some decisions', async () => {
+    await seedEntries(stage.db, stage.contest.id, ENTRIES_PER_PAGE + 5);
+    const first = await stage.operator.read(`${stage.contest.path}?show=submitted`);
+    for (const id of idsIn(first).slice(-3)) await stage.operator.decide(id, 'shortlisted');
+
+    const second = await stage.operator.read(/href="([^"]+)">Next/.exec(first)![1].replace('&amp;', '&'));
+    expect(idsIn(second)).toHaveLength(5);
+    expect(new Set([...idsIn(first), ...idsIn(second)]).size).toBe(ENTRIES_PER_PAGE + 5);
+    expect(second).toMatch(/23–27 of 27.*page=1">Previous/s);
+    expect(second).not.toContain('>Next');
+  });
+
   it('lists every entry once across its pages, and all of them in the CSV', async () => {
     const count = 2 * ENTRIES_PER_PAGE + 3;
     await seedEntries(stage.db, stage.contest.id, count);
     const idsOn = async (page: number | string) =>
-      (await stage.operator.read(`${stage.contest.path}?page=${page}`)).match(/id="entry-[^"]+/g)!;
+      idsIn(await stage.operator.read(`${stage.contest.path}?page=${page}`));
 
     expect(new Set([...(await idsOn(1)), ...(await idsOn(2)), ...(await idsOn(3))]).size).toBe(count);
     expect(await idsOn(99)).toEqual(await idsOn(3));
