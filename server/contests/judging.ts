@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Backend } from '../Backend';
 import { ENTRY_STATES, type ContestRow, type Database, type EntryState } from '../database/tables';
 import { notFound, Refusal } from '../Refusal';
+import { statusAt } from './contests';
 
 export type EntryCounts = Record<EntryState | 'all', number>;
 
@@ -57,7 +58,7 @@ export const getEntry = (db: Database, id: string) =>
 
 /** Naming a winner while others may still enter would be unfair. The demo is there to be tried. */
 export const canNameWinners = (now: Date, contest: ContestRow): boolean =>
-  contest.demo === 1 || contest.closesAt <= now.toISOString();
+  contest.demo === 1 || ['judging', 'closed'].includes(statusAt(now, contest));
 
 interface Decision {
   state: EntryState;

@@ -7,9 +7,8 @@ const MAX_WINNERS = 100;
 const BAD_WINNER_COUNT = `Enter a whole number from 1 to ${MAX_WINNERS}.`;
 
 /** What a `datetime-local` field sends, read as UTC. */
-const utcTime = z
-  .string('Enter a date and a time.')
-  .pipe(z.iso.datetime({ local: true, error: 'Enter a date and a time.' }))
+const utcTime = z.iso
+  .datetime({ local: true, abort: true, error: 'Enter a date and a time, with a year of four digits.' })
   .transform((text) => new Date(text.replace(/Z?$/, 'Z')).toISOString());
 
 export const contestFormSchema = z

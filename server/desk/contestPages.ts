@@ -44,7 +44,7 @@ export function contestHeading(contest: Contest) {
     </div>`;
   const closing = html`<p>
       ${contest.status === 'judging' ? 'The app stops showing it.' : 'It takes no more entries, and the app stops showing it.'}
-      Entrants still see their result. This cannot be undone.
+      Entrants take their result as final, so name the winners first. This cannot be undone.
     </p>
     <button class="key danger">Close this contest</button>`;
 

@@ -9,7 +9,7 @@ import {
   selectContests,
 } from '../contests/contests';
 import { settleDemoContest } from '../contests/demoContest';
-import { countEntries } from '../contests/judging';
+import { canNameWinners, countEntries } from '../contests/judging';
 import { FieldError, handleForm, type Form } from '../site/forms';
 import { contestForm, contestFormSchema, formOfContest, newContestForm } from './contestForm';
 import { contestList } from './contestPages';
@@ -38,6 +38,9 @@ export function contestRoutes(backend: Backend) {
     .get(NEW_CONTEST_PATH, (c) => c.html(formPage(c.var.page)(newContestForm(now()))))
     .post(NEW_CONTEST_PATH, (c) =>
       handleForm(c, contestFormSchema, formPage(c.var.page), async (details) => {
+        if (details.closesAt <= now().toISOString()) {
+          throw new FieldError('closesAt', 'This deadline has already passed. Check the year.');
+        }
         const id = await saveContest(db, details);
         await settleDemoContest(db, now());
         return c.redirect(contestPath(id), 303);
@@ -48,11 +51,18 @@ export function contestRoutes(backend: Backend) {
       return c.html(formPage(c.var.page, contest.id)(formOfContest(contest)));
     })
     .post(`${contestPath(':id')}/edit`, async (c) => {
-      const { id } = await getContest(backend, c.req.param('id'));
+      const contest = await getContest(backend, c.req.param('id'));
+      const { id } = contest;
       return handleForm(c, contestFormSchema, formPage(c.var.page, id), async (details) => {
         const { winner } = await countEntries(db, id);
         if (winner > details.winnerCount) {
           throw new FieldError('winnerCount', `${winner} winners are already named. Undo one first.`);
+        }
+        if (winner > 0 && !canNameWinners(now(), { ...contest, ...details })) {
+          throw new FieldError(
+            'closesAt',
+            'A winner is already named. Undo that before you take more entries.',
+          );
         }
         await saveContest(db, details, { id });
         return c.redirect(contestPath(id), 303);

@@ -22,7 +22,9 @@ export function deskCases(stage: Stage) {
     const bad = [
       [{ title: '' }, 'Give the contest a title.'],
       [{ winnerCount: '1.5' }, 'Enter a whole number'],
-      [{ opensAt: '2027-02-30T10:00' }, 'Enter a date and a time.'],
+      [{ opensAt: '2027-02-30T10:00' }, 'Enter a date and a time'],
+      [{ closesAt: '20270-01-01T00:00' }, 'with a year of four digits.'],
+      [{ opensAt: '2001-01-01T00:00', closesAt: '2001-02-01T00:00' }, 'This deadline has already passed.'],
       [{ closesAt: '2001-01-01T00:00' }, 'The deadline must come after the opening.'],
       [{ awardAt: '2001-01-01T00:00' }, 'The award date cannot come before the deadline.'],
     ] as const;
@@ -78,6 +80,8 @@ export function deskCases(stage: Stage) {
       expect(page.includes(entry.email)).toBe(winners.includes(entry));
     }
     expect(await (await edit({ winnerCount: '1' })).text()).toContain('2 winners are already named.');
+    expect(await (await edit({ winnerCount: '2' })).text()).toContain('before you take more entries.');
+    expect((await readCurrentContest(stage.server)).status).toBe('judging');
   });
 
   it('closes a contest, for an upload under way too, and leaves entrants their result', async () => {
@@ -90,7 +94,8 @@ export function deskCases(stage: Stage) {
 
     await expectRefusal(late, 409, 'contestNotOpen');
     expect((await readCurrentContest(stage.server))?.id).not.toBe(stage.contest.id);
-    expect((await entry.seen()).contest.status).toBe('closed');
+    await stage.operator.decide(entry.id, 'winner');
+    expect(await entry.seen()).toMatchObject({ status: 'winner', contest: { status: 'closed' } });
   });
 
   it('skips no undecided entry when the page is turned after some decisions', async () => {
