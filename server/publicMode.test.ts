@@ -85,10 +85,11 @@ describe('a public server', () => {
   });
 
   it('says so when it cannot send mail, and makes no account that nobody could confirm', async () => {
-    const closed = await startMailbox();
-    await closed.stop();
+    const closed = await startMailbox({ refuses: true });
+    onTestFinished(closed.stop);
     const own = await startTestServer({ isPublic: true, env: { SMTP_URL: closed.url } });
     onTestFinished(own.stop);
+    expect(own.logLines[0]).toMatch(/Closed for repairs.*check SMTP_URL/);
     const fields = { name: 'Test fan', email: newEmail(), password: PASSWORD };
     const submit = async (page: string) => (await createVisitor(own).post(page, fields)).text();
     expect(await submit(ACCOUNT_PATHS.signUp)).toContain('We cannot send mail just now.');

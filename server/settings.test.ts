@@ -19,6 +19,7 @@ describe('settings', () => {
     [{ ...PUBLIC, PUBLIC_URL: 'http://localhost:8787' }, 'Put a proxy that serves HTTPS in front'],
     [{ ...PUBLIC, PUBLIC_URL: 'https://example.com/remix' }, 'with no path'],
     [{ ...PUBLIC, SMTP_URL: '' }, 'PUBLIC_URL needs SMTP_URL'],
+    [{ ...PUBLIC, SMTP_URL: 'smtps://user:p@hunter2/x@mail.example' }, 'written as %2F'],
     [{ ...PUBLIC, TRUSTED_PROXY: '' }, 'PUBLIC_URL needs TRUSTED_PROXY'],
     [{ ...PUBLIC, TRUSTED_PROXY: 'nginx' }, 'TRUSTED_PROXY must list addresses'],
     [{ ...PUBLIC, CONTACT_EMAIL: 'nobody' }, 'CONTACT_EMAIL must be an email address'],

@@ -22,6 +22,14 @@ const publicUrl = z
   }, 'must be an HTTPS address with no path, such as https://remix.example.com. Put a proxy that serves HTTPS in front, or unset it to run on this machine alone')
   .transform((text) => new URL(text).origin);
 
+// A bare / ? or # in the password would end the address early, and make a host's name of part of it.
+const smtpUrl = z
+  .string()
+  .refine(
+    (text) => URL.canParse(text) && /^smtps?:\/\/[^/?#]+[^@]*$/i.test(text),
+    'must look like smtps://user:password@host, with any / ? # or % in the password written as %2F %3F %23 or %25',
+  );
+
 const proxies = z.string().transform((list, context) => {
   try {
     return proxyAddress.compile(list.split(',').map((address) => address.trim()));
@@ -46,7 +54,7 @@ const environmentSchema = z.object({
   SERVE_APP: z.stringbool('must be true or false').default(false),
   APP_URL: secureUrl.optional(),
   CONTACT_EMAIL: z.email('must be an email address').optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' }).optional(),
+  SMTP_URL: smtpUrl.optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
   DATABASE_URL: z
     .string()

@@ -60,9 +60,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     const secret = await readSecret(settings);
     if (!PUBLIC_URL) await settleDemoContest(db, now());
+    const mailer = createMailer(settings, log);
+    // A failure is only logged: those who are signed in can still enter while the mail is down.
+    await mailer?.check();
     const listener = await listen({ host, port });
     const origins = originsOf(settings, listener.port);
-    const mailer = createMailer(settings);
     const auth = createAuth({ settings, origins, db, secret, log, sendLink: mailer?.sendLink });
     const backend: Backend = { settings, origins, db, store, auth, mailer, pack, packDir, log, now };
     listener.serve(createApp(backend, webDir));

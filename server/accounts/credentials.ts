@@ -37,8 +37,7 @@ export async function checkPassword(
 export async function prepareToMail(backend: Backend, c: RequestContext, email: string): Promise<void> {
   await countAttempt(backend, 'mailByAddress', clientAddress(backend, c));
   await countAttempt(backend, 'mailByEmail', email);
-  await backend.mailer?.check().catch((err) => {
-    backend.log.error({ err }, 'the mail server cannot be used');
+  if (backend.mailer && !(await backend.mailer.check())) {
     throw new Refusal('vendorUnreachable', 'We cannot send mail just now. Try again in a few minutes.');
-  });
+  }
 }

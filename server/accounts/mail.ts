@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import type { Logger } from 'pino';
 import { publisher } from '@/config/publisher';
 import { isLoopback, type Settings } from '../settings';
 
@@ -26,11 +27,11 @@ export type SendLink = (letter: keyof typeof LETTERS, to: string, link: string) 
 
 export interface Mailer {
   sendLink: SendLink;
-  /** Throws unless the mail server lets us in. */
-  check(): Promise<unknown>;
+  /** Whether the mail server lets us in. If not, the reason is logged. */
+  check(): Promise<boolean>;
 }
 
-export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
+export function createMailer({ SMTP_URL, MAIL_FROM }: Settings, log: Logger): Mailer | null {
   if (!SMTP_URL) return null;
   const transport = createTransport({
     url: SMTP_URL,
@@ -47,5 +48,10 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
       text: `${text(link)}\n\n${IGNORE}\n`,
     });
   };
-  return { sendLink, check: () => transport.verify() };
+  const check = () =>
+    transport.verify().catch((err) => {
+      log.error({ err }, 'mail cannot be sent, so nobody can sign up: check SMTP_URL');
+      return false;
+    });
+  return { sendLink, check };
 }

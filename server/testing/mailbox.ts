@@ -7,12 +7,13 @@ const unquote = (quotedPrintable: string) =>
     .replaceAll('=\r\n', '')
     .replace(/=([0-9A-F]{2})/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
 
-/** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailbox() {
+/** A real SMTP server on loopback that keeps what it is sent. It has no TLS. */
+export async function startMailbox({ refuses = false } = {}) {
   const letters: { to: string; body: string }[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onConnect: (_session, done) => done(refuses ? new Error('Closed for repairs') : undefined),
     async onData(stream, session, done) {
       const message = await text(stream);
       letters.push({
