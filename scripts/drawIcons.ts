@@ -1,39 +1,19 @@
-// Draws the app's icons into assets/: an orange key of the groovebox, tilted, with a waveform for its legend.
-// The pictures are committed, because a store build reads them before it runs any script.
+// Draws the app's icons into assets/. They are committed, because a store build reads them before it runs any script.
 import sharp from 'sharp';
+import { FILLING_SCALE, ICON_ART, iconSvg } from '@/config/appIcon';
 import { colors } from '@/config/theme';
 
-/** The drawing's own units. The key stays inside the circle that launchers may cut from the middle 80%. */
-const CANVAS = 100;
-const KEY = { size: 58, radius: 8, lip: 4.5, tiltDegrees: -9 };
-const BAR = { width: 5.4, step: 8.8, heights: [13, 30, 21, 37, 17] };
+const { key, stencil } = ICON_ART;
 
-const rect = (width: number, height: number, radius: number, fill: string, x = 0, y = 0) =>
-  `<rect x="${x - width / 2}" y="${y - height / 2}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
-
-const face = (fill: string) => rect(KEY.size, KEY.size - KEY.lip, KEY.radius, fill, 0, -KEY.lip / 2);
-const body = (fill: string) => rect(KEY.size, KEY.size, KEY.radius, fill);
-const bars = (fill: string) =>
-  BAR.heights
-    .map((height, bar) => rect(BAR.width, height, 1.2, fill, (bar - 2) * BAR.step, -KEY.lip / 2))
-    .join('');
-
-const key = body(colors.accent) + body(colors.lip) + face(colors.accent) + bars(colors.ink);
-/** Android tints this one, so only its outline counts. */
-const stencil = `<mask id="cut">${body('white')}${bars('black')}</mask><g mask="url(#cut)">${body('white')}</g>`;
-
-async function draw(name: string, pixels: number, art: string, scale: number, background?: string) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 ${CANVAS} ${CANVAS}">
-    <g transform="translate(${CANVAS / 2} ${CANVAS / 2}) scale(${scale}) rotate(${KEY.tiltDegrees})">${art}</g></svg>`;
-  // The App Store refuses an icon with transparency.
-  await sharp(Buffer.from(svg))
+const draw = (name: string, pixels: number, art: string, scale: number, background?: string) =>
+  sharp(Buffer.from(iconSvg(art, pixels, scale)))
+    // The App Store refuses an icon with transparency.
     .flatten(background ? { background } : false)
     .toFile(`assets/${name}.png`);
-}
 
 await draw('icon', 1024, key, 1.04, colors.ground);
 // Android shows only the middle two thirds of these three, and cuts that to a circle.
 await draw('icon-foreground', 1024, key, 0.74);
 await draw('icon-monochrome', 1024, stencil, 0.74);
 await draw('splash', 1024, key, 1.04);
-await draw('favicon', 96, key, 1.5);
+await draw('favicon', 96, key, FILLING_SCALE);
