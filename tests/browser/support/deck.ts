@@ -19,6 +19,8 @@ export async function newRemix(page: Page): Promise<void> {
 export async function playLoop(page: Page, name: 'noise' | 'tone'): Promise<void> {
   await openStudioWith(page, [[clipOf(`steady/${name}`, 4, 0)]]);
   await play(page);
+  // Stop shows while the loop is still being decoded. The position moves only once it sounds.
+  await expect(page.getByRole('timer').locator('input')).not.toHaveValue('1.1');
 }
 
 const WINDOW = 4096;
