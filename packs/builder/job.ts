@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, homedir } from 'node:os';
 import { dirname, resolve } from 'node:path';
 import pMap from 'p-map';
 import { type AudioFile, probe } from './decode/probe';
@@ -34,9 +34,9 @@ export function createJob(manifestFile: string, problems: Problems, report: Job[
   return { manifestFile, problems, report, open };
 }
 
-/** Where a path in the manifest leads, even if it was typed on Windows or a Mac stored its accents. */
+/** Where a path in the manifest leads, even if it was typed as in a shell or on Windows, or a Mac stored its accents. */
 export function locate({ manifestFile }: Job, typed: string): string {
-  const forward = typed.replaceAll('\\', '/');
+  const forward = typed.replaceAll('\\', '/').replace(/^~(?=\/)/, homedir);
   const places = [typed, forward.normalize('NFC'), forward.normalize('NFD')].map((spelling) =>
     resolve(dirname(manifestFile), spelling),
   );
@@ -51,7 +51,7 @@ export function forEachFile<File, Result>(
   work: (file: File) => Promise<Result>,
 ): Promise<(Result | undefined)[]> {
   let done = 0;
-  report({ stage, done, total: files.length });
+  if (files.length > 0) report({ stage, done, total: files.length });
   const workAndReport = async (file: File) => {
     const result = await problems.attempt(() => work(file));
     report({ stage, done: ++done, total: files.length });

@@ -1,6 +1,6 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { seamClick } from '../../packs/builder/seam';
 import { peakOf } from '../../packs/builder/sound';
 import { scratchFolder } from '../../packs/builder/testing/folders';
@@ -47,6 +47,13 @@ describe('every depth, rate, channel count and header form gives the same loop',
   test('a WAV written as a stream, with no sizes in its header', async () => {
     writeFileSync(join(folder, 'piped.wav'), ffmpeg(['-i', save('a.wav'), '-f', 'wav', '-']));
     expect(errorDb((await builtLoop(folder, { file: 'piped.wav' }))[0], BAR)).toBeLessThan(-85);
+  });
+
+  test('a path may start at the home folder', async () => {
+    save('a.wav');
+    vi.stubEnv('HOME', folder);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    expect((await builtLoop(scratchFolder(), { file: '~/a.wav' }))[0]).toHaveLength(96_000);
   });
 
   test('a path typed on Windows finds a name stored by a Mac', async () => {

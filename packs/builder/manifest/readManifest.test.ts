@@ -34,6 +34,7 @@ test.each<[string, string | Buffer]>([
   ['pasted from a web page', CLEAN.replaceAll('  ', '\u00A0 ').replaceAll(': ', ':\u00A0')],
   ['with "license"', CLEAN.replace('licence', 'license')],
   ['with capitals and a Camelot key', CLEAN.replace('part: bass', 'part: Bass').replace('F# minor', '11A')],
+  ['with an empty field between braces', CLEAN.replace('{ file', '{ id: , file')],
   ['with an empty optional field and comments', CLEAN.replace('    loops:', '    cover:\n    loops: # mine')],
 ])('a manifest reads the same %s', async (_, content) => {
   const loop = { file: 'bass.wav', name: 'Low End', part: 'bass', bars: 4, startBar: 16 };
@@ -78,6 +79,9 @@ tracks:
     ['is in an old encoding', Buffer.from(CLEAN, 'latin1'), 'is not UTF-8'],
     ['would lose half a title', CLEAN.replace('"007"', 'Take #2'), 'line 4: "#2" would be dropped'],
     ['would lose half a key', CLEAN.replace('F# minor', 'F # minor'), 'line 6: "# minor" would be dropped'],
+    ['would lose half a name', CLEAN.replace('Low End', 'Low, Slow'), 'line 8: "Slow" stands alone'],
+    ['would lose a field', CLEAN.replace('startBar: 16', 'startBar:16'), '"startBar:16" stands alone'],
+    ['has a Windows path in double quotes', CLEAN.replace('bass.wav', '"C:\\Users\\a.wav"'), 'single quotes'],
     ['is huge', CLEAN + '#'.repeat(2e6), 'over the limit of 2 MB'],
   ])('is refused if it %s', (_, content, message) => expect(read(content)).rejects.toThrow(message));
 });

@@ -37,16 +37,23 @@ export async function readYaml(file: string, problems: Problems): Promise<YamlFi
   // The first slip in the syntax makes nonsense of what follows it.
   const [slip] = document.errors;
   if (slip) {
-    const advice = 'Indent with spaces, and put quotes round text that holds a colon or starts with a sign.';
+    const advice =
+      slip.code === 'BAD_DQ_ESCAPE'
+        ? 'Put single quotes round a path that holds a backslash.'
+        : 'Indent with spaces, and put quotes round text that holds a colon or starts with a sign.';
     throw new Error(`${file}, line ${lineAt(slip.pos[0])}, is not valid YAML: ${slip.message}. ${advice}`);
   }
 
   visit(document, {
     Pair(_, { key, value }) {
       if (!isScalar(key) || (value !== null && !isScalar(value))) return;
-      if (value === null || (value.type === 'PLAIN' && ['', '~', 'null'].includes(String(value.value)))) {
+      // In `{ title: Hello, World }`, `{ bpm: 127,5 }` and `{ startBar:16 }`, YAML sees a field with no value.
+      if (value === null) {
+        const advice = 'Put quotes round a value that holds a comma, and a space after each colon';
+        problems.add(`line ${lineAt(key.range?.[0])}: "${key.value}" stands alone. ${advice}.`);
         return visit.REMOVE;
       }
+      if (value.type === 'PLAIN' && ['', '~', 'null'].includes(String(value.value))) return visit.REMOVE;
       if (key.value === 'license') key.value = 'licence';
       // In `title: Take #2` and `key: F #m`, YAML silently drops all from the # on.
       if (value.type === 'PLAIN' && /^(\d| ?m(in(or)?|aj(or)?)?$)/i.test(value.comment ?? '')) {
