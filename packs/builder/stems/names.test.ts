@@ -6,12 +6,25 @@ describe('a stem’s name', () => {
   test.each([
     [
       'beat',
-      ['Kick In', 'BASS DRUM', 'kickdrum', 'OpenHiHat', 'Perc2', '909 Toms', '808 Kick', 'Synth Drums'],
+      [
+        'Kick In',
+        'BASS DRUM',
+        'kickdrum',
+        'OpenHiHat',
+        'Perc2',
+        '909 Toms',
+        '808 Kick',
+        'Synth Drums',
+        'Crash',
+      ],
     ],
     ['bass', ['Offbeat Sub', 'Bassline', 'SUBBASS', 'Reese 2', 'Synth Bass', 'Bass Guitar', '808']],
     ['lead', ['Pads', 'Rhodes', 'Arp Dist', 'Lead', 'Cowboy Guitar', 'Steel Drums', 'Juno', 'Piano Fill']],
     ['vocal', ['LeadVox', 'BVs', 'Vocal Chops', 'Vocal FX', 'Ad-libs', 'Choir Pad', 'Acapella', 'Voix']],
-    ['fx', ['SFX', 'Synth Riser', 'Sub Drop', 'Reverse Cymbal', 'White Noise', 'Atmos', 'Downlifter']],
+    [
+      'fx',
+      ['SFX', 'Synth Riser', 'Sub Drop', 'Reverse Cymbal', 'White Noise', 'Atmos', 'Downlifter', 'Beeps'],
+    ],
   ])('can mean %s first', (part, names) => {
     for (const name of names) expect(partsFromName(name)?.[0], name).toBe(part);
   });

@@ -15,11 +15,11 @@ const VOCABULARY: [PartType[], string][] = [
      sung rap rapper mc adlib* ad-lib acap* a-cap* speech spoken whisper* shout* scream* ooh* aah* humming
      lyric voix voz voce stimme gesang`,
   ],
-  [['fx'], 'sub-drop bass-drop sub-boom reverse-c* rev-cym* rev-crash drum-fx'],
+  [['fx'], 'sub-drop bass-drop sub-boom reverse-c* rev-cym* rev-crash crash-fx drum-fx'],
   [
     ['beat'],
     `*kick* kik kck kk bd *drum* drm dr kit beat breakbeat backbeat *snare* snr sn sd *clap* clp snap rim rimshot hat *hihat* hh ohh
-     chh top tom cym* ride perc* prc shaker* shk tamb* conga bongo cowbell clave* woodblock cabasa maraca
+     chh top tom cym* crash ride perc* prc shaker* shk tamb* conga bongo cowbell clave* woodblock cabasa maraca
      guiro timbale tabla djembe cajon taiko triangle amen 909 707 606 linn* dmx overhead groove batterie bateria`,
   ],
   [['bass'], '*bass* sub bs reese wobble wub growl low-end basse bajo baixo'],
@@ -28,7 +28,7 @@ const VOCABULARY: [PartType[], string][] = [
     ['fx'],
     `*fx* *effect* efx *riser* rise rising uplift* downlift* faller *sweep* swoosh* whoosh* swell impact boom
      transi* noise* atmo* ambien* texture* foley field-rec* vinyl crackle static siren laser zap explosion
-     rain wind thunder bird crowd tape-stop rewind scratch*`,
+     rain wind thunder bird crowd tape-stop rewind`,
   ],
   [
     ['lead'],
@@ -44,9 +44,9 @@ const VOCABULARY: [PartType[], string][] = [
      dx7 serum massive sylenth* vital diva omnisphere`,
   ],
   [['bass', 'lead'], 'acid 303 *moog'],
-  [['beat', 'fx'], 'break fill roll crash click rhythm'],
-  [['fx', 'beat'], 'build* slide glitch* stutter reverse* rev reverb verb delay echo hit'],
-  [['fx', 'lead'], 'drone granular'],
+  [['beat', 'fx'], 'break fill roll click rhythm'],
+  [['fx', 'beat'], 'build* slide scratch* glitch* stutter reverse* rev reverb verb delay echo hit'],
+  [['fx', 'lead'], 'drone granular beep bleep blip'],
 ];
 
 const PATTERNS = VOCABULARY.map(([parts, words]) => {
