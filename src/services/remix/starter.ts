@@ -10,17 +10,25 @@ interface Role {
   parts: PartType[];
   /** A letter for every four bars: the role's first loop, its second, or a rest. */
   plan: string;
+  /** A part says too little of stems: a beat may be a whole kit or one shaker. Names say more. */
+  prefers?: RegExp;
+  avoids?: RegExp;
 }
 
 const STEP_BARS = PHRASE_BARS / 2;
 
+const BACKING = /backing|harmon/i;
+/** What leads into a section does not bear repeating through it. */
+const FILL = /build|fill|\broll\b/i;
+const KICK_OR_FILL = new RegExp(`kick|${FILL.source}`, 'i');
+
 // The phrases are intro, build, drop, breakdown and second drop.
 const ROLES: Role[] = [
-  { parts: ['beat'], plan: '.A AA AA .. AA' },
-  { parts: ['beat'], plan: 'AA .. AA .B BB' },
-  { parts: ['bass'], plan: '.. AA AA .. BB' },
-  { parts: ['lead', 'vocal'], plan: 'AA AA AA BB BB' },
-  { parts: ['vocal', 'lead'], plan: '.. .. AA AA BB' },
+  { parts: ['beat'], plan: '.A AA AA .. AA', prefers: /kick|drum|beat/i, avoids: FILL },
+  { parts: ['beat'], plan: 'AA BB AA .B AA', prefers: /hat|tops|ride|shaker/i, avoids: KICK_OR_FILL },
+  { parts: ['bass', 'beat'], plan: '.. AA AA .. BB', avoids: KICK_OR_FILL },
+  { parts: ['lead', 'vocal'], plan: 'AA AA AA BB BB', prefers: BACKING },
+  { parts: ['vocal', 'lead'], plan: '.. .. AA AA BB', avoids: BACKING },
   { parts: ['fx'], plan: '.. .A .. .A ..' },
 ];
 const STARTER_BARS = 5 * PHRASE_BARS;
@@ -31,24 +39,28 @@ interface Cast {
   second: Loop;
 }
 
-/** Gives out loops in the artist's order, but one kick first, since every drop needs it, and the rest last. */
+/** The lower, the better a loop suits a role. Its part counts for more than its name. */
+function misfit({ parts, prefers, avoids }: Role, { partType, name }: Loop): number {
+  const nameMisfit = avoids?.test(name) ? 2 : prefers?.test(name) ? 0 : 1;
+  return 3 * parts.indexOf(partType) + nameMisfit;
+}
+
+/** Each role gets a loop before any gets its second. Among loops that suit it equally, the artist's order decides. */
 function castOf(track: Track): Cast[] {
-  const kicks = track.loops.filter((loop) => /kick/i.test(loop.name));
-  const others = track.loops.filter((loop) => !kicks.includes(loop));
-  const unused = [...kicks.slice(0, 1), ...others, ...kicks.slice(1)];
-  const take = (parts: PartType[]) => {
-    const index = parts
-      .map((part) => unused.findIndex((loop) => loop.partType === part))
-      .find((at) => at >= 0);
-    return index === undefined ? undefined : unused.splice(index, 1)[0];
-  };
-  return ROLES.flatMap(({ parts, plan }) => {
-    const first = take(parts);
-    return first ? { plan, first } : [];
-  }).map(({ plan, first }) => ({
-    plan,
+  const unused = new Set(track.loops);
+  function take(role: Role): Loop | undefined {
+    const suited = [...unused].filter((loop) => role.parts.includes(loop.partType));
+    const [best] = suited.sort((a, b) => misfit(role, a) - misfit(role, b));
+    unused.delete(best);
+    return best;
+  }
+  return ROLES.flatMap((role) => {
+    const first = take(role);
+    return first ? { role, first } : [];
+  }).map(({ role, first }) => ({
+    plan: role.plan,
     first,
-    second: (plan.includes('B') && take([first.partType])) || first,
+    second: (role.plan.includes('B') && take(role)) || first,
   }));
 }
 
