@@ -23,9 +23,8 @@ async function loadCover(job: Job, typed: string | undefined) {
 }
 
 /** What was chosen at another tempo was chosen by mistake, unless the tempo has only been made more exact. */
-const earlierLoopsOf = (track: ManifestTrack, earlier: readonly ManifestTrack[]) =>
-  earlier.find((old) => trackIdOf(old) === trackIdOf(track) && Math.abs(old.bpm / track.bpm - 1) < 0.01)
-    ?.loops ?? [];
+const lastBuildOf = (track: ManifestTrack, earlier: readonly ManifestTrack[]) =>
+  earlier.find((old) => trackIdOf(old) === trackIdOf(track) && Math.abs(old.bpm / track.bpm - 1) < 0.01);
 
 /** Chooses, cuts and levels a track's loops. Once the build has a problem, it only looks for more. */
 export async function prepareTrack(
@@ -38,7 +37,7 @@ export async function prepareTrack(
   const cover = await loadCover(job, track.cover);
   const choice = stems
     ? await job.problems.attempt(() =>
-        chooseLoops(job, { ...track, stems }, artist, earlierLoopsOf(track, earlier)),
+        chooseLoops(job, { ...track, stems }, artist, lastBuildOf(track, earlier)),
       )
     : undefined;
   const { loops, skipped } = choice ?? { loops: track.loops, skipped: [] };

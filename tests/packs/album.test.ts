@@ -1,22 +1,34 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { starterOf } from '@/services/remix/starter';
+import { render } from '../../cli/commands/render';
 import { type BuildReport, buildPack } from '../../packs/builder/buildPack';
+import { probe } from '../../packs/builder/decode/probe';
 import { loudnessOf } from '../../packs/builder/loudness';
 import { seamClick } from '../../packs/builder/seam';
 import { peakOf } from '../../packs/builder/sound';
-import { dot } from '../../packs/builder/statistics';
+import { dot, range } from '../../packs/builder/statistics';
+import { surveyStem } from '../../packs/builder/stems/surveyStem';
+import { rivalTempo } from '../../packs/builder/stems/tempo';
 import { trackLoudness } from '../../packs/builder/trackGain';
 import { albumTracks, LABELLED_STEMS } from './albumParts';
 import { ffmpeg, REAL_AUDIO, saveManifest, soundsIn, withoutRealAudio } from './support';
 
+/** A file's left channel after ffmpeg's filters. */
+function filtered(file: string, filters: string): Float32Array {
+  const raw = ffmpeg(['-i', file, '-af', `pan=mono|c0=c0,${filters}`, '-f', 'f32le', '-']);
+  return new Float32Array(new Uint8Array(raw).buffer);
+}
+
 describe.skipIf(withoutRealAudio('the album'))('two real tracks, given only title, BPM and key', () => {
   let report: BuildReport;
   let loops;
+  let folder: string;
 
   beforeAll(async () => {
-    const folder = mkdtempSync(join(tmpdir(), 'music-remix-album-'));
+    folder = mkdtempSync(join(tmpdir(), 'music-remix-album-'));
     report = await buildPack(saveManifest(folder, albumTracks(REAL_AUDIO)), join(folder, 'out'));
     const sounds = await soundsIn(join(folder, 'out'));
     loops = report.tracks.flatMap(({ settled: track }) =>
@@ -49,11 +61,8 @@ describe.skipIf(withoutRealAudio('the album'))('two real tracks, given only titl
   test('every loop is its stem from the bar line on, to the frame', () => {
     for (const { id, track, file, startBar, sound } of loops) {
       const from = Math.round((startBar * 240 * 48_000) / track.bpm);
-      const filters = `pan=mono|c0=c0,atrim=start_sample=${from}:end_sample=${from + 72_000},volume=${track.gainDb}dB`;
-      const raw = ffmpeg(['-i', file, '-af', filters, '-f', 'f32le', '-']);
-      const error = new Float32Array(new Uint8Array(raw).buffer).map(
-        (sample, frame) => sample - sound[0][frame],
-      );
+      const filters = `atrim=start_sample=${from}:end_sample=${from + 72_000},volume=${track.gainDb}dB`;
+      const error = filtered(file, filters).map((sample, frame) => sample - sound[0][frame]);
       expect(peakOf([error]), id).toBeLessThan(1 / 32768);
     }
   });
@@ -76,6 +85,40 @@ describe.skipIf(withoutRealAudio('the album'))('two real tracks, given only titl
         expect(correlation(first, second), `${a.id} and ${b.id}`).toBeLessThan(0.8);
       }
     }
+  });
+
+  test('both drops of each starter remix have bass, middle and treble, and the breakdown is quieter', async () => {
+    const [remix, out] = [join(folder, 'remix.json'), join(folder, 'remix.wav')];
+    for (const track of report.pack.tracks) {
+      writeFileSync(remix, JSON.stringify({ version: 1, ...starterOf(track) }));
+      await render(remix, { pack: join(folder, 'out'), out });
+      const phrasesDb = (filters: string) => {
+        const samples = filtered(out, filters);
+        const frames = (8 * 240 * 48_000) / track.bpm;
+        const phrases = range(5).map((phrase) => samples.subarray(phrase * frames, (phrase + 1) * frames));
+        return phrases.map((phrase) => 10 * Math.log10(dot(phrase, phrase) / frames));
+      };
+      for (const [band, leastDb] of [
+        ['lowpass=150', -25],
+        ['bandpass=700', -35],
+        ['highpass=6000', -38],
+      ] as const) {
+        const [, , drop, , secondDrop] = phrasesDb(band);
+        expect(Math.min(drop, secondDrop), `${track.title}, ${band}`).toBeGreaterThan(leastDb);
+      }
+      const [, , drop, breakdown] = phrasesDb('anull');
+      expect(drop - breakdown, track.title).toBeGreaterThan(4);
+    }
+  });
+
+  test('a few of their stems are enough to tell a wrong tempo from a right one', async () => {
+    const stems = LABELLED_STEMS.filter(({ path }) => /Potassium_Stem_(KICK|MALLET|VOX LEAD)\./.test(path));
+    const attacks: Float32Array[] = [];
+    for (const { path, bpm } of stems) {
+      attacks.push((await surveyStem(await probe(join(REAL_AUDIO, 'album', path)), 'kick', bpm)).attacks);
+    }
+    expect([45, 90, 180].map((bpm) => rivalTempo(attacks, bpm))).toEqual([undefined, undefined, undefined]);
+    expect([89, 90.1, 100, 120].map((bpm) => rivalTempo(attacks, bpm))).toEqual([90, 90, 90, 90]);
   });
 
   test('the two tracks are equally loud', () => {

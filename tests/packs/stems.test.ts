@@ -74,6 +74,17 @@ test('a damaged stem fails the build', async () => {
   await expect(build()).rejects.toThrow('Song_Pad.wav is damaged');
 });
 
+test('a tempo that the stems contradict is refused, even one near that of the last build', async () => {
+  await build();
+  const before = contentsOf(at('out'));
+  for (const bpm of [128, 121]) {
+    await expect(build([{ stems: 'stems', bpm }])).rejects.toThrow(
+      `The stems of Song keep time at 120 BPM (or 60), so loops cut at ${bpm} BPM would be off the beat.`,
+    );
+  }
+  expect(contentsOf(at('out'))).toEqual(before);
+});
+
 test('tracks come out equally loud, each with its own balance', async () => {
   saveStem(
     'quiet/Kick.wav',

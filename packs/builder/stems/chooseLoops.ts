@@ -2,6 +2,7 @@ import { join, posix } from 'node:path';
 import { loopSlugOf, slugOf } from '../ids';
 import { forEachFile, type Job, locate } from '../job';
 import type { ManifestLoop, ManifestTrack } from '../manifest/schema';
+import { Problem } from '../problems';
 import { sum } from '../statistics';
 import type { Bar } from './bars';
 import { barsIn, choosePassages } from './choosePassages';
@@ -10,6 +11,7 @@ import { identify, keptLoops } from './loopIds';
 import { placesInPhrase } from './phrases';
 import { isFullMix, nameStems, spell, type StemName } from './stemNames';
 import { type Survey, surveyStem } from './surveyStem';
+import { rivalTempo } from './tempo';
 
 export interface Choice {
   /** Every loop of the track: listed by the artist, kept from an earlier build or newly chosen. */
@@ -26,13 +28,14 @@ interface Stem extends StemName {
   cuts: ManifestLoop[];
 }
 
-/** Chooses loops from each of a track's stems that has none, in the manifest or among `earlier`, its last build's. */
+/** Chooses loops from each of a track's stems that has none, in the manifest or in its last build. */
 export async function chooseLoops(
   job: Job,
   track: ManifestTrack & { stems: string },
   artist: string,
-  earlier: readonly ManifestLoop[],
+  lastBuild?: ManifestTrack,
 ): Promise<Choice> {
+  const earlier = lastBuild?.loops ?? [];
   const folder = locate(job, track.stems);
   const { files, folders } = await findStems(folder);
   const typedPaths = files.map((file) => posix.join(track.stems, file));
@@ -54,19 +57,30 @@ export async function chooseLoops(
     ...folders.map((name) => ({ file: `${name}/`, reason: 'folders inside are not searched' })),
     ...mixes.map(({ file }) => ({ file, reason: 'its name says that it is not a stem' })),
   ];
-  if (stems.every(({ cuts }) => cuts.length > 0)) return { loops: settled, skipped };
+  const isUnchanged = lastBuild?.bpm === track.bpm && stems.every(({ cuts }) => cuts.length > 0);
+  if (isUnchanged) return { loops: settled, skipped };
 
   // Stems that have loops are measured too: they help to find the phrases, and no new loop may copy theirs.
   const surveyed = await forEachFile(job, 'listening to stems', stems, async (stem) => ({
     ...stem,
     ...(await surveyStem(await job.open(join(folder, stem.file)), stem.words, track.bpm)),
   }));
-  const fresh = chooseAmong(
-    surveyed.filter((stem) => stem !== undefined),
-    settled,
-    earlier,
-  );
+  const readable = surveyed.filter((stem) => stem !== undefined);
+  checkTempo(track, readable);
+  const fresh = chooseAmong(readable, settled, earlier);
   return { loops: [...settled, ...fresh.loops], skipped: [...skipped, ...fresh.skipped] };
+}
+
+function checkTempo({ title, bpm }: ManifestTrack, stems: Survey[]): void {
+  const rival = rivalTempo(
+    stems.map((stem) => stem.attacks),
+    bpm,
+  );
+  if (!rival) return;
+  const kept = `${rival} BPM (or ${rival < 100 ? rival * 2 : rival / 2})`;
+  throw new Problem(
+    `The stems of ${title} keep time at ${kept}, so loops cut at ${bpm} BPM would be off the beat. Correct its "bpm".`,
+  );
 }
 
 function chooseAmong(

@@ -1,6 +1,7 @@
 import type { PartType } from '@/services/pack/format';
 import { decodeMono } from '../decode/decode';
 import type { AudioFile } from '../decode/probe';
+import { attacksOf } from './attacks';
 import { type Bar, measureBars } from './bars';
 import { partFromSound } from './partFromSound';
 import { partsFromName } from './partsFromName';
@@ -9,6 +10,7 @@ import { timbreOf } from './timbre';
 
 export interface Survey {
   bars: Bar[];
+  attacks: Float32Array;
   /** Absent if no bar sounds. */
   part?: PartType;
 }
@@ -17,10 +19,12 @@ export interface Survey {
 export async function surveyStem(file: AudioFile, words: string, bpm: number): Promise<Survey> {
   const samples = await decodeMono(file, SURVEY_RATE);
   const bars = measureBars(samples, bpm);
-  if (!bars.some((bar) => bar.sounds)) return { bars };
+  const attacks = attacksOf(samples);
+  if (!bars.some((bar) => bar.sounds)) return { bars, attacks };
   const allowed = partsFromName(words);
   return {
     bars,
+    attacks,
     part: allowed?.length === 1 ? allowed[0] : partFromSound(timbreOf(samples, bars, bpm), allowed),
   };
 }
