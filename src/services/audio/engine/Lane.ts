@@ -57,7 +57,7 @@ export class Lane {
 
     if (!unbroken) this.release(frame, occasion);
     this.passStart = start;
-    this.passEnd = grid.frameOf(passBar + loop.bars);
+    this.passEnd = grid.frameOf(passBar + plan.bars);
     voice.place(loop, plan, start, this.passEnd);
     if (unbroken) return;
 

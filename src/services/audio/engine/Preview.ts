@@ -2,6 +2,7 @@ import { BLOCK_FRAMES, clamp, FULL_SCALE, type Stereo } from '../dsp/block';
 import { CEILING, LOOK_AHEAD_FRAMES } from '../dsp/Limiter';
 import { Mixer } from '../dsp/Mixer';
 import { Ramp } from '../dsp/Ramp';
+import type { StretchPlan } from '../stretch/plan';
 import { BarGrid } from '../time/BarGrid';
 import { barsToFrames } from '../time/musicalTime';
 import { Lane } from './Lane';
@@ -48,8 +49,7 @@ export class Preview {
   }
 
   progressAt(frame: number): number {
-    const { voice } = this.lane;
-    return voice.loop ? voice.progressAt(frame - LOOK_AHEAD_FRAMES) : 0;
+    return this.lane.voice.progressAt(frame - LOOK_AHEAD_FRAMES);
   }
 
   /** `songGrid` is null unless the song is being heard. */
@@ -85,17 +85,18 @@ export class Preview {
     const plan = this.library.plan(loop, songGrid.bpm, this.semitones);
     if (!plan) return this.lane.release(frame, 'change');
     this.grid.follow(songGrid);
-    this.lane.play(loop, plan, this.grid, this.passBarAt(frame, loop), frame, 'change');
+    this.lane.play(loop, plan, this.grid, this.passBarAt(frame, plan), frame, 'change');
   }
 
   /** Starts the loop as it is. One that the song has left behind carries on at the song's tempo. */
   private cueAlone(loop: LoadedLoop, frame: number): void {
     const { lane, grid } = this;
     if (!lane.voice.plan) grid.pin(0, frame, barsToFrames(loop.bars, 1) / loop.left.length);
-    lane.play(loop, lane.voice.plan ?? loop.untouched, grid, this.passBarAt(frame, loop), frame, 'start');
+    const plan = lane.voice.plan ?? loop.untouched;
+    lane.play(loop, plan, grid, this.passBarAt(frame, plan), frame, 'start');
   }
 
-  private passBarAt(frame: number, loop: LoadedLoop): number {
-    return Math.floor(this.grid.barAt(frame + 0.5) / loop.bars) * loop.bars;
+  private passBarAt(frame: number, { bars }: StretchPlan): number {
+    return Math.floor(this.grid.barAt(frame + 0.5) / bars) * bars;
   }
 }

@@ -134,7 +134,7 @@ export class Sequencer {
       const loop = clip && library.loop(clip.loopId);
       const keepsPlan = !takesOver && lane.voice.loop === loop;
       const plan = loop && (keepsPlan ? lane.voice.plan : library.plan(loop, grid.bpm, clip.semitones));
-      if (plan) lane.play(loop, plan, grid, bar - ((bar - clip.startBar) % loop.bars), frame, occasion);
+      if (plan) lane.play(loop, plan, grid, bar - ((bar - clip.startBar) % plan.bars), frame, occasion);
       else lane.release(frame, occasion);
     }
   }

@@ -54,9 +54,10 @@ export class Voice {
     this.loop = this.plan = null;
   }
 
-  /** From 0 to 1 through the pass. */
+  /** From 0 to 1 through the loop, and 0 with none. */
   progressAt(frame: number): number {
-    return this.timeAt(frame) / this.passFrames;
+    const { loop, plan } = this;
+    return loop && plan ? ((this.timeAt(frame) / this.passFrames) * (plan.bars / loop.bars)) % 1 : 0;
   }
 
   /** 0 while a hit is at its attack, and Infinity for a loop with no hits. */

@@ -15,6 +15,8 @@ export interface StretchSource extends Stereo<Int16Array> {
  * instead lined up with the pass's end, which rounding can move by a frame.
  */
 export interface StretchPlan {
+  /** The length of a pass: the loop's own, or for a short, low drone, that of several repeats. */
+  bars: number;
   rate: number;
   starts: number[];
   offsets: number[];
@@ -37,7 +39,8 @@ export const EQUAL_POWER = Math.SQRT1_2;
 
 export const FIRST_GRAIN: Readonly<Splice> = { start: 0, offset: 0, fadeFrames: 0, midGain: EQUAL_GAIN };
 
-export const planOf = (splices: readonly Splice[], rate: number): StretchPlan => ({
+export const planOf = (splices: readonly Splice[], rate: number, bars: number): StretchPlan => ({
+  bars,
   rate,
   starts: splices.map((splice) => splice.start),
   offsets: splices.map((splice) => splice.offset),
@@ -50,4 +53,4 @@ export const playsUntouched = (loop: StretchSource, bpm: number, semitones: numb
 
 /** One grain plays it all. When rounding makes a pass a frame longer, the second repeats the last frame. */
 export const untouchedPlan = (loop: StretchSource): StretchPlan =>
-  planOf([FIRST_GRAIN, { ...FIRST_GRAIN, start: loop.left.length }], 1);
+  planOf([FIRST_GRAIN, { ...FIRST_GRAIN, start: loop.left.length }], 1, loop.bars);

@@ -19,6 +19,9 @@ export interface Grains {
   closingFade: number;
 }
 
+/** Of a note at 29 Hz. A search that goes this far to either side finds any higher note in phase. */
+export const LONGEST_HALF_CYCLE_FRAMES = 816;
+
 const DRUMS: Grains = {
   attack: 2400,
   jump: 1024,
@@ -31,8 +34,8 @@ const DRUMS: Grains = {
 const PITCHED: Grains = {
   attack: 1440,
   jump: 1280,
-  reach: 640,
-  farReach: 2880,
+  reach: LONGEST_HALF_CYCLE_FRAMES,
+  farReach: 2704,
   window: 1024,
   fade: 640,
   closingFade: 512,

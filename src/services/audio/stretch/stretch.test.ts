@@ -67,7 +67,7 @@ describe.each(TEMPOS)('stretched from 120 to %i BPM', (bpm) => {
 });
 
 describe('a key shift', () => {
-  it.each([55, 440, 1500, 3001, 7919.5, 12_003, 15_000])(
+  it.each([30, 55, 440, 1500, 3001, 7919.5, 12_003, 15_000])(
     'moves %d Hz to within 5 cents, with all false tones under -55 dB',
     (hz) => {
       const loop = loopOf(sine(hz), { bars: 4 });
@@ -102,6 +102,30 @@ describe('a key shift', () => {
     expect(errorsMs).toHaveLength(16);
     expect(peak(errorsMs)).toBeLessThan(1);
     expect(doubledOrMissing).toBe(0);
+  });
+});
+
+describe('a low drone of one bar', () => {
+  it.each([
+    [30, -6, 180],
+    [30, 1, 140],
+    [41, 0, 100],
+    [55, -2, 180],
+    [55, 0, 121],
+  ])('at %d Hz, shifted by %i at %i BPM, stays in tune and pure from seam to seam', (hz, semitones, bpm) => {
+    const bins = spectrum(playStretched(loopOf(sine(hz)), 9, bpm, semitones));
+    const heardHz = pitchHz(bins);
+    expect(Math.abs(centsBetween(hz, heardHz) - 100 * semitones)).toBeLessThan(5);
+    expect(spuriousDb(bins, [heardHz])).toBeLessThan(-55);
+  });
+
+  it('is previewed over the song as purely, with a progress that follows each repeat', () => {
+    const loop = loopOf(sine(55));
+    const rig = new Rig([loop], scoreWith([], { bpm: 180, loopRegion: { startBar: 0, endBar: 16 } })).play();
+    rig.send({ type: 'startPreview', loopId: loop.id, semitones: -2 }).hear(BEAT);
+    const bins = spectrum(rig.hear(barsToFrames(5.25, 180) - BEAT));
+    expect(spuriousDb(bins, [pitchHz(bins)])).toBeLessThan(-55);
+    expect(rig.read('previewProgress')).toBeCloseTo(0.25);
   });
 });
 
