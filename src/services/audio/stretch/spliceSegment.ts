@@ -15,8 +15,10 @@ export interface Grains {
   /** How much sound the search compares. */
   window: number;
   fade: number;
-  /** The fade that ends on the next hit. */
+  /** The fade onto the next hit. */
   closingFade: number;
+  /** What is kept whole between that fade and the hit, such as a gate's silence or a soft start. */
+  leadIn: number;
 }
 
 /** Of a note at 29 Hz. A search that goes this far to either side finds any higher note in phase. */
@@ -30,6 +32,7 @@ const DRUMS: Grains = {
   window: 512,
   fade: 384,
   closingFade: 256,
+  leadIn: 480,
 };
 const PITCHED: Grains = {
   attack: 1440,
@@ -39,6 +42,7 @@ const PITCHED: Grains = {
   window: 1024,
   fade: 640,
   closingFade: 512,
+  leadIn: 0,
 };
 
 export const grainsFor = (loop: StretchSource): Grains => (loop.percussive ? DRUMS : PITCHED);
@@ -156,12 +160,11 @@ export function* spliceSegment(
     yield;
   }
 
-  const closingFrames = fitted(grains.closingFade);
   splices.push(
     spliceInto(loop, rate, previous, {
-      start: Math.floor(segment.end) - closingFrames,
+      start: Math.floor(segment.end) - fitted(grains.closingFade + grains.leadIn),
       offset: segment.sourceEnd - segment.end * rate,
-      fadeFrames: closingFrames,
+      fadeFrames: fitted(grains.closingFade),
     }),
   );
 }

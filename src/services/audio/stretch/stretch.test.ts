@@ -28,11 +28,14 @@ describe.each(TEMPOS)('stretched from 120 to %i BPM', (bpm) => {
     expect(doubledOrMissing).toBe(0);
   });
 
-  it('a hit’s attack is played sample for sample', () => {
-    const loop = loopOf(struck(noise(), BEAT, 1500), { percussive: true });
+  it('a hit’s attack and the 10 ms before it are played sample for sample', () => {
+    const loop = loopOf(sum(struck(noise(), BEAT, 1500), sine(47, 3000)), { percussive: true });
     const sound = playStretched(loop, 1, bpm);
-    const [attack, ideal] = [loop.left.subarray(BEAT, BEAT + 1000), Math.round(barsToFrames(0.25, bpm))];
-    const near = sound.subarray(ideal - 24, ideal + 1024);
+    const [attack, ideal] = [
+      loop.left.subarray(BEAT - 470, BEAT + 1000),
+      Math.round(barsToFrames(0.25, bpm)),
+    ];
+    const near = sound.subarray(ideal - 494, ideal + 1024);
     expect(near.join()).toContain(attack.join());
   });
 
