@@ -1,4 +1,5 @@
-import { setFlagsFromString } from 'node:v8';
+import { json } from 'node:stream/consumers';
+import { getHeapSnapshot, setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -64,12 +65,16 @@ describe('whatever the host', () => {
 });
 
 describe('memory', () => {
-  setFlagsFromString('--expose-gc');
-  const collect = async () => {
-    // A WeakRef holds on until the current job ends.
-    await new Promise(setImmediate);
-    runInNewContext('gc')();
-  };
+  /** Collects all garbage, and weighs what is left but compiled code, which comes and goes as V8 pleases. */
+  async function heldBytes(): Promise<number> {
+    const { snapshot, nodes } = await json(getHeapSnapshot());
+    const { node_fields: fields, node_types: types } = snapshot.meta;
+    const [type, size] = [fields.indexOf('type'), fields.indexOf('self_size')];
+    let bytes = 0;
+    for (let node = 0; node < nodes.length; node += fields.length)
+      if (types[type][nodes[node + type]] !== 'code') bytes += nodes[node + size];
+    return bytes;
+  }
 
   it('returns to where it began after 200 seeks and 100 plays and stops', async () => {
     const rig = new Rig([beat, pad], score, { delay: {}, looper: {} });
@@ -80,14 +85,10 @@ describe('memory', () => {
         rig.send({ type: 'stop' }).hearUntil('idle');
       }
       rig.events.length = rig.splices.length = 0;
-      await collect();
-      await collect();
-      const { heapUsed, arrayBuffers } = process.memoryUsage();
-      return heapUsed + arrayBuffers;
+      return heldBytes();
     }
-    // The first round also compiles the code.
     const start = await heldAfterCycles();
-    expect((await heldAfterCycles()) - start).toBeLessThan(200_000);
+    expect((await heldAfterCycles()) - start).toBeLessThan(100_000);
   });
 
   it('lets go of an unloaded loop at once, even one that is playing and previewed', async () => {
@@ -100,7 +101,10 @@ describe('memory', () => {
     rig.play().send({ type: 'startPreview', loopId: pad.id, semitones: 3 }).hear(BEAT);
     rig.setScore({ ...score, bpm: 70 }).planner.work();
     rig.send({ type: 'unloadLoop', loopId: pad.id });
-    await collect();
+    // A WeakRef holds on until the current job ends.
+    await new Promise(setImmediate);
+    setFlagsFromString('--expose-gc');
+    runInNewContext('gc')();
     expect(samples.deref()).toBeUndefined();
     expect(rig.read('playing')).toBe(1);
   });
