@@ -7,22 +7,15 @@ interface Props {
   peaks: readonly number[];
   color: string;
   height: number;
-  width?: number;
-  maxBars?: number;
+  /** How many upright bars are drawn, however long the sound is. */
+  bars: number;
 }
 
-/** Fills its parent's width unless given one. */
-export const Waveform = memo(function Waveform({ peaks, color, height, width, maxBars = 64 }: Props) {
-  const { path, bars } = waveformPath(peaks, maxBars);
+/** Fills its parent's width. */
+export const Waveform = memo(function Waveform({ peaks, color, height, bars }: Props) {
   return (
-    <Svg
-      aria-hidden
-      width={width ?? '100%'}
-      height={height}
-      viewBox={`0 0 ${bars} 1`}
-      preserveAspectRatio="none"
-    >
-      <Path d={path} fill={color} />
+    <Svg aria-hidden width="100%" height={height} viewBox={`0 0 ${bars} 1`} preserveAspectRatio="none">
+      <Path d={waveformPath(peaks, bars)} fill={color} />
     </Svg>
   );
 });

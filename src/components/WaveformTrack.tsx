@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import { colors } from '@/config/theme';
 import { CAP_WIDTH } from './SliderTrack';
 import { Waveform } from './Waveform';
+import { peaksByBar } from './waveformPath';
 
 const BAR_PITCH = 4;
 
@@ -15,12 +16,10 @@ interface Props {
 }
 
 /** Each bar is the mean of its peaks, scaled to the tallest. The loudest of each would draw a full mix as a block. */
-function contourOf(peaks: readonly number[], maxBars: number): number[] {
-  const bars = Math.min(maxBars, peaks.length);
-  const means = Array.from({ length: bars }, (_, bar) => {
-    const covered = peaks.slice((bar * peaks.length) / bars, ((bar + 1) * peaks.length) / bars);
-    return covered.reduce((sum, peak) => sum + peak, 0) / covered.length;
-  });
+function contourOf(peaks: readonly number[], bars: number): number[] {
+  const means = peaksByBar(peaks, bars).map((covered) =>
+    covered.reduce((sum, peak) => sum + peak / covered.length, 0),
+  );
   const tallest = Math.max(...means) || 1;
   return means.map((mean) => mean / tallest);
 }
@@ -33,7 +32,7 @@ export function WaveformTrack({ peaks, travel, height }: Props) {
   const litStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (1 - travel.get()) * width }] }));
   const headStyle = useAnimatedStyle(() => ({ transform: [{ translateX: travel.get() * width }] }));
   const contour = useMemo(() => contourOf(peaks, Math.round(width / BAR_PITCH)), [peaks, width]);
-  const shape = { peaks: contour, height, maxBars: contour.length };
+  const shape = { peaks: contour, height, bars: contour.length };
   return (
     <View
       style={[styles.track, { height }]}

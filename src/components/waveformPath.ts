@@ -1,17 +1,19 @@
 // Even silence draws a hairline, so that a waveform shows its whole length.
 const THINNEST = 0.04;
 
-/** An SVG path of upright bars, one unit apart and at most one unit tall. Each shows the loudest of its peaks. */
-export function waveformPath(peaks: readonly number[], maxBars: number): { path: string; bars: number } {
-  const bars = Math.min(maxBars, peaks.length);
-  let path = '';
-  for (let bar = 0; bar < bars; bar++) {
-    const covered = peaks.slice(
-      Math.floor((bar * peaks.length) / bars),
-      Math.floor(((bar + 1) * peaks.length) / bars),
-    );
-    const height = Math.max(THINNEST, ...covered);
-    path += `M${bar + 0.15} ${((1 - height) / 2).toFixed(2)}h.7v${height.toFixed(2)}h-.7z`;
-  }
-  return { path, bars };
+/** Shares the peaks out among exactly this many bars. Where peaks are fewer, neighbouring bars share one. */
+export function peaksByBar(peaks: readonly number[], bars: number): number[][] {
+  const firstOf = (bar: number) => Math.floor((bar * peaks.length) / bars);
+  return Array.from({ length: bars }, (_, bar) =>
+    peaks.slice(firstOf(bar), Math.max(firstOf(bar) + 1, firstOf(bar + 1))),
+  );
 }
+
+/** An SVG path of upright bars, one unit apart and at most one unit tall. Each shows the loudest of its peaks. */
+export const waveformPath = (peaks: readonly number[], bars: number): string =>
+  peaksByBar(peaks, bars)
+    .map((covered, bar) => {
+      const height = Math.max(THINNEST, ...covered);
+      return `M${bar + 0.15} ${((1 - height) / 2).toFixed(2)}h.7v${height.toFixed(2)}h-.7z`;
+    })
+    .join('');

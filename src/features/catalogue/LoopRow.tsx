@@ -12,6 +12,8 @@ import { useSound } from '../runtime/useSound';
 import { PARTS } from './parts';
 import { previewProgress } from './previewProgress';
 
+const WAVEFORM_BARS = 64;
+
 interface Props {
   loop: Loop;
   onPreview: () => void;
@@ -54,7 +56,7 @@ export function LoopRow({ loop, onPreview, action }: Props) {
             </Text>
           </View>
           <View>
-            <Waveform peaks={peaks} color={color} height={22} />
+            <Waveform peaks={peaks} color={color} height={22} bars={WAVEFORM_BARS} />
             {previewing && <PreviewShade />}
           </View>
         </View>

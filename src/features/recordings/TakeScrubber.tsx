@@ -9,7 +9,7 @@ import { services } from '../runtime/services';
 import { playbackMs, seekPlayback, usePlayback } from './playback';
 import type { Recording } from './recordings';
 
-const FLAT = new Array<number>(64).fill(0);
+const FLAT = [0];
 
 /** Flat until it is read, and if it cannot be: the take plays without it. */
 function usePeaks({ fileUri, durationMs }: Recording): number[] {

@@ -69,7 +69,7 @@ export const LaneWaves = memo(function LaneWaves({
             peaks={stretch.peaks}
             color={audible ? INK : colors.outline}
             height={laneHeight - NAME_HEIGHT - BOTTOM_MARGIN}
-            maxBars={(stretch.endBar - stretch.startBar) * peaksPerBar}
+            bars={Math.min(stretch.peaks.length, (stretch.endBar - stretch.startBar) * peaksPerBar)}
           />
         </View>
       ))}
