@@ -4,18 +4,13 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { buildEngine, bundleScript, ENGINE_FILE } from './engine';
-
-const COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
+import { hermesProgram } from './hermesProgram';
 
 /** React Native's own, since Hermes runs only the bytecode of its exact version. */
 function hermesCompiler(): string {
   const reactNative = createRequire(import.meta.url).resolve('react-native/package.json');
   const compilerPackage = createRequire(reactNative).resolve('hermes-compiler/package.json');
-  return join(dirname(compilerPackage), 'hermesc', COMPILERS[process.platform]!);
+  return hermesProgram(join(dirname(compilerPackage), 'hermesc'), 'hermesc');
 }
 
 /** Writes `#phone/workerScript`: the engine's bundle and the phone's workers, as bytecode and as source. */

@@ -3,13 +3,9 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
+import { hermesProgram } from '../build/hermesProgram';
 
-const HERMES_FOLDERS: Record<string, string> = {
-  linux: 'linux64-bin',
-  darwin: 'osx-bin',
-  win32: 'win64-bin',
-};
-const HERMES = resolve('node_modules/hermes-engine-cli', HERMES_FOLDERS[process.platform], 'hermes');
+const HERMES = hermesProgram(resolve('node_modules/hermes-engine-cli'), 'hermes');
 
 /** Runs scripts one after another as optimised bytecode on a real Hermes, and gives what they `print`. */
 export async function runOnHermes(...scripts: string[]): Promise<string> {

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import type { Page } from '@playwright/test';
+import { storedFile, storedFileNames } from '../../durability/support/browserStore';
 
 export const firstSound = (samples: Int16Array, level = 1) =>
   samples.findIndex((sample) => Math.abs(sample) >= level);
@@ -23,13 +24,8 @@ export function levelAt(samples: Int16Array, hz: number): number {
 
 /** The bytes of the one take that the browser has stored. */
 export async function storedTake(page: Page): Promise<Buffer> {
-  const text = await page.evaluate<string>(`(async () => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('takes');
-    for await (const [name, handle] of folder) {
-      if (name.endsWith('.flac')) return (await (await handle.getFile()).bytes()).toBase64();
-    }
-  })()`);
-  return Buffer.from(text, 'base64');
+  const names = await storedFileNames(page);
+  return storedFile(page, `takes/${names.find((name) => name.endsWith('.flac'))}`);
 }
 
 /** Both channels as ffmpeg reads them. It checks every checksum, and any complaint is an error. */
