@@ -12,7 +12,7 @@ export const withRequest = (path: string, appRequest: URLSearchParams) =>
 
 export function signInPage(appRequest: URLSearchParams, form: Form, notice?: string) {
   const fromApp = appRequest.size > 0;
-  const purpose = fromApp ? 'To enter contests and put your takes online.' : 'To the operator’s desk.';
+  const purpose = fromApp ? 'To enter contests and upload your recordings.' : 'To the operator’s desk.';
   return narrowPage(
     'Sign in',
     html`${notice ? html`<p class="notice" role="status">${notice}</p>` : html`<p class="muted">${purpose}</p>`}
@@ -20,10 +20,14 @@ export function signInPage(appRequest: URLSearchParams, form: Form, notice?: str
         ${formError(form)} ${emailInput(form)} ${passwordInput(form)}
         <button class="key primary">Sign in</button>
       </form>
-      <p class="links">
-        ${fromApp && html`<a href="${withRequest(ACCOUNT_PATHS.signUp, appRequest)}">Create an account</a>`}
-        <a href="${withRequest(ACCOUNT_PATHS.forgot, appRequest)}">Forgot password</a>
-      </p>`,
+      ${
+        fromApp &&
+        html`<div class="stack tight">
+          <p class="muted">New here?</p>
+          <a class="key" href="${withRequest(ACCOUNT_PATHS.signUp, appRequest)}">Create an account</a>
+        </div>`
+      }
+      <p class="links"><a href="${withRequest(ACCOUNT_PATHS.forgot, appRequest)}">Forgot password</a></p>`,
   );
 }
 
@@ -36,7 +40,7 @@ export const signUpPage = (appRequest: URLSearchParams, form: Form) =>
           name: 'name',
           label: 'Name',
           autocomplete: 'nickname',
-          hint: 'Shown on the takes that you put online.',
+          hint: 'Shown on the recordings that you upload.',
         })}
         ${emailInput(form, 'So that we can reach you if you win. It is never shown.')}
         ${newPasswordInput(form)}
@@ -53,7 +57,7 @@ export const consentPage = (email: string) =>
     'Continue to the app?',
     html`<form method="post" class="panel stack">
       <p>
-        ${publisher.appName} on this phone will be able to enter contests, put takes online and delete the
+        ${publisher.appName} on this phone will be able to enter contests, upload recordings and delete the
         account of <strong>${email}</strong>.
       </p>
       <p class="muted">Allow it only if you came here from ${publisher.appName} just now.</p>

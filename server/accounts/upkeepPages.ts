@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
 import { formError, type Form } from '../site/forms';
-import { narrowPage } from '../site/layout';
+import { messagePage, narrowPage } from '../site/layout';
 import { emailInput, newPasswordInput, passwordInput } from './fields';
 import { ACCOUNT_PATHS } from './paths';
 import { withRequest } from './signInPages';
@@ -14,6 +14,15 @@ export const forgotPage = (appRequest: URLSearchParams, form: Form) =>
         <button class="key primary">Send the link</button>
       </form>
       <p class="links"><a href="${withRequest(ACCOUNT_PATHS.signIn, appRequest)}">Back to sign in</a></p>`,
+  );
+
+export const noMailPage = (appRequest: URLSearchParams) =>
+  messagePage(
+    'Forgot your password?',
+    `This server sends no mail, so it cannot send you a link. ${
+      appRequest.size > 0 ? 'Create another account.' : 'Operators get one from the command “operator add”.'
+    }`,
+    { label: 'Back to sign in', href: withRequest(ACCOUNT_PATHS.signIn, appRequest) },
   );
 
 export const passwordPage = (form: Form) =>
@@ -30,8 +39,8 @@ export const deletePage = (form: Form) =>
   narrowPage(
     'Delete your account',
     html`<p class="muted">
-        This deletes your name and address, your contest entries and every take that you put online, and their
-        links stop working. It cannot be undone. What is on your phone stays there.
+        This deletes your name and address, your contest entries and every recording that you uploaded, and
+        their links stop working. It cannot be undone. What is on your phone stays there.
       </p>
       <form method="post" class="panel stack">
         ${formError(form)} ${emailInput(form)} ${passwordInput(form)}

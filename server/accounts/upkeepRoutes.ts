@@ -13,10 +13,10 @@ import { checkPassword, prepareToMail, credentialsSchema } from './credentials';
 import { emailField, newPasswordField } from './fields';
 import { ACCOUNT_PATHS } from './paths';
 import { signInPage } from './signInPages';
-import { deletePage, forgotPage, passwordPage } from './upkeepPages';
+import { deletePage, forgotPage, noMailPage, passwordPage } from './upkeepPages';
 import { authRefusal, deleteAccount, isOperator } from './users';
 
-const spentLink = (remedy: string) =>
+const spentLink = (remedy = 'Get a new one with “Forgot password”, where you sign in.') =>
   new Refusal('badRequest', `This link has expired or was used. ${remedy}`);
 
 /** Confirming an address, choosing a new password, and deleting an account. */
@@ -25,7 +25,7 @@ export function upkeepRoutes(backend: Backend) {
 
   const requireLinkOwner = async (token = '') => {
     const link = await (await auth.$context).internalAdapter.findVerificationValue(`reset-password:${token}`);
-    if (!link || link.expiresAt < new Date()) throw spentLink('Ask for a new one.');
+    if (!link || link.expiresAt < new Date()) throw spentLink();
     return link.value;
   };
 
@@ -37,13 +37,7 @@ export function upkeepRoutes(backend: Backend) {
       });
       return c.html(messagePage('Address confirmed', 'Go back to the app and sign in.'));
     })
-    .use(ACCOUNT_PATHS.forgot, (_c, next) => {
-      if (mailer) return next();
-      throw new Refusal(
-        'notFound',
-        'This server sends no mail, so it cannot send you a link. Create another account. An operator gets a new link from the command “operator add”.',
-      );
-    })
+    .use(ACCOUNT_PATHS.forgot, async (c, next) => (mailer ? next() : c.html(noMailPage(appRequestOf(c)))))
     .get(ACCOUNT_PATHS.forgot, (c) => c.html(forgotPage(appRequestOf(c), BLANK_FORM)))
     .post(ACCOUNT_PATHS.forgot, (c) =>
       handleForm(
@@ -69,7 +63,7 @@ export function upkeepRoutes(backend: Backend) {
         const userId = await requireLinkOwner(token);
         await auth.api.resetPassword({ body: { token, newPassword: password } }).catch((error) => {
           authRefusal(error);
-          throw spentLink('Ask for a new one.');
+          throw spentLink();
         });
         const page = (await isOperator(db, userId))
           ? messagePage('Password saved', 'Sign in with it at the desk.', {
@@ -90,7 +84,7 @@ export function upkeepRoutes(backend: Backend) {
           .where('email', '=', credentials.email)
           .executeTakeFirstOrThrow();
         await deleteAccount(backend, id);
-        return c.html(messagePage('Account deleted', 'Your entries and hosted takes are gone with it.'));
+        return c.html(messagePage('Account deleted', 'Your entries and uploads are gone with it.'));
       }),
     );
 }

@@ -57,7 +57,7 @@ export const formOfContest = ({ demo, closedAt, ...contest }: ContestRow): Form 
 export const contestForm = (heading: string, form: Form, cancelPath: string) =>
   html`<h1>${heading}</h1>
     ${formError(form)}
-    <form method="post" class="columns">
+    <form method="post" class="columns" data-unsaved="${Object.keys(form.errors).length > 0}">
       <div class="panel stack">
         ${field(form, { name: 'title', label: 'Title' })}
         ${field(form, { name: 'summary', label: 'Summary', rows: 2, hint: 'The first thing that fans read.' })}

@@ -35,7 +35,7 @@ const pagePath = (view: EntryView, page: number) => viewPath({ ...view, page, af
 // The three parts that have an id are swapped in place after a decision.
 
 export const entryTabs = (view: EntryView, counts: EntryCounts) =>
-  html`<nav id="tabs" class="row" aria-label="Entries">
+  html`<nav id="tabs" class="row filters" aria-label="Entries">
     ${(['all', ...ENTRY_STATES] as const).map((show) =>
       tab(TABS[show], pagePath({ ...view, show }, 1), show === view.show, counts[show]),
     )}

@@ -26,8 +26,9 @@ const reportedRow = ({ take, reports, reportCount }: ReportedTake) =>
       ${reports.map(
         ({ reason, details, createdAt }) =>
           html`<div>
-            <p>${reason} <span class="small muted">· ${timeOf(createdAt)}</span></p>
-            <p class="small muted typed">${details}</p>
+            <p class="item">${reason}</p>
+            <p class="typed">${details}</p>
+            <p class="small muted">${timeOf(createdAt)}</p>
           </div>`,
       )}
     </div>

@@ -28,6 +28,10 @@ export const CONTROL_STYLES = css`
     border-bottom: 0;
     border-top: 3px solid ${colors.lip};
   }
+  [aria-busy] button {
+    opacity: 0.6;
+    cursor: progress;
+  }
   .key.primary {
     background: ${colors.accent};
     color: ${colors.ink};

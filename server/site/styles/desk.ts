@@ -40,11 +40,17 @@ export const DESK_STYLES = css`
   }
   .facts {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
-    gap: ${space.md}px;
+    gap: ${space.sm}px;
     padding: ${space.md}px ${space.lg}px;
     background: ${colors.well};
     border-radius: ${radius.panel}px;
+  }
+  .facts > div {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 0 ${space.md}px;
   }
   .facts dt {
     color: ${colors.muted};
@@ -74,11 +80,30 @@ export const DESK_STYLES = css`
     z-index: 1;
     top: 100%;
     right: 0;
-    width: min(22rem, 100vw - ${2 * space.lg}px);
+    width: min(26rem, 100vw - ${2 * space.lg}px);
     margin-top: ${space.sm}px;
     border: 1px solid ${colors.outline};
   }
+  @media (width < ${WIDE_WINDOW}px) {
+    .filters {
+      justify-content: space-between;
+      gap: 0;
+    }
+    .filters .key.flat {
+      flex-direction: column-reverse;
+      gap: 0;
+      padding: ${space.xs}px 2px;
+      font-size: 0.8125rem;
+      letter-spacing: 0.2px;
+    }
+  }
   @media (min-width: ${WIDE_WINDOW}px) {
+    .facts {
+      grid-template-columns: repeat(4, 1fr);
+    }
+    .facts > div {
+      flex-direction: column;
+    }
     .rows.sounds > li {
       grid-template-columns: 3fr 4fr 19rem;
     }
