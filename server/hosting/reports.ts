@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { releaseAudio } from '../audio/releaseAudio';
 import type { Backend } from '../Backend';
 import type { Database } from '../database/tables';
-import { getLiveTake, selectLiveTakes } from './takes';
+import { selectLiveTakes } from './takes';
 
 export const REPORT_REASONS = [
   'It uses my work without permission',
@@ -63,10 +63,12 @@ export async function dismissReports(db: Database, takeId: string): Promise<void
 }
 
 export async function removeTake(backend: Backend, takeId: string): Promise<void> {
-  const { audioId } = await getLiveTake(backend.db, takeId);
+  // Its owner or another operator may have been quicker.
+  const take = await selectLiveTakes(backend.db).where('takes.id', '=', takeId).executeTakeFirst();
+  if (!take) return;
   await backend.db.transaction().execute(async (transaction) => {
     await transaction.updateTable('takes').set({ audioId: null }).where('id', '=', takeId).execute();
     await dismissReports(transaction, takeId);
   });
-  await releaseAudio(backend, [audioId]);
+  await releaseAudio(backend, [take.audioId]);
 }

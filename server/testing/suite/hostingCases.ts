@@ -6,7 +6,7 @@ import { reportPath, REPORTS_PATH } from '../../desk/paths';
 import { REPORT_REASONS } from '../../hosting/reports';
 import { RATE_LIMITS } from '../../rateLimit';
 import { signUpFan, type Fan } from '../fans';
-import { createVisitor, request } from '../site';
+import { createVisitor, locationOf, request } from '../site';
 import { noiseTake, SHORT_TAKE, silentTake } from '../takes';
 import { expectRefusal, heldBody } from '../uploads';
 import { QUOTA_MB, type Stage } from './stage';
@@ -114,7 +114,8 @@ export function hostingCases(stage: Stage) {
     expect((await request(stage.server, url)).status).toBe(200);
 
     await report(url);
-    await stage.operator.post(`${reportPath(id)}/remove`);
+    const remove = () => locationOf(stage.operator.post(`${reportPath(id)}/remove`));
+    expect([await remove(), await remove()]).toEqual([REPORTS_PATH, REPORTS_PATH]);
     expect((await request(stage.server, `${url}/audio`)).status).toBe(404);
     expect(await stage.newFiles()).toEqual([]);
     expect(await fan.takes()).toMatchObject({ takes: [], usedBytes: 0 });
