@@ -7,6 +7,6 @@ export async function addOperator(email: string): Promise<void> {
   const link = await add(readSettings(process.env), email);
   const minutes = PASSWORD_LINK_MS / MINUTE_MS;
   console.log(
-    `${email} is an operator. This link sets their password, once, within ${minutes} minutes:\n${link}`,
+    `${email.trim()} is an operator. This link sets their password, once, within ${minutes} minutes:\n${link}`,
   );
 }

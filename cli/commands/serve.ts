@@ -37,6 +37,9 @@ export async function serve(options: { pack?: string; phone?: boolean }): Promis
     const { startServer } = await import('../../server/startServer');
     server = await startServer({ settings, pack, ...folders });
     console.log(`${publisher.appName} is at ${server.url}`);
+    if (settings.PUBLIC_URL && !options.pack) {
+      console.log(`Uploads are credited to ${pack.artist}. For your own artist, pass --pack.`);
+    }
   }
 
   // npm and tsx pass on a signal that the terminal has already sent, so a second one must do no harm.
