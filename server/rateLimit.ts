@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Backend } from './Backend';
 import { Refusal } from './Refusal';
+import { countOf } from './site/format';
 import { HOUR_MS, isoAfter, MINUTE_MS } from './time';
 
 /** Those that count a network address are generous, as a whole venue can share one. */
@@ -45,14 +46,10 @@ export async function countAttempt({ db, now }: Backend, limit: Limit, subject: 
   if (window.attempts <= max) return;
 
   const waitMs = Date.parse(window.endsAt) - time.getTime();
-  const minutes = Math.ceil(waitMs / MINUTE_MS);
-  throw new Refusal(
-    'rateLimited',
-    `Too many tries. Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`,
-    {
-      'Retry-After': String(Math.ceil(waitMs / 1000)),
-    },
-  );
+  const wait = countOf(Math.ceil(waitMs / MINUTE_MS), 'minute');
+  throw new Refusal('rateLimited', `Too many tries. Try again in ${wait}.`, {
+    'Retry-After': String(Math.ceil(waitMs / 1000)),
+  });
 }
 
 export async function forgetAttempts({ db }: Backend, limit: Limit, subject: string): Promise<void> {

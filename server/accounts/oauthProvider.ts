@@ -1,8 +1,7 @@
 import { oauthProvider } from '@better-auth/oauth-provider';
 import { OAUTH, phoneRedirectUri, webRedirectUri, type SignInService } from '@/services/contract/oauth';
+import { DAY_MS } from '../time';
 import { ACCOUNT_PATHS } from './paths';
-
-const DAY_S = 24 * 60 * 60;
 
 /** The only places that a sign-in to this service may return to. */
 export const redirectUris = (origins: string[], service: SignInService): string[] => [
@@ -22,7 +21,7 @@ export const createOAuthProvider = (origins: string[]) =>
     // Opaque tokens stop working the moment they are revoked.
     disableJwtPlugin: true,
     // Longer than a contest, so that its winner is still signed in.
-    refreshTokenExpiresIn: 180 * DAY_S,
+    refreshTokenExpiresIn: (180 * DAY_MS) / 1000,
     // A refresh whose reply was lost can be sent again.
     refreshTokenReuseInterval: 120,
   });

@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Contest, ContestStatus } from '@/services/contract/contest';
 import type { Backend } from '../Backend';
 import type { ContestRow, Database } from '../database/tables';
 import { notFound } from '../Refusal';
+import { versionOf } from '../versionOf';
 
 export type ContestDetails = Omit<ContestRow, 'id' | 'closedAt' | 'termsVersion' | 'demo'>;
 
@@ -49,7 +50,7 @@ export async function findCurrentContest(backend: Backend): Promise<Contest | nu
 /** What an entrant agrees to. Dates are left out, so that extending a deadline refuses nobody's upload. */
 function termsOf({ rules, prize, selectionMethod, winnerCount }: ContestDetails) {
   const text = `${rules}\n\nPrize: ${prize}\n\nWinners: ${winnerCount}\n\nSelection: ${selectionMethod}`;
-  return { text, version: createHash('sha256').update(text).digest('hex').slice(0, 12) };
+  return { text, version: versionOf(text) };
 }
 
 /** Creates the contest, or replaces the details of the one with this id. */

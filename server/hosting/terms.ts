@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import type { Settings } from '../settings';
+import { versionOf } from '../versionOf';
 
 export const quotaBytes = (settings: Settings): number => settings.HOSTING_QUOTA_MB * 1_000_000;
 
-/** What a user accepts before we host a take. The version follows the wording. */
+/** What a user accepts before we host a take. */
 export function hostingTerms(settings: Settings): { terms: string[]; termsVersion: string } {
   const terms = [
     'Anyone who has the link can hear your take and see its title and your name. It is listed nowhere.',
@@ -12,5 +12,5 @@ export function hostingTerms(settings: Settings): { terms: string[]; termsVersio
     'Listeners can report a take, and we may remove any take that breaks these terms.',
     `You have ${settings.HOSTING_QUOTA_MB} MB. You can take any upload down from the app, and deleting your account deletes them all.`,
   ];
-  return { terms, termsVersion: createHash('sha256').update(terms.join('\n')).digest('hex').slice(0, 12) };
+  return { terms, termsVersion: versionOf(terms.join('\n')) };
 }

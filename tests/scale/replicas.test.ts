@@ -96,8 +96,9 @@ describe('trouble', () => {
   it('finishes an upload in hand when it is told to stop, though another replica sweeps meanwhile', async () => {
     const { survivor, other, answer, finish } = await midUpload();
     const exitCode = other.end('SIGTERM');
-    await survivor.restart();
+    // Asked first, as the restarted replica may be given the port that this one frees.
     await eventually(() => expect(fetch(`${other.url}/health`)).rejects.toThrow());
+    await survivor.restart();
     finish();
     expect((await answer)?.status).toBe(200);
     expect(await exitCode).toBe(0);

@@ -1,3 +1,5 @@
+import { APP_SCHEME } from '@/config/publisher';
+
 /** Signing in to our server: the OAuth code flow with PKCE (S256), as a public client. */
 export const OAUTH = {
   clientId: 'music-remix',
@@ -14,4 +16,4 @@ export type SignInService = 'contest' | 'social' | 'audioService';
 // One path a service, so that one service's answer can never be taken for another's.
 export const webRedirectUri = (origin: string, service: SignInService): string =>
   `${origin}/oauth/${service}`;
-export const phoneRedirectUri = (service: SignInService): string => `musicremix://oauth/${service}`;
+export const phoneRedirectUri = (service: SignInService): string => `${APP_SCHEME}://oauth/${service}`;
