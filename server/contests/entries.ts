@@ -11,6 +11,9 @@ import { getContest, statusAt } from './contests';
 /** An upload that began in time has this long after the deadline to end. */
 export const UPLOAD_GRACE_MS = 10 * MINUTE_MS;
 
+export const uploadDeadline = ({ closesAt }: { closesAt: string }): string =>
+  isoAfter(closesAt, UPLOAD_GRACE_MS);
+
 const NOT_OPEN: Record<Exclude<ContestStatus, 'open'>, string> = {
   upcoming: 'This contest has not opened yet.',
   judging: 'The deadline for this contest has passed.',
@@ -77,11 +80,10 @@ export async function submitEntry(backend: Backend, upload: Upload, contestId: s
     throw new Refusal('termsChanged', 'The rules have changed. Read them and accept them again.');
   }
 
-  const mustEndBy = isoAfter(contest.closesAt, UPLOAD_GRACE_MS);
   return receiveAudio(backend, upload, {
     maxDurationMs: MAX_ENTRY_MS,
     admit() {
-      if (backend.now().toISOString() <= mustEndBy) return;
+      if (backend.now().toISOString() <= uploadDeadline(contest)) return;
       const minutes = UPLOAD_GRACE_MS / MINUTE_MS;
       throw new Refusal(
         'contestNotOpen',

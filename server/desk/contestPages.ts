@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 import type { Contest } from '@/services/contract/contest';
+import { uploadDeadline } from '../contests/entries';
 import { countOf, timeOf } from '../site/format';
 import { askFirst, badge } from './deskLayout';
 import { contestPath, NEW_CONTEST_PATH } from './paths';
@@ -35,7 +36,9 @@ export const contestList = (contests: ListedContest[]) =>
         : html`<p class="empty">No contests yet. Create one, and the app shows it at once.</p>`
     }`;
 
-export function contestHeading(contest: Contest) {
+export function contestHeading(contest: Contest, now: Date) {
+  const uploadsEndAt = uploadDeadline(contest);
+  const uploadsMayArrive = contest.status === 'judging' && now.toISOString() <= uploadsEndAt;
   const path = contestPath(contest.id);
   const fact = (name: string, value: unknown) =>
     html`<div>
@@ -63,5 +66,6 @@ export function contestHeading(contest: Contest) {
       ${fact('Opens', timeOf(contest.opensAt))} ${fact('Deadline', timeOf(contest.closesAt))}
       ${fact('Award date', timeOf(contest.awardAt))}
       ${fact('To be named', countOf(contest.winnerCount, 'winner'))}
-    </dl>`;
+    </dl>
+    ${uploadsMayArrive && html`<p class="notice small">Uploads begun before the deadline can still arrive until ${timeOf(uploadsEndAt)}.</p>`}`;
 }

@@ -65,7 +65,8 @@ export function entryRoutes(backend: Backend) {
       const lastPage = Math.max(1, Math.ceil(counts[view.show] / ENTRIES_PER_PAGE));
       const skipped = asked < counts[view.show] ? asked : (lastPage - 1) * ENTRIES_PER_PAGE;
       const entries = await shown.limit(ENTRIES_PER_PAGE).offset(skipped).execute();
-      const body = html`${contestHeading(describeContest(now(), contest))}${entryList(view, counts, entries, skipped)}`;
+      const heading = contestHeading(describeContest(now(), contest), now());
+      const body = html`${heading}${entryList(view, counts, entries, skipped)}`;
       return c.html(c.var.page(contest.title, body));
     })
     .get(`${contestPath(':id')}/entries.csv`, async (c) => {

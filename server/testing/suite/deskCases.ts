@@ -75,6 +75,7 @@ export function deskCases(stage: Stage) {
     const winners = entries.filter((_, index) => answers[index].status === 303);
     expect(winners).toHaveLength(2);
     const page = await stage.operator.read(stage.contest.path);
+    expect(page).toContain('can still arrive until');
     for (const entry of entries) {
       expect((await entry.seen()).status).toBe(winners.includes(entry) ? 'winner' : 'submitted');
       expect(page.includes(entry.email)).toBe(winners.includes(entry));
