@@ -1,8 +1,7 @@
 import { request as forward, type IncomingMessage, type ServerResponse } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { listen } from './listen';
 
-type Pass = (options?: { overMs?: number; onReply?: () => void }) => Promise<void>;
+type Pass = (options?: { onReply?: () => void }) => Promise<void>;
 export type Fault = (request: IncomingMessage, response: ServerResponse, pass: Pass) => unknown;
 
 /** The connection dies as soon as it is made. */
@@ -12,10 +11,6 @@ export const silent: Fault = () => {};
 /** The service does the work, and its answer never arrives. */
 export const replyLost: Fault = (request, _response, pass) =>
   pass({ onReply: () => request.socket.destroy() });
-export const slow =
-  (overMs: number): Fault =>
-  (_request, _response, pass) =>
-    pass({ overMs });
 export const answering =
   (status: number, body = '', headers = {}): Fault =>
   (request, response) =>
@@ -30,22 +25,15 @@ export async function faultyLine(serviceUrl: string) {
     const call = `${request.method} ${request.url}`;
     calls.push(call);
 
-    const pass: Pass = async ({ overMs = 0, onReply } = {}) => {
+    const pass: Pass = async ({ onReply } = {}) => {
       const { host, ...headers } = request.headers;
       const onward = forward(
         serviceUrl + request.url,
         { method: request.method, headers, agent: false },
         (reply) => (onReply ? onReply() : reply.pipe(response.writeHead(reply.statusCode!, reply.headers))),
       ).on('error', () => request.socket.destroy());
-      const startMs = Date.now();
-      let bytes = 0;
       try {
-        for await (const chunk of request) {
-          onward.write(chunk);
-          bytes += chunk.length;
-          if (overMs)
-            await sleep(startMs + (overMs * bytes) / Number(headers['content-length']) - Date.now());
-        }
+        for await (const chunk of request) onward.write(chunk);
         onward.end();
       } catch {
         onward.destroy();
