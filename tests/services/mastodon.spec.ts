@@ -18,12 +18,14 @@ import {
   test as onlineTest,
 } from '../browser/support/online';
 import { button } from '../browser/support/steps';
+import { storedOfKind } from '../durability/support/browserStore';
 
 const test = onlineTest.extend<{ mastodon: Awaited<ReturnType<typeof startMastodonStandIn>> }>({
   mastodon: async ({ page }, provide) => {
     const mastodon = await startMastodonStandIn();
     await launchWith(page, [{ title: 'Night drive', seconds: 1, flac: SHORT_TAKE }]);
     await button(page, 'Share').click();
+    await page.getByRole('radio', { name: 'Post on Mastodon' }).click();
     await page.getByRole('textbox', { name: 'Your server or handle' }).fill(`${mastodon.url}/@fan`);
     await provide(mastodon);
     await mastodon.stop();
@@ -78,9 +80,10 @@ test('a take that is too large is not sent, and its link goes to the share sheet
   await authorize(button(page, 'Sign in'));
   await expect(sheet(page).getByRole('alert')).toContainText('takes at most 0.1 MB');
 
+  await expect.poll(() => storedOfKind(page, 'account')).toHaveLength(1);
   await page.reload();
   await button(page, 'Share').click();
-  await button(page, 'Share a link instead').click();
+  await button(page, 'Send a link instead').click();
   await page.getByRole('checkbox').click();
   await signUp(button(page, 'Sign in and get link'));
   await button(page, 'Send to another app').click();

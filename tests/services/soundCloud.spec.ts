@@ -14,6 +14,7 @@ import {
   test as onlineTest,
 } from '../browser/support/online';
 import { button } from '../browser/support/steps';
+import { storedOfKind } from '../durability/support/browserStore';
 
 const test = onlineTest.extend<{ soundCloud: Awaited<ReturnType<typeof startSoundCloudStandIn>> }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -43,6 +44,8 @@ test('Upload goes to SoundCloud when the server is set up for it', async ({ page
     },
   ]);
   expect(await site.storedFiles()).toEqual([]);
+
+  await expect.poll(() => storedOfKind(page, 'share')).toMatchObject([{ status: 'done' }]);
 
   // An hour later, and after a reload.
   soundCloud.accessTokens.clear();

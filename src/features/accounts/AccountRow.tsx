@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { KeyRow } from '@/components/KeyRow';
@@ -15,9 +16,11 @@ interface Props {
   /** What the account is for, or how to connect it. */
   hint: string;
   onSignIn?: () => Promise<void>;
+  /** A further key, on a line of its own. */
+  children?: ReactNode;
 }
 
-export function AccountRow({ service, name, hint, onSignIn }: Props) {
+export function AccountRow({ service, name, hint, onSignIn, children }: Props) {
   const { account, signedIn } = useAccount(service);
   return (
     <View style={styles.row}>
@@ -47,6 +50,7 @@ export function AccountRow({ service, name, hint, onSignIn }: Props) {
           </KeyRow>
         </WhileNotSigningIn>
       </View>
+      {children && <View style={styles.further}>{children}</View>}
     </View>
   );
 }
@@ -63,4 +67,5 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 1, flexBasis: 170 },
   keys: { flexShrink: 1 },
+  further: { width: '100%' },
 });

@@ -1,8 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { KeyRow, RowKey } from '@/components/KeyRow';
+import { Button } from '@/components/Button';
 import { publisher } from '@/config/publisher';
 import { space } from '@/config/theme';
 import { PRIVACY_PATH } from '@/services/contract/paths';
@@ -10,6 +8,7 @@ import { services } from '../runtime/services';
 import { useAbout } from './about';
 import { AccountRow } from './AccountRow';
 import { useAccount } from './accounts';
+import { ConfirmKey } from './ConfirmKey';
 import { deleteAccount } from './disconnect';
 import { noticeFailure } from './failureMessage';
 import { signInToServer, signInToSoundCloud } from './signIn';
@@ -18,19 +17,12 @@ export function ConnectedAccounts() {
   const { about } = useAbout();
   const own = useAccount('contest').account;
   const soundCloudAccount = useAccount('audioService').account;
-  const [deletion, setDeletion] = useState<'asking' | 'working' | null>(null);
 
   const { server, links } = services().online;
   const hasAccounts = about?.accounts !== false;
   const soundCloud = about?.accounts ? about.soundCloud : null;
   const privacyUrl =
     publisher.privacyPolicyUrl ?? (hasAccounts && server.url ? server.url + PRIVACY_PATH : null);
-
-  async function confirmDeletion(userId: string) {
-    setDeletion('working');
-    await deleteAccount(userId).catch(noticeFailure);
-    setDeletion(null);
-  }
 
   return (
     <View>
@@ -40,7 +32,19 @@ export function ConnectedAccounts() {
           name={publisher.appName}
           hint="For contests and listen links"
           onSignIn={signInToServer}
-        />
+        >
+          {own && (
+            <ConfirmKey
+              label="Delete account"
+              question={{
+                title: 'Delete your account?',
+                message: `This deletes ${own.displayName} from ${publisher.appName} for good, with its contest entries and listen links. Your remixes and recordings stay on this device.`,
+                confirmLabel: 'Delete for good',
+              }}
+              onConfirm={() => deleteAccount(own.userId)}
+            />
+          )}
+        </AccountRow>
       )}
       <AccountRow service="social" name="Mastodon" hint="Press Share on a recording to sign in" />
       {(soundCloud || soundCloudAccount) && (
@@ -51,39 +55,17 @@ export function ConnectedAccounts() {
           onSignIn={soundCloud ? () => signInToSoundCloud(soundCloud) : undefined}
         />
       )}
-      <View style={styles.keys}>
-        <KeyRow>
-          {privacyUrl && (
-            <RowKey
-              role="link"
-              icon={ExternalLink}
-              label="Privacy policy"
-              onPress={() => links.open(privacyUrl).catch(noticeFailure)}
-            />
-          )}
-          {own && (
-            <RowKey
-              label="Delete account"
-              busy={deletion === 'working'}
-              disabled={deletion === 'working'}
-              onPress={() => setDeletion('asking')}
-            />
-          )}
-        </KeyRow>
-      </View>
-      {own && deletion === 'asking' && (
-        <ConfirmDialog
-          title="Delete your account?"
-          message={`This deletes ${own.displayName} from ${publisher.appName} for good, with its contest entries and listen links. Your remixes and recordings stay on this device.`}
-          confirmLabel="Delete for good"
-          onConfirm={() => confirmDeletion(own.userId)}
-          onCancel={() => setDeletion(null)}
+      {privacyUrl && (
+        <Button
+          role="link"
+          icon={ExternalLink}
+          label="Privacy policy"
+          onPress={() => links.open(privacyUrl).catch(noticeFailure)}
+          style={styles.privacy}
         />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  keys: { paddingTop: space.md },
-});
+const styles = StyleSheet.create({ privacy: { marginTop: space.md } });

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { Text } from '@/components/Text';
 import { colors } from '@/config/theme';
 import { useAbout } from '../accounts/about';
+import { Awaiting } from '../accounts/Awaiting';
 import { failureMessage } from '../accounts/failureMessage';
-import { RetryBanner } from '../accounts/RetryBanner';
 import type { Recording } from '../recordings/recordings';
 import { ListenLinkForm } from './ListenLinkForm';
 import { keyOf, noteShare, shares, type ShareTarget, type Slot } from './shares';
@@ -20,18 +19,25 @@ export function HostedShare({ recording, target }: { recording: Recording; targe
   const recordingId = recording.id;
   const slot: Slot = { recordingId, target, destination };
 
+  const unreachable =
+    error && isFetchedAfterMount && about?.accounts !== false ? failureMessage(error) : null;
   // Pressing Upload with no network fails there and then, not after a form has been filled in.
-  const failure = isFetchedAfterMount && about?.accounts !== false ? error : null;
+  // Share only offers a choice, so nothing has failed until one is made.
   useEffect(() => {
+    if (!unreachable || target !== 'audioService') return;
     const status = shares.get(keyOf({ recordingId, destination }))?.status;
-    if (!failure || status === 'uploading' || status === 'done') return;
-    noteShare({ recordingId, target, destination }, { status: 'failed', error: failureMessage(failure) });
-  }, [failure, errorUpdatedAt, recordingId, target, destination]);
+    if (status === 'uploading' || status === 'done') return;
+    noteShare({ recordingId, target, destination }, { status: 'failed', error: unreachable });
+  }, [unreachable, errorUpdatedAt, recordingId, target, destination]);
 
   function form() {
-    if (!about) return error ? <RetryBanner query={query} /> : <ActivityIndicator aria-label="Loading" />;
+    if (!about) return <Awaiting query={query} />;
     if (soundCloud) return <SoundCloudForm recording={recording} slot={slot} app={soundCloud} />;
-    if (about.accounts) return <ListenLinkForm recording={recording} slot={slot} hosting={about.hosting} />;
+    if (about.accounts) {
+      return (
+        <ListenLinkForm recording={recording} slot={slot} hosting={about.hosting} unreachable={unreachable} />
+      );
+    }
     return (
       <Text color={colors.muted}>
         This copy of the app has no server to upload to. Share posts to Mastodon without one, and Save or send

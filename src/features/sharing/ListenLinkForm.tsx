@@ -33,9 +33,11 @@ interface Props {
   recording: Recording;
   slot: Slot;
   hosting: Extract<About, { accounts: true }>['hosting'];
+  /** Why the server cannot be reached, if that is known already. */
+  unreachable: string | null;
 }
 
-export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion } }: Props) {
+export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion }, unreachable }: Props) {
   const share = useShare(slot);
   const accepted = useHasAccepted(termsVersion);
   const [reading, setReading] = useState(false);
@@ -69,7 +71,7 @@ export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion
         service="contest"
         label={slot.target === 'social' ? 'Get link' : 'Upload'}
         icon={Upload}
-        failure={share?.error ?? null}
+        failure={share?.error ?? unreachable}
         disabled={!accepted}
         onPress={() => void send()}
       />

@@ -58,7 +58,7 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
       <>
         <Banner message={tooLargeMessage(sizeBytes, limits.maxBytes, limits.serverName)} />
         {onShareLink && (
-          <Button kind="primary" icon={Link2} label="Share a link instead" onPress={onShareLink} />
+          <Button kind="primary" icon={Link2} label="Send a link instead" onPress={onShareLink} />
         )}
       </>
     );
@@ -82,6 +82,7 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
         label="Your words"
         placeholder="Say something about it, or leave this empty"
         multiline
+        numberOfLines={3}
         value={words}
         onChangeText={(next) => noteShare(slot, { words: next })}
         hint={`${room} left`}

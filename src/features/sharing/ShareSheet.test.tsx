@@ -41,18 +41,18 @@ test('Share posts to Mastodon, with no server of ours', async () => {
   const [post] = await world.posts();
   expect(post).toMatchObject({ text: expect.stringMatching(CREDIT), audio: { hash: sha256(SHORT_TAKE) } });
   expect(online.clipboard).toBe(post.url);
+  await until(() => expect(storedOfKind('share')).toMatchObject([{ status: 'done' }]));
 
   await open('Upload');
   await findText(/has no server to upload to/);
   await findText('Posted on Mastodon');
   await press('Close', 'Settings', 'Disconnect Mastodon');
   await findText('Disconnected from Mastodon.');
-  expect([phone.keychain.size, storedOfKind('account')]).toEqual([0, []]);
+  await until(() => expect([phone.keychain.size, storedOfKind('account')]).toEqual([0, []]));
 });
 
-test('any other app gets the listen link and the credit, until the link is taken down', async () => {
+test('another app gets the listen link and the credit, until the link is taken down', async () => {
   await open('Share');
-  await fireEvent.press(screen.getByRole('radio', { name: 'Any other app' }));
   expect(await findButton('Sign in and get link')).toBeDisabled();
   await acceptTerms();
   await press('Sign in and get link', 'Send to another app');
@@ -76,6 +76,15 @@ test('on a phone that has never been online, Upload fails, and works once it is'
   await acceptTerms();
   await press('Sign in and retry');
   await findButton('Copy link');
+});
+
+test('offline, Share says so, and has not failed before anything is sent', async () => {
+  await launchApp();
+  await until(() => expect(storedOfKind('about')).toHaveLength(1));
+  await world.breakLine('unreachable');
+  await press('My Remixes', 'Share');
+  await findText(/^You're offline/);
+  expect(screen.queryByText('Upload failed')).toBeNull();
 });
 
 test('the screen stays awake only while sending, and deleting the recording ends its upload', async () => {

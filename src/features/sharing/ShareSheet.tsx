@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Choices } from '@/components/Choices';
 import { Sheet } from '@/components/Sheet';
 import { useAbout } from '../accounts/about';
+import { accounts } from '../accounts/accounts';
 import type { Recording } from '../recordings/recordings';
 import { HostedShare } from './HostedShare';
 import { MastodonShare } from './MastodonShare';
@@ -9,17 +10,20 @@ import { failCutOffShares } from './sendShare';
 import type { ShareTarget } from './shares';
 
 const WAYS = [
-  { value: 'mastodon', label: 'Mastodon' },
-  { value: 'link', label: 'Any other app' },
+  { value: 'link', label: 'Send a link' },
+  { value: 'mastodon', label: 'Post on Mastodon' },
 ] as const;
 
 function SocialShare({ recording }: { recording: Recording }) {
-  const [way, setWay] = useState<(typeof WAYS)[number]['value']>('mastodon');
+  // A link goes to any app, so it comes first for all but those who use Mastodon.
+  const [way, setWay] = useState<(typeof WAYS)[number]['value']>(
+    accounts.get('social') ? 'mastodon' : 'link',
+  );
   const hasLinks = useAbout().about?.accounts !== false;
   if (!hasLinks) return <MastodonShare recording={recording} />;
   return (
     <>
-      <Choices label="Share to" choices={WAYS} value={way} onChange={setWay} />
+      <Choices label="How to share" choices={WAYS} value={way} onChange={setWay} />
       {way === 'mastodon' ? (
         <MastodonShare recording={recording} onShareLink={() => setWay('link')} />
       ) : (

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Lamp } from '@/components/Lamp';
-import { colors, space, TOUCH_TARGET } from '@/config/theme';
+import { colors } from '@/config/theme';
+import { LampLine } from '../accounts/LampLine';
 import { useTransfers } from '../accounts/transfers';
 import { DESTINATION_FACTS, DESTINATIONS, keyOf, shares, type ShareRecord } from './shares';
 
@@ -27,22 +27,10 @@ export function ShareStatus({ recordingId }: { recordingId: string }) {
   );
   if (begun.length === 0) return null;
   return (
-    <View style={styles.line}>
+    <LampLine>
       {begun.map((share) => (
         <ShareLamp key={share.id} share={share} />
       ))}
-    </View>
+    </LampLine>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.md,
-    // In line with the title, past the play key.
-    paddingLeft: space.lg + TOUCH_TARGET + space.md,
-    marginTop: -space.xs,
-    paddingBottom: space.sm,
-  },
-});

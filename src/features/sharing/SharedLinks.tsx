@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { formatMoment } from '@/components/formatMoment';
 import { RowKey } from '@/components/KeyRow';
 import { Text } from '@/components/Text';
@@ -10,6 +9,7 @@ import { colors, space } from '@/config/theme';
 import { megabytes } from '@/services/online/failures';
 import { useAbout } from '../accounts/about';
 import { useAccount } from '../accounts/accounts';
+import { Awaiting } from '../accounts/Awaiting';
 import { queryClient } from '../accounts/queryClient';
 import { RetryBanner } from '../accounts/RetryBanner';
 import { SettingsGroup } from '../settings/SettingsGroup';
@@ -19,8 +19,7 @@ import { TakeDownKey } from './TakeDownKey';
 
 function LinkList({ userId }: { userId: string }) {
   const query = useQuery(hostedTakesQuery(userId), queryClient);
-  if (!query.data)
-    return query.error ? <RetryBanner query={query} /> : <ActivityIndicator aria-label="Loading" />;
+  if (!query.data) return <Awaiting query={query} />;
   const { takes, usedBytes, quotaBytes } = query.data;
   return (
     <>
