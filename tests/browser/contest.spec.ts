@@ -56,9 +56,11 @@ test('acceptance check 8: a 3-minute recording is submitted, and Enter is then d
   await button(page, 'Done').click();
   await expect(button(page, 'Enter')).toBeDisabled();
   // The length is the server's own measure of what arrived.
-  expect(await storedOfKind(page, 'entry')).toMatchObject([
-    { status: 'submitted', acceptedTerms: true, durationMs: 180_000, remoteId: expect.any(String) },
-  ]);
+  await expect
+    .poll(() => storedOfKind(page, 'entry'))
+    .toMatchObject([
+      { status: 'submitted', acceptedTerms: true, durationMs: 180_000, remoteId: expect.any(String) },
+    ]);
   expect(await site.storedFiles()).toHaveLength(1);
 });
 
@@ -88,8 +90,9 @@ test('acceptance check 9: past the deadline Enter is unavailable and the entry s
   await button(desk, 'Sign in').click();
   await desk.getByRole('link', { name: contest.title }).click();
   await desk.locator('summary', { hasText: 'Winner' }).click();
+  const decided = desk.waitForResponse((response) => response.request().method() === 'POST');
   await button(desk, 'Name winner').click();
-  await desk.waitForLoadState();
+  await decided;
   await desk.close();
 
   await page.reload();
@@ -115,7 +118,7 @@ test('Enter closes by itself at the deadline, by the server’s clock and not th
   await (await signInOperator(site)).createContest();
   await page.clock.install({ time: new Date('2020-01-01') });
   await page.goto('/contest');
-  await expect(page.getByRole('timer')).toHaveAccessibleName(/^Closes in (0 days, 23 hours|1 days)/);
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/^Closes in (0 days, 23 hours|1 day,)/);
   await expect(button(page, 'Enter')).toBeEnabled();
 
   await page.clock.setSystemTime(new Date('2020-01-02T00:05Z'));
@@ -142,7 +145,10 @@ test('offline, an entry fails and can be retried, and the last contest is shown 
   await choose(page, 'Night drive');
   await terms(page).click();
   await context.setOffline(true);
-  await button(page, 'Submit').click();
+  // It reads Retry already if the sheet's own look at the contest was still under way.
+  await sheet(page)
+    .getByRole('button', { name: /^(Submit|Retry)$/ })
+    .click();
   await expect(sheet(page).getByRole('alert')).toContainText("You're offline");
   await closeSheet(page);
   await expect(words(page, 'Failed')).toBeVisible();

@@ -45,7 +45,9 @@ test('acceptance check 7: offline, Upload fails; Retry succeeds online, and a fr
   await expect.poll(() => statuses(page)).toEqual(['failed']);
   await expect(sheet(page)).toContainText(CREDIT);
   await terms(page).click();
+  const tried = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/takes'));
   await button(page, 'Retry').click();
+  await tried;
   await expectAccessible(page, 'A failed upload');
   await expect.poll(() => statuses(page)).toEqual(['failed']);
 
@@ -81,6 +83,7 @@ test('an upload can be cancelled, comes back failed after a crash, and goes on b
 
   await sheet(page).getByRole('button', { name: 'Upload' }).click();
   await uploadUnderWay(page);
+  await expect.poll(() => statuses(page)).toEqual(['uploading']);
   await page.reload();
   await expect(page.getByText('Upload failed')).toBeVisible();
   await button(page, 'Upload').click();

@@ -32,6 +32,7 @@ test('an entrant signs in, submits, and hears at a later launch that they won', 
   expect(notice).not.toHaveTextContent(OS === 'ios' ? /Google/ : /Apple/);
   await press('Sign in and submit', 'Done');
   await enterIsDisabled();
+  await entryStatus('submitted');
 
   const [account] = storedOfKind('account');
   const { accessToken } = JSON.parse(phone.keychain.get(account.tokenRef)!.password);
@@ -101,7 +102,11 @@ test('rules that have changed must be accepted anew', async () => {
   const contest = await world.createContest();
   addTake('Night drive');
   await prepareEntry();
-  await world.editContest(contest.path, { rules: 'One entry each, and no air horns.' });
+  // Only after the press, or the sheet might hear of the change first.
+  online.signIn = async (url) => {
+    await world.editContest(contest.path, { rules: 'One entry each, and no air horns.' });
+    return world.signIn(url);
+  };
   await press('Sign in and submit');
   await findText(/^Rejected:/);
   await until(() => expect(screen.getByRole('checkbox')).not.toBeChecked());

@@ -15,7 +15,7 @@ import { CurrentEntry } from './CurrentEntry';
 import { EnterContestSheet } from './EnterContestSheet';
 import { EnterKey } from './EnterKey';
 import { enterRefusal } from './enterRefusal';
-import { entries, useEntriesQuery } from './entries';
+import { begunEntries, entries, useEntriesQuery } from './entries';
 import { PastEntries } from './PastEntries';
 import { Prize } from './Prize';
 import { useContestStatus } from './useContestStatus';
@@ -37,24 +37,20 @@ export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
   const [entering, setEntering] = useState(false);
 
   const { contest, clockOffsetMs = 0 } = query.data ?? {};
-  const begun = [...entries.useRecords().values()]
-    .filter((each) => each.status !== 'draft')
-    .sort((a, b) => b.contest.awardAt.localeCompare(a.contest.awardAt));
+  const begun = begunEntries(entries.useRecords());
   const entry = begun.find(({ contestId }) => contestId === contest?.id);
   const win = begun.find((each) => each.status === 'winner' && !each.winSeen);
   const past = <PastEntries past={begun.filter((each) => each !== entry)} />;
 
   // A saved copy cannot be entered, but an entry that has failed can always be tried again.
   const readOnly = query.isError && entry?.status !== 'failed';
-  const enterKey = contest && status && (
-    <EnterKey
-      entry={entry}
-      refusal={
-        enterRefusal(contest, status, entry) ?? (readOnly ? 'You can enter once the server answers.' : null)
-      }
-      onPress={() => setEntering(true)}
-    />
-  );
+  const refusal =
+    (contest && status && enterRefusal(contest, status, entry)) ??
+    (readOnly ? 'You can enter once the server answers.' : null);
+  const enterKey = contest && <EnterKey entry={entry} refusal={refusal} onPress={() => setEntering(true)} />;
+  // A key that cannot be pressed is not worth the room under the thumb.
+  const docked = !wide && !refusal;
+  const currentEntry = entry && entry !== win && <CurrentEntry entry={entry} open={status === 'open'} />;
 
   return (
     <>
@@ -69,7 +65,7 @@ export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
           <View style={[styles.stack, wide && styles.columns]}>
             <View style={[styles.stack, wide && styles.column]}>
               <ContestHeading contest={contest} status={status} withSleeve={!wide} />
-              {entry && entry !== win && <CurrentEntry entry={entry} open={status === 'open'} />}
+              {!wide && currentEntry}
               {(status === 'open' || status === 'upcoming') && (
                 <Countdown
                   verb={status === 'open' ? 'Closes' : 'Opens'}
@@ -79,9 +75,10 @@ export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
                 />
               )}
               {!(win && entry === win) && <Prize prize={contest.prize} />}
-              {wide && enterKey}
+              {!docked && enterKey}
             </View>
             <View style={[styles.stack, wide && styles.column]}>
+              {wide && currentEntry}
               <ContestDetails contest={contest} />
               {past}
             </View>
@@ -93,14 +90,14 @@ export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
               <EmptyState
                 icon={Trophy}
                 title="No contest running"
-                message="The next one will show here. Until then, keep a good take ready."
+                message="The next one will show here. Until then, keep a good recording ready."
               />
             )}
             {past}
           </>
         )}
       </ScrollView>
-      {!wide && enterKey && <View style={styles.dock}>{enterKey}</View>}
+      {docked && enterKey && <View style={styles.dock}>{enterKey}</View>}
       {entering && <EnterContestSheet onOpenStudio={onOpenStudio} onClose={() => setEntering(false)} />}
     </>
   );

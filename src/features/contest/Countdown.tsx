@@ -7,6 +7,8 @@ import { useServerClock } from './useServerClock';
 
 const UNITS = { days: 'Days', hours: 'Hours', minutes: 'Min', seconds: 'Sec' } as const;
 
+const counted = (count: number, unit: string) => `${count} ${unit}${count === 1 ? '' : 's'}`;
+
 interface Props {
   /** "Closes" or "Opens". */
   verb: string;
@@ -23,7 +25,7 @@ export function Countdown({ verb, at, clockOffsetMs, inSight }: Props) {
       <View
         accessible
         role="timer"
-        aria-label={`${verb} in ${wait.days} days, ${wait.hours} hours and ${wait.minutes} minutes`}
+        aria-label={`${verb} in ${counted(wait.days, 'day')}, ${counted(wait.hours, 'hour')} and ${counted(wait.minutes, 'minute')}`}
         style={styles.units}
       >
         {(Object.keys(UNITS) as (keyof typeof UNITS)[]).map((unit) => (

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { colors } from '@/config/theme';
+import { Awaiting } from '../accounts/Awaiting';
 import { failureMessage } from '../accounts/failureMessage';
 import { RetryBanner } from '../accounts/RetryBanner';
 import { TransferProgress } from '../accounts/TransferProgress';
@@ -54,8 +54,7 @@ export function EnterContestSheet({ recording: given, onOpenStudio, onClose }: P
   }
 
   function step() {
-    if (!query.data)
-      return query.error ? <RetryBanner query={query} /> : <ActivityIndicator aria-label="Loading" />;
+    if (!query.data) return <Awaiting query={query} />;
     if (entry?.status === 'submitting') return <TransferProgress uploadId={entry.id} />;
     if (!contest || refusal) {
       return (

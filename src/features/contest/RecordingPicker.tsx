@@ -2,7 +2,6 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { formatDuration } from '@/components/formatDuration';
 import { Text } from '@/components/Text';
 import { MAX_ENTRY_MS } from '@/config/limits';
 import { colors, space } from '@/config/theme';
@@ -22,9 +21,11 @@ export function RecordingPicker({ onPick, onOpenStudio }: Props) {
       data={recordings}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        <Text color={colors.muted} style={styles.hint}>
-          {`Choose one recording, up to ${formatDuration(MAX_ENTRY_MS)} long.`}
-        </Text>
+        recordings.length > 0 ? (
+          <Text color={colors.muted} style={styles.hint}>
+            {`Choose one recording, up to ${MAX_ENTRY_MS / 60_000} minutes long.`}
+          </Text>
+        ) : undefined
       }
       ListEmptyComponent={
         <EmptyState
@@ -54,7 +55,7 @@ export function RecordingPicker({ onPick, onOpenStudio }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1 },
+  list: { paddingBottom: space.sm },
   hint: { paddingHorizontal: space.lg, paddingBottom: space.md },
   row: {
     flexDirection: 'row',

@@ -36,6 +36,12 @@ export const entries = keptRecords({ name: 'entry', noun: 'contest entry', schem
 
 export const allEntries = (): ContestEntry[] => [...entries.useRecords.getState().values()];
 
+/** Those that were sent or tried, the latest contest first. */
+export const begunEntries = (all: ReadonlyMap<string, ContestEntry>): ContestEntry[] =>
+  [...all.values()]
+    .filter(({ status }) => status !== 'draft')
+    .sort((a, b) => b.contest.awardAt.localeCompare(a.contest.awardAt));
+
 export const useEntry = (contestId: string | undefined) =>
   entries.useRecords((all) => (contestId ? all.get(contestId) : undefined));
 
