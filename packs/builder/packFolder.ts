@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, rmdirSync, rmSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdirSync, readdirSync, renameSync, rmdirSync, rmSync, writeFileSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { onExit } from 'signal-exit';
 import { type Pack, PACK_INDEX_FILE } from '@/services/pack/format';
@@ -9,7 +9,7 @@ import { readPack } from '../readPack';
 const STAGING = '.building';
 
 /** Stores a file of the pack under a name made from its content, and returns its path in the pack. */
-export type SaveAsset = (kind: 'loops' | 'covers', extension: string, bytes: Uint8Array) => Promise<string>;
+export type SaveAsset = (kind: 'loops' | 'covers', extension: string, bytes: Uint8Array) => string;
 
 const assetsOf = (pack: Pack) =>
   new Set(pack.tracks.flatMap((track) => [track.coverAsset, ...track.loops.map((loop) => loop.audioAsset)]));
@@ -32,34 +32,34 @@ export async function packToReplace(dir: string): Promise<Pack | null> {
 /**
  * Replaces the pack in `dir` with the one that `build` returns. New files join the old ones, and then
  * the index is swapped by one rename, so the folder holds a whole pack at every moment. Only files that
- * the old index names are ever deleted.
+ * the old index names are ever deleted. Writes are synchronous, so that Ctrl-C never tidies up in the midst of one.
  */
 export async function replacePack(dir: string, build: (save: SaveAsset) => Promise<Pack>): Promise<Pack> {
   const old = await packToReplace(dir);
   const staging = join(dir, STAGING);
-  const firstMade = await mkdir(dir, { recursive: true });
+  const firstMade = mkdirSync(dir, { recursive: true });
   const tidy = () => {
     rmSync(staging, { recursive: true, force: true });
     if (firstMade) removeIfEmpty(resolve(dir), resolve(firstMade));
   };
   const forgetExit = onExit(tidy);
   try {
-    await mkdir(staging, { recursive: true });
-    const pack = await build(async (kind, extension, bytes) => {
+    mkdirSync(staging, { recursive: true });
+    const pack = await build((kind, extension, bytes) => {
       const asset = `${kind}/${createHash('sha256').update(bytes).digest('hex').slice(0, 16)}.${extension}`;
-      await mkdir(join(staging, kind), { recursive: true });
-      await writeFile(join(staging, asset), bytes);
+      mkdirSync(join(staging, kind), { recursive: true });
+      writeFileSync(join(staging, asset), bytes);
       return asset;
     });
-    await writeFile(join(staging, PACK_INDEX_FILE), JSON.stringify(pack));
+    writeFileSync(join(staging, PACK_INDEX_FILE), JSON.stringify(pack));
 
     const assets = assetsOf(pack);
     for (const file of [...assets, PACK_INDEX_FILE]) {
-      await mkdir(dirname(join(dir, file)), { recursive: true });
-      await rename(join(staging, file), join(dir, file));
+      mkdirSync(dirname(join(dir, file)), { recursive: true });
+      renameSync(join(staging, file), join(dir, file));
     }
     for (const asset of old ? assetsOf(old) : []) {
-      if (!assets.has(asset)) await rm(join(dir, asset), { force: true });
+      if (!assets.has(asset)) rmSync(join(dir, asset), { force: true });
     }
     return pack;
   } finally {

@@ -15,6 +15,7 @@ import { drawCover } from './cover/drawCover';
 import { loopSlugOf, trackIdOf } from './ids';
 import { replacePack, type SaveAsset } from './packFolder';
 import { framesOf, peakOf, type Sound } from './sound';
+import { range } from './statistics';
 
 export interface LoopDraft {
   /** Stands in for the name in the loop's id. */
@@ -57,13 +58,12 @@ async function writeTrack(draft: TrackDraft, place: number, save: SaveAsset): Pr
   const { title, bpm, key } = draft;
   const id = trackIdOf(draft);
   const cover = draft.cover ?? (await drawCover(title, place));
-  const coverAsset = await save('covers', cover.extension, cover.bytes);
-  const loops: Loop[] = [];
-  for (const loop of draft.loops) loops.push(await writeLoop(loop, id, save));
+  const coverAsset = save('covers', cover.extension, cover.bytes);
+  const loops = draft.loops.map((loop) => writeLoop(loop, id, save));
   return { id, title, bpm, key, coverAsset, bundled: true, loops };
 }
 
-async function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Promise<Loop> {
+function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Loop {
   const [left, right = left] = draft.sound.map(toSixteenBits);
   // Many stereo files hold mono sound, and storing it once halves what it takes of the memory cap.
   const channels = Buffer.from(left.buffer).equals(Buffer.from(right.buffer)) ? [left] : [left, right];
@@ -73,7 +73,7 @@ async function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Pr
     partType: draft.part,
     name: draft.name,
     bars: draft.bars,
-    audioAsset: await save('loops', 'flac', encodeFlac(channels)),
+    audioAsset: save('loops', 'flac', encodeFlac(channels)),
     frames: left.length,
     channels: channels.length === 1 ? 1 : 2,
     sizeBytes: left.byteLength * channels.length,
@@ -94,7 +94,7 @@ function toSixteenBits(channel: Float32Array): Int16Array {
 function waveformPeaks({ sound, bars }: LoopDraft): number[] {
   const count = bars * WAVEFORM_PEAKS_PER_BAR;
   const edge = (slice: number) => Math.round((slice * framesOf(sound)) / count);
-  const peaks = Array.from({ length: count }, (_, slice) => peakOf(sound, edge(slice), edge(slice + 1)));
+  const peaks = range(count).map((slice) => peakOf(sound, edge(slice), edge(slice + 1)));
   const highest = Math.max(...peaks) || 1;
   return peaks.map((peak) => peak / highest);
 }
