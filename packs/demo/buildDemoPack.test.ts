@@ -1,31 +1,31 @@
-import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import FFT from 'fft.js';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { isPitched, PART_TYPES } from '@/services/pack/format';
 import { KEYS, semitonesBetween } from '@/services/pack/keys';
+import { DEMO_PACK_DIR } from '../../cli/packagePaths';
+import { buildDemoPackIfStale } from '../../scripts/build/demoPack';
 import { loudnessOf } from '../builder/loudness';
 import { seamClick } from '../builder/seam';
 import { loopFrames, peakOf } from '../builder/sound';
+import { scratchFolder } from '../builder/testing/folders';
 import { writePack } from '../builder/writePack';
-import { readLoop } from '../readPack';
-import { buildDemoPack } from './buildDemoPack';
+import { readLoop, readPack } from '../readPack';
 import { composeTrack, PART_LOUDNESS_LUFS } from './compose/composeTrack';
 import { MINOR_SCALE } from './compose/harmony';
 import { slipstream } from './tracks/slipstream';
 
-let dir;
 let pack;
 let loops;
 
 beforeAll(async () => {
-  dir = await mkdtemp(join(tmpdir(), 'demo-'));
-  pack = await buildDemoPack(join(dir, 'pack'));
+  await buildDemoPackIfStale();
+  pack = await readPack(DEMO_PACK_DIR);
   loops = [];
   for (const track of pack.tracks) {
     for (const loop of track.loops) {
-      const { left, right } = await readLoop(join(dir, 'pack'), loop);
+      const { left, right } = await readLoop(DEMO_PACK_DIR, loop);
       loops.push({
         ...loop,
         track,
@@ -34,8 +34,6 @@ beforeAll(async () => {
     }
   }
 });
-
-afterAll(() => rm(dir, { recursive: true }));
 
 const idsWhere = (fails) => loops.filter(fails).map(({ id }) => id);
 
@@ -78,8 +76,8 @@ it('has six tracks in neighbouring keys, each with its own tempo and cover and t
 });
 
 it('is under 50 MB', async () => {
-  const files = await readdir(join(dir, 'pack'), { recursive: true });
-  const sizes = await Promise.all(files.map(async (file) => (await stat(join(dir, 'pack', file))).size));
+  const files = await readdir(DEMO_PACK_DIR, { recursive: true });
+  const sizes = await Promise.all(files.map(async (file) => (await stat(join(DEMO_PACK_DIR, file))).size));
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(50e6);
 });
 
@@ -110,7 +108,7 @@ it('keeps tonal parts in their track’s key, and no other key fits a track as w
 });
 
 it('comes out the same every time', async () => {
-  const again = await writePack(join(dir, 'again'), {
+  const again = await writePack(scratchFolder(), {
     artist: 'Again',
     licence: 'CC0-1.0',
     tracks: [await composeTrack(slipstream)],
