@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { range } from '../statistics';
 import { type Cover, coverFromShapes } from './cover';
 
 /** A dark ground, then four inks from deep to pale. */
@@ -17,18 +18,18 @@ const PALETTES = [
 type Random = () => number;
 type Motif = (random: Random, inks: string[], ground: string) => string[];
 
-const times = <T>(count: number, make: (index: number) => T) =>
-  Array.from({ length: count }, (_, i) => make(i));
 const pick = <T>(random: Random, choices: readonly T[]) => choices[Math.floor(random() * choices.length)];
 
 const rings: Motif = (random, inks, ground) => {
   const [x, y] = [100 * Math.round(random()), 20 + 60 * random()];
   const fills = [...inks, ground];
-  return times(9, (ring) => `<circle cx="${x}" cy="${y}" r="${112 - ring * 12}" fill="${fills[ring % 5]}"/>`);
+  return range(9).map(
+    (ring) => `<circle cx="${x}" cy="${y}" r="${112 - ring * 12}" fill="${fills[ring % 5]}"/>`,
+  );
 };
 
 const quarters: Motif = (random, inks, ground) =>
-  times(9, (tile) => {
+  range(9).map((tile) => {
     const [back, front] = [pick(random, [ground, inks[0]]), pick(random, inks.slice(1))];
     const place = `scale(${100 / 3}) translate(${tile % 3} ${Math.floor(tile / 3)})`;
     return `<g transform="${place} rotate(${90 * Math.floor(4 * random())} .5 .5)">
@@ -44,7 +45,7 @@ const dunes: Motif = (random, inks, ground) => [
 ];
 
 const meters: Motif = (random, inks) =>
-  times(7, (column) => {
+  range(7).map((column) => {
     const height = 30 + 52 * random();
     const bar = (fill: string, layer: number) => {
       const tall = Math.max(9, height * (1 - layer / 4));
@@ -55,7 +56,7 @@ const meters: Motif = (random, inks) =>
 
 const halftone: Motif = (random, inks) => {
   const [centreX, centreY] = [8 * random(), 8 * random()];
-  return times(81, (dot) => {
+  return range(81).map((dot) => {
     const [column, row] = [dot % 9, Math.floor(dot / 9)];
     const swell = (1 + Math.cos(0.8 * Math.hypot(column - centreX, row - centreY))) / 2;
     const fill = inks[Math.min(3, Math.floor(4 * swell))];
