@@ -27,6 +27,13 @@ export interface BuildReport {
   chosenFile?: string;
   /** Ids that the replaced pack had and this one has not. */
   lostLoopIds: string[];
+  /** The other way round. None on a first build. */
+  newLoopIds: string[];
+}
+
+function idsOnlyIn(pack: Pack, other: Pack): string[] {
+  const { entries } = catalogueOf(other);
+  return [...catalogueOf(pack).entries.keys()].filter((id) => !entries.has(id));
 }
 
 /** Builds the pack that a manifest describes, or throws one error that lists every problem and changes nothing. */
@@ -73,11 +80,11 @@ export async function buildPack(
   }
 
   const pack = await writePack(outDir, { ...manifest, tracks: draftsOf(manifest) });
-  const { entries } = catalogueOf(pack);
   return {
     pack,
     tracks: reports,
     chosenFile: hasStems ? chosenFileOf(manifestFile) : undefined,
-    lostLoopIds: old ? [...catalogueOf(old).entries.keys()].filter((id) => !entries.has(id)) : [],
+    lostLoopIds: old ? idsOnlyIn(old, pack) : [],
+    newLoopIds: old ? idsOnlyIn(pack, old) : [],
   };
 }

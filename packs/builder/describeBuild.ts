@@ -34,7 +34,7 @@ function describeTrack({ asked, settled, skipped }: TrackReport): string[] {
 
 /** What a build did, as lines for the artist. */
 export function describeBuild(
-  { pack, tracks, chosenFile, lostLoopIds }: BuildReport,
+  { pack, tracks, chosenFile, lostLoopIds, newLoopIds }: BuildReport,
   outDir: string,
 ): string[] {
   const loops = pack.tracks.flatMap((track) => track.loops);
@@ -44,10 +44,11 @@ export function describeBuild(
     `Built ${counted(loops.length, 'loop')} from ${counted(tracks.length, 'track')} by ${pack.artist} in ${outDir}`,
   ];
   if (chosenFile) lines.push(`To change what was chosen, edit ${chosenFile} and build that.`);
+  if (newLoopIds.length > 0) lines.push(`New since the last build: ${newLoopIds.join(', ')}.`);
   if (lostLoopIds.length > 0) {
     lines.push(
       `The old pack had ${counted(lostLoopIds.length, 'loop')} that this one lacks: ${lostLoopIds.join(', ')}.`,
-      'Fans’ remixes that use them will lose them. After a rename, give the track or loop its old "id".',
+      'Fans’ remixes will lose those clips. After a rename, give the track or loop its old "id".',
     );
   }
   return lines;

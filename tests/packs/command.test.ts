@@ -90,7 +90,9 @@ test('says how to get ffmpeg', async () => {
 test('warns when a rename would break fans’ remixes, and an id prevents it', async () => {
   await pack([{ loops: [KICK] }]);
   expect((await pack([{ title: 'Tune', id: 'song', loops: [KICK] }])).stdout).not.toContain('lacks');
-  expect((await pack([{ title: 'Tune', loops: [KICK] }])).stdout).toContain('this one lacks: song/kick');
+  const { stdout } = await pack([{ title: 'Tune', loops: [KICK] }]);
+  expect(stdout).toContain('this one lacks: song/kick');
+  expect(stdout).toContain('New since the last build: tune/kick.');
 });
 
 test('scales an artist’s cover and drops its metadata', async () => {

@@ -29,6 +29,7 @@ function toYaml(manifest: Manifest, source: string): string {
     ` The loops chosen for ${source}. Rename, move or delete them here, and build this file.`,
     ' Leave the ids as they are: fans’ remixes refer to them. startBar counts from 0.',
     ` Building ${source} again keeps these loops as you edited them, and takes all else from there.`,
+    ' It also chooses afresh from any stem that has no loop left here, unless you take that out of its folder.',
   ].join('\n');
   visit(document, {
     Map(_, map) {
