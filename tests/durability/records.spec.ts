@@ -110,10 +110,18 @@ test('a failed write is shown, and is tried again until there is room', async ({
   expect((await storedTune(page)).effects.lowFilter.cutoffHz).toBe(20);
 });
 
-test('an edit made just before a reload is saved', async ({ page }) => {
-  await seedBrowser(page, inStudio);
+test('an edit made just before a reload is saved as the reload begins', async ({ page, context }) => {
+  const onlooker = await context.newPage();
+  await seedBrowser(onlooker, inStudio);
   await page.goto('/studio');
-  await slider(page, 'Low filter cutoff').press('Home');
+  await slider(page, 'Low filter cutoff').focus();
+  // With its timers stopped, only leaving can make the app save. The next page waits until it has.
+  await page.evaluate('void (window.setTimeout = () => 0)');
+  await page.route('**/studio', async (route) => {
+    await expect.poll(async () => (await storedTune(onlooker)).effects?.lowFilter.cutoffHz).toBe(20);
+    await route.continue();
+  });
+  await page.keyboard.press('Home');
   await page.reload();
   await expectReading(page, 'Low filter cutoff', '20 Hz');
 });

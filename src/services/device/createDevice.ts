@@ -26,10 +26,9 @@ async function readMemory(): ReturnType<Device['readMemory']> {
   return usedBytes > 0 && totalBytes > 0 ? { usedBytes, totalBytes } : null;
 }
 
-function onLowMemory(listener: () => void): () => void {
-  if (Platform.OS === 'android') return pollMemory(readMemory, listener);
-  const subscription = AppState.addEventListener('memoryWarning', listener);
-  return () => subscription.remove();
+function onLowMemory(listener: () => void): void {
+  if (Platform.OS === 'android') pollMemory(readMemory, listener);
+  else AppState.addEventListener('memoryWarning', listener);
 }
 
 export const createDevice = (): Device => ({

@@ -1,12 +1,10 @@
 import { createScreenLock } from './createScreenLock';
 import type { Device } from './Device';
 
-function onLeaving(listener: () => void): () => void {
-  const listening = new AbortController();
-  const { signal } = listening;
-  document.addEventListener('visibilitychange', () => document.hidden && listener(), { signal });
-  window.addEventListener('pagehide', listener, { signal });
-  return () => listening.abort();
+function onLeaving(listener: () => void): void {
+  document.addEventListener('visibilitychange', () => document.hidden && listener());
+  // A page that is reloaded or replaced is hidden only as it ends, too late for a write to finish.
+  window.addEventListener('beforeunload', () => void listener());
 }
 
 /** Browsers have no haptics to speak of, and keep quiet about memory. */
@@ -22,7 +20,7 @@ export function createDevice(): Device {
     },
     haptic() {},
     readMemory: async () => null,
-    onLowMemory: () => () => {},
+    onLowMemory() {},
     onLeaving,
   };
 }

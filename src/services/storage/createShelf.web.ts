@@ -33,12 +33,16 @@ export function createShelf(): Shelf {
     async update(key, change) {
       // Some browsers put the question to the user, so it waits until there is something to keep.
       askedToPersist ??= navigator.storage.persist();
-      const { store, done } = (await database()).transaction(STORE, 'readwrite', { durability: 'strict' });
+      const transaction = (await database()).transaction(STORE, 'readwrite', { durability: 'strict' });
+      const { store, done } = transaction;
       const write = async () => {
         const before = (await store.get(key)) ?? null;
         const after = change(before);
         if (after === before) return false;
-        await (after === null ? store.delete(key) : store.put(after, key));
+        const written = after === null ? store.delete(key) : store.put(after, key);
+        // From here the browser finishes the write even if the page ends.
+        transaction.commit();
+        await written;
         return true;
       };
       const [changed] = await Promise.all([write(), done]);
