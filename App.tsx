@@ -46,7 +46,7 @@ export function App() {
           <Launch load={load} start={start}>
             <RootNavigator />
           </Launch>
-          <NoticeBar />
+          <NoticeBar belowHeader />
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -3,16 +3,17 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { fonts, READING_WIDTH } from '@/config/theme';
+import { colors, fonts, HEADER_HEIGHT, READING_WIDTH, space } from '@/config/theme';
 import { dismissNotice, useNotice } from './notices';
+import { Text } from './Text';
 
 // A sheet covers the page's bar and so has its own. Only the topmost one speaks.
 const useBars = create<string[]>(() => []);
 
 const readingTimeMs = (message: string) => 3000 + 50 * message.length;
 
-/** Shows the current notice at the top, where it never covers the transport or the tabs. */
-export function NoticeBar() {
+/** Shows the current notice near the top, clear of the transport and the tabs. Touches pass through its words. */
+export function NoticeBar({ belowHeader = false }: { belowHeader?: boolean }) {
   const id = useId();
   const { top } = useSafeAreaInsets();
   const notice = useNotice((state) => state.notice);
@@ -36,14 +37,18 @@ export function NoticeBar() {
       duration={Infinity}
       onDismiss={dismissNotice}
       action={notice.action && { ...notice.action, labelStyle: styles.action }}
-      wrapperStyle={[styles.wrapper, { top }]}
+      wrapperStyle={[styles.wrapper, { top: belowHeader ? top + HEADER_HEIGHT - space.sm : top }]}
+      contentStyle={styles.words}
     >
-      {notice.message}
+      <Text variant="small" color={colors.ink}>
+        {notice.message}
+      </Text>
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
   wrapper: { bottom: 'auto', paddingBottom: 0, maxWidth: READING_WIDTH, alignSelf: 'center' },
+  words: { pointerEvents: 'none' },
   action: { fontFamily: fonts.legend, textTransform: 'uppercase', paddingVertical: 2 },
 });

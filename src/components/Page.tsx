@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, READING_WIDTH, space } from '@/config/theme';
+import { colors, HEADER_HEIGHT, READING_WIDTH, space } from '@/config/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.ground, alignItems: 'center' },
   column: { flex: 1, width: '100%' },
   header: {
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -57,6 +57,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 } as const;
 export const radius = { key: 6, panel: 10 } as const;
 
 export const TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 60;
 /** From this width, pages use a second column. */
 export const WIDE_WINDOW = 840;
 export const READING_WIDTH = 720;
