@@ -5,6 +5,7 @@ import { seedPhone, storedFileNames, storedOfKind } from '../../tests/durability
 import { remixOfTone, statedFrames, storedRecording, together } from '../../tests/durability/support/samples';
 import { launchApp } from '../../tests/jest/launchApp';
 import { phone } from '../../tests/jest/phone';
+import { recordUntil } from '../../tests/jest/recordUntil';
 import { findButton, findText, press, until } from '../../tests/jest/steps';
 
 const appServices = () => jest.requireActual('@/features/runtime/services').services();
@@ -59,4 +60,21 @@ test('a recording seeks, keeps the screen awake, and takes turns with previews a
   phone.ring();
   await findButton('Play Take');
   await until(() => expect(phone.awakeTags.size).toBe(0));
+});
+
+test('a take begins and ends with a tap for the finger, and shows here while it runs', async () => {
+  const tap = process.env.EXPO_OS === 'ios' ? 'medium' : 'long-press';
+  await openMyRemixes();
+  await press('Open Tune');
+  await recordUntil(0.1);
+  expect(phone.haptics).toEqual([tap]);
+
+  await press('My Remixes');
+  await findText('Recording now');
+  await press('Studio', 'Finish recording');
+  expect(phone.haptics).toEqual([tap, tap]);
+  await phone.listen(3);
+  await press('Save');
+  await findButton('Play Tune take');
+  expect(screen.queryByText('Recording now')).toBeNull();
 });

@@ -90,9 +90,10 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
           <EmptyState
             icon={ListMusic}
             title="No remixes yet"
-            message="What you make and record is kept here."
+            message="Pick a track to play with. What you make and record is kept here."
           >
-            <Button kind="primary" icon={Plus} label="New remix" onPress={newRemix} />
+            <Button kind="primary" label="Pick a track" onPress={() => navigation.navigate('Library')} />
+            <Button label="New remix" onPress={newRemix} />
           </EmptyState>
         </ScrollView>
       ) : wide ? (

@@ -20,6 +20,8 @@ const factorySettings = () => ({
   memory: { usedBytes: 300e6, totalBytes: 4e9 },
   /** Files offered to the system's share sheet. */
   sharedUris: [] as string[],
+  /** Each tap that the finger was given, by the system's name for it. */
+  haptics: [] as string[],
 });
 
 const runningApp = () => ({

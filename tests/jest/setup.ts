@@ -66,6 +66,16 @@ jest.doMock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag: string) => void phone.awakeTags.delete(tag),
 }));
 
+jest.doMock('expo-haptics', () => {
+  const tap = async (kind = 'selection') => void phone.haptics.push(kind);
+  return {
+    ...jest.requireActual('expo-haptics'),
+    selectionAsync: tap,
+    impactAsync: tap,
+    performAndroidHapticsAsync: tap,
+  };
+});
+
 jest.doMock('expo-sharing', () => ({
   isAvailableAsync: async () => true,
   shareAsync: async (uri: string) => void phone.sharedUris.push(uri),

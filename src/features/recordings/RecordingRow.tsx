@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Download from 'lucide-react-native/icons/download';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { KeyRow, RowKey } from '@/components/KeyRow';
 import { UnfoldingRow } from '@/components/UnfoldingRow';
@@ -41,10 +42,11 @@ export function RecordingRow({ recording, unfolded, onToggle, status, children }
       unfolded={unfolded}
       onToggle={onToggle}
       summary={
-        <>
+        // A thumb goes for the title. Keyboards and screen readers have the row's arrow.
+        <Pressable accessible={false} tabIndex={-1} onPress={onToggle}>
           <RecordingSummary recording={recording} onPlay={unfolded ? undefined : onToggle} />
           {status}
-        </>
+        </Pressable>
       }
     >
       <TakeScrubber recording={recording} height={WAVEFORM_HEIGHT} />

@@ -1,7 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Lamp } from '@/components/Lamp';
 import type { Section } from '@/components/Sections';
+import { colors, space } from '@/config/theme';
 import { RecordingRow } from './RecordingRow';
 import { useRecordings } from './recordings';
+import { useTakeUnderWay } from './take';
 
 interface Options {
   renderStatus: (recordingId: string) => ReactNode;
@@ -10,6 +14,7 @@ interface Options {
 
 export function useRecordingsSection({ renderStatus, renderKeys }: Options): Section {
   const recordings = useRecordings();
+  const recordingNow = useTakeUnderWay();
   // The newest lies open, ready to be shared, until the user opens another.
   const newestId = recordings.at(0)?.id;
   const [choice, setChoice] = useState<{ id?: string; whileNewest?: string }>({});
@@ -17,7 +22,14 @@ export function useRecordingsSection({ renderStatus, renderKeys }: Options): Sec
   return {
     title: 'Recordings',
     count: recordings.length,
-    emptyMessage: 'No recordings yet. Press Rec in the Studio to make one.',
+    action: recordingNow && (
+      <View style={styles.lamp}>
+        <Lamp color={colors.record} label="Recording now" />
+      </View>
+    ),
+    emptyMessage: recordingNow
+      ? 'Your take will be here once you finish it in the Studio.'
+      : 'To send a remix to a friend or enter it in the contest, record it first: press Rec in the Studio.',
     data: recordings.map((recording) => ({
       id: recording.id,
       render: () => (
@@ -35,3 +47,5 @@ export function useRecordingsSection({ renderStatus, renderKeys }: Options): Sec
     })),
   };
 }
+
+const styles = StyleSheet.create({ lamp: { paddingRight: space.lg } });
