@@ -2,9 +2,11 @@ import {
   createNavigationContainerRef,
   DarkTheme,
   NavigationContainer,
+  type DocumentTitleOptions,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { publisher } from '@/config/publisher';
 import type { StackRoutes } from '@/config/routes';
 import { colors, fonts } from '@/config/theme';
 import { RecordingReviewPage } from '@/pages/RecordingReviewPage';
@@ -41,9 +43,14 @@ const theme: Theme = {
   fonts: { regular: font, medium: font, bold: font, heavy: font },
 };
 
+/** A browser's tabs and bookmarks name the app as well as the page. */
+const documentTitle: DocumentTitleOptions = {
+  formatter: (options, route) => `${options?.title ?? route?.name} · ${publisher.appName}`,
+};
+
 export function RootNavigator() {
   return (
-    <NavigationContainer ref={navigation} theme={theme} linking={links}>
+    <NavigationContainer ref={navigation} theme={theme} linking={links} documentTitle={documentTitle}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailPage} options={{ title: 'Track' }} />

@@ -44,7 +44,8 @@ function keep(id: string): void {
 
 export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
   const { id } = recording;
-  const { title, field } = useTitleField(recording.title);
+  const [givenTitle] = useState(recording.title);
+  const { title, field } = useTitleField(givenTitle);
   const [asking, setAsking] = useState(false);
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
@@ -64,10 +65,12 @@ export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
     },
     [id],
   );
-  // Stored as it is typed, so that the title too outlives a closed window.
+  // Stored as it is typed, so that the title too outlives a closed window. Erased, it is not left as its first letter.
+  const typed = field.value.trim() === '' ? givenTitle : title;
   useEffect(() => {
-    if (title !== undefined && title !== recordings.get(id)?.title) void recordings.change(id, { title });
-  }, [id, title]);
+    if (typed !== undefined && typed !== recordings.get(id)?.title)
+      void recordings.change(id, { title: typed });
+  }, [id, typed]);
 
   function save() {
     if (title === undefined) return;
