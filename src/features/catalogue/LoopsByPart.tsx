@@ -5,6 +5,9 @@ import { colors, space } from '@/config/theme';
 import { PART_TYPES, type Loop, type Track } from '@/services/pack/format';
 import { PARTS } from './parts';
 
+/** A screenful. The list counts each part's heading and its end as items too. */
+const FIRST_ITEMS = 18;
+
 interface Props {
   track: Track;
   header?: ReactElement;
@@ -20,7 +23,8 @@ export function LoopsByPart({ track, header, renderLoop }: Props) {
   return (
     <SectionList
       sections={sections}
-      initialNumToRender={32}
+      initialNumToRender={FIRST_ITEMS}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}

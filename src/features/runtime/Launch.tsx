@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useAppFonts } from '@/components/useAppFonts';
@@ -38,7 +37,7 @@ export function Launch({ load, start, children }: Props) {
           <Button kind="primary" label="Try again" onPress={() => setPhase({ name: 'loading' })} />
         </EmptyState>
       ) : (
-        <ActivityIndicator size="large" aria-label="Loading" />
+        <ActivityIndicator size="large" color={colors.accent} aria-label="Loading" />
       )}
     </View>
   );

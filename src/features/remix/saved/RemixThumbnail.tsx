@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { LANE_COUNT } from '@/config/limits';
@@ -24,7 +25,7 @@ function strokesOf(remix: Remix, bars: number): Map<string, string> {
 }
 
 /** The arrangement in miniature, which tells remixes apart better than their titles do. */
-export function RemixThumbnail({ remix }: { remix: Remix }) {
+export const RemixThumbnail = memo(function RemixThumbnail({ remix }: { remix: Remix }) {
   const bars = Math.max(1, songBars(remix));
   return (
     <View style={styles.well}>
@@ -41,7 +42,7 @@ export function RemixThumbnail({ remix }: { remix: Remix }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   well: {
