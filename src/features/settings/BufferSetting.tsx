@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { BUFFER_SIZES_MS } from '@/config/limits';
 import { colors, radius, space, TOUCH_TARGET, typeScale } from '@/config/theme';
@@ -14,14 +14,14 @@ const CHARACTERS: Record<Settings['bufferMs'], string> = {
   171: 'steadiest',
 };
 
+const NOTE = 'A smaller buffer answers your touch sooner. If the sound crackles, choose a larger one.';
+const BROWSER_NOTE = 'A browser takes the size only as a hint, from the next Play.';
+
 export function BufferSetting() {
   const bufferMs = useSettings((settings) => settings.bufferMs);
   const sharesMainThread = useSound((sound) => sound.sharesMainThread);
   return (
-    <SettingsGroup
-      title="Audio buffer size"
-      note="A smaller buffer answers your touch sooner. If the sound crackles, choose a larger one."
-    >
+    <SettingsGroup title="Audio buffer size" note={Platform.OS === 'web' ? `${NOTE} ${BROWSER_NOTE}` : NOTE}>
       <View style={styles.well}>
         <Picker
           accessibilityLabel="Audio buffer size"

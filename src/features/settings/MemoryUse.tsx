@@ -42,7 +42,7 @@ export function MemoryUse() {
   const bytes = useSound((sound) => sound.loadedBytes);
   const device = useDeviceMemory();
   return (
-    <SettingsGroup title="Memory" note="Loops that neither the open remix nor a preview uses are freed.">
+    <SettingsGroup title="Memory" note="Only the open remix’s loops, and one that you preview, stay loaded.">
       <Gauge
         label="Loaded loops"
         share={loops / MAX_LOOPS_PER_REMIX}
