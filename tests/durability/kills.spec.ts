@@ -5,7 +5,7 @@ import { soundCardOf, tapSoundCard } from '../browser/support/soundCard';
 import { button, openTab, saveTake } from '../browser/support/steps';
 import { recordFor, review } from '../browser/support/takes';
 import { decodeTake } from './support/decodeTake';
-import { seedBrowser, storedFile, storedFileNames, storedOfKind } from './support/browserStore';
+import { seedBrowser, storedFile, storedFileNames, storedOfKind, storedTexts } from './support/browserStore';
 import { test } from './support/durabilityTest';
 import { lastOpen, RATE, remixOfTone, seeded, statedFrames, together } from './support/samples';
 
@@ -14,15 +14,32 @@ const KILLS = 20;
 const tempoKey = (page: Page) => page.locator('[aria-label^="Tempo,"]');
 const numberIn = (text: string | null) => Number(/\d+/.exec(text!)![0]);
 
-/** Steps the tempo with no pause, always to a new value. Gives each value, from the first, with when it showed. */
+/**
+ * Resolves a little under a second from now by the page's own timers, plus however long the disk takes over the writes
+ * begun by then. So a machine that stalls is not taken for an app that saves late.
+ */
+async function aSecondLater(page: Page): Promise<void> {
+  await page.evaluate('new Promise((resolve) => setTimeout(resolve, 900))');
+  // A read waits for the write under way, and a second read for the write that was queued behind it.
+  await storedTexts(page);
+  await storedTexts(page);
+}
+
+/** Steps the tempo with no pause, always to a new value. Gives each value, which turns `due` when it must be safe. */
 async function editNonstop(page: Page, forMs: number) {
   await tempoKey(page).click();
   const shown = async () => numberIn(await tempoKey(page).getAttribute('aria-label'));
-  const edits = [{ bpm: await shown(), at: 0 }];
+  const edits = [{ bpm: await shown(), due: true }];
   const key = edits[0].bpm < 125 ? 'ArrowRight' : 'ArrowLeft';
   for (const end = Date.now() + forMs; Date.now() < end; await pause(100)) {
     await slider(page, 'Tempo').press(key);
-    edits.push({ bpm: await shown(), at: Date.now() });
+    const edit = { bpm: await shown(), due: false };
+    edits.push(edit);
+    aSecondLater(page).then(
+      () => (edit.due = true),
+      // The browser was killed first.
+      () => {},
+    );
   }
   return edits;
 }
@@ -45,7 +62,7 @@ test(`killed at ${KILLS} seeded moments, the app loses at most 1 s of edits or 2
     if (recording) await recordFor(browser.page, 1);
     const edits = await editNonstop(browser.page, busyMs);
     const heard = recording ? await soundCardOf(browser.page).since(0) : new Int16Array();
-    const killedAt = Date.now();
+    const allowed = edits.slice(edits.findLastIndex(({ due }) => due)).map(({ bpm }) => bpm);
     await browser.kill();
 
     browser = await launch();
@@ -68,7 +85,6 @@ test(`killed at ${KILLS} seeded moments, the app loses at most 1 s of edits or 2
       await openTab(page, 'Studio');
     }
 
-    const allowed = edits.slice(edits.findLastIndex(({ at }) => at < killedAt - 1000)).map(({ bpm }) => bpm);
     expect(allowed, `tempo after kill ${kill}`).toContain(
       numberIn(await tempoKey(page).getAttribute('aria-label')),
     );

@@ -46,7 +46,7 @@ test('takes that were cut at random bytes are offered at the next launch, whole 
   expect(storedFileNames()).toHaveLength(2 * kept.length);
   await until(() =>
     expect(storedOfKind('recording').map(({ durationMs }) => durationMs)).toEqual(
-      kept.map(({ frames }) => frames / 48),
+      kept.map(({ frames }) => Math.floor(frames / 48)),
     ),
   );
   for (const { id, frames, wholeBytes } of kept) {

@@ -18,7 +18,7 @@ export async function sealTake(
   const { takeFiles } = services();
   let durationMs = 0;
   await queueWrite(fileUri, async () => {
-    durationMs = await takeFiles.seal(fileUri, takeCredit());
+    durationMs = Math.floor(await takeFiles.seal(fileUri, takeCredit()));
     if (durationMs === 0) await takeFiles.remove(fileUri);
   });
   const stored =

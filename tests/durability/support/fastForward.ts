@@ -17,12 +17,13 @@ const ACCELERATOR = `(() => {
         do {
           super.process(...blocks);
           frames[0] += 128;
+          if (blocks[1][0][0].some(Boolean)) frames[2] += 128;
         } while (frames[0] < frames[1] && ++turns < 256);
         return true;
       }
     });\`;
-  // Frames rendered, and frames allowed.
-  window.engineFrames = new Float64Array(new SharedArrayBuffer(16));
+  // Frames rendered, frames allowed, and frames that were not silent.
+  window.engineFrames = new Float64Array(new SharedArrayBuffer(24));
 
   const { get } = Object.getOwnPropertyDescriptor(BaseAudioContext.prototype, 'audioWorklet');
   Object.defineProperty(BaseAudioContext.prototype, 'audioWorklet', { get() {
