@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '@/config/theme';
+import { List } from 'react-native-paper';
+import { colors, space, typeScale } from '@/config/theme';
 import { Text } from './Text';
 
 interface Props {
@@ -16,26 +17,28 @@ export function RowSummary({ lead, title, facts, badge }: Props) {
   return (
     <View style={styles.summary}>
       {lead}
-      <View style={styles.words}>
-        <Text variant="item" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="small" color={colors.muted}>
-          {badge && <Text variant="small" color={colors.accent}>{`${badge} · `}</Text>}
-          {facts.join(' · ')}
-        </Text>
-      </View>
+      <List.Item
+        // With no press of its own, Paper would have it read out as disabled.
+        accessible={false}
+        title={title}
+        titleNumberOfLines={2}
+        titleMaxFontSizeMultiplier={2}
+        titleStyle={typeScale.item}
+        description={() => (
+          <Text variant="small" color={colors.muted}>
+            {badge && <Text variant="small" color={colors.accent}>{`${badge} · `}</Text>}
+            {facts.join(' · ')}
+          </Text>
+        )}
+        style={styles.words}
+        contentStyle={styles.content}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.lg,
-    paddingVertical: space.md - 2,
-  },
-  words: { flex: 1 },
+  summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
+  words: { flex: 1, paddingRight: 0, paddingVertical: space.xs + 1 },
+  content: { paddingLeft: space.md },
 });

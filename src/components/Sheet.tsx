@@ -19,13 +19,15 @@ import { Text } from './Text';
 interface Props {
   title: string;
   onClose: () => void;
-  /** False for content that is a list of its own; the sheet then takes its full height. */
+  /** False for content that is a list of its own. */
   scrolls?: boolean;
+  /** Takes its full height whatever it holds, so that filtering a list does not move it. */
+  tall?: boolean;
   children: ReactNode;
 }
 
 /** A panel over the page, open for as long as it is rendered. It rises from the thumb's edge on phones. */
-export function Sheet({ title, onClose, scrolls = true, children }: Props) {
+export function Sheet({ title, onClose, scrolls = true, tall = !scrolls, children }: Props) {
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   return (
@@ -36,7 +38,7 @@ export function Sheet({ title, onClose, scrolls = true, children }: Props) {
             style={[
               styles.panel,
               wide && styles.floating,
-              !scrolls && styles.tall,
+              tall && styles.tall,
               { paddingBottom: insets.bottom },
             ]}
           >

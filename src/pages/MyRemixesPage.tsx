@@ -15,6 +15,7 @@ import { Sections } from '@/components/Sections';
 import type { TabPageProps } from '@/config/routes';
 import { space, TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
 import { EnterContestSheet } from '@/features/contest/EnterContestSheet';
+import { EnteredStatus } from '@/features/contest/EnteredStatus';
 import { pausePlayback } from '@/features/recordings/playback';
 import { detachRecordings } from '@/features/recordings/recordingActions';
 import { useRecording } from '@/features/recordings/recordings';
@@ -54,7 +55,12 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
   });
   const [sending, setSending] = useState<Sending | null>(null);
   const recordings = useRecordingsSection({
-    renderStatus: (recordingId) => <ShareStatus recordingId={recordingId} />,
+    renderStatus: (recordingId) => (
+      <>
+        <ShareStatus recordingId={recordingId} />
+        <EnteredStatus recordingId={recordingId} />
+      </>
+    ),
     renderKeys: (recordingId) => (
       <KeyRow>
         {WAYS_OUT.map(({ target, ...key }) => (
