@@ -1,6 +1,6 @@
 import { produce } from 'immer';
+import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
-import { clamp } from './clamp';
 import { clipBars, clipEndBar, orderedLoopIds } from './extent';
 import { byStartBar, isFree, mostRepeats, nextFreeBar } from './layout';
 import type { Rule } from './refusal';

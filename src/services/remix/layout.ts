@@ -1,5 +1,5 @@
+import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
-import { clamp } from './clamp';
 import { clipEndBar } from './extent';
 import type { Clip, Remix } from './schema';
 

@@ -1,7 +1,7 @@
 import { produce } from 'immer';
+import { clamp } from '@/config/clamp';
 import { BPM, SENSITIVITY, SONG_BARS } from '@/config/limits';
 import type { BarRange } from '../audio/engine/protocol';
-import { clamp } from './clamp';
 import type { Rule } from './refusal';
 import type { Effects, EffectType, Lane, Remix } from './schema';
 

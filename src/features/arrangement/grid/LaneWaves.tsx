@@ -1,11 +1,11 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Waveform } from '@/components/Waveform';
+import { clamp } from '@/config/clamp';
 import { colors } from '@/config/theme';
 import type { BarRange } from '@/services/audio/engine/protocol';
 import { WAVEFORM_PEAKS_PER_BAR, waveformOf } from '@/services/pack/loopDetails';
 import { PHRASE_BARS } from '@/services/remix/addLoop';
-import { clamp } from '@/services/remix/clamp';
 import { clipBars } from '@/services/remix/extent';
 import { byStartBar } from '@/services/remix/layout';
 import type { Clip } from '@/services/remix/schema';

@@ -1,8 +1,8 @@
 import { makeMutable } from 'react-native-reanimated';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
-import { clamp } from '@/services/remix/clamp';
 import { findClip } from '@/services/remix/clipRules';
 import { clipBars } from '@/services/remix/extent';
 import { isRefusal } from '@/services/remix/refusal';

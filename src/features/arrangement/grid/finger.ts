@@ -1,5 +1,5 @@
 import { makeMutable, useFrameCallback } from 'react-native-reanimated';
-import { clamp } from '@/services/remix/clamp';
+import { clamp } from '@/config/clamp';
 import { scrollBy, viewSize } from './viewport';
 
 /** Further than this, a touch is no longer a tap or a hold. */

@@ -1,6 +1,6 @@
 import { scheduleOnUI } from 'react-native-worklets';
+import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
-import { clamp } from '@/services/remix/clamp';
 import { songBars } from '@/services/remix/extent';
 import { setRegion } from '@/services/remix/settingRules';
 import { editRemix } from '../../remix/openRemix';

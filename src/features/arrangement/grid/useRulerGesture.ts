@@ -7,9 +7,9 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
 import type { BarRange } from '@/services/audio/engine/protocol';
-import { clamp } from '@/services/remix/clamp';
 import { setRegion } from '@/services/remix/settingRules';
 import { editRemix } from '../../remix/openRemix';
 import { finger, liftFinger, moveFinger, putFinger, SLOP } from './finger';

@@ -1,8 +1,8 @@
 import { makeMutable, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { clamp } from '@/config/clamp';
 import { LANE_COUNT, SONG_BARS } from '@/config/limits';
 import { TOUCH_TARGET } from '@/config/theme';
-import { clamp } from '@/services/remix/clamp';
 import type { PlacedClip } from '@/services/remix/clipRules';
 import { clipEndBar } from '@/services/remix/extent';
 
