@@ -1,5 +1,6 @@
 import type { Input } from './Input';
 import { keepTapsAfterFlicks } from './keepTapsAfterFlicks.web';
+import { pressWithSecondFinger } from './pressWithSecondFinger.web';
 import { pressWithSpace } from './pressWithSpace.web';
 
 const TYPING = 'input:not([readonly]), textarea, select';
@@ -20,6 +21,7 @@ function comboOf({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent): st
 
 export function createInput(): Input {
   keepTapsAfterFlicks();
+  pressWithSecondFinger();
   pressWithSpace();
 
   // Space presses a control that was reached by Tab, but not one that merely kept the focus after a click.
