@@ -72,6 +72,25 @@ it('makes one step of one gesture, however many edits it holds', () => {
   expect(remix().bpm).toBe(128);
 });
 
+it('makes one step each of two gestures that take turns, as two fingers on two faders do', () => {
+  const fingers = [{}, {}];
+  for (let move = 1; move <= 20; move++)
+    editRemix(setLane(move % 2, { volume: move / 40 }), fingers[move % 2]);
+  undo();
+  undo();
+  expect(remix().lanes.map(({ volume }) => volume)).toEqual(Array(8).fill(1));
+});
+
+it('begins a new step when a gesture goes on after an undo or another edit', () => {
+  const finger = {};
+  editRemix(setBpm(100), finger);
+  undo();
+  editRemix(setBpm(110), finger);
+  editRemix(setLane(0, { muted: true }));
+  editRemix(setBpm(120), finger);
+  expect(useOpenRemix.getState().past.map(({ bpm }) => bpm)).toEqual([128, 110, 110]);
+});
+
 it('makes no step of a refusal or of an edit that changes nothing', () => {
   editRemix(setLane(0, { muted: false }));
   expect(editRemix(stepClip('l2', { bars: -1 }))).toBe(false);

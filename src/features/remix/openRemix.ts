@@ -9,28 +9,28 @@ interface OpenRemixState {
   remix: Remix | null;
   past: Remix[];
   future: Remix[];
-  /** The gesture that made the latest step, while it may still add to it. */
-  gesture: object | null;
 }
 
-export const useOpenRemix = create<OpenRemixState>(() => ({
-  remix: null,
-  past: [],
-  future: [],
-  gesture: null,
-}));
+export const useOpenRemix = create<OpenRemixState>(() => ({ remix: null, past: [], future: [] }));
 
-export const openRemix = (remix: Remix | null): void =>
-  useOpenRemix.setState({ remix, past: [], future: [], gesture: null });
+/** Gestures that have made their step. There may be several, as when two fingers move two faders. */
+let stepped = new WeakSet<object>();
+
+function setHistory(history: OpenRemixState): void {
+  stepped = new WeakSet();
+  useOpenRemix.setState(history);
+}
+
+export const openRemix = (remix: Remix | null): void => setHistory({ remix, past: [], future: [] });
 
 const touched = (remix: Remix): Remix => ({ ...remix, updatedAt: new Date().toISOString() });
 
 /**
  * Applies a rule to the open remix, or shows its refusal and gives false.
- * Edits in a row that pass the same `gesture` object are one undo step.
+ * Edits that pass the same `gesture` object make one undo step, until an edit with none comes between.
  */
-export function editRemix(rule: Rule, gesture: object | null = null): boolean {
-  const { remix, past, gesture: latest } = useOpenRemix.getState();
+export function editRemix(rule: Rule, gesture?: object): boolean {
+  const { remix, past } = useOpenRemix.getState();
   if (!remix) return false;
   const outcome = rule(remix);
   if (isRefusal(outcome)) {
@@ -38,12 +38,13 @@ export function editRemix(rule: Rule, gesture: object | null = null): boolean {
     return false;
   }
   if (outcome === remix) return true;
-  const continues = gesture !== null && gesture === latest;
+  const continues = gesture !== undefined && stepped.has(gesture);
+  if (gesture) stepped.add(gesture);
+  else stepped = new WeakSet();
   useOpenRemix.setState({
     remix: touched(outcome),
     past: continues ? past : [...past, remix].slice(-MAX_UNDO_STEPS),
     future: [],
-    gesture,
   });
   return true;
 }
@@ -52,22 +53,12 @@ export function undo(): void {
   const { remix, past, future } = useOpenRemix.getState();
   const previous = past.at(-1);
   if (!remix || !previous) return;
-  useOpenRemix.setState({
-    remix: touched(previous),
-    past: past.slice(0, -1),
-    future: [...future, remix],
-    gesture: null,
-  });
+  setHistory({ remix: touched(previous), past: past.slice(0, -1), future: [...future, remix] });
 }
 
 export function redo(): void {
   const { remix, past, future } = useOpenRemix.getState();
   const next = future.at(-1);
   if (!remix || !next) return;
-  useOpenRemix.setState({
-    remix: touched(next),
-    past: [...past, remix],
-    future: future.slice(0, -1),
-    gesture: null,
-  });
+  setHistory({ remix: touched(next), past: [...past, remix], future: future.slice(0, -1) });
 }
