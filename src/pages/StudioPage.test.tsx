@@ -67,7 +67,9 @@ test('an empty Studio offers a new remix, whose tempo, key and looping can be se
   await launchApp();
   await press('Studio');
   await findText('No remix open');
-  await press('New remix', 'Tempo, 128 BPM', 'Faster');
+  await press('New remix', 'Play');
+  await findText('Add a loop first, then play.');
+  await press('Tempo, 128 BPM', 'Faster');
   await reads('Tempo', '129 BPM');
   const finger = await fingerOnSlider('Tempo', 0);
   finger.end();
@@ -80,6 +82,19 @@ test('an empty Studio offers a new remix, whose tempo, key and looping can be se
   await findButton('Tempo, 70 BPM');
   await findButton('Key, F# minor');
   await until(() => expect(toggle('Looping')).not.toBeChecked());
+});
+
+test('a sheet of the transport makes way for Review when a take ends by itself', async () => {
+  await playHats();
+  await press('Record');
+  await findButton('Finish recording');
+  await phone.listen(1);
+  await press(/^Tempo,/);
+  await findButton('Faster');
+  phone.setAppState('background');
+  phone.setAppState('active');
+  await findButton('Discard');
+  await until(() => expect(screen.queryByLabelText('Faster', { includeHiddenElements: true })).toBeNull());
 });
 
 test('acceptance check 5: tilting forward closes the Low filter, and Lock holds it', async () => {

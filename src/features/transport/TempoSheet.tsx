@@ -56,7 +56,8 @@ export function TempoSheet({ bpm, onClose }: { bpm: number; onClose: () => void 
         onRelease={(value, gesture) => editRemix(setBpm(value), gesture)}
       />
       <Text variant="small" color={colors.muted}>
-        From {BPM.min} to {BPM.max}. Loops keep their pitch, and a new tempo takes over at a bar line.
+        From slow at {BPM.min} to fast at {BPM.max}. Loops keep their pitch, and the change comes at a bar
+        line.
       </Text>
     </Sheet>
   );

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { LiveReadout } from '@/components/LiveReadout';
@@ -19,6 +20,8 @@ export function TransportDisplay() {
   const bpm = useOpenRemix((state) => state.remix?.bpm ?? BPM.default);
   const { setting, sounding } = useRemixKey();
   const close = () => setSheet(null);
+  // A take that ends by itself opens Review, which a sheet left open would cover.
+  useFocusEffect(useCallback(() => () => setSheet(null), []));
   return (
     <View style={styles.display}>
       <BarPosition />

@@ -1,7 +1,12 @@
+import { showNotice } from '@/components/notices';
+import { songBars } from '@/services/remix/extent';
+import { useOpenRemix } from '../remix/openRemix';
 import { services } from '../runtime/services';
 
 export function togglePlay(): void {
   const { audio } = services();
-  if (audio.state.transport === 'stopped') void audio.play();
-  else audio.stop();
+  const { remix } = useOpenRemix.getState();
+  if (audio.state.transport !== 'stopped') audio.stop();
+  else if (remix && songBars(remix) > 0) void audio.play();
+  else showNotice('Add a loop first, then play.');
 }
