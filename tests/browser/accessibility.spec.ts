@@ -33,7 +33,7 @@ test('axe finds nothing serious from the Library to Recording Review', async ({ 
   await button(page, 'Remix this track').click();
 
   await checkSheet(button(page, 'Add loops'), 'Add loops');
-  await checkSheet(named(page, /^Mixer, lane 1/), 'Mixer');
+  await checkSheet(button(page, 'Mixer'), 'Mixer');
   await checkSheet(named(page, /^Rename /), 'Rename');
   await checkSheet(named(page, /^Tempo,/), 'Tempo');
   await checkSheet(named(page, /^Key,/), 'Key');

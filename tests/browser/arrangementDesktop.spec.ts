@@ -90,18 +90,18 @@ test('Space plays and stops, except where it is typed or presses a key reached b
   await page.keyboard.press('Space');
   await expect(mute).not.toBeChecked();
 
-  await page.getByRole('button', { name: 'Mixer, lane 1' }).click();
+  await button(page, 'Mixer').click();
   await page.getByRole('textbox', { name: 'Name of lane 1' }).pressSequentially('Big drumz');
   await page.keyboard.press('Backspace');
   await button(page, 'Close').click();
-  await expect(button(page, 'Mixer, lane 1, Big drum')).toBeVisible();
+  await expect(page.getByText('Big drum', { exact: true })).toBeVisible();
   await expect(button(page, 'Play')).toBeVisible();
 
   await openTab(page, 'Library');
   await page.keyboard.press('Control+z');
   await openTab(page, 'Studio');
   await button(page, 'Undo').click();
-  await expect(button(page, 'Mixer, lane 1, Beat')).toBeVisible();
+  await expect(page.getByText('Beat', { exact: true })).toBeVisible();
   await expect(mute).not.toBeChecked();
 });
 

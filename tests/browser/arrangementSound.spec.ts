@@ -24,10 +24,10 @@ test('mute, solo, volume and a dragged clip are all heard at once', async ({ pag
   await toggle(page, 'Mute lane 1').tap();
   await expectHeard(sound, ['tone']);
   await toggle(page, 'Mute lane 1').tap();
-
-  await page.getByRole('button', { name: 'Mixer, lane 1' }).tap();
   await toggle(page, 'Solo lane 1').tap();
   await expectHeard(sound, ['bass']);
+
+  await button(page, 'Mixer').tap();
   await slider(page, 'Volume of lane 1').press('Home');
   await expectHeard(sound, []);
   await slider(page, 'Volume of lane 1').press('End');

@@ -14,7 +14,7 @@ test('acceptance check 1: a new remix is an empty 8-lane grid at 128 BPM, listed
   await openTab(page, 'Studio');
   await button(page, 'New remix').click();
 
-  await expect(page.getByRole('button', { name: /^Mixer, lane \d/ })).toHaveCount(8);
+  await expect(page.getByRole('switch', { name: /^Mute lane \d/ })).toHaveCount(8);
   await expect(page.getByTestId('clip')).toHaveCount(0);
   await expect(button(page, 'Tempo, 128 BPM')).toBeVisible();
   const title = await page.getByRole('heading').first().getAttribute('aria-label');

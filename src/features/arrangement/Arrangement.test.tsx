@@ -121,11 +121,21 @@ test('a screen reader alone adds, moves, resizes and deletes a clip, sets the lo
   await findButton('Discard');
 });
 
+test('a lane keeps the name of the part that fills most of it, whatever comes first', async () => {
+  await openStudioWith(['Bass', 'Kick']);
+  await act(await findButton(/^Dawn Bass/), 'duplicate');
+  await act(await findButton(/^Dawn Bass.* 1 to 8/), 'delete');
+  await act(await findButton(/^Dawn Kick/), 'shorten');
+  await act(await findButton(/^Dawn Kick/), 'up');
+  await findText('Lane 2');
+  await findText('Bass');
+});
+
 test('the Studio renames the remix, and a lane and its mute outlast a restart', async () => {
   await openStudioWith(['Kick']);
   await press(/^Rename /);
   await fireEvent.changeText(await screen.findByLabelText('Title'), 'Night drive');
-  await press('Save', /^Mixer, lane 1/);
+  await press('Save', 'Mixer');
   await fireEvent.changeText(await screen.findByLabelText('Name of lane 1'), 'Drums');
   await press('Close');
   await fireEvent.press(await screen.findByRole('switch', { name: 'Mute lane 1' }));
@@ -134,7 +144,7 @@ test('the Studio renames the remix, and a lane and its mute outlast a restart', 
   await launchApp();
   await press('Studio');
   await findButton('Rename Night drive, 8 bars · 0:15');
-  await findButton('Mixer, lane 1, Drums');
+  await findText('Drums');
   expect(screen.getByRole('switch', { name: 'Mute lane 1' })).toBeChecked();
 });
 

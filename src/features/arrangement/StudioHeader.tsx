@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo from 'lucide-react-native/icons/redo-2';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -17,7 +18,7 @@ import { ClipActionKey } from './ClipActionKey';
 import { openSheet, useRemix, useSelectedClip, useStudio } from './studio';
 import { barCount, barsInWords, clipName, entryOf, rangeOf } from './words';
 
-/** On a phone, the selected clip and its keys take the title's place, so that the grid loses no height. */
+/** On a phone, the selected clip and its keys take the place of the title and the mixer's key, so that the grid loses no height. */
 export function StudioHeader() {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const clip = useSelectedClip()?.clip;
@@ -27,6 +28,15 @@ export function StudioHeader() {
     <View style={styles.header}>
       {(wide || !clip) && <RemixTitle />}
       {clip && <ClipKeys clip={clip} wide={wide} />}
+      {(wide || !clip) && (
+        <Button
+          kind="flat"
+          iconOnly={!wide}
+          icon={SlidersHorizontal}
+          label="Mixer"
+          onPress={() => openSheet('mixer')}
+        />
+      )}
       <Button kind="flat" iconOnly icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />
       <Button kind="flat" iconOnly icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
       <Button iconOnly={!wide} icon={Plus} label="Add loops" onPress={() => openSheet('addLoops')} />

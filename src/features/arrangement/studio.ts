@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
 import { findClip, type PlacedClip } from '@/services/remix/clipRules';
-import { createRemix, type Remix } from '@/services/remix/schema';
+import { createRemix, type Clip, type Remix } from '@/services/remix/schema';
 import { useOpenRemix } from '../remix/openRemix';
 
 export const LANE_INDEXES = Array.from({ length: LANE_COUNT }, (_, laneIndex) => laneIndex);
@@ -30,6 +30,9 @@ export const currentRemix = (): Remix => useOpenRemix.getState().remix ?? CLOSED
 
 export const useRemix = <Fact>(select: (remix: Remix) => Fact): Fact =>
   useOpenRemix((state) => select(state.remix ?? CLOSED));
+
+export const useClipsByLane = (): Clip[][] =>
+  useRemix(useShallow(({ lanes }) => lanes.map(({ clips }) => clips)));
 
 export function selectedClip(): PlacedClip | null {
   const { selectedId } = useStudio.getState();

@@ -1,6 +1,7 @@
 import type { BarRange } from '@/services/audio/engine/protocol';
+import type { PartType } from '@/services/pack/format';
 import type { PlacedClip } from '@/services/remix/clipRules';
-import { clipEndBar } from '@/services/remix/extent';
+import { clipBars, clipEndBar } from '@/services/remix/extent';
 import type { Clip, Lane, Remix } from '@/services/remix/schema';
 import { catalogue } from '../catalogue/catalogue';
 import { PARTS } from '../catalogue/parts';
@@ -10,10 +11,15 @@ export const entryOf = (clip: Clip) => catalogue().entries.get(clip.loopId);
 
 export const clipName = (clip: Clip): string => entryOf(clip)?.loop.name ?? clip.loopId;
 
-/** The part of a lane's first clip, which gives the lane its colour and, until it has one, its name. */
+/** The part that fills most of a lane, which gives the lane its colour and, until it has one, its name. */
 export function partOf({ clips }: Lane) {
-  const partType = clips.length > 0 ? entryOf(clips[0])?.loop.partType : undefined;
-  return partType && PARTS[partType];
+  const bars = new Map<PartType, number>();
+  for (const clip of clips) {
+    const partType = entryOf(clip)?.loop.partType;
+    if (partType) bars.set(partType, (bars.get(partType) ?? 0) + clipBars(clip));
+  }
+  const most = [...bars].sort(([, a], [, b]) => b - a).at(0);
+  return most && PARTS[most[0]];
 }
 
 /** As "Beat", "Beat 2" or "Lane 7". */

@@ -2,8 +2,15 @@ import type { BarRange } from '../audio/engine/protocol';
 import { barsToMs } from '../audio/time/musicalTime';
 import type { Clip, Remix } from './schema';
 
-export const clipBars = (clip: Clip): number => clip.loopBars * clip.repeats;
-export const clipEndBar = (clip: Clip): number => clip.startBar + clipBars(clip);
+export function clipBars(clip: Clip): number {
+  'worklet';
+  return clip.loopBars * clip.repeats;
+}
+
+export function clipEndBar(clip: Clip): number {
+  'worklet';
+  return clip.startBar + clipBars(clip);
+}
 
 export const clipsOf = (remix: Remix): Clip[] => remix.lanes.flatMap((lane) => lane.clips);
 export const loopIdsOf = (remix: Remix): Set<string> => new Set(clipsOf(remix).map((clip) => clip.loopId));

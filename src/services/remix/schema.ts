@@ -49,7 +49,7 @@ const clipSchema = z.strictObject({
 
 export const laneSchema = z.strictObject({
   id,
-  /** Empty until the user names it; the Studio then calls it after its first clip's part. */
+  /** Empty until the user names it; the Studio then calls it after the part that fills most of it. */
   name: z.string().default(''),
   muted: z.boolean().default(false),
   solo: z.boolean().default(false),

@@ -7,7 +7,7 @@ import { LANE_COUNT } from '@/config/limits';
 import { findClip } from '@/services/remix/clipRules';
 import { isAudible } from '@/services/remix/score';
 import { useAddedClipId } from '../../remix/addToRemix';
-import { currentRemix, useRemix } from '../studio';
+import { currentRemix, useClipsByLane, useRemix } from '../studio';
 import { Backdrop } from './Backdrop';
 import { ClipDrag } from './ClipDrag';
 import { ClipView } from './ClipView';
@@ -59,7 +59,7 @@ export function Canvas(scale: GridScale) {
 
 /** One flat list, so that a clip keeps a keyboard's or screen reader's focus when it changes lanes. */
 function Clips(scale: GridScale) {
-  const lanes = useRemix(useShallow((remix) => remix.lanes.map((lane) => lane.clips)));
+  const lanes = useClipsByLane();
   const audible = useRemix(useShallow((remix) => remix.lanes.map((lane) => isAudible(lane, remix))));
   const laneProps = (laneIndex: number) => ({ laneIndex, audible: audible[laneIndex], ...scale });
   return (

@@ -1,5 +1,6 @@
 import { TOUCH_TARGET } from '@/config/theme';
 import { moveClip, resizeClip } from '@/services/remix/clipRules';
+import { clipBars, clipEndBar } from '@/services/remix/extent';
 import type { Rule } from '@/services/remix/refusal';
 import type { Clip } from '@/services/remix/schema';
 
@@ -22,14 +23,9 @@ export interface Aim {
 /** How far the end of a clip reaches into it, in points, and past it once it is selected. */
 const END_REACH = { mouse: 10, finger: TOUCH_TARGET / 2 };
 
-export function endBarOf({ startBar, loopBars, repeats }: Clip): number {
-  'worklet';
-  return startBar + loopBars * repeats;
-}
-
 export function clipAt(clips: readonly Clip[], bar: number): Clip | undefined {
   'worklet';
-  return clips.find((clip) => bar >= clip.startBar && bar < endBarOf(clip));
+  return clips.find((clip) => bar >= clip.startBar && bar < clipEndBar(clip));
 }
 
 interface Touch {
@@ -47,13 +43,13 @@ export function gripAt(
   'worklet';
   const reachBars = END_REACH[pointer] / barWidth;
   const handled = clips.find(
-    (clip) => clip.id === selectedId && bar >= endBarOf(clip) && bar < endBarOf(clip) + reachBars,
+    (clip) => clip.id === selectedId && bar >= clipEndBar(clip) && bar < clipEndBar(clip) + reachBars,
   );
   const clip = handled ?? clipAt(clips, bar);
   if (!clip) return null;
   // However narrow a clip is, most of it moves it.
-  const innerBars = Math.min(reachBars, (endBarOf(clip) - clip.startBar) / 4);
-  return { clip, laneIndex, bar, by: bar >= endBarOf(clip) - innerBars ? 'end' : 'body' };
+  const innerBars = Math.min(reachBars, clipBars(clip) / 4);
+  return { clip, laneIndex, bar, by: bar >= clipEndBar(clip) - innerBars ? 'end' : 'body' };
 }
 
 export function aimOf(grip: Grip, laneIndex: number, bar: number): Aim {

@@ -9,14 +9,14 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useShallow } from 'zustand/react/shallow';
+import { clipEndBar } from '@/services/remix/extent';
 import type { Clip } from '@/services/remix/schema';
 import { services } from '../../runtime/services';
 import { CLIP_ACTIONS } from '../clipActions';
-import { currentRemix, openSheet, select, selectedClip, useRemix, useStudio } from '../studio';
+import { currentRemix, openSheet, select, selectedClip, useClipsByLane, useStudio } from '../studio';
 import { beginDrag, endDrag } from './drag';
 import { finger, liftFinger, moveFinger, putFinger, SLOP } from './finger';
-import { aimOf, clipAt, endBarOf, gripAt, type Grip } from './grip';
+import { aimOf, clipAt, gripAt, type Grip } from './grip';
 import { barAt, barWidth, fling, laneAt, scrollBy, viewSize, zoomBy } from './viewport';
 
 /** A finger that rests on a clip for this long has picked it up. One that leaves sooner scrolls. */
@@ -46,7 +46,7 @@ function showsEveryClip(lanes: Clip[][], axis: 'lanes' | 'bars'): boolean {
   const { width, height } = viewSize.get();
   return axis === 'lanes'
     ? lanes.every((clips, index) => clips.length === 0 || (index >= laneAt(0) && index <= laneAt(height - 1)))
-    : lanes.flat().every((clip) => clip.startBar >= barAt(0) && endBarOf(clip) <= barAt(width));
+    : lanes.flat().every((clip) => clip.startBar >= barAt(0) && clipEndBar(clip) <= barAt(width));
 }
 
 /** A copy of React's state for the UI thread, which decides what a touch has hit. */
@@ -58,7 +58,7 @@ function useMirror<Value>(value: Value) {
 
 /** Tap selects, a swipe scrolls, a drag moves or resizes, a long hold deletes, and a pinch zooms. */
 export function useCanvasGesture() {
-  const lanes = useMirror(useRemix(useShallow((remix) => remix.lanes.map((lane) => lane.clips))));
+  const lanes = useMirror(useClipsByLane());
   const selectedId = useMirror(useStudio((state) => state.selectedId));
   const grip = useSharedValue<Grip | null>(null);
   const pickedUp = useSharedValue(false);
