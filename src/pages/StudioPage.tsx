@@ -28,10 +28,10 @@ export function StudioPage({ navigation }: TabPageProps<'Studio'>) {
         <EmptyState
           icon={SlidersVertical}
           title="No remix open"
-          message="Start with empty lanes, or pick a track in the Library and have it laid out for you."
+          message="Pick a track in the Library and have it laid out for you, or start with empty lanes."
         >
-          <Button kind="primary" label="New remix" onPress={() => startNewRemix()} />
-          <Button label="Pick a track" onPress={() => navigation.navigate('Library')} />
+          <Button kind="primary" label="Pick a track" onPress={() => navigation.navigate('Library')} />
+          <Button label="New remix" onPress={() => startNewRemix()} />
         </EmptyState>
       </Page>
     );

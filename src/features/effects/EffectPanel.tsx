@@ -29,7 +29,7 @@ export function EffectPanel({ type }: { type: EffectType }) {
           onPress={() => editRemix(setEffect(type, { enabled: !on }))}
           style={dockStyles.key}
         />
-        <EffectScope type={type} color={color} />
+        <EffectScope type={type} color={color} hinted={!on} />
       </View>
       <View style={dockStyles.sliders}>
         <DialSlider dial={main} color={color} />

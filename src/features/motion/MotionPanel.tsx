@@ -1,12 +1,13 @@
 import Power from 'lucide-react-native/icons/power';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { SENSITIVITY } from '@/config/limits';
 import { colors, space } from '@/config/theme';
-import { setSensitivity } from '@/services/remix/settingRules';
 import { dockStyles } from '../effects/dockStyles';
 import { EFFECT_TYPES } from '../effects/effectNames';
-import { editRemix, useOpenRemix } from '../remix/openRemix';
+import { changeSensitivity } from '../remix/changeSensitivity';
+import { useOpenRemix } from '../remix/openRemix';
 import { SensitivitySlider } from '../settings/SensitivitySlider';
 import { AxisKey } from './AxisKey';
 import { calibrate } from './followTilt';
@@ -14,7 +15,6 @@ import { switchMotion, useMotion, useMotionOn } from './motion';
 
 export function MotionPanel() {
   const on = useMotionOn();
-  const locked = useMotion((state) => state.locked);
   const sensitivity = useOpenRemix((state) => state.remix?.sensitivity ?? SENSITIVITY.default);
   return (
     <View style={dockStyles.panel}>
@@ -26,14 +26,13 @@ export function MotionPanel() {
           onPress={() => switchMotion(!on)}
           style={dockStyles.key}
         />
-        <Button label="Calibrate" disabled={!on} onPress={calibrate} style={[dockStyles.key, styles.fill]} />
-        <Button
-          label="Lock"
-          lit={locked}
-          disabled={!on}
-          onPress={() => useMotion.setState({ locked: !locked })}
-          style={[dockStyles.key, styles.lock]}
-        />
+        {on ? (
+          <TiltKeys />
+        ) : (
+          <Text variant="small" color={colors.muted} maxFontSizeMultiplier={1.1} style={styles.hint}>
+            {'Switch on, then tilt\nto bend the sound.'}
+          </Text>
+        )}
       </View>
       <View style={dockStyles.row}>
         {EFFECT_TYPES.map((type) => (
@@ -43,15 +42,31 @@ export function MotionPanel() {
       <SensitivitySlider
         value={sensitivity}
         color={on ? colors.accent : colors.outline}
-        onRelease={(value, gesture) => editRemix(setSensitivity(value), gesture)}
+        onRelease={changeSensitivity}
         style={styles.slider}
       />
     </View>
   );
 }
 
+function TiltKeys() {
+  const locked = useMotion((state) => state.locked);
+  return (
+    <>
+      <Button label="Calibrate" onPress={calibrate} style={[dockStyles.key, styles.fill]} />
+      <Button
+        label="Lock"
+        lit={locked}
+        onPress={() => useMotion.setState({ locked: !locked })}
+        style={[dockStyles.key, styles.lock]}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1, paddingHorizontal: 0 },
+  hint: { flex: 1, alignSelf: 'center', marginLeft: space.sm },
   lock: { minWidth: 60 },
   slider: { marginHorizontal: space.sm },
 });

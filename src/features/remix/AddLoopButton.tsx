@@ -6,7 +6,7 @@ import { addToRemix } from './addToRemix';
 import { useOpenRemix } from './openRemix';
 import { useAddRefusal } from './useAddRefusal';
 
-/** Shows a tick once the loop is in the remix, and can still add it again. */
+/** Turns into a tick once the loop is in the remix, and can still add it again. */
 export function AddLoopButton({ loopId, name }: { loopId: string; name: string }) {
   const refused = useAddRefusal(loopId) !== null;
   const used = useOpenRemix(({ remix }) => remix !== null && loopIdsOf(remix).has(loopId));
@@ -15,9 +15,10 @@ export function AddLoopButton({ loopId, name }: { loopId: string; name: string }
       label="Add"
       aria-label={`Add to remix: ${name}`}
       icon={used ? Check : Plus}
+      iconOnly={used}
       disabled={refused}
       onPress={() => addToRemix(loopId)}
-      style={{ paddingHorizontal: 10 }}
+      style={{ minWidth: 72, paddingHorizontal: 10 }}
     />
   );
 }

@@ -8,13 +8,11 @@ import { editRemix, useOpenRemix } from './openRemix';
 /** The clip that was added last, from whichever page, so that the grid can bring it into view. */
 export const useAddedClipId = create<string | null>(() => null);
 
-/** Adds a loop to the open remix, or to a new one. Shows why and gives false when it is refused. */
-export function addToRemix(loopId: string): boolean {
+/** Adds a loop to the open remix, or to a new one. Shows why when it is refused. */
+export function addToRemix(loopId: string): void {
   const entry = catalogue().entries.get(loopId);
   if (!entry) throw new Error(`The pack has no loop "${loopId}"`);
   if (!useOpenRemix.getState().remix) startNewRemix();
   const clipId = uuid();
-  const added = editRemix(addLoop(entry.loop, catalogue(), clipId));
-  if (added) useAddedClipId.setState(clipId);
-  return added;
+  if (editRemix(addLoop(entry.loop, catalogue(), clipId))) useAddedClipId.setState(clipId);
 }

@@ -1,13 +1,28 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '@/config/theme';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/config/theme';
 import type { EffectType } from '@/services/remix/schema';
 import { DelayScope } from './DelayScope';
 import { FilterScope } from './FilterScope';
 import { LooperScope } from './LooperScope';
 
+const HINTS: Partial<Record<EffectType, string>> = {
+  lowFilter: 'Slide left to muffle',
+  highFilter: 'Slide right to thin',
+  delay: 'Adds echoes',
+};
+const HINT_WIDTH = 120;
+
+interface Props {
+  type: EffectType;
+  color: string;
+  /** Adds a few words on what the effect is for, where they fit. */
+  hinted: boolean;
+}
+
 /** A small picture of what an effect is doing, for those to whom "cutoff" means nothing. */
-export function EffectScope({ type, color }: { type: EffectType; color: string }) {
+export function EffectScope({ type, color, hinted }: Props) {
   const [width, setWidth] = useState(0);
   const picture =
     type === 'delay' ? (
@@ -24,6 +39,17 @@ export function EffectScope({ type, color }: { type: EffectType; color: string }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && picture}
+      {hinted && width >= HINT_WIDTH && (
+        <Text
+          variant="small"
+          color={colors.muted}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.hint}
+        >
+          {HINTS[type]}
+        </Text>
+      )}
       <View style={styles.rim} />
     </View>
   );
@@ -31,5 +57,6 @@ export function EffectScope({ type, color }: { type: EffectType; color: string }
 
 const styles = StyleSheet.create({
   recess: { flex: 1, borderRadius: radius.key, backgroundColor: colors.well, overflow: 'hidden' },
+  hint: { position: 'absolute', bottom: 2, right: space.sm, fontSize: 12, lineHeight: 16 },
   rim: { position: 'absolute', inset: 0, borderRadius: radius.key, borderWidth: 2, borderColor: colors.well },
 });
