@@ -20,20 +20,17 @@ async function pickUp(page: Page, lane: number, bar: number) {
   return finger;
 }
 
-/** A finger that moves from the moment it lands, however busy the machine is. */
+async function drag(page: Page, from: Point, to: Point) {
+  const finger = await (await fingersOn(page))(from);
+  await finger.slideTo(to, 4);
+  await finger.lift();
+}
+
+/** The page's clock stands still meanwhile, so that no delay of the machine's is taken for a resting finger. */
 async function swipe(page: Page, from: Point, to: Point) {
-  const session = await page.context().newCDPSession(page);
-  const along = (share: number) => [
-    { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) },
-  ];
-  await Promise.all([
-    session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: along(0) }),
-    session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: along(0.3) }),
-  ]);
-  for (const share of [0.5, 0.8, 1]) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: along(share) });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.clock.pauseAt(Date.now() + 3_600_000);
+  await drag(page, from, to);
+  await page.clock.resume();
 }
 
 test('acceptance check 3: a clip dropped on another snaps to the next free bar, where its ghost showed', async ({
@@ -109,6 +106,7 @@ test('a drag that pushes on the edge scrolls to the last bar', async ({ page }) 
 
 test('on a small phone, swipes scroll a grid full of clips both ways and move none', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
+  await page.clock.install();
   await openStudioWith(
     page,
     Array.from({ length: 8 }, () => [clicks(0, 16)]),
@@ -116,12 +114,13 @@ test('on a small phone, swipes scroll a grid full of clips both ways and move no
   const start = await spotOn(page, 0, 0);
   await swipe(page, await spotOn(page, 4, 20), await spotOn(page, 1, 8));
   await expect.poll(() => firstBarX(page)).toBeLessThan(start.x - 50);
-  expect((await spotOn(page, 0, 0)).y).toBeLessThan(start.y - 50);
+  await expect.poll(async () => (await spotOn(page, 0, 0)).y).toBeLessThan(start.y - 50);
   await expect(button(page, 'Undo')).toBeDisabled();
   await expect(button(page, 'Duplicate')).toBeHidden();
 });
 
 test('where the whole song is in view, a swipe on a clip drags it at once', async ({ page }) => {
+  await page.clock.install();
   await openStudioWith(page, [[clicks(0)]]);
   await swipe(page, await spotOn(page, 0, 1), await spotOn(page, 1, 9));
   await expectClips(page, ['Clicks, Steady, lane 2, bars 9 to 12']);
@@ -135,8 +134,8 @@ test('a pinch zooms, and so do the keys', async ({ page }) => {
   await right.slideTo(await spotOn(page, 5, 17));
   await right.lift();
   await left.lift();
+  await expect.poll(() => barWidth(page)).toBeGreaterThan(1.5 * opening);
   const pinched = await barWidth(page);
-  expect(pinched).toBeGreaterThan(1.5 * opening);
 
   await button(page, 'Zoom out').tap();
   await expect.poll(() => barWidth(page)).toBeLessThan(pinched);
@@ -148,9 +147,9 @@ test('the ruler seeks, and draws, adjusts and clears the loop region', async ({ 
   await tap(page, spotOn(page, -1, 6.5));
   await expect(page.getByRole('slider', { name: 'Playhead' })).toHaveAttribute('aria-valuetext', 'Bar 7');
 
-  await swipe(page, await spotOn(page, -1, 12.2), await spotOn(page, -1, 3.9));
+  await drag(page, await spotOn(page, -1, 12.2), await spotOn(page, -1, 3.9));
   await expect(button(page, 'Clear the loop region, bars 5 to 12')).toBeVisible();
-  await swipe(page, await spotOn(page, -1, 12), await spotOn(page, -1, 8));
+  await drag(page, await spotOn(page, -1, 12), await spotOn(page, -1, 8));
   await button(page, 'Clear the loop region, bars 5 to 8').tap();
   await expect(page.getByRole('button', { name: 'Clear the loop region' })).toBeHidden();
 });

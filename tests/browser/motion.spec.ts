@@ -37,17 +37,17 @@ soundTest(
     await expectReading(page, CUTOFF, '20.0 kHz');
     const flat = await heard();
 
+    // 12 dB an octave: 4.7 kHz is 1.5 octaves above the one cutoff, and 5 above the other.
+    const expectHighsCut = (db: number) =>
+      expect.poll(async () => Math.abs(flat.highs - (await heard()).highs - db)).toBeLessThan(3);
     await tilt({ forward: 22.5 });
     await expectReading(page, CUTOFF, '1.7 kHz');
-    const halfway = await heard();
+    await expectHighsCut(18);
     await tilt({ forward: 60 });
     await expectReading(page, CUTOFF, '150 Hz');
     await expect(page.locator('input').nth(1)).toHaveValue('150 Hz');
+    await expectHighsCut(60);
     const tilted = await heard();
-
-    // 12 dB an octave: 4.7 kHz is 1.5 octaves above the one cutoff, and 5 above the other.
-    expect(Math.abs(flat.highs - halfway.highs - 18)).toBeLessThan(3);
-    expect(Math.abs(flat.highs - tilted.highs - 60)).toBeLessThan(3);
     expect(Math.abs(flat.lows - tilted.lows)).toBeLessThan(6);
 
     await dockTab(page, 'Motion').tap();
@@ -78,7 +78,7 @@ soundTest(
     await finger.lift();
     await expectReading(page, CUTOFF, /^4\d\d Hz$/);
     await expect(toggle(page, 'Low filter')).toBeChecked();
-    expect(open - bandDb(await sound.listen(0.5), 4000, 5600)).toBeGreaterThan(35);
+    await expect.poll(async () => open - bandDb(await sound.listen(0.5), 4000, 5600)).toBeGreaterThan(35);
   },
 );
 
