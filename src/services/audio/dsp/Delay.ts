@@ -1,6 +1,7 @@
+import { clamp } from '@/config/clamp';
 import { MAX_DELAY_FEEDBACK } from '@/config/limits';
 import { beatsToFrames } from '../time/musicalTime';
-import { BLOCK_FRAMES, clamp, createStereo, silence, type Stereo } from './block';
+import { BLOCK_FRAMES, createStereo, silence, type Stereo } from './block';
 import { Ramp } from './Ramp';
 import { createRing, readRing, RING_MASK } from './ring';
 

@@ -1,5 +1,6 @@
+import { clamp } from '@/config/clamp';
 import { CUTOFF_HZ, RESONANCE, SAMPLE_RATE } from '@/config/limits';
-import { BLOCK_FRAMES, clamp, copy, createStereo, type Stereo } from './block';
+import { BLOCK_FRAMES, copy, createStereo, type Stereo } from './block';
 import { Ramp } from './Ramp';
 
 export interface FilterParams {
@@ -74,32 +75,32 @@ export class Filter {
     this.logHz += (this.targetLogHz - this.logHz) * GLIDE;
     this.damping += (this.targetDamping - this.damping) * GLIDE;
     const gain = Math.tan((Math.PI * Math.exp(this.logHz)) / SAMPLE_RATE);
-    const { damping } = this;
-    // The two integrators feed each other with no delay. These solve that loop.
-    const a1 = 1 / (1 + gain * (gain + damping));
-    const a2 = gain * a1;
-    const a3 = gain * a2;
+    // The two integrators feed back with no delay. These solve that loop for the high-pass output.
+    const feedback = gain + this.damping;
+    const scale = 1 / (1 + gain * feedback);
     const passesLow = this.passes === 'low';
 
     let { bandLeft, bandRight, lowLeft, lowRight } = this;
     let i = from;
     const to = from + STRIDE_FRAMES;
     do {
-      let input = left[i];
-      let drive = input - lowLeft;
-      let band = a1 * bandLeft + a2 * drive;
-      let low = lowLeft + a2 * bandLeft + a3 * drive;
-      bandLeft = band + band - bandLeft;
-      lowLeft = low + low - lowLeft;
-      left[i] = passesLow ? low : input - damping * band - low;
+      let high = (left[i] - feedback * bandLeft - lowLeft) * scale;
+      let step = gain * high;
+      let band = bandLeft + step;
+      bandLeft = band + step;
+      step = gain * band;
+      let low = lowLeft + step;
+      lowLeft = low + step;
+      left[i] = passesLow ? low : high;
 
-      input = right[i];
-      drive = input - lowRight;
-      band = a1 * bandRight + a2 * drive;
-      low = lowRight + a2 * bandRight + a3 * drive;
-      bandRight = band + band - bandRight;
-      lowRight = low + low - lowRight;
-      right[i] = passesLow ? low : input - damping * band - low;
+      high = (right[i] - feedback * bandRight - lowRight) * scale;
+      step = gain * high;
+      band = bandRight + step;
+      bandRight = band + step;
+      step = gain * band;
+      low = lowRight + step;
+      lowRight = low + step;
+      right[i] = passesLow ? low : high;
     } while (++i < to);
     this.bandLeft = bandLeft;
     this.bandRight = bandRight;

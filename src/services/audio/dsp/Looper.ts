@@ -1,5 +1,6 @@
+import { clamp } from '@/config/clamp';
 import type { BarGrid } from '../time/BarGrid';
-import { BLOCK_FRAMES, clamp, copy, createStereo, FADE_FRAMES, silence, type Stereo } from './block';
+import { BLOCK_FRAMES, copy, createStereo, FADE_FRAMES, silence, type Stereo } from './block';
 import { Ramp } from './Ramp';
 import { createRing, readRing, RING_FRAMES, RING_MASK } from './ring';
 

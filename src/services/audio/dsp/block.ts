@@ -29,7 +29,3 @@ export function copy(from: Stereo, to: Stereo, atFrame = 0): void {
   to.left.set(from.left, atFrame);
   to.right.set(from.right, atFrame);
 }
-
-/** NaN gives `min`, so that a bad control value can never lodge in an effect's state. */
-export const clamp = (value: number, min: number, max: number): number =>
-  value > min ? (value < max ? value : max) : min;

@@ -1,4 +1,5 @@
-import { BLOCK_FRAMES, clamp, FADE_FRAMES, FULL_SCALE } from '../dsp/block';
+import { clamp } from '@/config/clamp';
+import { BLOCK_FRAMES, FADE_FRAMES, FULL_SCALE } from '../dsp/block';
 import type { Mixer } from '../dsp/Mixer';
 import { Ramp } from '../dsp/Ramp';
 import type { StretchPlan, StretchSource } from '../stretch/plan';

@@ -1,4 +1,5 @@
-import { BLOCK_FRAMES, clamp, FULL_SCALE, type Stereo } from '../dsp/block';
+import { clamp } from '@/config/clamp';
+import { BLOCK_FRAMES, FULL_SCALE, type Stereo } from '../dsp/block';
 import { CEILING, LOOK_AHEAD_FRAMES } from '../dsp/Limiter';
 import { Mixer } from '../dsp/Mixer';
 import { Ramp } from '../dsp/Ramp';

@@ -1,5 +1,6 @@
+import { clamp } from '@/config/clamp';
 import { LANE_COUNT } from '@/config/limits';
-import { BLOCK_FRAMES, clamp, type Stereo } from '../dsp/block';
+import { BLOCK_FRAMES, type Stereo } from '../dsp/block';
 import { Mixer } from '../dsp/Mixer';
 import { BarGrid } from '../time/BarGrid';
 import { Lane, type Occasion } from './Lane';

@@ -1,5 +1,6 @@
+import { clamp } from '@/config/clamp';
 import { MAX_TAKE_MS, SONG_BARS } from '@/config/limits';
-import { BLOCK_FRAMES, clamp, createStereo, FADE_FRAMES, silence, type Stereo } from '../dsp/block';
+import { BLOCK_FRAMES, createStereo, FADE_FRAMES, silence, type Stereo } from '../dsp/block';
 import { Limiter } from '../dsp/Limiter';
 import { Ramp } from '../dsp/Ramp';
 import { msToFrames } from '../time/musicalTime';

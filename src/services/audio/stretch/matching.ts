@@ -1,5 +1,6 @@
 // Finds where a loop sounds most like itself, so that a splice between the two places is not heard.
-import { clamp, type Stereo } from '../dsp/block';
+import { clamp } from '@/config/clamp';
+import type { Stereo } from '../dsp/block';
 
 type Pcm = Stereo<Int16Array>;
 

@@ -1,4 +1,4 @@
-import { clamp } from '../dsp/block';
+import { clamp } from '@/config/clamp';
 import { msToFrames } from '../time/musicalTime';
 import type { StretchSource } from './plan';
 
