@@ -62,7 +62,6 @@ test('low memory stops playback, saves, frees the loops and suggests removing so
   expect([...phone.storage.values()].join()).toContain('"bpm":129');
   expect(audio().state).toMatchObject({ transport: 'stopped', loadedLoops: 0, loadedBytes: 0 });
   await expectRest();
-  await press('Close');
   await play();
 });
 
@@ -74,9 +73,9 @@ test('Settings shows the loops held, and its buffer size is the depth of the que
 
   await press('My Remixes', 'Settings');
   // Five bars of mono at 120 BPM.
-  expect(await screen.findByLabelText('Loop audio: 1.0 of 120 MB')).toBeOnTheScreen();
+  await until(() => expect(screen.getByLabelText('Loop audio: 1.0 of 120 MB')).toBeOnTheScreen());
   expect(screen.getByLabelText('Loaded loops: 2 of 16')).toBeOnTheScreen();
-  expect(await screen.findByLabelText('Whole app: 300 of 4000 MB')).toBeOnTheScreen();
+  await until(() => expect(screen.getByLabelText('Whole app: 300 of 4000 MB')).toBeOnTheScreen());
 
   for (const [index, bufferMs] of [21, 43, 85, 171].entries()) {
     await fireEvent(screen.getByLabelText('Audio buffer size'), 'valueChange', bufferMs, index);
