@@ -57,10 +57,10 @@ test('a fault that follows the pump to the main runtime stops the sound until th
   await fail(1);
   await fail(2);
   await phone.listenUntil(() => phone.runningContexts() === 0);
-  expect(events).toEqual([{ type: 'restarted' }, { type: 'interrupted' }]);
+  expect(events).toEqual([{ type: 'newEngine' }, { type: 'interrupted' }]);
 
   await output.resume();
-  expect(events.at(-1)).toEqual({ type: 'restarted' });
+  expect(events.at(-1)).toEqual({ type: 'newEngine' });
   expect(phone.runningContexts()).toBe(1);
 });
 

@@ -1,5 +1,5 @@
 import { BPM } from '@/config/limits';
-import type { Score, ScoreClip } from './protocol';
+import type { BarRange, Score, ScoreClip } from './protocol';
 
 export const EMPTY_SCORE: Score = { bpm: BPM.default, lanes: [], loopRegion: null };
 
@@ -23,9 +23,11 @@ export function endBarOf({ lanes }: Score): number {
   return endBar;
 }
 
+export const barInRegion = (bar: number, region: BarRange | null): number =>
+  region && (bar < region.startBar || bar >= region.endBar) ? region.startBar : bar;
+
 /** Where play begins when it is cued at `bar`: there, unless that is outside what would be played. */
 export function startBarOf(score: Score, bar: number): number {
-  const { loopRegion } = score;
-  if (!loopRegion) return bar < endBarOf(score) ? bar : 0;
-  return bar >= loopRegion.startBar && bar < loopRegion.endBar ? bar : loopRegion.startBar;
+  if (score.loopRegion) return barInRegion(bar, score.loopRegion);
+  return bar < endBarOf(score) ? bar : 0;
 }

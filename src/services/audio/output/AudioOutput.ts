@@ -7,8 +7,8 @@ export type OutputEvent =
   | { type: 'interrupted' }
   /** The take's file can take no more bytes. What was written is kept. */
   | { type: 'takeFailed'; message: string }
-  /** The engine was lost and a new, empty one runs. The session tells it everything again. */
-  | { type: 'restarted' };
+  /** A new, empty engine runs, and the session must tell it everything again. */
+  | { type: 'newEngine' };
 
 /** A platform's sound card, with the engine, the splice planner and the take encoder on their threads. */
 export interface AudioOutput {
@@ -20,14 +20,15 @@ export interface AudioOutput {
   readonly sharesMainThread: boolean;
   /** Starts rendering. Browsers allow it only soon after a tap. */
   resume(): Promise<void>;
-  suspend(): Promise<void>;
+  /** Stops rendering, once what is on its way out has been heard. */
+  suspend(): void;
   setBufferMs(bufferMs: number): void;
-  /** Decodes the loop and hands it to the engine and the planner. Rejects when the file is damaged. */
+  /** Hands the loop to the engine and the planner, decoding it if need be. Rejects when the file is damaged. */
   loadLoop(loop: Loop): Promise<void>;
   unloadLoop(loopId: string): void;
   /** Bytes of decoded audio really held. */
   heldBytes(): number;
-  /** Commands arrive in order, also while suspended. */
+  /** Commands arrive in order, also while suspended. With no engine they are dropped. */
   send(command: Exclude<Command, { type: 'loadLoop' | 'unloadLoop' }>): void;
   /** Creates the take's file and readies the encoder. Call it before sending `startTake`. */
   openTake(fileUri: string): Promise<void>;

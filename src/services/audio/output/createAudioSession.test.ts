@@ -100,6 +100,25 @@ describe('loops', () => {
     expect(await levelAfter(0.1)).toBe(2 * LOOP_LEVEL);
   });
 
+  it('reports a damaged preview once', async () => {
+    const { device, session, problems } = setUp([]);
+    device.damaged.add('p');
+    await session.startPreview(loopNamed('p'), 0);
+    expect([problems.length, session.state.previewLoopId]).toEqual([1, null]);
+  });
+
+  it('gives a new engine the loop that was on its way to the last one', async () => {
+    const { device, session, levelAfter } = setUp();
+    let finishDecoding;
+    device.decoding = new Promise((resolve) => (finishDecoding = resolve));
+    const playing = session.play();
+    await device.settle();
+    device.loseEngine();
+    finishDecoding();
+    await playing;
+    expect(await levelAfter(0.1)).toBe(LOOP_LEVEL);
+  });
+
   it('frees everything on low memory, and loads nothing more until Play', async () => {
     const { device, session, arrange, levelAfter } = setUp(['a', 'b']);
     await session.play();

@@ -8,7 +8,7 @@ import { allocateEngineMemory } from './phone/allocate';
 import { createSpeaker } from './phone/createSpeaker';
 import { decodeLoop } from './phone/decodeLoop';
 import { openTakeFile, type TakeFile } from './phone/openTakeFile';
-import { startThreads, type Threads } from './phone/startThreads';
+import { startThreads } from './phone/startThreads';
 
 /** Deep enough for the pump to sit out a slow render of the screen. */
 const MAIN_THREAD_BUFFER_MS = 341;
@@ -24,7 +24,7 @@ export const createOutput: CreateOutput = (onEvent) => {
   let bufferMs: number = DEFAULT_BUFFER_MS;
   let takeFile: TakeFile | null = null;
   let wantsSound = false;
-  let lastRequest = 0;
+  let restTimer: ReturnType<typeof setTimeout> | undefined;
   let threads = startThreads({ memory, onMain, onReport, onFailure });
   sendDepth();
 
@@ -52,7 +52,7 @@ export const createOutput: CreateOutput = (onEvent) => {
   function restart(): void {
     threads = startThreads({ memory, onMain, onReport, onFailure });
     loopBytes.clear();
-    onEvent({ type: 'restarted' });
+    onEvent({ type: 'newEngine' });
     sendDepth();
   }
 
@@ -76,17 +76,15 @@ export const createOutput: CreateOutput = (onEvent) => {
     },
 
     async resume() {
-      lastRequest++;
+      clearTimeout(restTimer);
       if (threads.stopped) restart();
       wantsSound = true;
       await speaker.start();
     },
-    async suspend() {
-      const request = ++lastRequest;
+    suspend() {
       wantsSound = false;
-      // The engine is done, but the end of its sound is still in the queue.
-      await new Promise<void>((resolve) => setTimeout(resolve, framesToMs(depthFrames()) + SYSTEM_BUFFER_MS));
-      if (request === lastRequest) await speaker.stop();
+      clearTimeout(restTimer);
+      restTimer = setTimeout(speaker.stop, framesToMs(depthFrames()) + SYSTEM_BUFFER_MS);
     },
     setBufferMs(ms) {
       bufferMs = ms;
@@ -95,12 +93,10 @@ export const createOutput: CreateOutput = (onEvent) => {
 
     async loadLoop(loop) {
       const conversion = await decodeLoop(loop);
-      let converter: Threads;
-      do {
-        converter = threads;
-        await converter.ask('helper', { type: 'convert', ...conversion });
-      } while (converter !== threads);
-      threads.tellBoth({ type: 'loadLoop', loop: conversion.loop });
+      // If these threads stop meanwhile, the session loads the loop again for the next.
+      const receiver = threads;
+      await receiver.ask('helper', { type: 'convert', ...conversion });
+      receiver.tellBoth({ type: 'loadLoop', loop: conversion.loop });
       loopBytes.set(loop.id, loop.frames * loop.channels * Int16Array.BYTES_PER_ELEMENT);
     },
     unloadLoop(loopId) {

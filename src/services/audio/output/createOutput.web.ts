@@ -2,7 +2,6 @@ import { DEFAULT_BUFFER_MS } from '@/config/limits';
 import {
   STATUS_LENGTH,
   TAKE_RING_FRAMES,
-  type Command,
   type EngineEvent,
   type EngineMemory,
   type LoopAudio,
@@ -38,26 +37,20 @@ const channelsOf = ({ left, right }: LoopAudio) => (left === right ? [left] : [l
 export const createOutput: CreateOutput = (onEvent) => {
   const memory = createSharedMemory();
   const loopMemory = createLoopMemory();
-  // Kept here too, so that loops load before the first tap and outlive a change of engine.
+  // Kept here, so that loops are decoded before the first tap, and only once however many engines come.
   const loops = new Map<string, LoopAudio>();
-  const settings = new Map<'setScore' | 'setEffects', Command>();
   let bufferMs = DEFAULT_BUFFER_MS;
   let engine: RunningEngine | null = null;
   let take: TakeFile | null = null;
   let wanted = false;
   let resumed = false;
+  let restTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleEngineEvent(event: EngineEvent): void {
     if (event.type === 'takeStarted') {
       take?.follow().catch((error: Error) => onEvent({ type: 'takeFailed', message: error.message }));
     }
     onEvent(event);
-  }
-
-  function forget(loopId: string): void {
-    const loop = loops.get(loopId);
-    if (loop) channelsOf(loop).forEach(loopMemory.release);
-    loops.delete(loopId);
   }
 
   function discardEngine(): void {
@@ -70,9 +63,6 @@ export const createOutput: CreateOutput = (onEvent) => {
   function handleLoss(): void {
     onEvent({ type: 'interrupted' });
     discardEngine();
-    // The session loads again what it still wants.
-    [...loops.keys()].forEach(forget);
-    onEvent({ type: 'restarted' });
   }
 
   /** The engine is made inside the first tap that needs it, as browsers ask, and again for a new buffer size. */
@@ -86,8 +76,7 @@ export const createOutput: CreateOutput = (onEvent) => {
     started.context.onstatechange = () => {
       if (resumed && started.context.state !== 'running') handleLoss();
     };
-    for (const loop of loops.values()) started.send({ type: 'loadLoop', loop });
-    for (const command of settings.values()) started.send(command);
+    onEvent({ type: 'newEngine' });
     return started;
   }
 
@@ -102,6 +91,7 @@ export const createOutput: CreateOutput = (onEvent) => {
       // Without this, Safari lets the ringer switch mute the app.
       if ('audioSession' in navigator) (navigator.audioSession as { type: string }).type = 'playback';
       const { context, ready } = ensureEngine();
+      clearTimeout(restTimer);
       wanted = true;
       try {
         await Promise.all([context.resume(), ready]);
@@ -112,10 +102,10 @@ export const createOutput: CreateOutput = (onEvent) => {
       }
     },
 
-    async suspend() {
+    suspend() {
       wanted = resumed = false;
-      await new Promise((resolve) => setTimeout(resolve, DRAIN_MS));
-      if (!wanted) await engine?.context.suspend();
+      clearTimeout(restTimer);
+      restTimer = setTimeout(() => engine?.context.suspend(), DRAIN_MS);
     },
 
     setBufferMs(next) {
@@ -123,23 +113,22 @@ export const createOutput: CreateOutput = (onEvent) => {
     },
 
     async loadLoop(loop) {
-      const audio = await decodeLoop(loop, loopMemory);
+      const audio = loops.get(loop.id) ?? (await decodeLoop(loop, loopMemory));
       engine?.send({ type: 'loadLoop', loop: audio });
       loops.set(loop.id, audio);
     },
 
     unloadLoop(loopId) {
       engine?.send({ type: 'unloadLoop', loopId });
-      forget(loopId);
+      const loop = loops.get(loopId);
+      if (loop) channelsOf(loop).forEach(loopMemory.release);
+      loops.delete(loopId);
     },
 
     heldBytes: () =>
       [...loops.values()].flatMap(channelsOf).reduce((sum, channel) => sum + channel.byteLength, 0),
 
-    send(command) {
-      if (command.type === 'setScore' || command.type === 'setEffects') settings.set(command.type, command);
-      engine?.send(command);
-    },
+    send: (command) => engine?.send(command),
 
     async openTake(fileUri) {
       take = await openTakeFile(fileUri, memory);

@@ -3,9 +3,8 @@ import type { Command, EngineEvent, EngineMemory } from '../../engine/protocol';
 import { NOT_LOADED, PROCESSOR_NAME, scriptUrl } from '../../workers/browser/threads';
 
 /**
- * The hint sizes one callback, and a slider's move waits for the next. At the default buffer this makes it 13 ms:
- * a short wait, yet long enough that a filter's glide is well under way within that one callback.
- * A browser keeps about four on their way out, and has a shortest callback of its own.
+ * The hint sizes one callback, which is as long as a slider's move can wait. This keeps that wait under 20 ms at
+ * the default buffer size. The browser settles the whole delay itself, and `latencyMs` reports what it chose.
  */
 const CALLBACKS_PER_BUFFER = 7;
 

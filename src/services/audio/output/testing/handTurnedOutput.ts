@@ -13,6 +13,7 @@ export function createHandTurnedOutput() {
     running: false,
     refusal: null as Error | null,
     damaged: new Set<string>(),
+    decoding: Promise.resolve(),
     held: new Set<string>(),
     closedTakes: [] as number[],
 
@@ -36,7 +37,7 @@ export function createHandTurnedOutput() {
       const next = createOfflineHost((event) => pending.push(event));
       next.memory.status.set(host.memory.status);
       host = next;
-      deliver({ type: 'restarted' });
+      deliver({ type: 'newEngine' });
     },
   };
 
@@ -52,15 +53,16 @@ export function createHandTurnedOutput() {
         if (device.refusal) throw device.refusal;
         device.running = true;
       },
-      async suspend() {
+      suspend() {
         device.running = false;
       },
       setBufferMs() {},
       async loadLoop({ id, bars, frames }) {
-        await Promise.resolve();
+        const receiver = host;
+        await device.decoding;
         if (device.damaged.has(id)) throw new Error('Its file is damaged.');
         const samples = new Int16Array(frames).fill(8192);
-        host.send({
+        receiver.send({
           type: 'loadLoop',
           loop: { id, bars, percussive: false, onsets: [], left: samples, right: samples },
         });
