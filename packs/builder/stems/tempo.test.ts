@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { range } from '../statistics';
+import { range, sum } from '../statistics';
 import { sampled, sine } from '../testing/signals';
 import { attacksOf, SLICES_PER_MINUTE } from './attacks';
 import { SURVEY_RATE } from './spectrum';
@@ -36,6 +36,8 @@ test.each([
   expect(rivalTempo(band(real), typed)).toBe(real);
 });
 
+const held = (...hz: number[]) =>
+  attacksOf(sampled((t) => sum(hz.map((pitch) => sine(pitch, 0.2)(t))), 60, SURVEY_RATE));
 const lateSlices = fc.sample(fc.nat(10), { seed: 1, numRuns: 997 });
 
 test.each<[string, Float32Array[]]>([
@@ -48,7 +50,8 @@ test.each<[string, Float32Array[]]>([
   ['in triplets', [stem(120, 1, [0]), stem(120, 1, [0, 1 / 3, 2 / 3])]],
   ['under a louder arpeggio in threes', [stem(120, 1, [0]), stem(120, 0.75, [0], { strength: 3 })]],
   ['with no pulse', [stem(120, 1, [0], { lateSlices: fc.sample(fc.nat(124), { seed: 2, numRuns: BEATS }) })]],
-  ['that hold one deep note', [attacksOf(sampled(sine(41), 20, SURVEY_RATE))]],
+  ['that hold a note', [held(55)]],
+  ['that hold a deep chord', [held(110, 130.8, 164.8)]],
   ['that are silent or empty', [new Float32Array(5000), new Float32Array(0)]],
   ['that could not be read', []],
 ])('120 BPM stands for stems %s', (_, stems) => {
