@@ -31,8 +31,15 @@ export function startEngine(
   const splices = new MessageChannel();
   planner.postMessage(memory.status, [splices.port1]);
 
+  // With no planner, every stretched loop would be silent.
+  const plannerRuns = new Promise((resolve, reject) => {
+    planner.onmessage = resolve;
+    planner.onerror = reject;
+  });
+
   async function connect(): Promise<MessagePort> {
-    await context.audioWorklet.addModule(scriptUrl('engine'));
+    await Promise.all([plannerRuns, context.audioWorklet.addModule(scriptUrl('engine'))]);
+    planner.onerror = listeners.onCrash;
     await context.audioWorklet.addModule(scriptUrl('audio'));
     const node = new AudioWorkletNode(context, PROCESSOR_NAME, {
       numberOfInputs: 0,

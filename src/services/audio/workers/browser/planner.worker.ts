@@ -3,6 +3,7 @@ import type {} from '../../engine/bundle';
 import { importEngine } from './threads';
 
 importEngine();
+postMessage('loaded');
 
 // The first message brings the engine's status and a port to it; the rest are commands.
 onmessage = ({ data: status, ports: [engine] }) => {
