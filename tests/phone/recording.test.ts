@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { LOOK_AHEAD_FRAMES } from '@/services/audio/dsp/Limiter';
 import { Status } from '@/services/audio/engine/protocol';
 import { decodeFlac } from '@/services/audio/flac/testing/decodeFlac';
 import { framesToMs, msToFrames } from '@/services/audio/time/musicalTime';
@@ -10,8 +11,6 @@ import { PULL_FRAMES, type Phone } from './rig/startPhone';
 
 const TAKE = 'takes/take.flac';
 const CREDIT = { artist: 'Artist', line: 'Credit' };
-/** The limiter's look-ahead, by which the output trails the take. */
-const LIMITER_FRAMES = 128;
 
 async function readTake(phone: Phone): Promise<Float32Array[]> {
   const channels = await decodeFlac(await readFile(join(phone.disk.documents, TAKE)));
@@ -21,7 +20,8 @@ async function readTake(phone: Phone): Promise<Float32Array[]> {
 async function recordFiveSeconds() {
   const { phone, output, send, moveEffects } = await startPerformance();
   await output.openTake(TAKE);
-  const startFrame = output.status[Status.frame] + LIMITER_FRAMES;
+  // The output trails the take by the limiter's look-ahead.
+  const startFrame = output.status[Status.frame] + LOOK_AHEAD_FRAMES;
   send({ type: 'startTake' });
   const performed = await phone.listen(5, { beforePull: moveEffects });
   send({ type: 'stop' });

@@ -1,9 +1,7 @@
+import { FADE_FRAMES } from '../dsp/block';
 import { BLOCK_FRAMES } from '../flac/format';
 import { encodeFrame } from '../flac/frame';
 import { TAKE_RING_FRAMES } from './protocol';
-
-/** Held back until the take ends, in case it is cut off with no fade of the engine's. */
-const CLOSING_FADE_FRAMES = 256;
 
 /** A waveform needs only some of the samples. An odd step takes them from both sides. */
 const PEAK_STRIDE = 17;
@@ -34,7 +32,7 @@ function peakOf(block: Int16Array): number {
 }
 
 const fadedOut = (block: Int16Array, framesToLast: number) =>
-  block.map((sample, at) => sample * Math.min(1, (framesToLast - (at >> 1)) / CLOSING_FADE_FRAMES));
+  block.map((sample, at) => sample * Math.min(1, (framesToLast - (at >> 1)) / FADE_FRAMES));
 
 const ringIndex = (frame: number) => (frame % TAKE_RING_FRAMES) * 2;
 
@@ -58,8 +56,9 @@ export function createTakeEncoder(takeRing: Int16Array): TakeEncoder {
   }
 
   return {
+    // A fade's length is held back, in case the take is cut off with no fade of the engine's.
     drain: (takeFrames) =>
-      takeFrames - encodedFrames >= BLOCK_FRAMES + CLOSING_FADE_FRAMES ? nextChunk(takeFrames, false) : null,
+      takeFrames - encodedFrames >= BLOCK_FRAMES + FADE_FRAMES ? nextChunk(takeFrames, false) : null,
     finish(takeFrames) {
       if (encodedFrames >= takeFrames) return null;
       const last = ringIndex(takeFrames - 1);
