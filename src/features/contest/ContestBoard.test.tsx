@@ -133,6 +133,20 @@ test('after a crash, an entry that never arrived has failed and one that did is 
   expect(await world.storedFiles()).toHaveLength(1);
 });
 
+test('disconnecting in mid-upload leaves no consent behind for the next person', async () => {
+  addTake('Night drive');
+  await prepareEntry();
+  await world.breakLine('silent', 'PUT');
+  await press('Sign in and submit');
+  await until(async () => expect(await filesSent()).toBe(1));
+  await press('Close', 'My Remixes');
+  await findText(/^Contest: Submitting/);
+  await press('Settings', 'Disconnect Music Remix');
+  await findText('Disconnected from Music Remix.');
+  await press('Back', 'Enter contest');
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
 test('the launch waits for no server, and the last contest is shown read-only', async () => {
   await launchApp();
   await press('Contest');

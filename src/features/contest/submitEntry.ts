@@ -67,7 +67,8 @@ export async function submitEntry(contest: Contest, recording: Recording): Promi
         const outcome = outcomeOf(failure);
         if (outcome.reason)
           noticeUnlessWatched(draft.id, `“${draft.title}” was not entered. ${outcome.reason}`);
-        note(outcome);
+        // Disconnecting has removed it, and the consent that it holds is not the next person's.
+        if (entries.get(contest.id)) note(outcome);
         // The entry may have arrived all the same, and a refusal may mean that the contest has changed.
         void queryClient.invalidateQueries({ queryKey: [ENTRIES] });
         if (failure instanceof Refused) void queryClient.invalidateQueries(contestQuery);
