@@ -12,7 +12,7 @@ interface Subject {
   recordingId: string;
 }
 
-export interface RunningTransfer extends Subject {
+interface RunningTransfer extends Subject {
   fraction: number;
   cancel(): void;
 }

@@ -79,7 +79,7 @@ export function EnterContestSheet({ recording: given, onOpenStudio, onClose }: P
   }
 
   return (
-    <Sheet title={contest?.title ?? 'Enter contest'} scrolls={!picking} onClose={onClose}>
+    <Sheet title={contest?.title ?? 'Enter contest'} scrolls={!picking} tall={false} onClose={onClose}>
       {step()}
     </Sheet>
   );

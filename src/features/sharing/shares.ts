@@ -5,7 +5,7 @@ import { AUDIENCES } from '@/services/online/Uploader';
 import { keptRecords } from '../runtime/keptRecords';
 
 export const DESTINATIONS = ['mastodon', 'soundCloud', 'listenLink'] as const;
-export type Destination = (typeof DESTINATIONS)[number];
+type Destination = (typeof DESTINATIONS)[number];
 
 export const DESTINATION_FACTS = {
   mastodon: { service: 'social', done: 'Posted on Mastodon', failed: 'Not posted' },

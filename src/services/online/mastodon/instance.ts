@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Refused } from '../failures';
 import type { Host, Http } from '../http/createHttp';
 
-export interface MastodonLimits {
+interface MastodonLimits {
   maxCharacters: number;
   maxBytes: number;
 }

@@ -24,7 +24,7 @@ export interface SessionTools {
 
 export type SignedCall = <Body>(call: Call<Body>) => Promise<Body>;
 
-export interface Profile {
+interface Profile {
   userId: string;
   displayName: string;
 }

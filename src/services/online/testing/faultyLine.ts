@@ -2,7 +2,7 @@ import { request as forward, type IncomingMessage, type ServerResponse } from 'n
 import { listen } from './listen';
 
 type Pass = (options?: { onReply?: () => void }) => Promise<void>;
-export type Fault = (request: IncomingMessage, response: ServerResponse, pass: Pass) => unknown;
+type Fault = (request: IncomingMessage, response: ServerResponse, pass: Pass) => unknown;
 
 /** The connection dies as soon as it is made. */
 export const unreachable: Fault = (request) => request.socket.destroy();
