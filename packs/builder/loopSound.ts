@@ -4,7 +4,7 @@ import { LOOP_BARS } from '@/services/pack/format';
 import { counted } from './wording';
 import { decodeAtOwnRate, decodeSpan, resampleLoop } from './decode/decode';
 import type { AudioFile } from './decode/probe';
-import { Problem } from './problems';
+import { notNumbers, Problem } from './problems';
 import { AUDIBLE_CLICK, BLEND_FRAMES, cutLoop, seamClick } from './seam';
 import { framesOf, loopFrames, peakOf, type Sound } from './sound';
 
@@ -29,7 +29,7 @@ function wrongLength({ path }: AudioFile, lengthMs: number, bars: number, bpm: n
 
 function audible(loop: Sound, what: string): Sound {
   const peak = peakOf(loop);
-  if (!Number.isFinite(peak)) throw new Problem(`${what} is damaged: some samples are not numbers.`);
+  if (!Number.isFinite(peak)) throw notNumbers(what);
   if (peak < 1 / 32768) throw new Problem(`${what} is silent.`);
   return loop;
 }

@@ -3,6 +3,9 @@ import { counted, printable } from './wording';
 /** Something in the artist's manifest or files that they can put right. */
 export class Problem extends Error {}
 
+export const notNumbers = (what: string): Problem =>
+  new Problem(`${what} is damaged: some samples are not numbers.`);
+
 /** Gathers problems so that one run can report them all. */
 export class Problems {
   private readonly found = new Set<string>();

@@ -71,7 +71,8 @@ test('stems with only numbers for names are told apart by sound', async () => {
 
 test('a damaged stem fails the build', async () => {
   writeFileSync(at('stems/Song_Pad.wav'), 'RIFF');
-  await expect(build()).rejects.toThrow('Song_Pad.wav is damaged');
+  saveAudio(at('stems/Song_Top.wav'), played(KICKS).fill(NaN, 9000, 9001), '-c:a pcm_f32le');
+  await expect(build()).rejects.toThrow(/Song_Pad.wav is damaged.*Song_Top.wav is damaged/s);
 });
 
 test('a tempo that the stems contradict is refused, even one near that of the last build', async () => {

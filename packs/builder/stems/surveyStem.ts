@@ -1,6 +1,8 @@
 import type { PartType } from '@/services/pack/format';
 import { decodeMono } from '../decode/decode';
 import type { AudioFile } from '../decode/probe';
+import { notNumbers } from '../problems';
+import { sum } from '../statistics';
 import { attacksOf } from './attacks';
 import { type Bar, measureBars } from './bars';
 import { partFromSound } from './partFromSound';
@@ -18,8 +20,9 @@ export interface Survey {
 /** Measures a stem bar by bar and tells its part, from `words` of its name where they say and else from its sound. */
 export async function surveyStem(file: AudioFile, words: string, bpm: number): Promise<Survey> {
   const samples = await decodeMono(file, SURVEY_RATE);
-  const bars = measureBars(samples, bpm);
   const attacks = attacksOf(samples);
+  if (!Number.isFinite(sum(attacks))) throw notNumbers(file.path);
+  const bars = measureBars(samples, bpm);
   if (!bars.some((bar) => bar.sounds)) return { bars, attacks };
   const allowed = partsFromName(words);
   return {

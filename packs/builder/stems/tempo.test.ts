@@ -52,8 +52,26 @@ test.each<[string, Float32Array[]]>([
   ['with no pulse', [stem(120, 1, [0], { lateSlices: fc.sample(fc.nat(124), { seed: 2, numRuns: BEATS }) })]],
   ['that hold a note', [held(55)]],
   ['that hold a deep chord', [held(110, 130.8, 164.8)]],
+  ['of two bars', [stem(120, 0.75, [0]).subarray(0, 1000)]],
   ['that are silent or empty', [new Float32Array(5000), new Float32Array(0)]],
   ['that could not be read', []],
 ])('120 BPM stands for stems %s', (_, stems) => {
   expect(rivalTempo(stems, 120)).toBeUndefined();
+});
+
+test('any bar of sixteenths keeps its own tempo, however often it is played', () => {
+  const places = fc.subarray(
+    range(16).map((step) => step / 4),
+    { minLength: 1 },
+  );
+  const keeps = fc.property(
+    places,
+    fc.integer({ min: 60, max: 180 }),
+    fc.integer({ min: 1, max: 24 }),
+    (hits, bpm, bars) => {
+      const attacks = stem(bpm, 4, hits).subarray(0, (4 * bars * SLICES_PER_MINUTE) / bpm);
+      return rivalTempo([attacks], bpm) === undefined;
+    },
+  );
+  fc.assert(keeps, { seed: 1, numRuns: 40 });
 });

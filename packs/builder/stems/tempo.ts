@@ -2,7 +2,7 @@
 // themselves when they are shifted by those lengths.
 import FFT from 'fft.js';
 import { BEATS_PER_BAR } from '@/services/audio/time/musicalTime';
-import { mean, range, sum } from '../statistics';
+import { range, sum } from '../statistics';
 import { SLICES_PER_MINUTE } from './attacks';
 
 /** These tell a tempo from its relatives, such as 120 from 90. Shifts of many bars tell it from its neighbours. */
@@ -11,6 +11,8 @@ const SHORT_SHIFTS_BEATS = [0.25, 0.5, 1, 2, 4, 8, 16];
 const CLEAR_FIT = 0.2;
 /** A tempo is in doubt when it fits less than this share as well as another. */
 const DOUBTFUL_SHARE = 0.85;
+/** A few bars may be played across the beat, and prove nothing. */
+const LEAST_SLICES = SLICES_PER_MINUTE / 4;
 const STEPS_PER_BPM = 100;
 
 type Fit = (bpm: number) => number;
@@ -34,23 +36,23 @@ function autocorrelation(attacks: Float32Array): Float64Array {
 
 function fitOf(attacks: Float32Array): Fit {
   const matches = autocorrelation(attacks);
-  function matchAt(shift: number): number {
-    const whole = Math.floor(shift);
-    return whole + 1 < matches.length
-      ? matches[whole] + (shift - whole) * (matches[whole + 1] - matches[whole])
-      : 0;
+  function matchOver(shifts: number[]): number {
+    let [matched, overlap] = [0, 0];
+    for (const shift of shifts.filter((slices) => slices < matches.length - 1)) {
+      const whole = Math.floor(shift);
+      matched += matches[whole] + (shift - whole) * (matches[whole + 1] - matches[whole]);
+      // The longer the shift, the less of the song overlaps, and the less can match.
+      overlap += 1 - shift / matches.length;
+    }
+    return matched / (overlap || 1);
   }
   return (bpm) => {
     const beatSlices = SLICES_PER_MINUTE / bpm;
     const barSlices = BEATS_PER_BAR * beatSlices;
-    // The longer the shift, the less of the song overlaps, and the less can match.
-    let [matched, overlap] = [0, 0];
-    for (let shift = barSlices; shift < attacks.length; shift += barSlices) {
-      matched += matchAt(shift);
-      overlap += 1 - shift / attacks.length;
-    }
-    const shortMatch = mean(SHORT_SHIFTS_BEATS.map((beats) => matchAt(beats * beatSlices)));
-    return (shortMatch + matched / Math.max(1, overlap)) / 2;
+    const short = SHORT_SHIFTS_BEATS.map((beats) => beats * beatSlices);
+    const long: number[] = [];
+    for (let shift = barSlices; shift < matches.length; shift += barSlices) long.push(shift);
+    return (matchOver(short) + matchOver(long)) / 2;
   };
 }
 
@@ -75,6 +77,7 @@ function bestTempo(fit: Fit, bpm: number): number {
  */
 export function rivalTempo(stems: readonly Float32Array[], bpm: number): number | undefined {
   const together = new Float32Array(Math.max(0, ...stems.map((attacks) => attacks.length)));
+  if (together.length < LEAST_SLICES) return undefined;
   for (const attacks of stems) attacks.forEach((attack, slice) => (together[slice] += attack));
   const fit = fitOf(together);
   const rival = bestTempo(fit, bpm);
