@@ -49,7 +49,8 @@ export class Playback {
   }
 
   async startPreview(loop: Loop, semitones: number): Promise<void> {
-    const preview = (this.preview = { loop, semitones, sounds: false as boolean });
+    const preview = { loop, semitones, sounds: false };
+    this.preview = preview;
     this.output.send({ type: 'stopPreview' });
     this.contents.setPreviewLoop(loop);
     this.news.update({ previewLoopId: loop.id });
