@@ -42,6 +42,12 @@ it('puts the lead vocal in front, and backing vocals where leads run out', () =>
   ]);
 });
 
+it('keeps a lone bass for the second drop, and lays no verse over a chorus', () => {
+  const beat = ['Kick', 'Hats', 'Shaker', 'Snare'];
+  const lanes = lanesFor({ beat, bass: ['Sub'], lead: ['Keys'], vocal: ['Verse', 'Chorus'] });
+  expect(lanes.slice(2)).toEqual([['Sub'], ['Keys'], ['Verse', 'Chorus']]);
+});
+
 it('makes a song with no silent bar from any track, and leaves room for others', () => {
   const anyLoop = fc.tuple(fc.constantFrom(...PART_TYPES), fc.constantFrom(...LOOP_BARS));
   const anyLoops = fc.oneof(

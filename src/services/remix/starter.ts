@@ -48,8 +48,11 @@ function misfit({ parts, prefers, avoids }: Role, { partType, name }: Loop): num
 /** Each role gets a loop before any gets its second. Among loops that suit it equally, the artist's order decides. */
 function castOf(track: Track): Cast[] {
   const unused = new Set(track.loops);
-  function take(role: Role): Loop | undefined {
-    const suited = [...unused].filter((loop) => role.parts.includes(loop.partType));
+  function take(role: Role, first?: Loop): Loop | undefined {
+    // A lone bass had better play again than give way to drums.
+    const follows = (loop: Loop) =>
+      !first || loop.partType === first.partType || role.prefers?.test(loop.name);
+    const suited = [...unused].filter((loop) => role.parts.includes(loop.partType) && follows(loop));
     const [best] = suited.sort((a, b) => misfit(role, a) - misfit(role, b));
     unused.delete(best);
     return best;
@@ -60,7 +63,7 @@ function castOf(track: Track): Cast[] {
   }).map(({ role, first }) => ({
     plan: role.plan,
     first,
-    second: (role.plan.includes('B') && take(role)) || first,
+    second: (role.plan.includes('B') && take(role, first)) || first,
   }));
 }
 
