@@ -8,14 +8,12 @@ import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
 import { space, WIDE_WINDOW } from '@/config/theme';
 import { catalogue } from '@/features/catalogue/catalogue';
-import { LoopRow } from '@/features/catalogue/LoopRow';
 import { LoopsByPart } from '@/features/catalogue/LoopsByPart';
 import { stopPreview } from '@/features/catalogue/preview';
 import { TRACK_GRID_WIDTH } from '@/features/catalogue/TrackGrid';
 import { TrackHeading } from '@/features/catalogue/TrackHeading';
-import { AddLoopButton } from '@/features/remix/AddLoopButton';
+import { OfferedLoop } from '@/features/remix/OfferedLoop';
 import { OpenRemixBar } from '@/features/remix/OpenRemixBar';
-import { previewInKey } from '@/features/remix/previewInKey';
 import { remixTrack } from '@/features/remix/remixTrack';
 
 export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDetail'>) {
@@ -55,13 +53,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
         <LoopsByPart
           track={track}
           header={wide ? undefined : heading}
-          renderLoop={(loop) => (
-            <LoopRow
-              loop={loop}
-              onPreview={() => previewInKey(loop)}
-              action={<AddLoopButton loopId={loop.id} name={loop.name} />}
-            />
-          )}
+          renderLoop={(loop) => <OfferedLoop loop={loop} />}
         />
       </View>
       <OpenRemixBar loopIds={track.loops.map(({ id }) => id)} onOpenStudio={openStudio} />

@@ -15,7 +15,7 @@ export const PHRASE_BARS = 8;
 /** The cap that adding a loop would break. One that the remix already holds costs nothing. */
 export function capRefusal(remix: Remix, loopId: string, catalogue: Catalogue): Refusal | null {
   const held = loopIdsOf(remix);
-  return held.has(loopId) ? null : brokenCap(held.add(loopId), catalogue);
+  return held.has(loopId) ? null : brokenCap(new Set(held).add(loopId), catalogue);
 }
 
 const stretchesOf = (bars: number, stepBars: number): BarRange[] =>

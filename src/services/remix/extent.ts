@@ -13,7 +13,15 @@ export function clipEndBar(clip: Clip): number {
 }
 
 export const clipsOf = (remix: Remix): Clip[] => remix.lanes.flatMap((lane) => lane.clips);
-export const loopIdsOf = (remix: Remix): Set<string> => new Set(clipsOf(remix).map((clip) => clip.loopId));
+
+const knownLoopIds = new WeakMap<Remix, ReadonlySet<string>>();
+
+/** Remembered, since every row of a list of loops asks after each edit. */
+export function loopIdsOf(remix: Remix): ReadonlySet<string> {
+  const loopIds = knownLoopIds.get(remix) ?? new Set(clipsOf(remix).map((clip) => clip.loopId));
+  knownLoopIds.set(remix, loopIds);
+  return loopIds;
+}
 
 /** The remix's loops in the order in which they were added. Those that a document does not list follow, lane by lane. */
 export function orderedLoopIds(remix: Remix): string[] {

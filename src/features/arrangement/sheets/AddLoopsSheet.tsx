@@ -12,11 +12,9 @@ import { colors, space } from '@/config/theme';
 import { PART_TYPES, type Loop, type PartType } from '@/services/pack/format';
 import { clipsOf, loopIdsOf } from '@/services/remix/extent';
 import { catalogue } from '../../catalogue/catalogue';
-import { LoopRow } from '../../catalogue/LoopRow';
 import { PARTS } from '../../catalogue/parts';
 import { stopPreview } from '../../catalogue/preview';
-import { AddLoopButton } from '../../remix/AddLoopButton';
-import { previewInKey } from '../../remix/previewInKey';
+import { OfferedLoop } from '../../remix/OfferedLoop';
 import { useAddRefusal } from '../../remix/useAddRefusal';
 import { closeSheet, useRemix } from '../studio';
 import { TrackChoices } from './TrackChoices';
@@ -59,13 +57,7 @@ const renderHeading = ({ section }: { section: SectionListData<Loop, { title: st
   </Text>
 );
 
-const renderLoop = ({ item: loop }: { item: Loop }) => (
-  <LoopRow
-    loop={loop}
-    onPreview={() => previewInKey(loop)}
-    action={<AddLoopButton loopId={loop.id} name={loop.name} />}
-  />
-);
+const renderLoop = ({ item }: { item: Loop }) => <OfferedLoop loop={item} />;
 
 export function AddLoopsSheet() {
   const filter = useFilter();
@@ -91,7 +83,7 @@ export function AddLoopsSheet() {
         renderItem={renderLoop}
         renderSectionHeader={renderHeading}
         stickySectionHeadersEnabled
-        windowSize={5}
+        windowSize={3}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title="No such loops" message="Try another part or track." />
         }
