@@ -131,21 +131,26 @@ test('a lane keeps the name of the part that fills most of it, whatever comes fi
   await findText('Bass');
 });
 
-test('the Studio renames the remix, and a lane and its mute outlast a restart', async () => {
+test("the Studio renames the remix, and a lane's name, mute and solo outlast a restart", async () => {
   await openStudioWith(['Kick']);
   await press(/^Rename /);
   await fireEvent.changeText(await screen.findByLabelText('Title'), 'Night drive');
   await press('Save', 'Mixer');
   await fireEvent.changeText(await screen.findByLabelText('Name of lane 1'), 'Drums');
   await press('Close');
-  await fireEvent.press(await screen.findByRole('switch', { name: 'Mute lane 1' }));
+  const finger = gestures().createGestureController('Mute lane 1');
+  finger.begin();
+  finger.activate();
+  finger.end();
+  await act(screen.getByLabelText('Solo lane 2'), 'activate');
   await jest.requireActual('../remix/saved/autosave').saveNow();
 
   await launchApp();
   await press('Studio');
   await findButton('Rename Night drive, 8 bars · 0:15');
   await findText('Drums');
-  expect(screen.getByRole('switch', { name: 'Mute lane 1' })).toBeChecked();
+  for (const name of ['Mute lane 1', 'Solo lane 2'])
+    expect(screen.getByRole('switch', { name })).toBeChecked();
 });
 
 /** The plain functions that a worklet, or any that it reaches, calls itself. On a phone each such call would crash. */

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
@@ -9,7 +9,9 @@ import { isAudible } from '@/services/remix/score';
 import { useAddedClipId } from '../../remix/addToRemix';
 import { currentRemix, useClipsByLane, useRemix } from '../studio';
 import { Backdrop } from './Backdrop';
+import { preventClick } from './clicks';
 import { ClipDrag } from './ClipDrag';
+import { captionFor } from './ClipFace';
 import { ClipView } from './ClipView';
 import { useDrag } from './drag';
 import { LaneWaves } from './LaneWaves';
@@ -18,9 +20,6 @@ import { LaneStack, Timeline, windowStyle } from './Scrolled';
 import { Selection } from './Selection';
 import { useCanvasGesture } from './useCanvasGesture';
 import { revealClip, type GridScale } from './viewport';
-
-/** A browser follows a tap with a click, which would land on the sheet that the tap has just opened. */
-const preventClick = (event: GestureResponderEvent) => event.cancelable && event.preventDefault();
 
 /** A loop may be added from another page, so it waits to be shown until the Studio is. */
 function useRevealAddedClip(): void {
@@ -58,17 +57,19 @@ export function Canvas(scale: GridScale) {
 }
 
 /** One flat list, so that a clip keeps a keyboard's or screen reader's focus when it changes lanes. */
-function Clips(scale: GridScale) {
+function Clips({ laneHeight, zoomLevel }: GridScale) {
   const lanes = useClipsByLane();
   const audible = useRemix(useShallow((remix) => remix.lanes.map((lane) => isAudible(lane, remix))));
-  const laneProps = (laneIndex: number) => ({ laneIndex, audible: audible[laneIndex], ...scale });
+  const laneProps = (laneIndex: number) => ({ laneIndex, audible: audible[laneIndex], laneHeight });
   return (
     <>
       {lanes.flatMap((clips, index) =>
-        clips.map((clip) => <ClipView key={clip.id} clip={clip} {...laneProps(index)} />),
+        clips.map((clip) => (
+          <ClipView key={clip.id} clip={clip} caption={captionFor(clip, zoomLevel)} {...laneProps(index)} />
+        )),
       )}
       {lanes.map((clips, index) => (
-        <LaneWaves key={index} clips={clips} {...laneProps(index)} />
+        <LaneWaves key={index} clips={clips} zoomLevel={zoomLevel} {...laneProps(index)} />
       ))}
     </>
   );

@@ -5,7 +5,7 @@ import { SONG_BARS } from '@/config/limits';
 import { colors } from '@/config/theme';
 import { PARTS } from '../../catalogue/parts';
 import { entryOf, rangeOf } from '../words';
-import { CLIP_RADIUS, ClipFace } from './ClipFace';
+import { captionFor, CLIP_RADIUS, ClipFace } from './ClipFace';
 import { aimDrag, ghost, useDrag } from './drag';
 import { finger, useEdgeScroll } from './finger';
 import { aimOf, type Grip } from './grip';
@@ -42,7 +42,7 @@ function Carried({ grip: { clip, bar }, laneHeight, zoomLevel }: Props) {
   return (
     <Animated.View style={[styles.carried, { height: laneHeight }, movingStyle, sized, carried]}>
       <View style={[overBars(rangeOf(clip)), { height: laneHeight }]}>
-        <ClipFace clip={clip} audible zoomLevel={zoomLevel} />
+        <ClipFace clip={clip} audible caption={captionFor(clip, zoomLevel)} />
       </View>
       <LaneWaves clips={[clip]} laneIndex={0} audible laneHeight={laneHeight} zoomLevel={zoomLevel} />
     </Animated.View>

@@ -17,23 +17,31 @@ export const NAME_HEIGHT = 17;
 const NARROWEST = { named: 24, withIcon: 96 };
 const STICKY_FROM_BARS = 8;
 
+export type Caption = 'none' | 'name' | 'iconAndName';
+
+/** What fits on a clip. Clips are given this and not the zoom, so that zooming renders only those that change. */
+export function captionFor(clip: Clip, zoomLevel: number): Caption {
+  const leastWidth = clipBars(clip) * zoomLevel;
+  if (leastWidth < NARROWEST.named) return 'none';
+  return leastWidth < NARROWEST.withIcon ? 'name' : 'iconAndName';
+}
+
 interface Props {
   clip: Clip;
   audible: boolean;
-  zoomLevel: number;
+  caption: Caption;
 }
 
 /** A clip's colour and name, with a notch where each repeat begins. It fills its parent. */
-export function ClipFace({ clip, audible, zoomLevel }: Props) {
+export function ClipFace({ clip, audible, caption }: Props) {
   const loop = entryOf(clip)?.loop;
   const part = loop && PARTS[loop.partType];
   const ink = part && audible ? colors.ink : colors.muted;
   const Glyph = part?.icon ?? TriangleAlert;
-  const leastWidth = clipBars(clip) * zoomLevel;
   const sticky = clipBars(clip) >= STICKY_FROM_BARS;
-  const label = leastWidth >= NARROWEST.named && (
+  const label = caption !== 'none' && (
     <View style={styles.label}>
-      {(!part || leastWidth >= NARROWEST.withIcon) && <Glyph size={12} color={part ? ink : colors.record} />}
+      {(!part || caption === 'iconAndName') && <Glyph size={12} color={part ? ink : colors.record} />}
       <Text variant="item" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
         {part ? clipName(clip) : `Missing: ${clipName(clip)}`}
       </Text>

@@ -1,31 +1,28 @@
 import { memo } from 'react';
-import {
-  Platform,
-  View,
-  type AccessibilityActionEvent,
-  type KeyDownEvent,
-  type GestureResponderEvent,
-} from 'react-native';
+import { View, type AccessibilityActionEvent, type KeyDownEvent } from 'react-native';
 import type { PlacedClip } from '@/services/remix/clipRules';
 import { togglePlay } from '../../transport/togglePlay';
 import { CLIP_ACTIONS, type ClipActionName } from '../clipActions';
 import { select, useStudio } from '../studio';
 import { describeClip, rangeOf } from '../words';
-import { ClipFace } from './ClipFace';
+import { activatedBy } from './clicks';
+import { ClipFace, type Caption } from './ClipFace';
 import { overBars } from './Scrolled';
-import { isInView, revealClip, type GridScale } from './viewport';
+import { isInView, revealClip } from './viewport';
 
 const ACTIONS = [
   { name: 'activate' },
   ...Object.entries(CLIP_ACTIONS).map(([name, { label }]) => ({ name, label })),
 ];
 
-interface Props extends PlacedClip, GridScale {
+interface Props extends PlacedClip {
+  laneHeight: number;
+  caption: Caption;
   audible: boolean;
 }
 
 /** A clip in its place. Fingers are the canvas's business; this answers keyboards and screen readers. */
-export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneHeight, zoomLevel }: Props) {
+export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneHeight, caption }: Props) {
   const placed = { clip, laneIndex };
   const edit = () => useStudio.setState({ selectedId: clip.id, sheet: 'clip' });
 
@@ -33,10 +30,6 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneH
     if (actionName === 'activate') edit();
     else CLIP_ACTIONS[actionName as ClipActionName].run(clip);
   }
-
-  // A browser's screen reader activates with a click that no button made.
-  const onClick = ({ nativeEvent }: GestureResponderEvent) =>
-    'detail' in nativeEvent && nativeEvent.detail === 0 && edit();
 
   function onFocus() {
     select(clip.id);
@@ -60,13 +53,12 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, laneH
       aria-label={describeClip(placed)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={onAccessibilityAction}
-      onAccessibilityTap={edit}
-      onClick={Platform.select({ web: onClick })}
+      {...activatedBy(edit)}
       onFocus={onFocus}
       onKeyDown={onKeyDown}
       style={[overBars(rangeOf(clip)), { top: laneIndex * laneHeight, height: laneHeight, outlineWidth: 0 }]}
     >
-      <ClipFace clip={clip} audible={audible} zoomLevel={zoomLevel} />
+      <ClipFace clip={clip} audible={audible} caption={caption} />
     </View>
   );
 });

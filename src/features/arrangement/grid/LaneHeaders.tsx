@@ -1,15 +1,16 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 import { Text } from '@/components/Text';
 import { LANE_COUNT } from '@/config/limits';
-import { colors, space, TOUCH_TARGET } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import { isAudible } from '@/services/remix/score';
-import { laneSwitches, type LaneSwitch } from '../laneSwitches';
+import { laneSwitches } from '../laneSwitches';
 import { LANE_INDEXES, useRemix } from '../studio';
 import { laneName } from '../words';
 import { SLOP } from './finger';
+import { LaneKey } from './LaneKey';
 import { LaneMeters } from './LaneMeters';
 import { LaneStack, windowStyle } from './Scrolled';
 import { fling, revealLane, scrollBy } from './viewport';
@@ -57,52 +58,15 @@ const LaneHeader = memo(function LaneHeader({ laneIndex, wide }: { laneIndex: nu
       >
         {name}
       </Text>
-      <SwitchKey {...solo} wide={wide} onFocus={onFocus} />
-      <SwitchKey {...mute} wide={wide} onFocus={onFocus} />
+      <LaneKey {...solo} low={!wide} onFocus={onFocus} />
+      <LaneKey {...mute} low={!wide} onFocus={onFocus} />
     </View>
   );
 });
-
-function SwitchKey({
-  label,
-  icon: Glyph,
-  lit,
-  wide,
-  ...handlers
-}: LaneSwitch & { wide: boolean; onFocus: () => void }) {
-  return (
-    <Pressable role="switch" aria-label={label} aria-checked={lit} style={styles.switch} {...handlers}>
-      {({ pressed }) => (
-        <View
-          style={[
-            styles.cap,
-            wide ? styles.wideCap : styles.lowCap,
-            pressed && styles.pressed,
-            lit && styles.lit,
-          ]}
-        >
-          <Glyph size={wide ? 16 : 14} color={lit ? colors.ink : colors.muted} aria-hidden />
-        </View>
-      )}
-    </Pressable>
-  );
-}
 
 const styles = StyleSheet.create({
   column: { backgroundColor: colors.panel },
   header: { flex: 1, flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.ground },
   nameBeside: { flex: 1, alignSelf: 'center', paddingLeft: space.sm },
   nameAbove: { position: 'absolute', left: 6, right: 6, top: '50%', marginTop: -19, fontSize: 12 },
-  switch: {
-    marginBottom: -1,
-    width: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    outlineOffset: -2,
-  },
-  cap: { alignItems: 'center', justifyContent: 'center', borderRadius: 4, backgroundColor: colors.key },
-  lowCap: { width: 32, height: 20, marginTop: 16 },
-  wideCap: { width: 32, height: 32 },
-  pressed: { backgroundColor: colors.keyPressed },
-  lit: { backgroundColor: colors.accent },
 });
