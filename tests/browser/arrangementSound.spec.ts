@@ -15,10 +15,9 @@ async function heard(sound): Promise<string[]> {
 
 const expectHeard = (sound, names: string[]) => expect.poll(() => heard(sound)).toEqual(names);
 
-const lanes = [[clipOf('steady/bass', 2, 0, 4)], [clipOf('steady/tone', 4, 0, 2)]];
-
 test('mute, solo, volume and a dragged clip are all heard at once', async ({ page, sound }) => {
-  await openStudioWith(page, lanes, { region: { startBar: 0, endBar: 8 } });
+  const lanes = [[clipOf('steady/bass', 2, 0)], [clipOf('steady/tone', 4, 0)]];
+  await openStudioWith(page, lanes, { region: { startBar: 0, endBar: 2 } });
   await play(page);
   await expectHeard(sound, ['bass', 'tone']);
   await toggle(page, 'Mute lane 1').tap();
@@ -35,15 +34,15 @@ test('mute, solo, volume and a dragged clip are all heard at once', async ({ pag
 
   const finger = await (await fingersOn(page))(await spotOn(page, 1, 1));
   await finger.slideTo(await spotOn(page, 0, 1), 2);
-  await finger.slideTo(await spotOn(page, 0, 9));
+  await finger.slideTo(await spotOn(page, 0, 3));
   await finger.lift();
-  await button(page, 'Edit Tone, bars 9-16').tap();
+  await button(page, 'Edit Tone, bars 3-6').tap();
   await button(page, 'Loop these bars').tap();
   await expectHeard(sound, ['tone']);
 });
 
 test('a preview joins the song in its key, and stops with its sheet', async ({ page, sound }) => {
-  await openStudioWith(page, lanes);
+  await openStudioWith(page, [[clipOf('steady/bass', 2, 0, 2)], [clipOf('steady/tone', 4, 0)]]);
   await play(page);
   await button(page, 'Add loops').tap();
   await page.getByRole('radio', { name: 'Swift' }).tap();
