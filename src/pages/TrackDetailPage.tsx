@@ -43,6 +43,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
       track={track}
       tall={wide}
       action={<Button kind="primary" icon={WandSparkles} label="Remix this track" onPress={remix} />}
+      hint="Remix it to get a whole song to play with. Or tap a loop to hear it, and add the ones that you like."
     />
   );
 

@@ -7,33 +7,44 @@ import { catalogue } from './catalogue';
 import { Cover } from './Cover';
 import { TrackFacts } from './TrackFacts';
 
+const COVER_SIZE = { tall: 300, beside: 116 };
+
 interface Props {
   track: Track;
   /** Stands the cover above the words, for a column of its own. */
   tall: boolean;
   action: ReactNode;
+  /** What to do on this page. */
+  hint: string;
 }
 
-export function TrackHeading({ track, tall, action }: Props) {
+export function TrackHeading({ track, tall, action, hint }: Props) {
   return (
-    <View style={tall ? styles.column : styles.row}>
-      <Cover track={track} size={tall ? 300 : 116} />
-      <View style={tall ? styles.wordsBelow : styles.wordsBeside}>
-        <View>
-          <Text color={colors.muted} numberOfLines={2}>
-            {catalogue().artist}
-          </Text>
-          <TrackFacts track={track} />
+    <View style={[styles.heading, tall && styles.narrow]}>
+      <View style={[styles.top, !tall && styles.row]}>
+        <Cover track={track} size={tall ? COVER_SIZE.tall : COVER_SIZE.beside} />
+        <View style={tall ? styles.wordsBelow : styles.wordsBeside}>
+          <View>
+            <Text color={colors.muted} numberOfLines={2}>
+              {catalogue().artist}
+            </Text>
+            <TrackFacts track={track} />
+          </View>
+          {action}
         </View>
-        {action}
       </View>
+      <Text variant="small" color={colors.muted}>
+        {hint}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.lg },
-  column: { gap: space.lg, width: 300 },
+  heading: { gap: space.md },
+  narrow: { width: COVER_SIZE.tall },
+  top: { gap: space.lg },
+  row: { flexDirection: 'row' },
   wordsBeside: { flex: 1, justifyContent: 'space-between', gap: space.md },
   wordsBelow: { gap: space.lg },
 });
