@@ -111,6 +111,7 @@ test('acceptance check 5: tilting forward closes the Low filter, and Lock holds 
   await press(/^Motion,/);
   await fireEvent.press(toggle('Lock'));
   tilt({});
+  // Time for the filter to open, were it free. A slow machine only makes that longer.
   await new Promise((resolve) => setTimeout(resolve, 500));
   expect(await peak()).toBeLessThan(MUFFLED);
   await fireEvent.press(await screen.findByRole('switch', { name: 'Lock', checked: true }));

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '@/config/theme';
 import { playheadBar } from '../../transport/liveValues';
@@ -7,11 +7,14 @@ import { movingStyle } from './Scrolled';
 import { barAt, barWidth, glideX, scrollX, viewSize } from './viewport';
 
 const CAP_SIZE = 6;
+const PIXELS_PER_POINT = PixelRatio.get();
 
+/** In whole pixels, so that the line stays sharp and a frame in which it moves less draws nothing. */
 const useAtPlayhead = () =>
-  useAnimatedStyle(() => ({
-    transform: [{ translateX: playheadBar.get() * barWidth.get() - scrollX.get() }],
-  }));
+  useAnimatedStyle(() => {
+    const x = playheadBar.get() * barWidth.get() - scrollX.get();
+    return { transform: [{ translateX: Math.round(x * PIXELS_PER_POINT) / PIXELS_PER_POINT }] };
+  });
 
 /** The line across the lanes. It turns the page as it leaves the view, but never pulls back a user who looks elsewhere. */
 export function Playhead() {
