@@ -29,7 +29,7 @@ interface ClipAction {
 }
 
 /** Selects a clip, brings it into view and tells a screen reader where it is. */
-export function showClip(clipId: string, edge: 'start' | 'end' = 'start'): void {
+function showClip(clipId: string, edge: 'start' | 'end' = 'start'): void {
   const placed = findClip(currentRemix(), clipId);
   if (!placed) return;
   select(clipId);

@@ -5,7 +5,7 @@ export interface KeyPress {
   repeated: boolean;
 }
 
-export interface WheelTurn {
+interface WheelTurn {
   deltaX: number;
   deltaY: number;
   /** Ctrl or Cmd is down, or two fingers pinch a trackpad. */
