@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -22,9 +21,10 @@ function AddKey({ loop: { id, name } }: { loop: Loop }) {
   const used = useOpenRemix(({ remix }) => remix !== null && loopIdsOf(remix).has(id));
   return (
     <Button
-      label="Add"
+      // On two lines, which leaves the row to the waveform.
+      label={'Add to\nremix'}
       aria-label={`Add to remix: ${name}`}
-      icon={used ? Check : Plus}
+      icon={used ? Check : undefined}
       iconOnly={used}
       disabled={refused}
       onPress={() => addToRemix(id)}
@@ -33,4 +33,4 @@ function AddKey({ loop: { id, name } }: { loop: Loop }) {
   );
 }
 
-const styles = StyleSheet.create({ key: { minWidth: 72, paddingHorizontal: 10 } });
+const styles = StyleSheet.create({ key: { minWidth: 76, paddingHorizontal: 10 } });
