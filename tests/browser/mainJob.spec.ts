@@ -1,6 +1,7 @@
 import { formatDuration } from '../../src/components/formatDuration';
 import { slider } from './support/deck';
-import { decodeWithFfmpeg, firstSound, lastSound, levelAt, rms, storedTake } from './support/measure';
+import { decodeTake } from '../durability/support/decodeTake';
+import { firstSound, lastSound, levelAt, rms, storedTake } from './support/measure';
 import { addLoops, button, openTab, openTrack, play, saveTake } from './support/steps';
 import { recordedSeconds, recordFor, watchPlayer } from './support/takes';
 import { expect, soundTest, test } from './support/test';
@@ -76,7 +77,7 @@ soundTest(
     await button(page, 'Stop').click();
     await saveTake(page, 'Into the deep');
 
-    const [stored] = await decodeWithFfmpeg(await storedTake(page));
+    const stored = decodeTake(await storedTake(page));
     expect(stored.length).toBeGreaterThanOrEqual(30 * SECOND);
     expect(stored.length).toBeLessThan(lastSound(await sound.since(start)) + 0.1 * SECOND);
 
@@ -154,7 +155,7 @@ soundTest(
     await page.evaluate('engineNode.context.suspend()');
 
     await saveTake(page, 'Cut short');
-    const [take] = await decodeWithFfmpeg(await storedTake(page));
+    const take = decodeTake(await storedTake(page));
     expect(take.length).toBeGreaterThanOrEqual(2 * SECOND);
     expect(take.at(-1)).toBe(0);
 

@@ -1,7 +1,8 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { decodeWithFfmpeg, firstSound, rms, storedTake } from './support/measure';
+import { decodeTake } from '../durability/support/decodeTake';
+import { firstSound, rms, storedTake } from './support/measure';
 import { runCli, startServer } from './support/server';
 import { addLoops, button, play, saveTake } from './support/steps';
 import { expect, soundTest as test } from './support/test';
@@ -77,7 +78,8 @@ test('a remix of real loops from three tracks is recorded exactly as it was hear
     await button(page, 'Stop').click();
     await saveTake(page, 'Three tracks');
 
-    const take = await decodeWithFfmpeg(await storedTake(page));
+    const file = await storedTake(page);
+    const take = [0, 1].map((channel) => decodeTake(file, channel));
     expect(take[0].length).toBeGreaterThan(7 * 48_000);
     for (const [channel, recorded] of take.entries()) {
       const heard = await sound.since(0, channel);

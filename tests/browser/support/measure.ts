@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import type { Page } from '@playwright/test';
 import { storedFile, storedFileNames } from '../../durability/support/browserStore';
 
@@ -26,17 +24,4 @@ export function levelAt(samples: Int16Array, hz: number): number {
 export async function storedTake(page: Page): Promise<Buffer> {
   const names = await storedFileNames(page);
   return storedFile(page, `takes/${names.find((name) => name.endsWith('.flac'))}`);
-}
-
-/** Both channels as ffmpeg reads them. It checks every checksum, and any complaint is an error. */
-export async function decodeWithFfmpeg(file: Buffer): Promise<Int16Array[]> {
-  const args = ['-v', 'warning', '-err_detect', 'crccheck+explode', '-i', '-', '-f', 's16le', '-'];
-  const run = promisify(execFile)('ffmpeg', args, { encoding: 'buffer', maxBuffer: 2 ** 28 });
-  run.child.stdin!.end(file);
-  const { stdout, stderr } = await run;
-  if (stderr.length > 0) throw new Error(`ffmpeg: ${stderr}`);
-  const both = new Int16Array(new Uint8Array(stdout).buffer);
-  return [0, 1].map((channel) =>
-    new Int16Array(both.length / 2).map((_, frame) => both[2 * frame + channel]),
-  );
 }

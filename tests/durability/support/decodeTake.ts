@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 
-/** The left channel, by a decoder that is not ours and that stops at the first fault. */
-export function decodeTake(file: Uint8Array): Int16Array {
-  const strict = ['-v', 'error', '-xerror', '-err_detect', 'explode+crccheck'];
-  const args = [...strict, '-i', '-', '-af', 'pan=mono|c0=c0', '-f', 's16le', '-'];
-  return new Int16Array(
-    new Uint8Array(execFileSync('ffmpeg', args, { input: file, maxBuffer: 2 ** 28 })).buffer,
-  );
+/** One channel, by a decoder that is not ours. It checks every checksum, and any complaint is an error. */
+export function decodeTake(file: Uint8Array, channel = 0): Int16Array {
+  const strict = ['-v', 'warning', '-xerror', '-err_detect', 'explode+crccheck'];
+  const args = [...strict, '-i', '-', '-af', `pan=mono|c0=c${channel}`, '-f', 's16le', '-'];
+  const { stdout, stderr, status, error } = spawnSync('ffmpeg', args, { input: file, maxBuffer: 2 ** 28 });
+  if (status !== 0 || stderr.length > 0) throw new Error(`ffmpeg: ${error ?? stderr}`);
+  return new Int16Array(new Uint8Array(stdout).buffer);
 }
