@@ -1,4 +1,5 @@
-import { counted, printable } from './wording';
+import { counted } from '@/config/counted';
+import { printable } from './wording';
 
 /** Something in the artist's manifest or files that they can put right. */
 export class Problem extends Error {}

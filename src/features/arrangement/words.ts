@@ -1,3 +1,4 @@
+import { counted } from '@/config/counted';
 import type { BarRange } from '@/services/audio/engine/protocol';
 import type { PartType } from '@/services/pack/format';
 import type { PlacedClip } from '@/services/remix/clipRules';
@@ -33,7 +34,7 @@ export function defaultLaneName({ lanes }: Remix, laneIndex: number): string {
 export const laneName = (remix: Remix, laneIndex: number): string =>
   remix.lanes[laneIndex].name.trim() || defaultLaneName(remix, laneIndex);
 
-export const barCount = (bars: number): string => (bars === 1 ? '1 bar' : `${bars} bars`);
+export const barCount = (bars: number): string => counted(bars, 'bar');
 
 /** As the screen counts them, from 1. */
 export const barsInWords = ({ startBar, endBar }: BarRange, to = ' to '): string =>

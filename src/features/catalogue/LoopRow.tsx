@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/Text';
 import { Waveform } from '@/components/Waveform';
+import { counted } from '@/config/counted';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import type { Loop } from '@/services/pack/format';
 import { waveformOf } from '@/services/pack/loopDetails';
@@ -31,7 +32,7 @@ export function LoopRow({ loop, onPreview, action }: Props) {
   const previewing = useSound((sound) => sound.previewLoopId === loop.id);
   const peaks = useMemo(() => waveformOf(loop), [loop]);
   const { color } = PARTS[loop.partType];
-  const length = `${loop.bars} ${loop.bars === 1 ? 'bar' : 'bars'}`;
+  const length = counted(loop.bars, 'bar');
   const Glyph = previewing ? Square : Play;
   const ink = previewing ? colors.ink : color;
   return (

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
+import { counted } from '@/config/counted';
 import { colors, radius, space } from '@/config/theme';
 import { formatDeadline } from './dates';
 import { splitWait } from './rules';
 import { useServerClock } from './useServerClock';
 
 const UNITS = { days: 'Days', hours: 'Hours', minutes: 'Min', seconds: 'Sec' } as const;
-
-const counted = (count: number, unit: string) => `${count} ${unit}${count === 1 ? '' : 's'}`;
 
 interface Props {
   /** "Closes" or "Opens". */
