@@ -7,27 +7,21 @@ import { paperTheme } from '@/components/paperTheme';
 import { startAccounts } from '@/features/accounts/startAccounts';
 import { loadCatalogue } from '@/features/catalogue/catalogue';
 import { startContest } from '@/features/contest/startContest';
-import { startEffects } from '@/features/effects/startEffects';
+import { startEffects } from '@/features/effects/liveEffects';
 import { startMotion } from '@/features/motion/startMotion';
 import { startRecordings } from '@/features/recordings/startRecordings';
 import { startSavedRemixes } from '@/features/remix/saved/startSavedRemixes';
 import { Launch } from '@/features/runtime/Launch';
-import { provideServices } from '@/features/runtime/services';
-import { startSettings } from '@/features/settings/startSettings';
+import { startSettings } from '@/features/settings/settings';
 import { startSharing } from '@/features/sharing/startSharing';
 import { startDeviceGuards } from '@/features/transport/startDeviceGuards';
 import { startTransport } from '@/features/transport/startTransport';
 import { openReview, RootNavigator } from '@/navigation/RootNavigator';
 import { createServices } from '@/services/createServices';
 
-/** What can fail and be tried again. */
-async function load(): Promise<void> {
-  provideServices(createServices());
-  await loadCatalogue();
-}
-
 /** Each feature reads what it stored and begins to listen, in the order in which they depend on each other. */
 async function start(): Promise<void> {
+  await loadCatalogue();
   await Promise.all([startSettings(), startAccounts()]);
   await Promise.all([startSavedRemixes(), startRecordings(openReview)]);
   startTransport();
@@ -43,7 +37,7 @@ export function App() {
       <SafeAreaProvider>
         <PaperProvider theme={paperTheme}>
           <StatusBar style="light" />
-          <Launch load={load} start={start}>
+          <Launch createServices={createServices} start={start}>
             <RootNavigator />
           </Launch>
           <NoticeBar belowHeader />

@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import { importZones, platformPackages, pureServices } from './scripts/importRules.js';
+import { importZones, platformPackages } from './scripts/importRules.js';
 
 const tests = ['**/*.test.*', '**/testing/**', 'tests/**', 'bench/**'];
 const forbid = (group, message) => ({
@@ -42,11 +42,11 @@ export default defineConfig([
     rules: forbid(['react'], 'Services know nothing of React.'),
   },
   {
-    files: pureServices.map((folder) => `src/services/${folder}/**`),
+    files: ['src/services/core/**'],
     ignores: tests,
     rules: forbid(
       [...platformPackages, 'react', 'react-native', 'node:*'],
-      'Pure services run on every platform.',
+      'The core runs on every platform.',
     ),
   },
   { files: ['**/*.test.tsx', 'tests/jest/**'], languageOptions: { globals: { jest: 'readonly' } } },

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { LoopAudio } from '@/services/audio/engine/protocol';
-import { type Loop, type Pack, PACK_INDEX_FILE, PACK_VERSION, packSchema } from '@/services/pack/format';
-import { shapeOf } from '@/services/pack/loopDetails';
+import type { LoopAudio } from '@/services/core/engine/protocol';
+import { PACK_INDEX_FILE, PACK_VERSION, packSchema, type Loop, type Pack } from '@/services/core/pack/format';
+import { shapeOf } from '@/services/core/pack/loopDetails';
 import { decodeFlac } from './decodeFlac';
 
 const REBUILD = 'Build the pack again.';

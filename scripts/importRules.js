@@ -1,16 +1,7 @@
 // Which folder may import which. docs/architecture.md gives the reasons.
 
 /** Each may import only those before it. */
-export const pureServices = [
-  'audio/time',
-  'audio/dsp',
-  'audio/stretch',
-  'audio/flac',
-  'audio/engine',
-  'pack',
-  'remix',
-  'contract',
-];
+const coreFolders = ['time', 'dsp', 'stretch', 'flac', 'engine', 'pack', 'remix', 'contract'];
 
 /** A feature may import only those in the rows above its own. */
 const featureRows = [
@@ -34,7 +25,7 @@ export const platformPackages = [
   '@react-native-async-storage/*',
 ];
 
-const service = (name) => `services/${name}`;
+const core = (name) => `services/core/${name}`;
 const feature = (name) => `features/${name}`;
 
 /** Lets `folder` import itself and `allowed` from src, and nothing else there. */
@@ -43,7 +34,7 @@ const srcZone = (folder, allowed) => ({
   from: './src',
   except: [folder, ...allowed],
 });
-const nodeZone = (target) => ({ target, from: './src', except: ['config', ...pureServices.map(service)] });
+const nodeZone = (target) => ({ target, from: './src', except: ['config', 'services/core'] });
 
 export const importZones = [
   srcZone('config', []),
@@ -51,8 +42,8 @@ export const importZones = [
   srcZone('services', ['config']),
   srcZone('pages', ['features', 'components', 'config']),
   srcZone('navigation', ['pages', 'components', 'config']),
-  ...pureServices.map((name, index) =>
-    srcZone(service(name), ['config', ...pureServices.slice(0, index).map(service)]),
+  ...coreFolders.map((name, index) =>
+    srcZone(core(name), ['config', ...coreFolders.slice(0, index).map(core)]),
   ),
   ...featureRows.flatMap((row, index) =>
     row.map((name) =>

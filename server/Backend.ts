@@ -1,7 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import type { Logger } from 'pino';
-import type { Pack } from '@/services/pack/format';
+import type { Pack } from '@/services/core/pack/format';
 import type { Auth } from './accounts/createAuth';
 import type { Mailer } from './accounts/mail';
 import type { AudioStore } from './audio/AudioStore';

@@ -1,18 +1,18 @@
-import { sql } from 'kysely';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
+import { sql } from 'kysely';
 import { APP_SCHEME, publisher } from '@/config/publisher';
 import { oauthRoutes } from './accounts/appSignIn';
+import { selfServiceRoutes } from './accounts/selfServiceRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
-import { upkeepRoutes } from './accounts/upkeepRoutes';
 import { apiRoutes } from './api/apiRoutes';
 import type { Backend, NodeEnv } from './Backend';
 import { deskRoutes } from './desk/deskRoutes';
 import { appUrlOf, listenRoutes } from './hosting/listenRoutes';
 import { answerError } from './http/answerError';
 import { formSizeLimit, logRequests, noNulInAddress, ownFormsOnly, thisMachineOnly } from './http/guards';
-import { notFound } from './Refusal';
+import { notFound } from './RequestError';
 import { servesApp } from './settings';
 import { appFiles, SERVER_ROUTES } from './site/appFiles';
 import { assetRoutes } from './site/assets';
@@ -68,7 +68,7 @@ export function createApp(backend: Backend, webDir: string) {
     // Every other post is a form on one of our pages.
     .on('POST', ['/account/*', '/desk/*', '/listen/*'], ownFormsOnly(origins), formSizeLimit)
     .route('/', signInRoutes(backend))
-    .route('/', upkeepRoutes(backend))
+    .route('/', selfServiceRoutes(backend))
     .route('/', deskRoutes(backend))
     .route('/', listenRoutes(backend))
     .route('/', legalRoutes(settings))

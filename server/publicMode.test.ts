@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { api } from '@/services/contract/api';
-import { PRIVACY_PATH } from '@/services/contract/paths';
+import { api } from '@/services/core/contract/api';
+import { PRIVACY_PATH } from '@/services/core/contract/paths';
 import { ACCOUNT_PATHS } from './accounts/paths';
 import { RATE_LIMITS } from './rateLimit';
 import { beginSignIn, newEmail, PASSWORD, readCurrentContest, signInFan, signUpFan } from './testing/fans';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
+import { counted } from '@/config/counted';
 import type { Backend } from './Backend';
-import { Refusal } from './Refusal';
-import { countOf } from './site/format';
+import { RequestError } from './RequestError';
 import { HOUR_MS, isoAfter, MINUTE_MS } from './time';
 
 /** Those that count a network address are generous, as a whole venue can share one. */
@@ -46,8 +46,8 @@ export async function countAttempt({ db, now }: Backend, limit: Limit, subject: 
   if (window.attempts <= max) return;
 
   const waitMs = Date.parse(window.endsAt) - time.getTime();
-  const wait = countOf(Math.ceil(waitMs / MINUTE_MS), 'minute');
-  throw new Refusal('rateLimited', `Too many tries. Try again in ${wait}.`, {
+  const wait = counted(Math.ceil(waitMs / MINUTE_MS), 'minute');
+  throw new RequestError('rateLimited', `Too many tries. Try again in ${wait}.`, {
     'Retry-After': String(Math.ceil(waitMs / 1000)),
   });
 }

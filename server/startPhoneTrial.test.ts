@@ -4,7 +4,7 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { api } from '@/services/contract/api';
+import { api } from '@/services/core/contract/api';
 import { ACCOUNT_PATHS } from './accounts/paths';
 import { DESK_PATH } from './desk/paths';
 import { readSettings } from './settings';

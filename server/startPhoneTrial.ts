@@ -5,7 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { Hono } from 'hono';
 import { generate } from 'selfsigned';
-import { api } from '@/services/contract/api';
+import { api } from '@/services/core/contract/api';
 import type { NodeEnv } from './Backend';
 import { listen } from './http/listen';
 import { DEFAULT_PORT, type Settings } from './settings';

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { DestinationStream } from 'pino';
-import type { Pack } from '@/services/pack/format';
+import type { Pack } from '@/services/core/pack/format';
 import { createAuth } from './accounts/createAuth';
 import { createMailer } from './accounts/mail';
 import { readSecret } from './accounts/secret';

@@ -1,19 +1,15 @@
+import { writeFileSync } from 'node:fs';
 import { extname } from 'node:path';
-import { encodeFlac } from '@/services/audio/flac/encodeFlac';
-import { catalogueOf, type Catalogue } from '@/services/pack/catalogue';
-import { loopIdsOf } from '@/services/remix/extent';
-import { readRemix } from '@/services/remix/readRemix';
-import type { Remix } from '@/services/remix/schema';
-import { scoreOf } from '@/services/remix/score';
+import type { LoopAudio } from '@/services/core/engine/protocol';
+import { renderScore } from '@/services/core/engine/renderScore';
+import { catalogueOf, type Catalogue } from '@/services/core/pack/catalogue';
+import { clipsOf } from '@/services/core/remix/extent';
+import type { Remix } from '@/services/core/remix/schema';
+import { scoreOf } from '@/services/core/remix/score';
 import { readLoop, readPack } from '../../packs/readPack';
-import { encodeWav } from '../render/encodeWav';
 import { readJson, writeWhole } from '../render/files';
-import { renderScore } from '../render/renderScore';
-
-const ENCODERS = new Map([
-  ['.wav', encodeWav],
-  ['.flac', encodeFlac],
-]);
+import { SOUND_FORMATS } from '../render/formats';
+import { readRemix } from '../render/readRemix';
 
 async function openRemix(file: string, catalogue: Catalogue): Promise<Remix> {
   const document = await readJson(file);
@@ -27,18 +23,27 @@ async function openRemix(file: string, catalogue: Catalogue): Promise<Remix> {
 }
 
 export async function render(file: string, { pack, out }: { pack: string; out: string }): Promise<void> {
-  const encode = ENCODERS.get(extname(out).toLowerCase());
-  if (!encode) throw new Error(`${out} must end in .wav or .flac.`);
+  const format = SOUND_FORMATS.get(extname(out).toLowerCase());
+  if (!format) throw new Error(`${out} must end in .wav or .flac.`);
 
   const catalogue = catalogueOf(await readPack(pack));
   const remix = await openRemix(file, catalogue);
-  const loopIds = loopIdsOf(remix);
+  const loopIds = new Set(clipsOf(remix).map(({ loopId }) => loopId));
   if (loopIds.size === 0) throw new Error(`${file} has no clips, so there is nothing to render.`);
-  const loops = [];
+  const loops: LoopAudio[] = [];
   for (const [loopId, { loop }] of catalogue.entries) {
     if (loopIds.has(loopId)) loops.push(await readLoop(pack, loop));
   }
 
-  const { left, right } = renderScore(scoreOf(remix, catalogue), remix.effects, loops);
-  await writeWhole(out, encode([left, right]));
+  await writeWhole(out, async (draft) => {
+    let [chunks, frames] = [0, 0];
+    await draft.writeFile(format.header(0));
+    for (const chunk of renderScore(scoreOf(remix, catalogue), loops)) {
+      // Waiting for the thread pool would cost as much as rendering the chunk.
+      writeFileSync(draft.fd, format.encode(chunk, chunks++));
+      frames += chunk.length / 2;
+    }
+    const header = format.header(frames);
+    await draft.write(header, 0, header.length, 0);
+  });
 }

@@ -1,4 +1,4 @@
-import { readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { open, readFile, rename, rm, stat, type FileHandle } from 'node:fs/promises';
 import { getSystemErrorMap } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
@@ -32,10 +32,11 @@ export async function readJson(file: string): Promise<unknown> {
 }
 
 /** The file appears whole or not at all, and an older one stays until then. */
-export async function writeWhole(file: string, bytes: Uint8Array): Promise<void> {
+export async function writeWhole(file: string, write: (draft: FileHandle) => Promise<void>): Promise<void> {
   const draft = `${file}.${process.pid}.part`;
   try {
-    await writeFile(draft, bytes);
+    const handle = await open(draft, 'w');
+    await write(handle).finally(() => handle.close());
     await rename(draft, file);
   } catch (cause) {
     await rm(draft, { force: true }).catch(() => {});

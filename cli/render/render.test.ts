@@ -2,7 +2,8 @@ import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/pr
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { decodeFlac } from '@/services/audio/flac/testing/decodeFlac';
+import { decodeFlac } from '@/services/core/flac/testing/decodeFlac';
+import type { Pack } from '@/services/core/pack/format';
 import {
   centsBetween,
   entries,
@@ -10,10 +11,9 @@ import {
   peak,
   pitchHz,
   spectrum,
-} from '@/services/audio/testing/measures';
-import { BAR, BEAT } from '@/services/audio/testing/rig';
-import { drums, sine, type Signal } from '@/services/audio/testing/sounds';
-import type { Pack } from '@/services/pack/format';
+} from '@/services/core/testing/measures';
+import { BAR, BEAT } from '@/services/core/testing/rig';
+import { drums, sine, type Signal } from '@/services/core/testing/sounds';
 import { writePack } from '../../packs/builder/writePack';
 import { readLoop } from '../../packs/readPack';
 import { render } from '../commands/render';

@@ -1,11 +1,11 @@
-import { catalogueOf } from '@/services/pack/catalogue';
-import type { Pack } from '@/services/pack/format';
+import { catalogueOf } from '@/services/core/pack/catalogue';
+import type { Pack } from '@/services/core/pack/format';
 import { createJob, type Progress } from './job';
 import { chosenFileOf, readChosenTracks, writeChosenManifest } from './manifest/chosenManifest';
 import { readManifest } from './manifest/readManifest';
 import type { Manifest, ManifestTrack } from './manifest/schema';
 import { packToReplace } from './packFolder';
-import { checkTrackFiles, type PreparedTrack, prepareTrack } from './prepareTrack';
+import { checkTrackFiles, prepareTrack, type PreparedTrack } from './prepareTrack';
 import { Problems } from './problems';
 import { writePack } from './writePack';
 

@@ -1,8 +1,8 @@
 import { posix } from 'node:path';
-import { PART_TYPES } from '@/services/pack/format';
+import { counted } from '@/config/counted';
+import { PART_TYPES } from '@/services/core/pack/format';
 import type { BuildReport, TrackReport } from './buildPack';
 import type { ManifestLoop } from './manifest/schema';
-import { counted } from '@/config/counted';
 
 function describeLoops(loops: readonly ManifestLoop[]): string[] {
   const width = Math.max(...loops.map(({ name }) => name.length));

@@ -1,7 +1,7 @@
-import { SAMPLE_RATE } from '@/config/limits';
-import { barsToFrames, barsToMs, framesToMs } from '@/services/audio/time/musicalTime';
-import { LOOP_BARS } from '@/services/pack/format';
 import { counted } from '@/config/counted';
+import { SAMPLE_RATE } from '@/config/limits';
+import { LOOP_BARS } from '@/services/core/pack/format';
+import { barsToFrames, barsToMs, framesToMs } from '@/services/core/time/musicalTime';
 import { decodeAtOwnRate, decodeSpan, resampleLoop } from './decode/decode';
 import type { AudioFile } from './decode/probe';
 import { notNumbers, Problem } from './problems';

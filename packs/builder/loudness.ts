@@ -3,7 +3,7 @@ import { SAMPLE_RATE } from '@/config/limits';
 import { framesOf, type Sound } from './sound';
 import { mean } from './statistics';
 
-/** The standard's K-weighting at 48 kHz, as biquads (b0, b1, b2, a1, a2): a shelf for the head, then a low cut. */
+/** The standard's K-weighting at 48 kHz, as biquads (b0, b1, b2, a1, a2): a keyValues for the head, then a low cut. */
 const K_WEIGHTING = [
   [1.53512485958697, -2.69169618940638, 1.19839281085285, -1.69065929318241, 0.73248077421585],
   [1, -2, 1, -1.99004745483398, 0.99007225036621],

@@ -3,7 +3,7 @@ import { mkdirSync, readdirSync, renameSync, rmdirSync, rmSync, writeFileSync } 
 import { readdir } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { onExit } from 'signal-exit';
-import { type Pack, PACK_INDEX_FILE } from '@/services/pack/format';
+import { PACK_INDEX_FILE, type Pack } from '@/services/core/pack/format';
 import { readPack } from '../readPack';
 
 const STAGING = '.building';

@@ -1,4 +1,4 @@
-import { barsToFrames } from '@/services/audio/time/musicalTime';
+import { barsToFrames } from '@/services/core/time/musicalTime';
 
 /** One or two channels of equal length at the engine's rate. Full scale is 1. */
 export type Sound = readonly Float32Array[];

@@ -1,8 +1,8 @@
-import { existsSync, readdirSync, readFileSync, truncateSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { waveformOf } from '@/services/pack/loopDetails';
+import { waveformOf } from '@/services/core/pack/loopDetails';
 import { readLoop, readPack } from '../readPack';
 import { contentsOf, scratchFolder } from './testing/folders';
 import { barOf, BPM, fourOf, hat, kick, played, rest } from './testing/signals';

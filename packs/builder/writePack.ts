@@ -1,15 +1,20 @@
-import { encodeFlac } from '@/services/audio/flac/encodeFlac';
-import { findOnsets } from '@/services/audio/stretch/findOnsets';
+import { encodeFlac } from '@/services/core/flac/encodeFlac';
 import {
-  type Loop,
-  type Pack,
   PACK_VERSION,
   packSchema,
+  type Loop,
+  type Pack,
   type PartType,
   type Track,
-} from '@/services/pack/format';
-import type { Key } from '@/services/pack/keys';
-import { isPercussive, packOnsets, packWaveform, WAVEFORM_PEAKS_PER_BAR } from '@/services/pack/loopDetails';
+} from '@/services/core/pack/format';
+import type { Key } from '@/services/core/pack/keys';
+import {
+  isPercussive,
+  packOnsets,
+  packWaveform,
+  WAVEFORM_PEAKS_PER_BAR,
+} from '@/services/core/pack/loopDetails';
+import { findOnsets } from '@/services/core/stretch/findOnsets';
 import type { Cover } from './cover/cover';
 import { drawCover } from './cover/drawCover';
 import { loopSlugOf, trackIdOf } from './ids';

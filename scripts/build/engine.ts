@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 import { transformAsync } from '@babel/core';
 import { build } from 'esbuild';
 
-export const ENGINE_ENTRY = 'src/services/audio/engine/bundle.ts';
+export const ENGINE_ENTRY = 'src/services/core/engine/bundle.ts';
 export const ENGINE_FILE = 'dist/engine/engine.js';
 
 /** Bundles an entry into one script that runs alike in browsers and on Hermes. */

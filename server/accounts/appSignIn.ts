@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import { OAUTH, phoneRedirectUri } from '@/services/contract/oauth';
+import { OAUTH, phoneRedirectUri } from '@/services/core/contract/oauth';
 import type { Backend, NodeEnv, RequestContext } from '../Backend';
 import { formSizeLimit } from '../http/guards';
 

@@ -3,7 +3,7 @@ import { betterAuth } from 'better-auth';
 import { createAuthEndpoint } from 'better-auth/api';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { OAUTH } from '@/services/contract/oauth';
+import { OAUTH } from '@/services/core/contract/oauth';
 import { databaseType } from '../database/openDatabase';
 import type { Database } from '../database/tables';
 import type { Settings } from '../settings';

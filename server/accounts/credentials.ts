@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Backend, RequestContext } from '../Backend';
 import { clientAddress } from '../http/guards';
 import { countAttempt, forgetAttempts } from '../rateLimit';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import { FieldError } from '../site/forms';
 import { emailField, passwordField } from './fields';
 import { authRefusal } from './users';
@@ -38,6 +38,6 @@ export async function prepareToMail(backend: Backend, c: RequestContext, email: 
   await countAttempt(backend, 'mailByAddress', clientAddress(backend, c));
   await countAttempt(backend, 'mailByEmail', email);
   if (backend.mailer && !(await backend.mailer.check())) {
-    throw new Refusal('vendorUnreachable', 'We cannot send mail just now. Try again in a few minutes.');
+    throw new RequestError('vendorUnreachable', 'We cannot send mail just now. Try again in a few minutes.');
   }
 }

@@ -1,5 +1,5 @@
 import { oauthProvider } from '@better-auth/oauth-provider';
-import { OAUTH, phoneRedirectUri, webRedirectUri, type SignInService } from '@/services/contract/oauth';
+import { OAUTH, phoneRedirectUri, webRedirectUri, type SignInService } from '@/services/core/contract/oauth';
 import { DAY_MS } from '../time';
 import { ACCOUNT_PATHS } from './paths';
 

@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
 import { publisher } from '@/config/publisher';
-import { PRIVACY_PATH } from '@/services/contract/paths';
+import { PRIVACY_PATH } from '@/services/core/contract/paths';
 import { field, formError, type Form } from '../site/forms';
 import { narrowPage } from '../site/layout';
 import { emailInput, newPasswordInput, passwordInput } from './fields';

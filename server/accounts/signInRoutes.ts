@@ -4,10 +4,10 @@ import type { Backend, NodeEnv, RequestContext } from '../Backend';
 import { DESK_PATH } from '../desk/paths';
 import { clientAddress } from '../http/guards';
 import { countAttempt } from '../rateLimit';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import { BLANK_FORM, FieldError, handleForm, readFields } from '../site/forms';
 import { appRequestOf, continueToApp, setCookies } from './appSignIn';
-import { checkPassword, prepareToMail, credentialsSchema } from './credentials';
+import { checkPassword, credentialsSchema, prepareToMail } from './credentials';
 import { emailField, nameField, newPasswordField } from './fields';
 import { ACCOUNT_PATHS } from './paths';
 import { consentPage, signInPage, signUpPage } from './signInPages';
@@ -16,7 +16,10 @@ import { authRefusal } from './users';
 const signUpSchema = z.object({ name: nameField, email: emailField, password: newPasswordField });
 
 const startAgain = () =>
-  new Refusal('badRequest', 'This sign-in has expired or is not valid. Go back to the app and start again.');
+  new RequestError(
+    'badRequest',
+    'This sign-in has expired or is not valid. Go back to the app and start again.',
+  );
 
 export function signInRoutes(backend: Backend) {
   const { auth, settings } = backend;

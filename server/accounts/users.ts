@@ -2,7 +2,7 @@ import { isAPIError } from 'better-auth/api';
 import { releaseAudio } from '../audio/releaseAudio';
 import type { Backend, RequestContext } from '../Backend';
 import type { Database } from '../database/tables';
-import { signInRequired } from '../Refusal';
+import { signInRequired } from '../RequestError';
 
 /** The code with which better-auth turned a request down. Any other failure is thrown on. */
 export function authRefusal(error: unknown): string {

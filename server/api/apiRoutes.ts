@@ -1,4 +1,4 @@
-import { OAUTH } from '@/services/contract/oauth';
+import { OAUTH } from '@/services/core/contract/oauth';
 import { deleteAccount, getAccount } from '../accounts/users';
 import type { Backend } from '../Backend';
 import { findCurrentContest } from '../contests/contests';

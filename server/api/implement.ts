@@ -1,10 +1,10 @@
 import { Hono } from 'hono';
 import type { z } from 'zod';
-import { api, type Endpoint } from '@/services/contract/api';
+import { api, type Endpoint } from '@/services/core/contract/api';
 import { requireBearer } from '../accounts/users';
 import type { Backend, NodeEnv, RequestContext } from '../Backend';
 import { formSizeLimit } from '../http/guards';
-import { parseOrRefuse } from '../Refusal';
+import { parseOrRefuse } from '../RequestError';
 import { readFields } from '../site/forms';
 
 type Api = typeof api;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { publisher } from '@/config/publisher';
-import { api, type Endpoint } from '@/services/contract/api';
-import { errorSchema } from '@/services/contract/errors';
-import { OAUTH } from '@/services/contract/oauth';
-import { UPLOAD_CONTENT_TYPE } from '@/services/contract/uploads';
+import { api, type Endpoint } from '@/services/core/contract/api';
+import { errorSchema } from '@/services/core/contract/errors';
+import { OAUTH } from '@/services/core/contract/oauth';
+import { UPLOAD_CONTENT_TYPE } from '@/services/core/contract/uploads';
 
 export const OPENAPI_PATH = '/api/v1/openapi.json';
 

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
-import type { soundCloudGrantSchema } from '@/services/contract/service';
+import type { soundCloudGrantSchema } from '@/services/core/contract/service';
 import { redirectUris } from '../accounts/oauthProvider';
 import type { Backend } from '../Backend';
 import { countAttempt } from '../rateLimit';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import type { Settings } from '../settings';
 
 /** Shorter than the app's patience, so that the app hears why. */
@@ -29,13 +29,13 @@ export async function brokerToken(
 ): Promise<Response> {
   const { SOUNDCLOUD_CLIENT_ID, SOUNDCLOUD_CLIENT_SECRET, SOUNDCLOUD_AUTH_URL } = backend.settings;
   if (!SOUNDCLOUD_CLIENT_ID || !SOUNDCLOUD_CLIENT_SECRET) {
-    throw new Refusal('notFound', 'This server is not connected to SoundCloud.');
+    throw new RequestError('notFound', 'This server is not connected to SoundCloud.');
   }
   if (
     'redirect_uri' in grant &&
     !redirectUris(backend.origins, 'audioService').includes(grant.redirect_uri)
   ) {
-    throw new Refusal('badRequest', 'That is not one of this app’s redirects.');
+    throw new RequestError('badRequest', 'That is not one of this app’s redirects.');
   }
   await countAttempt(backend, 'soundCloudByAddress', address);
 
@@ -54,6 +54,6 @@ export async function brokerToken(
     });
     return Response.json(await answer.json(), { status: answer.status });
   } catch {
-    throw new Refusal('vendorUnreachable', 'SoundCloud did not answer. Try again in a moment.');
+    throw new RequestError('vendorUnreachable', 'SoundCloud did not answer. Try again in a moment.');
   }
 }

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MAX_ENTRY_MS } from '@/config/limits';
-import { crc16 } from '@/services/audio/flac/crc';
-import { HEADER_BYTES } from '@/services/audio/flac/header';
+import { crc16 } from '@/services/core/flac/crc';
+import { HEADER_BYTES } from '@/services/core/flac/header';
 import { claiming, noiseTake, SHORT_TAKE, silentTake } from '../testing/takes';
 import { FlacInspector } from './FlacInspector';
 

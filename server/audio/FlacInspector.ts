@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import { MINUTE_MS } from '../time';
 import { asFirstBlock, type Block, type StreamInfo } from './flacHeaders';
 import { damaged, FlacSplitter } from './FlacSplitter';
@@ -82,7 +82,10 @@ export class FlacInspector {
       this.totalFrames += block.frames;
       if (this.totalFrames > maxFrames) {
         const minutes = Math.floor(this.maxDurationMs / MINUTE_MS);
-        throw new Refusal('tooLong', `This recording is longer than ${minutes} minutes. Send a shorter one.`);
+        throw new RequestError(
+          'tooLong',
+          `This recording is longer than ${minutes} minutes. Send a shorter one.`,
+        );
       }
       if (this.totalFrames <= this.nextDecodeFrame) continue;
 

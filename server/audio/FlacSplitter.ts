@@ -1,5 +1,5 @@
-import { crc16 } from '@/services/audio/flac/crc';
-import { Refusal } from '../Refusal';
+import { crc16 } from '@/services/core/flac/crc';
+import { RequestError } from '../RequestError';
 import {
   MAX_FRAME_HEADER_BYTES,
   readBlockHeader,
@@ -11,9 +11,12 @@ import {
 } from './flacHeaders';
 
 const notFlac = () =>
-  new Refusal('notAudio', 'This file is not a recording that we can play. Send mono or stereo FLAC audio.');
+  new RequestError(
+    'notAudio',
+    'This file is not a recording that we can play. Send mono or stereo FLAC audio.',
+  );
 export const damaged = () =>
-  new Refusal('notAudio', 'This recording is damaged or cut short. Record it again, then send it.');
+  new RequestError('notAudio', 'This recording is damaged or cut short. Record it again, then send it.');
 
 const METADATA_HEADER_BYTES = 4;
 const SAMPLE_RATE_HZ = { min: 8000, max: 192_000 };
@@ -24,7 +27,7 @@ const MAX_FALSE_HEADERS = 8;
 
 /**
  * Cuts a FLAC file into its blocks as it arrives, holding one at a time. A block does not state its length:
- * it ends where its checksum holds and the next header begins. Throws a Refusal at the first byte that
+ * it ends where its checksum holds and the next header begins. Throws a RequestError at the first byte that
  * belongs to no block.
  */
 export class FlacSplitter {

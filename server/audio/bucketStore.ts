@@ -9,7 +9,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import { UPLOAD_CONTENT_TYPE } from '@/services/contract/uploads';
+import { UPLOAD_CONTENT_TYPE } from '@/services/core/contract/uploads';
 import type { Settings } from '../settings';
 import { fileNameOf, type AudioStore } from './AudioStore';
 

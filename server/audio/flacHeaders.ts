@@ -1,5 +1,5 @@
 // The two headers of any FLAC file (RFC 9639, sections 8.2 and 9.1), not only of those that the app writes.
-import { crc16, crc8 } from '@/services/audio/flac/crc';
+import { crc16, crc8 } from '@/services/core/flac/crc';
 
 /** "fLaC", a metadata block's header, and the stream info that must come first. */
 export const STREAM_START_BYTES = 42;

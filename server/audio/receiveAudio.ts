@@ -6,7 +6,7 @@ import { MAX_UPLOAD_BYTES } from '@/config/limits';
 import type { Backend } from '../Backend';
 import type { AudioFacts, Database } from '../database/tables';
 import { countAttempt } from '../rateLimit';
-import { Refusal, signInRequired } from '../Refusal';
+import { RequestError, signInRequired } from '../RequestError';
 import { TOTAL_OFFSET } from './flacHeaders';
 import { FlacInspector } from './FlacInspector';
 import { releaseAudio } from './releaseAudio';
@@ -56,7 +56,7 @@ export async function receiveAudio<Kept>(
   const { db, store, now } = backend;
   const admit = (sizeBytes: number) => {
     if (sizeBytes > MAX_UPLOAD_BYTES) {
-      throw new Refusal(
+      throw new RequestError(
         'tooLarge',
         `This file is larger than ${MAX_UPLOAD_BYTES / 1e6} MB. Send a shorter one.`,
       );
@@ -81,7 +81,7 @@ export async function receiveAudio<Kept>(
       return rules.keep(transaction, { ...facts, audioId });
     });
   } catch (error) {
-    if (body.readableAborted) throw new Refusal('tooSlow', 'The upload was cut off. Try again.');
+    if (body.readableAborted) throw new RequestError('tooSlow', 'The upload was cut off. Try again.');
     throw error;
   } finally {
     await releaseAudio(backend, [audioId]);

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import parseRange from 'range-parser';
-import { UPLOAD_CONTENT_TYPE } from '@/services/contract/uploads';
+import { UPLOAD_CONTENT_TYPE } from '@/services/core/contract/uploads';
 import type { RequestContext } from '../Backend';
 import type { AudioStore } from './AudioStore';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Contest, ContestStatus } from '@/services/contract/contest';
+import type { Contest, ContestStatus } from '@/services/core/contract/contest';
 import type { Backend } from '../Backend';
 import type { ContestRow, Database } from '../database/tables';
-import { notFound } from '../Refusal';
+import { notFound } from '../RequestError';
 import { versionOf } from '../versionOf';
 
 export type ContestDetails = Omit<ContestRow, 'id' | 'closedAt' | 'termsVersion' | 'demo'>;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ENTRY_MS } from '@/config/limits';
-import type { ContestStatus, Entry } from '@/services/contract/contest';
+import type { ContestStatus, Entry } from '@/services/core/contract/contest';
 import { receiveAudio, type Upload } from '../audio/receiveAudio';
 import type { Backend } from '../Backend';
 import type { Database } from '../database/tables';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import { isoAfter, MINUTE_MS } from '../time';
 import { getContest, statusAt } from './contests';
 
@@ -58,13 +58,13 @@ export async function submitEntry(backend: Backend, upload: Upload, contestId: s
     const entries = await listEntries(db, beganAt, userId);
     const entered = entries.find(({ contest }) => contest.id === contestId);
     if (entered && entered.uploadId !== uploadId) {
-      throw new Refusal(
+      throw new RequestError(
         'alreadyEntered',
         'You have already entered this contest. Each person has one entry.',
       );
     }
     if (!entered && entries.some((entry) => entry.uploadId === uploadId)) {
-      throw new Refusal('badRequest', 'This upload was entered in another contest. Start a new entry.');
+      throw new RequestError('badRequest', 'This upload was entered in another contest. Start a new entry.');
     }
     return entered;
   };
@@ -75,9 +75,9 @@ export async function submitEntry(backend: Backend, upload: Upload, contestId: s
 
   const contest = await getContest(backend, contestId);
   const status = statusAt(beganAt, contest);
-  if (status !== 'open') throw new Refusal('contestNotOpen', NOT_OPEN[status]);
+  if (status !== 'open') throw new RequestError('contestNotOpen', NOT_OPEN[status]);
   if (termsVersion !== contest.termsVersion) {
-    throw new Refusal('termsChanged', 'The rules have changed. Read them and accept them again.');
+    throw new RequestError('termsChanged', 'The rules have changed. Read them and accept them again.');
   }
 
   return receiveAudio(backend, upload, {
@@ -85,7 +85,7 @@ export async function submitEntry(backend: Backend, upload: Upload, contestId: s
     admit() {
       if (backend.now().toISOString() <= uploadDeadline(contest)) return;
       const minutes = UPLOAD_GRACE_MS / MINUTE_MS;
-      throw new Refusal(
+      throw new RequestError(
         'contestNotOpen',
         `The upload did not finish within ${minutes} minutes of the deadline.`,
       );
@@ -94,7 +94,7 @@ export async function submitEntry(backend: Backend, upload: Upload, contestId: s
       const raced = await findOwnEntry(transaction);
       if (raced) return raced;
       const { closedAt } = await getContest({ ...backend, db: transaction }, contestId);
-      if (closedAt) throw new Refusal('contestNotOpen', NOT_OPEN.closed);
+      if (closedAt) throw new RequestError('contestNotOpen', NOT_OPEN.closed);
 
       const row = { id: randomUUID(), contestId, userId, uploadId, title, termsVersion, ...audio };
       await transaction

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Backend } from '../Backend';
 import { ENTRY_STATES, type ContestRow, type Database, type EntryState } from '../database/tables';
-import { notFound, Refusal } from '../Refusal';
+import { notFound, RequestError } from '../RequestError';
 import { statusAt } from './contests';
 
 export type EntryCounts = Record<EntryState | 'all', number>;
@@ -72,7 +72,7 @@ export async function decideEntry(
   decision: Decision,
 ): Promise<void> {
   if (decision.state === 'winner' && !canNameWinners(backend.now(), contest)) {
-    throw new Refusal('forbidden', 'Winners can be named once the deadline has passed.');
+    throw new RequestError('forbidden', 'Winners can be named once the deadline has passed.');
   }
 
   await backend.db.transaction().execute(async (transaction) => {
@@ -87,7 +87,7 @@ export async function decideEntry(
       decision.state === 'winner' &&
       (await countEntries(transaction, contest.id)).winner > contest.winnerCount
     ) {
-      throw new Refusal('forbidden', 'Every winner of this contest is named. Undo one of them first.');
+      throw new RequestError('forbidden', 'Every winner of this contest is named. Undo one of them first.');
     }
   });
 }

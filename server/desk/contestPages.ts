@@ -1,7 +1,8 @@
 import { html } from 'hono/html';
-import type { Contest } from '@/services/contract/contest';
+import { counted } from '@/config/counted';
+import type { Contest } from '@/services/core/contract/contest';
 import { uploadDeadline } from '../contests/entries';
-import { countOf, timeOf } from '../site/format';
+import { timeOf } from '../site/format';
 import { askFirst, badge } from './deskLayout';
 import { contestPath, NEW_CONTEST_PATH } from './paths';
 
@@ -19,7 +20,7 @@ const contestRow = (contest: ListedContest) =>
     </div>
     <div class="row spread">
       <span class="small muted">Deadline ${timeOf(contest.closesAt)}</span>
-      <span class="readout">${countOf(contest.entryCount, 'entry', 'entries')}</span>
+      <span class="readout">${counted(contest.entryCount, 'entry', 'entries')}</span>
     </div>
   </li>`;
 
@@ -65,7 +66,7 @@ export function contestHeading(contest: Contest, now: Date) {
     <dl class="facts">
       ${fact('Opens', timeOf(contest.opensAt))} ${fact('Deadline', timeOf(contest.closesAt))}
       ${fact('Award date', timeOf(contest.awardAt))}
-      ${fact('To be named', countOf(contest.winnerCount, 'winner'))}
+      ${fact('To be named', counted(contest.winnerCount, 'winner'))}
     </dl>
     ${uploadsMayArrive && html`<p class="notice small">Uploads begun before the deadline can still arrive until ${timeOf(uploadsEndAt)}.</p>`}`;
 }

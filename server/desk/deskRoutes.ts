@@ -4,7 +4,7 @@ import { ACCOUNT_PATHS } from '../accounts/paths';
 import { isOperator } from '../accounts/users';
 import type { Backend } from '../Backend';
 import { countReportedTakes } from '../hosting/reports';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import { narrowPage } from '../site/layout';
 import { contestRoutes } from './contestRoutes';
 import { deskLayout, signOutKey, type DeskEnv } from './deskLayout';
@@ -27,7 +27,7 @@ export function deskRoutes(backend: Backend) {
       const session = await auth.api.getSession({ headers: c.req.raw.headers });
       // Staying at this address lets the browser send the form again, with all that was typed.
       if (!session && c.req.method === 'POST') {
-        throw new Refusal(
+        throw new RequestError(
           'signInRequired',
           'You are signed out, so that was not saved. Sign in at the desk in another tab, then reload this page.',
         );

@@ -13,7 +13,7 @@ import {
   selectEntries,
 } from '../contests/judging';
 import { ENTRY_STATES, type ContestRow } from '../database/tables';
-import { parseOrRefuse } from '../Refusal';
+import { parseOrRefuse } from '../RequestError';
 import { paragraphs, readFields } from '../site/forms';
 import { contestHeading } from './contestPages';
 import type { DeskEnv } from './deskLayout';

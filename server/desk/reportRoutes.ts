@@ -1,9 +1,10 @@
 import { Hono } from 'hono';
 import { html } from 'hono/html';
+import { counted } from '@/config/counted';
 import type { Backend } from '../Backend';
 import { dismissReports, listReportedTakes, removeTake, type ReportedTake } from '../hosting/reports';
 import { listenPath } from '../hosting/takes';
-import { countOf, timeOf } from '../site/format';
+import { timeOf } from '../site/format';
 import { player } from '../site/player';
 import { askFirst, type DeskEnv } from './deskLayout';
 import { reportPath, REPORTS_PATH } from './paths';
@@ -15,7 +16,7 @@ const reportedRow = ({ take, reports, reportCount }: ReportedTake) =>
   html`<li>
     <div class="stack tight">
       <h2 class="item"><a href="${listenPath(take.id)}">${take.title}</a></h2>
-      <p class="small muted">${take.name} · ${take.email} · ${countOf(reportCount, 'report')}</p>
+      <p class="small muted">${take.name} · ${take.email} · ${counted(reportCount, 'report')}</p>
     </div>
     ${player(take, `${listenPath(take.id)}/audio`)}
     <div class="row asks">

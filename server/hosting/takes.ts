@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { MAX_TAKE_MS } from '@/config/limits';
 import { publisher } from '@/config/publisher';
-import type { HostedTake } from '@/services/contract/hosting';
-import { creditLine } from '@/services/pack/credit';
+import type { HostedTake } from '@/services/core/contract/hosting';
+import { creditLine } from '@/services/core/pack/credit';
 import { receiveAudio, type Upload } from '../audio/receiveAudio';
 import { releaseAudio } from '../audio/releaseAudio';
 import type { Backend } from '../Backend';
 import type { Database, TakeRow } from '../database/tables';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import { hostingTerms, quotaBytes } from './terms';
 
 export const listenPath = (takeId: string) => `/listen/${takeId}`;
@@ -39,7 +39,7 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
   const findEarlier = async (db: Database) => {
     const take = await selectTakes(db, userId).where('uploadId', '=', uploadId).executeTakeFirst();
     if (take && !take.audioId)
-      throw new Refusal('takenDown', 'This take was removed for breaking the terms.');
+      throw new RequestError('takenDown', 'This take was removed for breaking the terms.');
     return take && describeTake(backend, take);
   };
   const readQuota = async (db: Database) => {
@@ -47,7 +47,7 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
     return (sizeBytes: number) => {
       if (usedBytes + sizeBytes <= quotaBytes) return;
       const quotaMb = backend.settings.HOSTING_QUOTA_MB;
-      throw new Refusal(
+      throw new RequestError(
         'quotaExceeded',
         `This would go over your ${quotaMb} MB. Take an older upload down first.`,
       );
@@ -57,7 +57,7 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
   const earlier = await findEarlier(backend.db);
   if (earlier) return earlier;
   if (termsVersion !== hostingTerms(backend.settings).termsVersion) {
-    throw new Refusal('termsChanged', 'The terms have changed. Read them and accept them again.');
+    throw new RequestError('termsChanged', 'The terms have changed. Read them and accept them again.');
   }
 
   return receiveAudio(backend, upload, {
@@ -110,7 +110,7 @@ export const getLiveTake = (db: Database, id: string) =>
   selectLiveTakes(db)
     .where('takes.id', '=', id)
     .executeTakeFirstOrThrow(
-      () => new Refusal('notFound', 'This remix has been taken down, or the link is not complete.'),
+      () => new RequestError('notFound', 'This remix has been taken down, or the link is not complete.'),
     );
 
 export type LiveTake = Awaited<ReturnType<typeof getLiveTake>>;

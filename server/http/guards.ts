@@ -3,7 +3,7 @@ import { bodyLimit } from 'hono/body-limit';
 import { routePath } from 'hono/route';
 import proxyAddress from 'proxy-addr';
 import type { Backend, RequestContext } from '../Backend';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 
 const FORWARDING_HEADER = /^(forwarded|via|x-real-ip|x-forwarded-.*)$/;
 
@@ -17,7 +17,7 @@ export const thisMachineOnly =
     const { origin, ...headers } = c.req.header();
     const foreign = [new URL(c.req.url).origin, origin ?? origins[0]].some((each) => !origins.includes(each));
     if (foreign || Object.keys(headers).some((name) => FORWARDING_HEADER.test(name))) {
-      throw new Refusal(
+      throw new RequestError(
         'forbidden',
         `This server answers only at ${origins[0]}, on its own machine. Set PUBLIC_URL to serve it to others.`,
       );
@@ -27,14 +27,14 @@ export const thisMachineOnly =
 
 /** PostgreSQL fails on a NUL in text, and no id or title of ours holds one. */
 export const noNulInAddress: MiddlewareHandler = (c, next) => {
-  if (c.req.url.includes('%00')) throw new Refusal('badRequest', 'This address is not valid.');
+  if (c.req.url.includes('%00')) throw new RequestError('badRequest', 'This address is not valid.');
   return next();
 };
 
 export const formSizeLimit = bodyLimit({
   maxSize: 512 * 1024,
   onError: () => {
-    throw new Refusal('tooLarge', 'This form holds too much text. Go back and shorten it.');
+    throw new RequestError('tooLarge', 'This form holds too much text. Go back and shorten it.');
   },
 });
 
@@ -57,7 +57,7 @@ export const ownFormsOnly =
   (origins: string[]): MiddlewareHandler =>
   (c, next) => {
     if (!origins.includes(c.req.header('Origin') ?? '')) {
-      throw new Refusal('forbidden', 'This form was sent from another site, so nothing was changed.');
+      throw new RequestError('forbidden', 'This form was sent from another site, so nothing was changed.');
     }
     return next();
   };

@@ -3,8 +3,8 @@ import { Hono, type MiddlewareHandler } from 'hono';
 import { compress } from 'hono/compress';
 import { etag } from 'hono/etag';
 import { secureHeaders } from 'hono/secure-headers';
-import { SERVER_PATH_PREFIXES } from '@/services/contract/paths';
-import { PACK_INDEX_FILE } from '@/services/pack/format';
+import { SERVER_PATH_PREFIXES } from '@/services/core/contract/paths';
+import { PACK_INDEX_FILE } from '@/services/core/pack/format';
 
 export interface AppFolders {
   webDir: string;

@@ -5,10 +5,6 @@ import { Hono } from 'hono';
 import { FILLING_SCALE, ICON_ART, iconSvg } from '@/config/appIcon';
 import { fonts } from '@/config/theme';
 import { CACHE_FOR_GOOD } from './appFiles';
-import { DECISIONS_SCRIPT } from './scripts/decisions';
-import { FORMS_SCRIPT } from './scripts/forms';
-import { PLAYERS_SCRIPT } from './scripts/players';
-import { TIMES_SCRIPT } from './scripts/times';
 import { BASE_STYLES } from './styles/base';
 import { CONTROL_STYLES } from './styles/controls';
 import { DESK_STYLES } from './styles/desk';
@@ -44,11 +40,6 @@ export const ASSET_PATHS = {
     'text/css; charset=utf-8',
     [...fontFaces, BASE_STYLES, CONTROL_STYLES, PLAYER_STYLES, DESK_STYLES].join('\n'),
   ),
-  // Without it the pages still work, with the browser's own player and UTC.
-  script: publish(
-    'js',
-    'text/javascript; charset=utf-8',
-    [TIMES_SCRIPT, PLAYERS_SCRIPT, FORMS_SCRIPT, DECISIONS_SCRIPT].join(''),
-  ),
+  script: publish('js', 'text/javascript; charset=utf-8', readFileSync(require.resolve('#site/script'))),
   mark: publish('svg', 'image/svg+xml', iconSvg(ICON_ART.key, 32, FILLING_SCALE)),
 };

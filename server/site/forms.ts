@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import { z } from 'zod';
 import type { RequestContext } from '../Backend';
-import { Refusal } from '../Refusal';
+import { RequestError } from '../RequestError';
 import type { Markup } from './layout';
 
 /** What was typed, and what is wrong with it. An error under the empty name is the whole form's. */
@@ -60,7 +60,7 @@ export async function handleForm<Schema extends z.ZodType>(
   } catch (error) {
     if (error instanceof FieldError)
       return c.html(page({ values, errors: { [error.field]: error.message } }), 400);
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof RequestError)) throw error;
     return c.html(page({ values, errors: { '': error.message } }), error.status, error.headers);
   }
 }

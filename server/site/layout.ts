@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import { publisher } from '@/config/publisher';
 import { colors } from '@/config/theme';
-import { DELETE_ACCOUNT_PATH, HOSTING_TERMS_PATH, PRIVACY_PATH } from '@/services/contract/paths';
+import { DELETE_ACCOUNT_PATH, HOSTING_TERMS_PATH, PRIVACY_PATH } from '@/services/core/contract/paths';
 import { ASSET_PATHS } from './assets';
 
 /** Made by the `html` tag, which escapes everything that is put into it. */

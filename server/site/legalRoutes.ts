@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 import { html } from 'hono/html';
-import { DELETE_ACCOUNT_PATH, HOSTING_TERMS_PATH, PRIVACY_PATH } from '@/services/contract/paths';
+import { DELETE_ACCOUNT_PATH, HOSTING_TERMS_PATH, PRIVACY_PATH } from '@/services/core/contract/paths';
 import { hostingTerms } from '../hosting/terms';
 import type { Settings } from '../settings';
 import { page, type Markup } from './layout';

@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
+import { formatDuration } from '@/config/formatDuration';
 import type { AudioFacts } from '../database/tables';
-import { clockText } from './format';
 
 /** Even silence draws a hairline, so that the waveform shows its whole length. */
 const THINNEST = 4;
@@ -37,7 +37,7 @@ export function player({ title, durationMs, waveform }: AudioFacts & { title: st
       />
     </div>
     <span class="readout clock"
-      ><span class="position">0:00</span><span class="muted">/${clockText(Math.round(seconds))}</span></span
+      ><span class="position">0:00</span><span class="muted">/${formatDuration(seconds * 1000)}</span></span
     >
     <p class="small error" role="status"></p>
     <noscript><audio controls preload="none" src="${src}"></audio></noscript>

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { api, uploadPath } from '@/services/contract/api';
-import { OAUTH, webRedirectUri } from '@/services/contract/oauth';
+import { api, uploadPath } from '@/services/core/contract/api';
+import { OAUTH, webRedirectUri } from '@/services/core/contract/oauth';
 import { createVisitor, locationOf, request, type Site } from './site';
 import { SHORT_TAKE } from './takes';
 

@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '@/config/limits';
-import { encodeFlac } from '@/services/audio/flac/encodeFlac';
+import { encodeFlac } from '@/services/core/flac/encodeFlac';
 
 /** A FLAC of seeded noise, which hardly compresses. `level` gives its loudness, from 0 to 1, through the take. */
 export function noiseTake(seconds: number, level = (_share: number) => 0.5): Buffer<ArrayBuffer> {

@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { PACK_INDEX_FILE, PACK_VERSION } from '@/services/pack/format';
+import { PACK_INDEX_FILE, PACK_VERSION } from '@/services/core/pack/format';
 
 const track = (id: string) => ({
   id,

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.sm,
     padding: space.md,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.record,
     backgroundColor: colors.well,

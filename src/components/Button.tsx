@@ -5,7 +5,7 @@ import type { Icon } from './Icon';
 import { Text } from './Text';
 
 const KINDS = {
-  key: { face: colors.key, ink: colors.text },
+  plain: { face: colors.button, ink: colors.text },
   primary: { face: colors.accent, ink: colors.ink },
   danger: { face: colors.record, ink: colors.ink },
   flat: { face: 'transparent', ink: colors.text },
@@ -32,7 +32,7 @@ export function Button({
   icon: Glyph,
   iconOnly,
   solidIcon,
-  kind = 'key',
+  kind = 'plain',
   lit,
   litColor = colors.accent,
   busy,
@@ -50,8 +50,8 @@ export function Button({
       aria-busy={busy}
       disabled={disabled}
       style={({ pressed }) => [
-        styles.key,
-        { backgroundColor: pressed && ink === colors.text ? colors.keyPressed : face },
+        styles.button,
+        { backgroundColor: pressed && ink === colors.text ? colors.buttonPressed : face },
         iconOnly && styles.square,
         raised && (pressed ? styles.sunk : styles.raised),
         disabled && styles.disabled,
@@ -76,11 +76,11 @@ export function Button({
 const LIP = 3;
 
 const styles = StyleSheet.create({
-  key: {
+  button: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     paddingHorizontal: space.lg,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

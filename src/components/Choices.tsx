@@ -43,7 +43,7 @@ export function Choices<Value>({ label, choices, value, onChange, style }: Props
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', backgroundColor: colors.well, borderRadius: radius.key },
+  row: { flexDirection: 'row', backgroundColor: colors.well, borderRadius: radius.button },
   choice: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET,
@@ -51,9 +51,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     userSelect: 'none',
   },
-  pressed: { backgroundColor: colors.key },
+  pressed: { backgroundColor: colors.button },
   chosen: { backgroundColor: colors.text },
 });

@@ -32,6 +32,6 @@ export function SegmentMeter({ label, fraction, height }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 3 },
-  segment: { flex: 1, borderRadius: 1, backgroundColor: colors.key },
+  segment: { flex: 1, borderRadius: 1, backgroundColor: colors.button },
   lit: { backgroundColor: colors.readout },
 });

@@ -169,7 +169,7 @@ function Caption({
 
 const styles = StyleSheet.create({
   slider: { minHeight: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
-  touch: { position: 'absolute', inset: 0, borderRadius: radius.key, outlineOffset: 2, cursor: 'pointer' },
+  touch: { position: 'absolute', inset: 0, borderRadius: radius.button, outlineOffset: 2, cursor: 'pointer' },
   caption: { height: 18, justifyContent: 'center' },
   legend: { position: 'absolute', fontSize: 12 },
   readout: { width: '100%', height: 20, fontSize: 14, textAlign: 'right' },

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     height: CAP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.key - 2,
+    borderRadius: radius.button - 2,
     borderBottomWidth: 3,
     borderBottomColor: colors.outline,
     backgroundColor: colors.text,

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     color: colors.text,
     backgroundColor: colors.well,
     borderWidth: 1,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     outlineWidth: 0,
   },
 });

@@ -3,15 +3,15 @@ import { colors, fonts, radius } from '@/config/theme';
 
 export const paperTheme: MD3Theme = {
   ...MD3DarkTheme,
-  roundness: radius.key / 2,
+  roundness: radius.button / 2,
   fonts: configureFonts({ config: { fontFamily: fonts.body, fontWeight: 'normal' } }),
   colors: {
     ...MD3DarkTheme.colors,
     primary: colors.accent,
     onPrimary: colors.ink,
-    primaryContainer: colors.key,
+    primaryContainer: colors.button,
     onPrimaryContainer: colors.text,
-    secondaryContainer: colors.key,
+    secondaryContainer: colors.button,
     onSecondaryContainer: colors.text,
     background: colors.ground,
     onBackground: colors.text,
@@ -31,8 +31,8 @@ export const paperTheme: MD3Theme = {
       level1: colors.panel,
       level2: colors.panel,
       level3: colors.panel,
-      level4: colors.key,
-      level5: colors.key,
+      level4: colors.button,
+      level5: colors.button,
     },
   },
 };

@@ -9,6 +9,10 @@ export const BPM = { min: 70, max: 180, default: 128 } as const;
 export const MAX_LOOPS_PER_REMIX = 16;
 export const MAX_LOADED_BYTES = 120 * MB;
 
+export const MAX_SECTION_PLAYS = 4;
+/** In all of a remix's moves together. */
+export const MAX_CURVE_POINTS = 8192;
+
 export const MAX_TITLE_LENGTH = 60;
 export const SENSITIVITY = { min: 0.5, max: 2, default: 1 } as const;
 

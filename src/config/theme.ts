@@ -6,9 +6,9 @@ export const colors = {
   panel: '#22211E',
   /** Recesses: the grid, readouts and slider slots. */
   well: '#0D0C0B',
-  key: '#35332E',
-  keyPressed: '#47443D',
-  /** The lower lip that makes a key look pressable. */
+  button: '#35332E',
+  buttonPressed: '#47443D',
+  /** The lower lip that makes a button look pressable. */
   lip: 'rgba(0, 0, 0, 0.45)',
   line: '#3B3933',
   outline: '#857E70',
@@ -54,7 +54,7 @@ export const typeScale = {
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 } as const;
-export const radius = { key: 6, panel: 10 } as const;
+export const radius = { button: 6, panel: 10 } as const;
 
 export const TOUCH_TARGET = 44;
 export const HEADER_HEIGHT = 60;

@@ -8,14 +8,14 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { EmptyState } from '@/components/EmptyState';
-import { KeyRow, RowKey } from '@/components/KeyRow';
 import { Page } from '@/components/Page';
 import { Sections } from '@/components/Sections';
 import type { TabPageProps } from '@/config/routes';
 import { space, TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
-import { EnterContestSheet } from '@/features/contest/EnterContestSheet';
-import { EnteredStatus } from '@/features/contest/EnteredStatus';
+import { EnterContestSheet } from '@/features/contest/entering/EnterContestSheet';
+import { EnteredStatus } from '@/features/contest/results/EnteredStatus';
 import { pausePlayback } from '@/features/recordings/playback';
 import { detachRecordings } from '@/features/recordings/recordingActions';
 import { useRecording } from '@/features/recordings/recordings';
@@ -61,12 +61,12 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
         <EnteredStatus recordingId={recordingId} />
       </>
     ),
-    renderKeys: (recordingId) => (
-      <KeyRow>
+    renderButtons: (recordingId) => (
+      <ButtonRow>
         {WAYS_OUT.map(({ target, ...key }) => (
-          <RowKey key={target} {...key} onPress={() => setSending({ recordingId, target })} />
+          <RowButton key={target} {...key} onPress={() => setSending({ recordingId, target })} />
         ))}
-      </KeyRow>
+      </ButtonRow>
     ),
   });
   const empty = remixes.count + recordings.count === 0;

@@ -13,7 +13,7 @@ import { useDockMotion } from '@/features/motion/useDockMotion';
 import { RecordButton } from '@/features/recordings/RecordButton';
 import { startNewRemix } from '@/features/remix/newRemix';
 import { useOpenRemix } from '@/features/remix/openRemix';
-import { Transport } from '@/features/transport/Transport';
+import { TransportBar } from '@/features/transport/TransportBar';
 
 /** From this height the deck can breathe without costing the grid a lane. */
 const TALL_WINDOW = 760;
@@ -52,7 +52,7 @@ function Deck() {
   const motion = useDockMotion(useIsFocused());
   return (
     <View style={[styles.deck, tall && styles.roomy]}>
-      <Transport recordKey={<RecordButton />} />
+      <TransportBar recordButton={<RecordButton />} />
       <EffectsDock motion={motion} />
     </View>
   );

@@ -12,9 +12,9 @@ import { LoopsByPart } from '@/features/catalogue/LoopsByPart';
 import { stopPreview } from '@/features/catalogue/preview';
 import { TRACK_GRID_WIDTH } from '@/features/catalogue/TrackGrid';
 import { TrackHeading } from '@/features/catalogue/TrackHeading';
+import { remixTrack } from '@/features/remix/newRemix';
 import { OfferedLoop } from '@/features/remix/OfferedLoop';
 import { OpenRemixBar } from '@/features/remix/OpenRemixBar';
-import { remixTrack } from '@/features/remix/remixTrack';
 
 export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDetail'>) {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;

@@ -7,7 +7,10 @@ import { createInput } from './input/createInput';
 import { createOnline } from './online/createOnline';
 import { createPackSource } from './packSource/createPackSource';
 import { createTiltSensor } from './sensors/createTiltSensor';
-import { createStorage } from './storage/createStorage';
+import { createKeyValueStore } from './storage/createKeyValueStore';
+import { storageOn } from './storage/Storage';
+
+export const createStorage = () => storageOn(createKeyValueStore());
 
 /** Everything that touches the device or the network. The bundler picks each one's `.web.ts` twin for browsers. */
 export const createServices = () => ({

@@ -1,6 +1,6 @@
-import { formatDuration } from '../../src/components/formatDuration';
-import { slider } from './support/deck';
+import { formatDuration } from '../../src/config/formatDuration';
 import { decodeTake } from '../durability/support/decodeTake';
+import { slider } from './support/deck';
 import { firstSound, lastSound, levelAt, rms, storedTake } from './support/measure';
 import { addLoops, button, openTab, openTrack, play, saveTake } from './support/steps';
 import { recordedSeconds, recordFor, watchPlayer } from './support/takes';

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { phoneRedirectUri } from '@/services/contract/oauth';
-import { DELETE_ACCOUNT_PATH, PRIVACY_PATH } from '@/services/contract/paths';
+import { phoneRedirectUri } from '@/services/core/contract/oauth';
+import { DELETE_ACCOUNT_PATH, PRIVACY_PATH } from '@/services/core/contract/paths';
 import { DESK_PATH, NEW_CONTEST_PATH, REPORTS_PATH } from '../../server/desk/paths';
 import { beginSignIn, PASSWORD, readCurrentContest, signUpFan } from '../../server/testing/fans';
 import { contestFields, signInOperator } from '../../server/testing/operators';

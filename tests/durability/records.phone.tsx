@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { screen } from '@testing-library/react-native';
-import { setBpm } from '@/services/remix/settingRules';
+import { setBpm } from '@/services/core/remix/settingRules';
 import { killApp, launchApp } from '../jest/launchApp';
 import { phone } from '../jest/phone';
 import { findButton, findText, press, until } from '../jest/steps';
@@ -39,20 +39,23 @@ test.each(releases)('everything that release $name stored opens', async ({ store
   );
 
   const { version: _, ...remix } = JSON.parse(stored.records[`remix/${openRemix().id}`]);
+  for (const clip of remix.lanes.flatMap((lane) => lane.clips)) {
+    clip.bars ??= clip.repeats * clip.loopBars;
+    delete clip.repeats;
+  }
   expect(openRemix()).toMatchObject({ ...remix, title: 'Nuit d’été 夜 🎧' });
 });
 
 test('the fixtures hold every kind of record that the app stores', async () => {
-  const { storageOn } = jest.requireActual('@/services/storage/Storage');
+  const storage = jest.requireActual('@/services/storage/Storage');
+  const { storageOn } = storage;
   const kinds = new Set<string>();
-  jest.doMock('@/services/storage/Storage', () => ({
-    storageOn(shelf) {
-      const storage = storageOn(shelf);
-      return { ...storage, collection: (kind) => kinds.add(kind.name) && storage.collection(kind) };
-    },
-  }));
+  const spy = jest.spyOn(storage, 'storageOn').mockImplementation((keyValues) => {
+    const real = storageOn(keyValues);
+    return { ...real, collection: (kind) => kinds.add(kind.name) && real.collection(kind) };
+  });
   await launchApp();
-  jest.dontMock('@/services/storage/Storage');
+  spy.mockRestore();
   const keys = releases.flatMap(({ stored }) => Object.keys(stored.records));
   expect(new Set(keys.map((key) => key.split('/')[0]))).toEqual(kinds);
 });

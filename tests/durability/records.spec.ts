@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { isRefusal } from '../../src/services/remix/refusal';
-import { remixSchema } from '../../src/services/remix/schema';
+import { isRefusal } from '../../src/services/core/remix/refusal';
+import { remixSchema } from '../../src/services/core/remix/schema';
 import { expectReading, slider } from '../browser/support/deck';
 import { fingersOn, pointOn } from '../browser/support/fingers';
 import { button, openTab, play } from '../browser/support/steps';

@@ -1,8 +1,8 @@
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
-import { formatDuration } from '../../src/components/formatDuration';
-import { BLOCK_FRAMES } from '../../src/services/audio/flac/format';
+import { formatDuration } from '../../src/config/formatDuration';
+import { BLOCK_FRAMES } from '../../src/services/core/flac/format';
 import { expectReading, slider } from '../browser/support/deck';
 import { button, saveTake } from '../browser/support/steps';
 import {
@@ -15,9 +15,9 @@ import {
   titleField,
   watchPlayer,
 } from '../browser/support/takes';
-import { decodeTake } from './support/decodeTake';
 import { seedBrowser, storedFile, storedFileNames, storedOfKind } from './support/browserStore';
 import { cutTakes } from './support/cutTakes';
+import { decodeTake } from './support/decodeTake';
 import { test } from './support/durabilityTest';
 import { fastForward, fitAccelerator } from './support/fastForward';
 import { lastOpen, RATE, remixOfTone, statedFrames, together } from './support/samples';

@@ -6,8 +6,8 @@ export default function bundleWorkers({ rootDir }) {
   process.env.WORKER_SCRIPT = resolve(rootDir, '.cache/jest/workers.js');
   buildSync({
     stdin: {
-      contents: `import './engine/bundle'; import './workers/phone/bundle';`,
-      resolveDir: resolve(rootDir, 'src/services/audio'),
+      contents: `import './core/engine/bundle'; import './audio/workers/phone/bundle';`,
+      resolveDir: resolve(rootDir, 'src/services'),
     },
     bundle: true,
     outfile: process.env.WORKER_SCRIPT,

@@ -1,16 +1,12 @@
 // Runs the real App on the fake phone. Each test begins on a new phone, which it may set up before the launch.
 import { clearInterval as clearRealInterval, setInterval as setRealInterval } from 'node:timers';
-import { cleanup, render, screen } from '@testing-library/react-native';
 import { afterEach } from '@jest/globals';
-import { framesToMs } from '@/services/audio/time/musicalTime';
+import { cleanup, render, screen } from '@testing-library/react-native';
+import { framesToMs } from '@/services/core/time/musicalTime';
 import { PULL_FRAMES } from './fakes/SoundSystem';
 import { phone } from './phone';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
-/** The test's renderer keeps its React, so every launch must use that one. */
-const KEPT_MODULES = ['react', 'react/jsx-runtime', 'react/jsx-dev-runtime'].map(
-  (name) => [name, jest.requireActual(name)] as const,
-);
 
 let endProcess: (() => Promise<void>) | undefined;
 
@@ -31,15 +27,9 @@ function trackTimers(): () => void {
   };
 }
 
-function forgetModules(): void {
-  jest.resetModules();
-  for (const [name, module] of KEPT_MODULES) jest.doMock(name, () => module);
-}
-
 /**
  * Launches the app, and waits for its first page. If it is running it is first killed, with no chance to save.
  * Sound then plays by itself, no faster than real time; `phone.listen` skips ahead.
- * Each launch loads the app's modules anew, so reach into them with `jest.requireActual` after it.
  */
 export async function launchApp(): Promise<void> {
   await killApp();
@@ -50,8 +40,8 @@ export async function launchApp(): Promise<void> {
     await cleanup();
     cancelTimers();
     phone.endProcess();
-    forgetModules();
   };
+  // Not imported, so that a test's own fakes are in place first.
   const { App } = jest.requireActual('../../App');
   await render(<App />);
   // The app changes by itself as sound plays and files are written, with no `act` around it.

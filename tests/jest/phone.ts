@@ -1,6 +1,6 @@
 // The phone that the app runs on in these tests. setup.ts puts its parts in place of the native modules.
 import { setImmediate } from 'node:timers/promises';
-import { framesToMs, msToFrames } from '@/services/audio/time/musicalTime';
+import { framesToMs, msToFrames } from '@/services/core/time/musicalTime';
 import { Disk } from '../fakes/Disk';
 import { Listeners } from '../fakes/Listeners';
 import { Runtimes } from '../fakes/Runtimes';

@@ -1,5 +1,5 @@
-import { Status } from '@/services/audio/engine/protocol';
-import { msToFrames } from '@/services/audio/time/musicalTime';
+import { Status } from '@/services/core/engine/protocol';
+import { msToFrames } from '@/services/core/time/musicalTime';
 import { audio } from '../phone/appSteps';
 import { phone } from './phone';
 import { press, until } from './steps';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { Status } from '@/services/audio/engine/protocol';
+import { Status } from '@/services/core/engine/protocol';
 import { launchApp } from '../jest/launchApp';
 import { phone } from '../jest/phone';
 import { addLoops, findButton, findText, press, until } from '../jest/steps';

@@ -1,4 +1,8 @@
 import { expect, test } from 'vitest';
+import { renderScore } from '@/services/core/engine/renderScore';
+import { beat, chord, repeated } from '@/services/core/testing/arrangements';
+import { largestDifference } from '@/services/core/testing/measures';
+import { bundleScript } from '../../scripts/build/engine';
 import { runOnHermes } from '../../scripts/testing/hermes';
 import { performOnHermes, performOnNode } from './hermes/runPerformance';
 
@@ -14,4 +18,12 @@ test('the workers give the same samples on Hermes as on Node, within one 16-bit 
 
 test('Hermes has the collector’s handle, without which unloaded loops would linger', async () => {
   expect((await runOnHermes('print(typeof gc)')).trim()).toBe('function');
+});
+
+test('cut clips, repeats, moves and dry lanes render on Hermes as on Node', async () => {
+  const script = await bundleScript('tests/phone/hermes/renderArrangements.ts');
+  const [withRepeats, writtenOut] = JSON.parse(await runOnHermes(script));
+  const node = Array.from(renderScore(repeated, [beat, chord]), (chunk) => Array.from(chunk)).flat();
+  expect(largestDifference(withRepeats, writtenOut)).toBe(0);
+  expect(largestDifference(withRepeats, node)).toBeLessThanOrEqual(1);
 });

@@ -1,7 +1,8 @@
 import { onTestFinished } from 'vitest';
-import { createOfflineHost } from '@/services/audio/engine/createOfflineHost';
-import { Status } from '@/services/audio/engine/protocol';
 import type { AudioOutput, OutputEvent } from '@/services/audio/output/AudioOutput';
+import { createOfflineHost } from '@/services/core/engine/createOfflineHost';
+import { Status } from '@/services/core/engine/protocol';
+import { playing } from '@/services/core/testing/scores';
 import { DEMO_PACK_DIR } from '../../cli/packagePaths';
 import { readLoop } from '../../packs/readPack';
 import type { Build } from './rig/bundleApp';
@@ -47,7 +48,7 @@ export async function startPerformance(kind?: Build) {
 
   /** For `listen`: moves the effects about fifty times a second. */
   function moveEffects(frame: number): void {
-    if (frame % 1024 === 0) send({ type: 'setEffects', effects: effectsAt((frame / 200_000) % 1) });
+    if (frame % 1024 === 0) send(playing(effectsAt((frame / 200_000) % 1)));
   }
 
   for (const loop of loops) await output.loadLoop(loop);

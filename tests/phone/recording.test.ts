@@ -2,10 +2,10 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { LOOK_AHEAD_FRAMES } from '@/services/audio/dsp/Limiter';
-import { Status } from '@/services/audio/engine/protocol';
-import { decodeFlac } from '@/services/audio/flac/testing/decodeFlac';
-import { framesToMs, msToFrames } from '@/services/audio/time/musicalTime';
+import { LOOK_AHEAD_FRAMES } from '@/services/core/dsp/Limiter';
+import { Status } from '@/services/core/engine/protocol';
+import { decodeFlac } from '@/services/core/flac/testing/decodeFlac';
+import { framesToMs, msToFrames } from '@/services/core/time/musicalTime';
 import { firstDifference, joined, peakOf, phoneWithSong, startPerformance } from './performance';
 import { PULL_FRAMES, type Phone } from './rig/startPhone';
 

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { Status } from '@/services/audio/engine/protocol';
-import { framesToMs } from '@/services/audio/time/musicalTime';
+import { Status } from '@/services/core/engine/protocol';
+import { framesToMs } from '@/services/core/time/musicalTime';
 import { firstDifference, joined, peakOf, phoneWithSong, startPerformance } from './performance';
 import { PULL_FRAMES } from './rig/startPhone';
 
@@ -50,7 +50,7 @@ test('a fault that follows the pump to the main runtime stops the sound until th
   const { phone, output, events } = await startPerformance();
   const warn = muteWarnings();
   const fail = async (times: number) => {
-    output.send({ type: 'setEffects', effects: null });
+    output.send({ type: 'setLiveLayers', layers: null });
     await phone.listenUntil(() => warn.mock.calls.length === times);
   };
 

@@ -1,5 +1,6 @@
 // What the tests play: eight loops from all over the demo pack, stretched and shifted, through every effect.
-import type { EffectParams, Score } from '@/services/audio/engine/protocol';
+import type { EffectParams, Score } from '@/services/core/engine/protocol';
+import { EMPTY_SCORE } from '@/services/core/engine/score';
 
 interface LoopLike {
   id: string;
@@ -9,11 +10,13 @@ interface LoopLike {
 export const SONG_BARS = 8;
 
 export const scoreFor = (loops: LoopLike[], bpm: number, semitonesOf: (lane: number) => number): Score => ({
+  ...EMPTY_SCORE,
   bpm,
   loopRegion: { startBar: 0, endBar: SONG_BARS },
   lanes: loops.map(({ id }, lane) => ({
     gain: 0.6,
-    clips: [{ loopId: id, startBar: 0, bars: SONG_BARS, semitones: semitonesOf(lane) }],
+    dry: false,
+    clips: [{ loopId: id, startBar: 0, bars: SONG_BARS, offsetBars: 0, semitones: semitonesOf(lane) }],
   })),
 });
 

@@ -1,7 +1,7 @@
 // Every scalar arrives as text (see readYaml.ts), so that a title like 007 or 1.10 stays as it was typed.
 import { z } from 'zod';
-import { LOOP_BARS, PART_TYPES } from '@/services/pack/format';
-import { parseKey } from '@/services/pack/keys';
+import { LOOP_BARS, PART_TYPES } from '@/services/core/pack/format';
+import { parseKey } from '@/services/core/pack/keys';
 
 const TRACK_BPM = { min: 40, max: 250 };
 const MAX_TEXT_LENGTH = 200;

@@ -1,4 +1,4 @@
-import { BEATS_PER_BAR } from '@/services/audio/time/musicalTime';
+import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
 import { LENGTH_TOLERANCE_MS } from '../loopSound';
 import { dbToGain } from '../sound';
 import { dot, range } from '../statistics';

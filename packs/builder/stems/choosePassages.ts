@@ -1,8 +1,21 @@
-import { type Loop, LOOP_BARS } from '@/services/pack/format';
-import { dot, mean, range } from '../statistics';
-import { type Bar, firstStepOf, lastStepOf, SILENT_BAR, typicalStepWeight } from './bars';
-import { familiarity, likeness } from './likeness';
+import { LOOP_BARS, type Loop } from '@/services/core/pack/format';
+import { dot, mean, range, sum } from '../statistics';
+import { firstStepOf, lastStepOf, SILENT_BAR, typicalStepWeight, type Bar } from './bars';
 import { PHRASE_BARS } from './phrases';
+
+const weightOf = (bars: readonly Bar[]) => sum(bars.map((bar) => bar.weight));
+
+/** From 0 to 1, how nearly one passage repeats another, bar for bar. Volume counts, so a swell does not repeat itself. */
+export const likeness = (a: readonly Bar[], b: readonly Bar[]): number =>
+  (2 * sum(a.map((bar, index) => dot(bar.print, b[index].print)))) / (weightOf(a) + weightOf(b) || 1);
+
+const likenessAtAnyVolume = (a: Bar, b: Bar) => dot(a.print, b.print) / (Math.sqrt(a.weight * b.weight) || 1);
+
+/** From 0 to 1, how much of a passage is among `heard` in any order. So a half, a double or a rotation is no news. */
+export function familiarity(passage: readonly Bar[], heard: readonly Bar[]): number {
+  const bestMatch = (bar: Bar) => Math.max(0, ...heard.map((other) => likenessAtAnyVolume(bar, other)));
+  return sum(passage.map((bar) => bar.weight * bestMatch(bar))) / weightOf(passage);
+}
 
 const MAX_LOOPS_PER_STEM = 3;
 /** Halves more alike than this are one idea played twice, and the half is the loop. */

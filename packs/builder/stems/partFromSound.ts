@@ -1,4 +1,4 @@
-import { PART_TYPES, type PartType } from '@/services/pack/format';
+import { PART_TYPES, type PartType } from '@/services/core/pack/format';
 import type { Timbre } from './timbre';
 
 /** 0 up to `from`, 1 from `to`, and a straight line between. */

@@ -1,4 +1,4 @@
-import type { PartType } from '@/services/pack/format';
+import type { PartType } from '@/services/core/pack/format';
 import { slugOf } from '../ids';
 
 /**

@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
 import { SAMPLE_RATE } from '@/config/limits';
-import { barsToFrames } from '@/services/audio/time/musicalTime';
+import { barsToFrames } from '@/services/core/time/musicalTime';
 import { dot } from '../statistics';
 
 /** Stems are measured in mono at this rate. */

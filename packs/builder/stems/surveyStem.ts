@@ -1,10 +1,10 @@
-import type { PartType } from '@/services/pack/format';
+import type { PartType } from '@/services/core/pack/format';
 import { decodeMono } from '../decode/decode';
 import type { AudioFile } from '../decode/probe';
 import { notNumbers } from '../problems';
 import { sum } from '../statistics';
 import { attacksOf } from './attacks';
-import { type Bar, measureBars } from './bars';
+import { measureBars, type Bar } from './bars';
 import { partFromSound } from './partFromSound';
 import { partsFromName } from './partsFromName';
 import { SURVEY_RATE } from './spectrum';

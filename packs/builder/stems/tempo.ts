@@ -1,7 +1,7 @@
 // Music repeats after a beat, a bar and any number of bars. So a tempo fits as well as the attacks match
 // themselves when they are shifted by those lengths.
 import FFT from 'fft.js';
-import { BEATS_PER_BAR } from '@/services/audio/time/musicalTime';
+import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
 import { range, sum } from '../statistics';
 import { SLICES_PER_MINUTE } from './attacks';
 

@@ -1,6 +1,6 @@
 import { getMigrations } from 'better-auth/db/migration';
 import { sql, type Migration } from 'kysely';
-import { OAUTH } from '@/services/contract/oauth';
+import { OAUTH } from '@/services/core/contract/oauth';
 import { createOAuthProvider } from '../../accounts/oauthProvider';
 
 // SQLite's migrations run outside a transaction, so every step here and in the others can be run twice.

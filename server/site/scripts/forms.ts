@@ -2,19 +2,19 @@
 const BUSY_MS = 5000;
 
 /** Sends a form once for a double tap, and asks before long typing is left unsaved. */
-export const FORMS_SCRIPT = `
-addEventListener('submit', (event) => {
-  const form = event.target;
-  if (event.defaultPrevented) return;
-  if (form.ariaBusy) return event.preventDefault();
-  form.ariaBusy = 'true';
-  setTimeout(() => (form.ariaBusy = null), ${BUSY_MS});
-});
-
-for (const form of document.querySelectorAll('form[data-unsaved]')) {
-  form.addEventListener('input', () => (form.dataset.unsaved = 'true'));
-  addEventListener('beforeunload', (event) => {
-    if (form.dataset.unsaved === 'true' && !form.ariaBusy) event.preventDefault();
+export function startForms(): void {
+  addEventListener('submit', (event) => {
+    const form = event.target as HTMLFormElement;
+    if (event.defaultPrevented) return;
+    if (form.ariaBusy) return event.preventDefault();
+    form.ariaBusy = 'true';
+    setTimeout(() => (form.ariaBusy = null), BUSY_MS);
   });
+
+  for (const form of document.querySelectorAll<HTMLFormElement>('form[data-unsaved]')) {
+    form.addEventListener('input', () => (form.dataset.unsaved = 'true'));
+    addEventListener('beforeunload', (event) => {
+      if (form.dataset.unsaved === 'true' && !form.ariaBusy) event.preventDefault();
+    });
+  }
 }
-`;

@@ -1,25 +1,27 @@
-import { clockText } from '../format';
+import { clamp } from '@/config/clamp';
+import { formatDuration } from '@/config/formatDuration';
 
-/** Works the players of player.ts. One plays at a time, and the next follows it. */
-export const PLAYERS_SCRIPT = `
-const clockText = ${clockText};
-const players = [...document.querySelectorAll('.player')];
-for (const [index, player] of players.entries()) {
-  const [audio, key, seek, position, problem] = ['audio', 'button', 'input', '.position', '.error'].map((part) =>
-    player.querySelector(part),
-  );
-  const show = (seconds) => {
-    seek.value = seconds;
-    seek.ariaValueText = position.textContent = clockText(seconds);
-    player.style.setProperty('--played', (100 * seconds) / seek.max + '%');
+const SEEK_SECONDS: Record<string, number | undefined> = { ArrowLeft: -5, ArrowRight: 5 };
+
+function startPlayer(player: HTMLElement, next: HTMLElement | undefined): void {
+  const audio = player.querySelector('audio')!;
+  const button = player.querySelector('button')!;
+  const seek = player.querySelector('input')!;
+  const position = player.querySelector('.position')!;
+  const problem = player.querySelector('.error')!;
+  const lengthSeconds = Number(seek.max);
+  const show = (seconds: number) => {
+    seek.valueAsNumber = seconds;
+    seek.ariaValueText = position.textContent = formatDuration(Math.floor(seconds) * 1000);
+    player.style.setProperty('--played', (100 * seconds) / lengthSeconds + '%');
   };
   const showState = () => {
     player.classList.toggle('playing', !audio.paused);
     player.classList.toggle('waiting', !audio.paused && audio.readyState < audio.HAVE_FUTURE_DATA);
-    key.ariaLabel = (audio.paused ? 'Play ' : 'Pause ') + player.dataset.title;
+    button.ariaLabel = (audio.paused ? 'Play ' : 'Pause ') + player.dataset.title;
   };
 
-  key.addEventListener('click', () => {
+  button.addEventListener('click', () => {
     if (!audio.paused) return audio.pause();
     problem.textContent = '';
     if (audio.error) audio.load();
@@ -28,20 +30,25 @@ for (const [index, player] of players.entries()) {
   });
   seek.addEventListener('input', () => show((audio.currentTime = seek.valueAsNumber)));
   seek.addEventListener('keydown', (event) => {
-    const seconds = { ArrowLeft: -5, ArrowRight: 5 }[event.key];
+    const seconds = SEEK_SECONDS[event.key];
     if (!seconds) return;
     event.preventDefault();
-    show((audio.currentTime = Math.max(0, Math.min(seek.max, audio.currentTime + seconds))));
+    show((audio.currentTime = clamp(audio.currentTime + seconds, 0, lengthSeconds)));
   });
   for (const change of ['play', 'pause', 'waiting', 'playing']) audio.addEventListener(change, showState);
   audio.addEventListener('timeupdate', () => show(audio.currentTime));
   audio.addEventListener('play', () => {
     for (const other of document.querySelectorAll('audio')) if (other !== audio) other.pause();
   });
-  audio.addEventListener('ended', () => players[index + 1]?.querySelector('button').click());
+  audio.addEventListener('ended', () => next?.querySelector('button')?.click());
   audio.addEventListener('error', () => {
     audio.pause();
     problem.textContent = 'This could not be played. Check your connection, then press Play again.';
   });
 }
-`;
+
+/** Works the players of player.ts. One plays at a time, and the next follows it. */
+export function startPlayers(): void {
+  const players = [...document.querySelectorAll<HTMLElement>('.player')];
+  players.forEach((player, index) => startPlayer(player, players[index + 1]));
+}

@@ -134,7 +134,7 @@ export const BASE_STYLES = css`
     color: ${colors.text};
     padding: ${space.md}px;
     border-left: 3px solid ${colors.success};
-    border-radius: ${radius.key}px;
+    border-radius: ${radius.button}px;
   }
   .notice.error {
     border-color: ${colors.record};

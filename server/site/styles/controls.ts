@@ -12,8 +12,8 @@ export const CONTROL_STYLES = css`
     padding: 0 ${space.lg}px;
     border: 0;
     border-bottom: 3px solid ${colors.lip};
-    border-radius: ${radius.key}px;
-    background: ${colors.key};
+    border-radius: ${radius.button}px;
+    background: ${colors.button};
     color: ${colors.text};
     font-size: 0.875rem;
     text-decoration: none;
@@ -71,7 +71,7 @@ export const CONTROL_STYLES = css`
     min-height: ${TOUCH_TARGET}px;
     padding: 10px ${space.md}px;
     border: 1px solid ${colors.outline};
-    border-radius: ${radius.key}px;
+    border-radius: ${radius.button}px;
     background: ${colors.well};
     color: inherit;
     font: ${font('body')};

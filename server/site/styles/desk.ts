@@ -4,8 +4,8 @@ import { css } from './css';
 export const DESK_STYLES = css`
   .badge {
     padding: 3px ${space.sm}px;
-    border-radius: ${radius.key}px;
-    background: ${colors.key};
+    border-radius: ${radius.button}px;
+    background: ${colors.button};
     white-space: nowrap;
   }
   .badge.open,

@@ -48,7 +48,7 @@ export const PLAYER_STYLES = css`
     position: relative;
     height: ${TOUCH_TARGET}px;
     background: ${colors.well};
-    border-radius: ${radius.key}px;
+    border-radius: ${radius.button}px;
   }
   .wave > * {
     position: absolute;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { api } from '@/services/contract/api';
-import { DELETE_ACCOUNT_PATH } from '@/services/contract/paths';
+import { api } from '@/services/core/contract/api';
+import { DELETE_ACCOUNT_PATH } from '@/services/core/contract/paths';
 import { addOperator } from '../../accounts/addOperator';
 import { ACCOUNT_PATHS } from '../../accounts/paths';
 import { DESK_PATH } from '../../desk/paths';

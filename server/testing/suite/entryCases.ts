@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { request as sendRequest } from 'node:http';
 import { expect, it } from 'vitest';
 import { MAX_UPLOAD_BYTES } from '@/config/limits';
-import { api, uploadPath } from '@/services/contract/api';
+import { api, uploadPath } from '@/services/core/contract/api';
 import { UPLOAD_GRACE_MS } from '../../contests/entries';
 import { entryPath } from '../../desk/paths';
 import { RATE_LIMITS } from '../../rateLimit';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { publisher } from '@/config/publisher';
-import { api, uploadPath } from '@/services/contract/api';
-import { creditLine } from '@/services/pack/credit';
+import { api, uploadPath } from '@/services/core/contract/api';
+import { creditLine } from '@/services/core/pack/credit';
 import { reportPath, REPORTS_PATH } from '../../desk/paths';
 import { REPORT_REASONS } from '../../hosting/reports';
 import { RATE_LIMITS } from '../../rateLimit';

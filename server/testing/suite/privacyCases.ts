@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { api } from '@/services/contract/api';
+import { api } from '@/services/core/contract/api';
 import { addOperator } from '../../accounts/addOperator';
 import { ACCOUNT_PATHS } from '../../accounts/paths';
 import { DESK_PATH, entryPath, NEW_CONTEST_PATH, reportPath, REPORTS_PATH } from '../../desk/paths';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { api } from '@/services/contract/api';
-import { OAUTH, phoneRedirectUri, webRedirectUri } from '@/services/contract/oauth';
+import { api } from '@/services/core/contract/api';
+import { OAUTH, phoneRedirectUri, webRedirectUri } from '@/services/core/contract/oauth';
 import { ACCOUNT_PATHS } from '../../accounts/paths';
 import { RATE_LIMITS } from '../../rateLimit';
 import { beginSignIn, PASSWORD, postForm, signInFan, signUpFan } from '../fans';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { KeyRow } from '@/components/KeyRow';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/config/theme';
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import { useAccount } from './accounts';
 import { disconnect } from './disconnect';
 import { noticeFailure } from './failureMessage';
@@ -30,9 +30,9 @@ export function AccountRow({ service, name, hint, onSignIn, children }: Props) {
           {account ? `${account.displayName}${signedIn ? '' : ' · signed out'}` : hint}
         </Text>
       </View>
-      <View style={styles.keys}>
+      <View style={styles.buttons}>
         <WhileNotSigningIn service={service}>
-          <KeyRow>
+          <ButtonRow>
             {!signedIn && onSignIn && (
               <Button
                 label="Sign in"
@@ -47,7 +47,7 @@ export function AccountRow({ service, name, hint, onSignIn, children }: Props) {
                 onPress={() => disconnect(service, name).catch(noticeFailure)}
               />
             )}
-          </KeyRow>
+          </ButtonRow>
         </WhileNotSigningIn>
       </View>
       {children && <View style={styles.further}>{children}</View>}
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   words: { flexGrow: 1, flexBasis: 170 },
-  keys: { flexShrink: 1 },
+  buttons: { flexShrink: 1 },
   further: { width: '100%' },
 });

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { publisher } from '@/config/publisher';
 import { space } from '@/config/theme';
-import { PRIVACY_PATH } from '@/services/contract/paths';
+import { PRIVACY_PATH } from '@/services/core/contract/paths';
 import { services } from '../runtime/services';
 import { useAbout } from './about';
 import { AccountRow } from './AccountRow';
 import { useAccount } from './accounts';
-import { ConfirmKey } from './ConfirmKey';
+import { ConfirmButton } from './ConfirmButton';
 import { deleteAccount } from './disconnect';
 import { noticeFailure } from './failureMessage';
 import { signInToServer, signInToSoundCloud } from './signIn';
@@ -34,7 +34,7 @@ export function ConnectedAccounts() {
           onSignIn={signInToServer}
         >
           {own && (
-            <ConfirmKey
+            <ConfirmButton
               label="Delete account"
               question={{
                 title: 'Delete your account?',

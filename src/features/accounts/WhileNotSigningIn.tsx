@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space } from '@/config/theme';
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import { useSigningIn } from './signIn';
 
 interface Props {

@@ -1,29 +1,18 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { aboutSchema, type About } from '@/services/contract/service';
-import { keptRecords } from '../runtime/keptRecords';
+import { aboutSchema, type About } from '@/services/core/contract/service';
 import { services } from '../runtime/services';
+import { persistedQuery } from './persistedQuery';
 import { queryClient } from './queryClient';
 
-export const lastAbout = keptRecords({
-  name: 'about',
-  noun: 'copy of the server’s settings',
-  schema: aboutSchema,
-});
+export const lastAbout = persistedQuery('about', 'copy of the server’s settings', aboutSchema);
 
-export const aboutQuery = queryOptions({
-  queryKey: ['about'],
-  async queryFn(): Promise<About> {
-    const about = await services().online.server.getAbout();
-    void lastAbout.put('last', about);
-    return about;
-  },
-  initialData: () => lastAbout.get('last'),
-  initialDataUpdatedAt: 0,
+export const aboutQuery = queryOptions<About>({
+  ...lastAbout.options,
+  queryFn: () => services().online.server.getAbout(),
 });
 
 /** What our server offers: as last heard at once, and as it is now once it has answered. */
 export function useAbout() {
-  const query = useQuery(aboutQuery, queryClient);
-  // It has no data until the server has answered once, whatever `initialData` tells the compiler.
-  return { ...query, about: query.data as About | undefined };
+  const query = useQuery(aboutQuery, queryClient());
+  return { ...query, about: query.data };
 }

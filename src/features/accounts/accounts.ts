@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { create } from 'zustand';
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import type { Session } from '@/services/online/signIn/createSession';
 import { AUDIENCES } from '@/services/online/Uploader';
-import { keptRecords } from '../runtime/keptRecords';
+import { launchStore } from '../runtime/launchState';
+import { createRecordStore } from '../runtime/recordStore';
 import { services } from '../runtime/services';
 
 export const SERVICES = ['contest', 'social', 'audioService'] as const satisfies SignInService[];
@@ -21,10 +21,14 @@ const accountSchema = z.object({
 export type Account = z.output<typeof accountSchema>;
 
 /** One a service. It outlives an expired token, so that the app can say whom to sign in as. */
-export const accounts = keptRecords({ name: 'account', noun: 'connected account', schema: accountSchema });
+export const accounts = createRecordStore({
+  name: 'account',
+  noun: 'connected account',
+  schema: accountSchema,
+});
 
 /** Whose token this tab or phone holds for each service. */
-export const useTokenHolders = create<Partial<Record<SignInService, string | null>>>(() => ({}));
+export const useTokenHolders = launchStore<Partial<Record<SignInService, string | null>>>(() => ({}));
 
 export function sessionOf(service: SignInService): Session {
   const { server, mastodon, soundCloud } = services().online;

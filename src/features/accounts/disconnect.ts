@@ -1,14 +1,15 @@
 import { showNotice } from '@/components/notices';
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
+import { perLaunch } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { accounts, sessionOf, signedInUserId } from './accounts';
 import { signInToServer } from './signIn';
 import { cancelTransfers } from './transfers';
 
-const deletionListeners = new Set<(userId: string) => void>();
+const deletionListeners = perLaunch(() => new Set<(userId: string) => void>());
 
 export const onAccountDeleted = (listener: (userId: string) => void): void =>
-  void deletionListeners.add(listener);
+  void deletionListeners().add(listener);
 
 export async function disconnect(service: SignInService, serviceName: string): Promise<void> {
   cancelTransfers((transfer) => transfer.service === service);
@@ -30,6 +31,6 @@ export async function deleteAccount(userId: string): Promise<void> {
   cancelTransfers((transfer) => transfer.service === 'contest');
   await services().online.server.deleteAccount();
   void accounts.remove('contest');
-  deletionListeners.forEach((listener) => listener(userId));
+  deletionListeners().forEach((listener) => listener(userId));
   showNotice('Your account is deleted, with its entries and links.');
 }

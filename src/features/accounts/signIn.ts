@@ -1,11 +1,11 @@
-import { create } from 'zustand';
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import type { SoundCloudApp } from '@/services/online/soundCloud/createSoundCloud';
+import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { accounts, sessionOf, type Account } from './accounts';
 
 /** The sign-in that the app is waiting for. */
-export const useSigningIn = create<{ service: SignInService; cancel(): void } | null>(() => null);
+export const useSigningIn = launchStore<{ service: SignInService; cancel(): void } | null>(() => null);
 
 /** Nothing may be awaited between the user's tap and this, or a browser blocks the sign-in window. */
 async function connect(

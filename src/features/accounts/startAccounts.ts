@@ -1,16 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { onLaunchEnd } from '../runtime/launchState';
 import { aboutQuery, lastAbout } from './about';
 import { accounts, SERVICES, sessionOf, useTokenHolders } from './accounts';
 import { queryClient } from './queryClient';
 
 export async function startAccounts(): Promise<void> {
-  await Promise.all([accounts.load(), lastAbout.load()]);
+  await Promise.all([accounts.load(), lastAbout.restore()]);
   await Promise.all(
     SERVICES.map(async (service) => {
       const session = sessionOf(service);
       const follow = () => useTokenHolders.setState({ [service]: session.userId() });
-      session.onChange(follow);
+      onLaunchEnd(session.onChange(follow));
       await session.restore(accounts.get(service)?.userId);
       follow();
     }),
@@ -20,7 +21,6 @@ export async function startAccounts(): Promise<void> {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
     return () => subscription.remove();
   });
-  queryClient.mount();
   // Asked now, and not waited for, so that the Upload sheet can say where a take goes even when offline.
-  void queryClient.prefetchQuery(aboutQuery);
+  void queryClient().prefetchQuery(aboutQuery);
 }

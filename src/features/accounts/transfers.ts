@@ -1,7 +1,7 @@
-import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import type { Transfer } from '@/services/online/Uploader';
+import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';
 
 export const CUT_OFF_MESSAGE = 'The app closed before this was sent. Retry to send it.';
@@ -18,7 +18,7 @@ interface RunningTransfer extends Subject {
 }
 
 /** The uploads under way in this tab or on this phone, by upload id. They outlive the sheet that began them. */
-export const useTransfers = create<Record<string, RunningTransfer | undefined>>(() => ({}));
+export const useTransfers = launchStore<Record<string, RunningTransfer | undefined>>(() => ({}));
 
 /** Uploads whose progress is on screen, so that their end needs no notice. */
 export const watchedUploads = new Set<string>();

@@ -25,7 +25,7 @@ async function layOutGrid() {
   await findButton('Add loops');
   const layout = { width: 16 * BAR_WIDTH, height: 8 * LANE_HEIGHT };
   await fireEvent(screen.getByTestId('grid'), 'layout', { nativeEvent: { layout } });
-  const { barWidth } = jest.requireActual('./grid/viewport');
+  const { barWidth } = jest.requireActual('./grid/viewport/viewport').viewport();
   await until(() => expect(barWidth.get()).toBe(BAR_WIDTH));
   await until(() => screen.getByTestId('all bars'));
 }

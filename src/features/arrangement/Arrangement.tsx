@@ -1,14 +1,28 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { setTitle } from '@/services/core/remix/settingRules';
+import { editRemix } from '../remix/openRemix';
+import { RenameSheet } from '../remix/saved/RenameSheet';
 import { Grid } from './grid/Grid';
 import { AddLoopsSheet } from './sheets/AddLoopsSheet';
 import { ClipSheet } from './sheets/ClipSheet';
 import { MixerSheet } from './sheets/MixerSheet';
-import { RenameRemixSheet } from './sheets/RenameRemixSheet';
 import { closeSheet, useRemix, useStudio, type SheetName } from './studio';
 import { StudioHeader } from './StudioHeader';
 import { useShortcuts } from './useShortcuts';
+
+function RenameRemixSheet() {
+  const current = useRemix((remix) => remix.title);
+  return (
+    <RenameSheet
+      heading="Rename remix"
+      current={current}
+      onRename={(title) => editRemix(setTitle(title))}
+      onClose={closeSheet}
+    />
+  );
+}
 
 const SHEETS: Record<SheetName, ReactNode> = {
   addLoops: <AddLoopsSheet />,

@@ -6,15 +6,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { formatDuration } from '@/components/formatDuration';
 import type { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { formatDuration } from '@/config/formatDuration';
 import { colors, radius, space, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
-import { songBars, songDurationMs } from '@/services/remix/extent';
-import type { Clip } from '@/services/remix/schema';
+import { songBars, songDurationMs } from '@/services/core/remix/extent';
+import type { Clip } from '@/services/core/remix/schema';
 import { PARTS } from '../catalogue/parts';
 import { redo, undo, useOpenRemix } from '../remix/openRemix';
-import { ClipActionKey } from './ClipActionKey';
+import { ClipActionButton } from './ClipActionButton';
 import { openSheet, useRemix, useSelectedClip, useStudio } from './studio';
 import { barCount, barsInWords, clipName, entryOf, rangeOf } from './words';
 
@@ -27,7 +27,7 @@ export function StudioHeader() {
   return (
     <View style={styles.header}>
       {(wide || !clip) && <RemixTitle />}
-      {clip && <ClipKeys clip={clip} wide={wide} />}
+      {clip && <ClipButtons clip={clip} wide={wide} />}
       {(wide || !clip) && (
         <Button
           kind="flat"
@@ -61,11 +61,11 @@ function RemixTitle() {
   );
 }
 
-function ClipKeys({ clip, wide }: { clip: Clip; wide: boolean }) {
+function ClipButtons({ clip, wide }: { clip: Clip; wide: boolean }) {
   const armed = useStudio((state) => state.armed);
   const partType = entryOf(clip)?.loop.partType;
   return (
-    <View style={[styles.clipKeys, !wide && styles.fill]}>
+    <View style={[styles.clipButtons, !wide && styles.fill]}>
       <View aria-live="polite" style={wide ? styles.clipCaption : styles.fill}>
         <Caption
           name={clipName(clip)}
@@ -76,8 +76,8 @@ function ClipKeys({ clip, wide }: { clip: Clip; wide: boolean }) {
           onPress={() => openSheet('clip')}
         />
       </View>
-      <ClipActionKey action="duplicate" clip={clip} kind="flat" iconOnly={!wide} />
-      <ClipActionKey action="delete" clip={clip} kind="flat" iconOnly={!wide} />
+      <ClipActionButton action="duplicate" clip={clip} kind="flat" iconOnly={!wide} />
+      <ClipActionButton action="delete" clip={clip} kind="flat" iconOnly={!wide} />
     </View>
   );
 }
@@ -116,7 +116,7 @@ function Caption({ name, detail, verb, icon: Glyph, color, onPress }: CaptionPro
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingRight: space.sm },
   fill: { flex: 1 },
-  clipKeys: { flexDirection: 'row', alignItems: 'center' },
+  clipButtons: { flexDirection: 'row', alignItems: 'center' },
   clipCaption: { maxWidth: 240 },
   caption: {
     alignSelf: 'flex-start',
@@ -124,10 +124,10 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     userSelect: 'none',
   },
-  pressed: { backgroundColor: colors.keyPressed },
+  pressed: { backgroundColor: colors.buttonPressed },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1 },
   glyph: { flexShrink: 0 },

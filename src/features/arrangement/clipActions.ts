@@ -11,12 +11,13 @@ import { AccessibilityInfo } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import type { Icon } from '@/components/Icon';
 import { dismissNotice, showNotice, useNotice } from '@/components/notices';
-import { deleteClip, duplicateClip, findClip, resizeClip, stepClip } from '@/services/remix/clipRules';
-import type { Rule } from '@/services/remix/refusal';
-import type { Clip } from '@/services/remix/schema';
-import { setRegion } from '@/services/remix/settingRules';
+import { deleteClip, duplicateClip, findClip, resizeClip, stepClip } from '@/services/core/remix/clipRules';
+import { repeatsOf } from '@/services/core/remix/extent';
+import type { Rule } from '@/services/core/remix/refusal';
+import type { Clip } from '@/services/core/remix/schema';
+import { setRegion } from '@/services/core/remix/settingRules';
 import { editRemix, undo, useOpenRemix } from '../remix/openRemix';
-import { revealClip } from './grid/viewport';
+import { viewport } from './grid/viewport/viewport';
 import { currentRemix, select, useStudio } from './studio';
 import { clipName, describeClip, rangeOf } from './words';
 
@@ -30,6 +31,7 @@ interface ClipAction {
 
 /** Selects a clip, brings it into view and tells a screen reader where it is. */
 function showClip(clipId: string, edge: 'start' | 'end' = 'start'): void {
+  const { revealClip } = viewport();
   const placed = findClip(currentRemix(), clipId);
   if (!placed) return;
   select(clipId);
@@ -90,13 +92,13 @@ export const CLIP_ACTIONS = {
     label: 'Shorten',
     icon: Minus,
     keys: ['Shift+ArrowLeft'],
-    run: editing(({ id, repeats }) => resizeClip(id, repeats - 1), 'end'),
+    run: editing((clip) => resizeClip(clip.id, repeatsOf(clip) - 1), 'end'),
   },
   lengthen: {
     label: 'Lengthen',
     icon: Plus,
     keys: ['Shift+ArrowRight'],
-    run: editing(({ id, repeats }) => resizeClip(id, repeats + 1), 'end'),
+    run: editing((clip) => resizeClip(clip.id, repeatsOf(clip) + 1), 'end'),
   },
   duplicate: { label: 'Duplicate', icon: CopyPlus, keys: ['Mod+d'], run: duplicate },
   loop: {

@@ -2,8 +2,8 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Volume from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
 import type { Icon } from '@/components/Icon';
-import type { Lane } from '@/services/remix/schema';
-import { setLane } from '@/services/remix/settingRules';
+import type { Lane } from '@/services/core/remix/schema';
+import { setLane } from '@/services/core/remix/settingRules';
 import { editRemix } from '../remix/openRemix';
 
 export interface LaneSwitch {

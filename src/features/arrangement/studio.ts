@@ -1,9 +1,9 @@
-import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
-import { findClip, type PlacedClip } from '@/services/remix/clipRules';
-import { createRemix, type Clip, type Remix } from '@/services/remix/schema';
+import { findClip, type PlacedClip } from '@/services/core/remix/clipRules';
+import { createRemix, type Clip, type Remix } from '@/services/core/remix/schema';
 import { useOpenRemix } from '../remix/openRemix';
+import { launchStore } from '../runtime/launchState';
 
 export const LANE_INDEXES = Array.from({ length: LANE_COUNT }, (_, laneIndex) => laneIndex);
 
@@ -17,7 +17,7 @@ interface StudioState {
 }
 
 /** What the user is working on. None of it is saved or undone. */
-export const useStudio = create<StudioState>(() => ({ selectedId: null, armed: false, sheet: null }));
+export const useStudio = launchStore<StudioState>(() => ({ selectedId: null, armed: false, sheet: null }));
 
 export const select = (selectedId: string | null): void => useStudio.setState({ selectedId });
 export const openSheet = (sheet: SheetName): void => useStudio.setState({ sheet });

@@ -4,8 +4,8 @@ import { redo, undo } from '../remix/openRemix';
 import { services } from '../runtime/services';
 import { togglePlay } from '../transport/togglePlay';
 import { CLIP_ACTIONS } from './clipActions';
-import { stepPlayhead } from './grid/rulerActions';
-import { zoomIn, zoomOut } from './grid/viewport';
+import { stepPlayhead } from './grid/ruler/rulerActions';
+import { viewport } from './grid/viewport/viewport';
 import { select, selectedClip } from './studio';
 
 const SHORTCUTS: Record<string, (() => void) | undefined> = {
@@ -13,9 +13,9 @@ const SHORTCUTS: Record<string, (() => void) | undefined> = {
   'Mod+z': undo,
   'Mod+Shift+z': redo,
   'Mod+y': redo,
-  '+': zoomIn,
-  '=': zoomIn,
-  '-': zoomOut,
+  '+': () => viewport().zoomIn(),
+  '=': () => viewport().zoomIn(),
+  '-': () => viewport().zoomOut(),
   Escape: () => select(null),
   ArrowLeft: () => stepPlayhead(-1),
   ArrowRight: () => stepPlayhead(1),

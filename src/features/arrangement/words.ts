@@ -1,9 +1,9 @@
 import { counted } from '@/config/counted';
-import type { BarRange } from '@/services/audio/engine/protocol';
-import type { PartType } from '@/services/pack/format';
-import type { PlacedClip } from '@/services/remix/clipRules';
-import { clipBars, clipEndBar } from '@/services/remix/extent';
-import type { Clip, Lane, Remix } from '@/services/remix/schema';
+import type { BarRange } from '@/services/core/engine/protocol';
+import type { PartType } from '@/services/core/pack/format';
+import type { PlacedClip } from '@/services/core/remix/clipRules';
+import { clipEndBar } from '@/services/core/remix/extent';
+import type { Clip, Lane, Remix } from '@/services/core/remix/schema';
 import { catalogue } from '../catalogue/catalogue';
 import { PARTS } from '../catalogue/parts';
 
@@ -17,7 +17,7 @@ export function partOf({ clips }: Lane) {
   const bars = new Map<PartType, number>();
   for (const clip of clips) {
     const partType = entryOf(clip)?.loop.partType;
-    if (partType) bars.set(partType, (bars.get(partType) ?? 0) + clipBars(clip));
+    if (partType) bars.set(partType, (bars.get(partType) ?? 0) + clip.bars);
   }
   const most = [...bars].sort(([, a], [, b]) => b - a).at(0);
   return most && PARTS[most[0]];

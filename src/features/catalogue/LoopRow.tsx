@@ -7,11 +7,11 @@ import { Text } from '@/components/Text';
 import { Waveform } from '@/components/Waveform';
 import { counted } from '@/config/counted';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
-import type { Loop } from '@/services/pack/format';
-import { waveformOf } from '@/services/pack/loopDetails';
+import type { Loop } from '@/services/core/pack/format';
+import { waveformOf } from '@/services/core/pack/loopDetails';
 import { useSound } from '../runtime/useSound';
 import { PARTS } from './parts';
-import { previewProgress } from './previewProgress';
+import { previewProgress } from './preview';
 
 const WAVEFORM_BARS = 64;
 
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     backgroundColor: colors.well,
   },
   body: { flex: 1, gap: 2 },

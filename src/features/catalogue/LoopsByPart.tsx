@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/config/theme';
-import { PART_TYPES, type Loop, type Track } from '@/services/pack/format';
+import { PART_TYPES, type Loop, type Track } from '@/services/core/pack/format';
 import { PARTS } from './parts';
 
 /** A screenful. The list counts each part's heading and its end as items too. */

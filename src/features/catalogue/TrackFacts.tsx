@@ -1,6 +1,6 @@
 import { Text } from '@/components/Text';
 import { colors } from '@/config/theme';
-import type { Track } from '@/services/pack/format';
+import type { Track } from '@/services/core/pack/format';
 
 export const factsOf = (track: Track): string => `${Math.round(track.bpm)} BPM · ${track.key}`;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/config/theme';
-import type { Track } from '@/services/pack/format';
+import type { Track } from '@/services/core/pack/format';
 import { catalogue } from './catalogue';
 import { Cover } from './Cover';
 import { TrackFacts } from './TrackFacts';

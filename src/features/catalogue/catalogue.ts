@@ -1,4 +1,4 @@
-import { catalogueOf, type Catalogue } from '@/services/pack/catalogue';
+import { catalogueOf, type Catalogue } from '@/services/core/pack/catalogue';
 import { services } from '../runtime/services';
 
 let loaded: Catalogue | undefined;

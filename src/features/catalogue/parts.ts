@@ -5,7 +5,7 @@ import Piano from 'lucide-react-native/icons/piano';
 import Zap from 'lucide-react-native/icons/zap';
 import type { Icon } from '@/components/Icon';
 import { partColors } from '@/config/theme';
-import type { PartType } from '@/services/pack/format';
+import type { PartType } from '@/services/core/pack/format';
 
 /** How each part looks, everywhere. */
 export const PARTS: Record<PartType, { label: string; color: string; icon: Icon }> = {

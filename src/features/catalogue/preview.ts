@@ -1,5 +1,9 @@
-import type { Loop } from '@/services/pack/format';
+import { makeMutable } from 'react-native-reanimated';
+import type { Loop } from '@/services/core/pack/format';
 import { services } from '../runtime/services';
+
+/** From 0 to 1 through the loop being previewed. */
+export const previewProgress = makeMutable(0);
 
 export const stopPreview = (): void => services().audio.stopPreview();
 

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 import { showNotice } from '@/components/notices';
-import { entrySchema, type Entry } from '@/services/contract/contest';
+import { entrySchema, type Entry } from '@/services/core/contract/contest';
 import { signedInUserId, useAccount } from '../accounts/accounts';
 import { queryClient } from '../accounts/queryClient';
-import { keptRecords } from '../runtime/keptRecords';
+import { createRecordStore } from '../runtime/recordStore';
 import { services } from '../runtime/services';
 import { REFRESH_MS } from './contest';
 
@@ -32,7 +32,11 @@ const contestEntrySchema = z.object({
 export type ContestEntry = z.output<typeof contestEntrySchema>;
 
 /** The connected account's entries by contest id: there is one a contest. */
-export const entries = keptRecords({ name: 'entry', noun: 'contest entry', schema: contestEntrySchema });
+export const entries = createRecordStore({
+  name: 'entry',
+  noun: 'contest entry',
+  schema: contestEntrySchema,
+});
 
 export const allEntries = (): ContestEntry[] => [...entries.useRecords.getState().values()];
 
@@ -83,5 +87,8 @@ export const entriesQuery = (userId: string | undefined) => ({
 /** Keeps `entries` in step with the server while signed in and in sight. */
 export function useEntriesQuery(inSight = true) {
   const { account, signedIn } = useAccount('contest');
-  return useQuery({ ...entriesQuery(account?.userId), enabled: signedIn, subscribed: inSight }, queryClient);
+  return useQuery(
+    { ...entriesQuery(account?.userId), enabled: signedIn, subscribed: inSight },
+    queryClient(),
+  );
 }

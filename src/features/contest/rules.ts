@@ -1,6 +1,6 @@
-import { formatDuration } from '@/components/formatDuration';
+import { formatDuration } from '@/config/formatDuration';
 import { MAX_ENTRY_MS } from '@/config/limits';
-import type { Contest, ContestStatus } from '@/services/contract/contest';
+import type { Contest, ContestStatus } from '@/services/core/contract/contest';
 
 /** The contest's status at that moment, as it goes on changing by the clock after the server has told it. */
 export function statusAt({ status, opensAt, closesAt }: Contest, serverNowMs: number): ContestStatus {

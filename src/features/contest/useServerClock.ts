@@ -1,4 +1,15 @@
 import { useCallback, useSyncExternalStore } from 'react';
+import type { ContestStatus } from '@/services/core/contract/contest';
+import type { ContestSnapshot } from './contest';
+import { statusAt } from './rules';
+
+export const useContestStatus = (
+  snapshot: ContestSnapshot | undefined,
+  inSight = true,
+): ContestStatus | null =>
+  useServerClock(snapshot?.clockOffsetMs ?? 0, inSight, (nowMs) =>
+    snapshot?.contest ? statusAt(snapshot.contest, nowMs) : null,
+  );
 
 const TICK_MS = 250;
 

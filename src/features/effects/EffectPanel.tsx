@@ -4,15 +4,14 @@ import { Button } from '@/components/Button';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
 import { colors } from '@/config/theme';
-import type { EffectType } from '@/services/remix/schema';
-import { setEffect } from '@/services/remix/settingRules';
+import type { EffectType } from '@/services/core/remix/schema';
+import { setEffect } from '@/services/core/remix/settingRules';
 import { editRemix } from '../remix/openRemix';
 import { DIALS, type Dial } from './dials';
 import { dockStyles } from './dockStyles';
 import { EFFECTS } from './effectNames';
-import { moveDial, releaseDial, useTilted } from './liveEffects';
+import { moveDial, releaseDial, useEffectOn, useTilted } from './liveEffects';
 import { EffectScope } from './scopes/EffectScope';
-import { useEffectOn } from './useEffectOn';
 
 /** An effect's switch, a picture of what it does, and its sliders. The one to play has a row to itself. */
 export function EffectPanel({ type }: { type: EffectType }) {
@@ -27,7 +26,7 @@ export function EffectPanel({ type }: { type: EffectType }) {
           label={EFFECTS[type].name}
           lit={on}
           onPress={() => editRemix(setEffect(type, { enabled: !on }))}
-          style={dockStyles.key}
+          style={dockStyles.button}
         />
         <EffectScope type={type} color={color} hinted={!on} />
       </View>

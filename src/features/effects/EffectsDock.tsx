@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space } from '@/config/theme';
-import type { EffectType } from '@/services/remix/schema';
+import type { EffectType } from '@/services/core/remix/schema';
 import { DockTab } from './DockTab';
 import { EFFECT_TYPES, EFFECTS } from './effectNames';
 import { EffectPanel } from './EffectPanel';
-import { HoldKey } from './HoldKey';
-import { useEffectOn } from './useEffectOn';
+import { HoldButton } from './HoldButton';
+import { useEffectOn } from './liveEffects';
 
 /** Motion depends on the effects, so the page hands its parts in. */
 export interface DockMotion {
@@ -24,9 +24,9 @@ export function EffectsDock({ motion }: { motion: DockMotion | null }) {
   const shown = chosen === 'motion' && !motion ? 'lowFilter' : chosen;
 
   const keys = (
-    <View style={styles.keys}>
+    <View style={styles.buttons}>
       {motion?.pad}
-      <HoldKey />
+      <HoldButton />
     </View>
   );
 
@@ -74,10 +74,10 @@ function EffectTab({ type, ...props }: { type: EffectType; selected: boolean; on
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', borderRadius: radius.key, backgroundColor: colors.well },
+  tabs: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.well },
   body: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
   wide: { width: '100%', maxWidth: 1600, alignSelf: 'center', gap: space.md },
-  keys: { width: 64, gap: space.xs },
+  buttons: { width: 64, gap: space.xs },
   panel: { flex: 1 },
   module: { flex: 1, paddingLeft: space.md, borderLeftWidth: 1, borderLeftColor: colors.line },
   broad: { flex: 1.3 },

@@ -7,8 +7,8 @@ import {
   MAX_DELAY_FEEDBACK,
   RESONANCE,
 } from '@/config/limits';
-import type { EffectParams } from '@/services/audio/engine/protocol';
-import type { EffectType } from '@/services/remix/schema';
+import type { EffectParams } from '@/services/core/engine/protocol';
+import type { EffectType } from '@/services/core/remix/schema';
 import { EFFECTS } from './effectNames';
 
 /** One number of one effect, and how its slider shows it. */

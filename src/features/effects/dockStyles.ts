@@ -18,5 +18,5 @@ export const dockStyles = StyleSheet.create({
     paddingHorizontal: space.sm,
     minHeight: TOUCH_TARGET,
   },
-  key: { paddingHorizontal: space.sm, gap: space.xs },
+  button: { paddingHorizontal: space.sm, gap: space.xs },
 });

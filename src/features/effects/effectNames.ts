@@ -1,4 +1,4 @@
-import type { EffectType } from '@/services/remix/schema';
+import type { EffectType } from '@/services/core/remix/schema';
 
 export const EFFECTS: Record<EffectType, { name: string; shortName: string }> = {
   delay: { name: 'Delay', shortName: 'Delay' },

@@ -1,70 +1,77 @@
 import { makeMutable } from 'react-native-reanimated';
-import { create } from 'zustand';
-import type { EffectParams } from '@/services/audio/engine/protocol';
-import type { EffectType } from '@/services/remix/schema';
-import { setEffect } from '@/services/remix/settingRules';
+import { useStore } from 'zustand';
+import { heardEffects, NO_LAYER } from '@/services/core/engine/effectLayers';
+import type { EffectLayer, EffectParams } from '@/services/core/engine/protocol';
+import type { EffectType } from '@/services/core/remix/schema';
+import { withLooperReleased } from '@/services/core/remix/score';
+import { setEffect } from '@/services/core/remix/settingRules';
 import { editRemix, useOpenRemix } from '../remix/openRemix';
+import { onLaunchEnd, perLaunch } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { ALL_DIALS, type Dial } from './dials';
-import { heardEffects, type EffectLayer } from './effectLayers';
+import { createLiveLayers } from './liveLayers';
 
 // Playing changes values many times a second. They go straight to the engine and to shared values, past React.
-const underFingers = new Map<Dial, number>();
-let looperHeld = false;
-let sent: EffectParams | undefined;
+const layers = perLaunch(createLiveLayers);
 
-const useTiltLayer = create<EffectLayer>(() => ({}));
+export const useEffectOn = (type: EffectType): boolean =>
+  useOpenRemix((state) => state.remix?.effects[type].enabled ?? false);
 
 export const useTilted = ({ effect, param }: Dial): boolean =>
-  useTiltLayer((layer) => param in (layer[effect] ?? {}));
+  useStore(layers().store, ({ tilt }) => param in (tilt[effect] ?? {}));
 
 /** True while the Looper repeats, by hand or by tilt. */
 export const looperSounding = makeMutable(false);
-
-function handLayer(): EffectLayer {
-  const layer: EffectLayer = { looper: { engaged: looperHeld } };
-  for (const [{ effect, param }, value] of underFingers) layer[effect] = { ...layer[effect], [param]: value };
-  return layer;
-}
-
-export function sendEffects(): void {
-  const { remix } = useOpenRemix.getState();
-  if (!remix) return;
-  const effects = heardEffects(remix.effects, useTiltLayer.getState(), handLayer());
-  services().audio.setEffects(effects);
-  for (const { read, heard } of ALL_DIALS) {
-    if (!sent || read(sent) !== read(effects)) heard.set(read(effects));
-  }
-  looperSounding.set(effects.looper.enabled && effects.looper.engaged);
-  sent = effects;
-}
 
 /** Whoever plays an effect means to hear it. */
 const switchOn = (effect: EffectType, gesture?: object) =>
   editRemix(setEffect(effect, { enabled: true }), gesture);
 
 export function moveDial(dial: Dial, value: number, gesture: object): void {
-  const firstMove = !underFingers.has(dial);
-  underFingers.set(dial, value);
-  sendEffects();
+  const firstMove = !layers().isUnderFinger(dial);
+  layers().touchDial(dial, value);
   if (firstMove) switchOn(dial.effect, gesture);
 }
 
 /** Saves where the drag ended, as one undo step. */
 export function releaseDial(dial: Dial, value: number, gesture: object): void {
   editRemix(setEffect(dial.effect, { [dial.param]: value }), gesture);
-  underFingers.delete(dial);
-  sendEffects();
+  layers().touchDial(dial, null);
 }
 
 export function holdLooper(held: boolean): void {
-  if (held === looperHeld) return;
-  looperHeld = held;
+  if (held === layers().isLooperHeld()) return;
   if (held) switchOn('looper');
-  sendEffects();
+  layers().holdLooper(held);
 }
 
-export function setTiltLayer(layer: EffectLayer): void {
-  useTiltLayer.setState(layer, true);
-  sendEffects();
+export const setTiltLayer = (layer: EffectLayer): void => layers().setTilt(layer);
+
+/** Sends the live layers to the engine, and keeps the sliders at what is heard. */
+export function startEffects(): void {
+  const { audio, device } = services();
+  const { store } = layers();
+  let shown: EffectParams | undefined;
+
+  function showHeard(): void {
+    const { remix } = useOpenRemix.getState();
+    if (!remix) return;
+    const effects = heardEffects(withLooperReleased(remix).effects, NO_LAYER, store.getState());
+    for (const { read, heard } of ALL_DIALS) {
+      if (!shown || read(shown) !== read(effects)) heard.set(read(effects));
+    }
+    looperSounding.set(effects.looper.enabled && effects.looper.engaged);
+    shown = effects;
+  }
+
+  showHeard();
+  store.subscribe((live) => {
+    audio.setLiveLayers(live);
+    showHeard();
+  });
+  useOpenRemix.subscribe((state, before) => {
+    if (state.remix?.effects !== before.remix?.effects) showHeard();
+  });
+  // A finger that leaves with the app may never be seen to lift.
+  onLaunchEnd(device.onLeaving(() => holdLooper(false)));
 }

@@ -9,8 +9,8 @@ import { EFFECT_TYPES } from '../effects/effectNames';
 import { changeSensitivity } from '../remix/changeSensitivity';
 import { useOpenRemix } from '../remix/openRemix';
 import { SensitivitySlider } from '../settings/SensitivitySlider';
-import { AxisKey } from './AxisKey';
-import { calibrate } from './followTilt';
+import { AxisButton } from './AxisButton';
+import { tiltFollower } from './followTilt';
 import { switchMotion, useMotion, useMotionOn } from './motion';
 
 export function MotionPanel() {
@@ -24,10 +24,10 @@ export function MotionPanel() {
           label="Motion"
           lit={on}
           onPress={() => switchMotion(!on)}
-          style={dockStyles.key}
+          style={dockStyles.button}
         />
         {on ? (
-          <TiltKeys />
+          <TiltButtons />
         ) : (
           <Text variant="small" color={colors.muted} maxFontSizeMultiplier={1.1} style={styles.hint}>
             {'Switch on, then tilt\nto bend the sound.'}
@@ -36,7 +36,7 @@ export function MotionPanel() {
       </View>
       <View style={dockStyles.row}>
         {EFFECT_TYPES.map((type) => (
-          <AxisKey key={type} type={type} />
+          <AxisButton key={type} type={type} />
         ))}
       </View>
       <SensitivitySlider
@@ -49,16 +49,16 @@ export function MotionPanel() {
   );
 }
 
-function TiltKeys() {
+function TiltButtons() {
   const locked = useMotion((state) => state.locked);
   return (
     <>
-      <Button label="Calibrate" onPress={calibrate} style={[dockStyles.key, styles.fill]} />
+      <Button label="Calibrate" onPress={tiltFollower().calibrate} style={[dockStyles.button, styles.fill]} />
       <Button
         label="Lock"
         lit={locked}
         onPress={() => useMotion.setState({ locked: !locked })}
-        style={[dockStyles.key, styles.lock]}
+        style={[dockStyles.button, styles.lock]}
       />
     </>
   );

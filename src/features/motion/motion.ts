@@ -1,8 +1,8 @@
-import { create } from 'zustand';
-import type { Effects, EffectType } from '@/services/remix/schema';
-import { setEffect, setMotionEnabled } from '@/services/remix/settingRules';
+import type { Effects, EffectType } from '@/services/core/remix/schema';
+import { setEffect, setMotionEnabled } from '@/services/core/remix/settingRules';
 import type { TiltAccess } from '@/services/sensors/TiltSensor';
 import { editRemix, useOpenRemix } from '../remix/openRemix';
+import { launchStore } from '../runtime/launchState';
 
 export type Axis = Effects[EffectType]['motionAxis'];
 
@@ -12,7 +12,7 @@ interface MotionState {
   studioInView: boolean;
 }
 
-export const useMotion = create<MotionState>(() => ({
+export const useMotion = launchStore<MotionState>(() => ({
   access: 'absent',
   locked: false,
   studioInView: false,

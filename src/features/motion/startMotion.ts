@@ -1,11 +1,13 @@
 import { useOpenRemix } from '../remix/openRemix';
+import { onLaunchEnd } from '../runtime/launchState';
 import { services } from '../runtime/services';
-import { applyTilt, chaseTilt, resetTilt, takeReading } from './followTilt';
+import { tiltFollower } from './followTilt';
 import { useMotion } from './motion';
 
 /** Lets tilt drive the open remix's effects. The sensor runs only while that can be seen or heard. */
 export function startMotion(): void {
   const { tilt, audio } = services();
+  const { applyTilt, chaseTilt, resetTilt, takeReading } = tiltFollower();
   let stopListening: (() => void) | null = null;
 
   function listenIfNeeded(): void {
@@ -36,6 +38,7 @@ export function startMotion(): void {
     if (afresh || remix?.effects !== before?.effects || remix?.sensitivity !== before?.sensitivity) refresh();
   });
   useMotion.subscribe(refresh);
-  audio.subscribe(listenIfNeeded);
+  onLaunchEnd(audio.subscribe(listenIfNeeded));
+  onLaunchEnd(() => stopListening?.());
   tilt.watchAccess((access) => useMotion.setState({ access }));
 }

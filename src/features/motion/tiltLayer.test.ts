@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { remixSchema } from '@/services/remix/schema';
-import type { EffectLayer } from '../effects/effectLayers';
+import type { EffectLayer } from '@/services/core/engine/protocol';
+import { remixSchema } from '@/services/core/remix/schema';
 import { tiltLayer } from './tiltLayer';
 
 const assigned = (axes: Record<string, string>) =>

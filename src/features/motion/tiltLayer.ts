@@ -1,6 +1,6 @@
 import { CUTOFF_HZ } from '@/config/limits';
-import type { Effects, EffectType } from '@/services/remix/schema';
-import type { EffectLayer } from '../effects/effectLayers';
+import type { EffectLayer } from '@/services/core/engine/protocol';
+import type { Effects, EffectType } from '@/services/core/remix/schema';
 import type { Tilt } from './tilt';
 
 // Full tilt stops short of the filters' ends, so that it never silences the song.

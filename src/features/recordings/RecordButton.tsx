@@ -3,10 +3,10 @@ import Circle from 'lucide-react-native/icons/circle';
 import { forwardRef, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { formatDuration } from '@/components/formatDuration';
+import { formatDuration } from '@/config/formatDuration';
 import { colors, space } from '@/config/theme';
-import { Status } from '@/services/audio/engine/protocol';
-import { framesToMs } from '@/services/audio/time/musicalTime';
+import { Status } from '@/services/core/engine/protocol';
+import { framesToMs } from '@/services/core/time/musicalTime';
 import { services } from '../runtime/services';
 import { useSound } from '../runtime/useSound';
 import { pressRecord } from './take';
@@ -43,15 +43,15 @@ export function RecordButton() {
   const seconds = useTakeSeconds(running && !loading);
   return (
     <Button
-      kind={running ? 'danger' : 'key'}
+      kind={running ? 'danger' : 'plain'}
       icon={Dot}
       busy={take === 'finishing'}
       label={running ? formatDuration(seconds * 1000) : 'Rec'}
       aria-label={NAMES[take]}
       onPress={pressRecord}
-      style={styles.key}
+      style={styles.button}
     />
   );
 }
 
-const styles = StyleSheet.create({ key: { width: 76, paddingHorizontal: 0, gap: space.xs + 2 } });
+const styles = StyleSheet.create({ button: { width: 76, paddingHorizontal: 0, gap: space.xs + 2 } });

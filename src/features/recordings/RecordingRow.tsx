@@ -1,10 +1,10 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { KeyRow, RowKey } from '@/components/KeyRow';
 import { UnfoldingRow } from '@/components/UnfoldingRow';
 import { RenameSheet } from '../remix/saved/RenameSheet';
 import { deleteRecording, handOverRecording } from './recordingActions';
@@ -51,17 +51,17 @@ export function RecordingRow({ recording, unfolded, onToggle, status, children }
     >
       <TakeScrubber recording={recording} height={WAVEFORM_HEIGHT} />
       {children}
-      <KeyRow>
-        <RowKey
+      <ButtonRow>
+        <RowButton
           icon={Download}
           label="Save or send file"
           busy={copying}
           disabled={copying}
           onPress={handOver}
         />
-        <RowKey iconOnly icon={Pencil} label={`Rename ${title}`} onPress={() => setDialog('rename')} />
-        <RowKey iconOnly icon={Trash2} label={`Delete ${title}`} onPress={() => setDialog('delete')} />
-      </KeyRow>
+        <RowButton iconOnly icon={Pencil} label={`Rename ${title}`} onPress={() => setDialog('rename')} />
+        <RowButton iconOnly icon={Trash2} label={`Delete ${title}`} onPress={() => setDialog('delete')} />
+      </ButtonRow>
       {dialog === 'rename' && (
         <RenameSheet
           heading="Rename recording"

@@ -18,7 +18,7 @@ import { clamp } from '@/config/clamp';
 import { space } from '@/config/theme';
 import { useTitleField } from '../remix/saved/useTitleField';
 import { rewindPlayback } from './playback';
-import { PlayKey } from './PlayKey';
+import { PlayButton } from './PlayButton';
 import { deleteRecording } from './recordingActions';
 import { recordings, type Recording } from './recordings';
 import { TakeScrubber } from './TakeScrubber';
@@ -95,18 +95,18 @@ export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
       >
         <TakeSources recording={recording} />
         <TakeScrubber recording={recording} height={waveformHeight} />
-        <PlayKey recording={recording} named={false} style={styles.play} />
+        <PlayButton recording={recording} named={false} style={styles.play} />
         <TextField {...field} onSubmitEditing={save} />
       </ScrollView>
-      <View style={styles.keys}>
-        <Button icon={Trash2} label="Discard" onPress={() => setAsking(true)} style={styles.key} />
+      <View style={styles.buttons}>
+        <Button icon={Trash2} label="Discard" onPress={() => setAsking(true)} style={styles.button} />
         <Button
           kind="primary"
           icon={Check}
           label="Save"
           disabled={title === undefined}
           onPress={save}
-          style={[styles.key, styles.mainKey]}
+          style={[styles.button, styles.mainButton]}
         />
       </View>
       {asking && (
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   review: { flex: 1 },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   play: { alignSelf: 'center', width: 96, height: 60 },
-  keys: { flexDirection: 'row', gap: space.sm, padding: space.lg, paddingTop: space.sm },
-  key: { minHeight: 52 },
-  mainKey: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  button: { minHeight: 52 },
+  mainButton: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '@/components/formatDuration';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
 import { WaveformTrack } from '@/components/WaveformTrack';
+import { formatDuration } from '@/config/formatDuration';
 import { colors, radius, space } from '@/config/theme';
 import { services } from '../runtime/services';
 import { playbackMs, seekPlayback, usePlayback } from './playback';

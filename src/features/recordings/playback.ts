@@ -1,12 +1,12 @@
 import { makeMutable } from 'react-native-reanimated';
-import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
 import type { PlayerEnd } from '@/services/audio/player/Player';
+import { launchStore, onLaunchEnd } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { recordings, type Recording } from './recordings';
 import { useTakeUnderWay } from './take';
 
-interface Playback {
+interface PlaybackState {
   /** The recording that plays, or is paused part way. */
   recordingId: string | null;
   playing: boolean;
@@ -14,9 +14,9 @@ interface Playback {
   elapsedS: number;
 }
 
-const AT_REST: Playback = { recordingId: null, playing: false, elapsedS: 0 };
+const AT_REST: PlaybackState = { recordingId: null, playing: false, elapsedS: 0 };
 
-export const usePlayback = create<Playback>(() => AT_REST);
+export const usePlayback = launchStore<PlaybackState>(() => AT_REST);
 
 /** Moves on every screen frame. */
 export const playbackMs = makeMutable(0);
@@ -88,15 +88,14 @@ export function seekPlayback(recording: Recording, toMs: number): void {
 /** Gives way to the Studio and to previews, and lets go of a recording that is deleted. */
 export function startPlayback(): void {
   const { audio } = services();
-  let before = audio.state;
-  audio.subscribe((event) => {
-    if (event.type !== 'state') return;
-    const { transport, previewLoopId } = event.state;
-    const songStarts = transport !== 'stopped' && before.transport === 'stopped';
-    const previewStarts = previewLoopId !== null && previewLoopId !== before.previewLoopId;
-    before = event.state;
-    if (songStarts || previewStarts) pausePlayback();
-  });
+  moveTo(0);
+  onLaunchEnd(
+    audio.subscribe(({ transport, previewLoopId }, before) => {
+      const songStarts = transport !== 'stopped' && before.transport === 'stopped';
+      const previewStarts = previewLoopId !== null && previewLoopId !== before.previewLoopId;
+      if (songStarts || previewStarts) pausePlayback();
+    }),
+  );
   recordings.useRecords.subscribe((all) => {
     const { recordingId } = usePlayback.getState();
     if (recordingId !== null && !all.has(recordingId)) rewindPlayback();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { titleSchema } from '@/services/remix/title';
-import { keptRecords } from '../runtime/keptRecords';
+import { titleSchema } from '@/services/core/remix/title';
+import { createRecordStore } from '../runtime/recordStore';
 
 const recordingSchema = z.object({
   id: z.string().min(1),
@@ -17,7 +17,11 @@ const recordingSchema = z.object({
 
 export type Recording = z.output<typeof recordingSchema>;
 
-export const recordings = keptRecords({ name: 'recording', noun: 'recording', schema: recordingSchema });
+export const recordings = createRecordStore({
+  name: 'recording',
+  noun: 'recording',
+  schema: recordingSchema,
+});
 
 export const everyRecording = (): Recording[] => [...recordings.useRecords.getState().values()];
 

@@ -1,13 +1,13 @@
 import { v4 as uuid } from 'uuid';
-import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
 import { MAX_TAKE_MS, MIN_FREE_BYTES } from '@/config/limits';
 import type { TakeEnd } from '@/services/audio/output/AudioSession';
+import { distinctTitle } from '@/services/core/remix/defaultTitle';
+import { clipsOf } from '@/services/core/remix/extent';
+import type { Remix } from '@/services/core/remix/schema';
 import { takeUri } from '@/services/files/TakeFiles';
-import { distinctTitle } from '@/services/remix/defaultTitle';
-import { clipsOf } from '@/services/remix/extent';
-import type { Remix } from '@/services/remix/schema';
 import { useOpenRemix } from '../remix/openRemix';
+import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { everyRecording, recordings, unsealedRecording, type Recording } from './recordings';
 import { sealTake, whileWriting } from './sealTake';
@@ -28,10 +28,10 @@ const END_MESSAGES: Record<TakeEnd, string | null> = {
 };
 
 /** True from the press on Record until the take's file is closed. */
-export const useTakeUnderWay = create<boolean>(() => false);
+export const useTakeUnderWay = launchStore<boolean>(() => false);
 
 /** The take that Review should open for. */
-export const useEndedTake = create<{ recordingId: string | null }>(() => ({ recordingId: null }));
+export const useEndedTake = launchStore<{ recordingId: string | null }>(() => ({ recordingId: null }));
 
 function newRecording(remix: Remix): Recording {
   const id = uuid();

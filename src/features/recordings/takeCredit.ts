@@ -1,6 +1,6 @@
 import { publisher } from '@/config/publisher';
+import { creditLine } from '@/services/core/pack/credit';
 import type { TakeCredit } from '@/services/files/TakeFiles';
-import { creditLine } from '@/services/pack/credit';
 import { catalogue } from '../catalogue/catalogue';
 
 export function takeCredit(): TakeCredit {

@@ -9,10 +9,10 @@ import { useTakeUnderWay } from './take';
 
 interface Options {
   renderStatus: (recordingId: string) => ReactNode;
-  renderKeys: (recordingId: string) => ReactNode;
+  renderButtons: (recordingId: string) => ReactNode;
 }
 
-export function useRecordingsSection({ renderStatus, renderKeys }: Options): Section {
+export function useRecordingsSection({ renderStatus, renderButtons }: Options): Section {
   const recordings = useRecordings();
   const recordingNow = useTakeUnderWay();
   // The newest lies open, ready to be shared, until the user opens another.
@@ -41,7 +41,7 @@ export function useRecordingsSection({ renderStatus, renderKeys }: Options): Sec
           }
           status={renderStatus(recording.id)}
         >
-          {renderKeys(recording.id)}
+          {renderButtons(recording.id)}
         </RecordingRow>
       ),
     })),

@@ -3,9 +3,9 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
 import { colors, radius, space } from '@/config/theme';
-import { loopIdsOf } from '@/services/remix/extent';
+import { loopIdsOf } from '@/services/core/remix/extent';
+import { useAddRefusal } from './addToRemix';
 import { useOpenRemix } from './openRemix';
-import { useAddRefusal } from './useAddRefusal';
 
 interface Props {
   /** The loops on offer. If a cap keeps any of them out, the bar says so. */

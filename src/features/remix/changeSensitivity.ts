@@ -1,4 +1,4 @@
-import { setSensitivity } from '@/services/remix/settingRules';
+import { setSensitivity } from '@/services/core/remix/settingRules';
 import { editRemix } from './openRemix';
 
 export const changeSensitivity = (sensitivity: number, gesture: object): void =>

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { useNotice } from '@/components/notices';
-import { LOOP_BARS } from '@/services/pack/format';
-import { addLoop } from '@/services/remix/addLoop';
-import { deleteClip, duplicateClip, moveClip, resizeClip, stepClip } from '@/services/remix/clipRules';
-import { clipsOf, loopIdsOf, songBars } from '@/services/remix/extent';
-import { REFUSAL_MESSAGES, type Rule } from '@/services/remix/refusal';
-import { setBpm, setLane } from '@/services/remix/settingRules';
-import { catalogueWith, clipsByBar, loopOf, remixWith, trackOf } from '@/services/remix/testing/remixes';
+import { LOOP_BARS } from '@/services/core/pack/format';
+import { addLoop } from '@/services/core/remix/addLoop';
+import { deleteClip, duplicateClip, moveClip, resizeClip, stepClip } from '@/services/core/remix/clipRules';
+import { clipsOf, loopIdsOf, songBars } from '@/services/core/remix/extent';
+import { REFUSAL_MESSAGES, type Rule } from '@/services/core/remix/refusal';
+import { setBpm, setLane } from '@/services/core/remix/settingRules';
+import { catalogueWith, clipsByBar, loopOf, remixWith, trackOf } from '@/services/core/remix/testing/remixes';
 import { editRemix, openRemix, redo, undo, useOpenRemix } from './openRemix';
 
 const loops = Array.from({ length: 20 }, (_, index) => loopOf(`l${index}`, 'beat', LOOP_BARS[index % 4]));

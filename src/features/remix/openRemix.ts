@@ -1,64 +1,54 @@
-import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
-import { isRefusal, REFUSAL_MESSAGES, type Rule } from '@/services/remix/refusal';
-import type { Remix } from '@/services/remix/schema';
+import { REFUSAL_MESSAGES, type Rule } from '@/services/core/remix/refusal';
+import type { Remix } from '@/services/core/remix/schema';
+import { launchStore, perLaunch } from '../runtime/launchState';
+import { closedEditor, createRemixEditor, type RemixEditor } from './remixEditor';
 
-const MAX_UNDO_STEPS = 500;
+/** The remix that is seen and heard: the user's own, or one that is being visited. */
+export const useOpenRemix = launchStore(closedEditor);
 
-interface OpenRemixState {
-  remix: Remix | null;
-  past: Remix[];
-  future: Remix[];
+const editors = perLaunch(() => {
+  const own = createEditor();
+  return { own, active: own };
+});
+
+function createEditor(): RemixEditor {
+  const editor = createRemixEditor();
+  editor.store.subscribe((state) => editors().active === editor && useOpenRemix.setState(state));
+  return editor;
 }
 
-export const useOpenRemix = create<OpenRemixState>(() => ({ remix: null, past: [], future: [] }));
-
-/** Gestures that have made their step. There may be several, as when two fingers move two faders. */
-let stepped = new WeakSet<object>();
-
-function setHistory(history: OpenRemixState): void {
-  stepped = new WeakSet();
-  useOpenRemix.setState(history);
+function activate(editor: RemixEditor): void {
+  if (editors().active === editor) return;
+  editors().active = editor;
+  useOpenRemix.setState(editor.store.getState());
 }
 
-export const openRemix = (remix: Remix | null): void => setHistory({ remix, past: [], future: [] });
+/** The one editor whose remix is saved. */
+export const ownEditor = (): RemixEditor => editors().own;
 
-const touched = (remix: Remix): Remix => ({ ...remix, updatedAt: new Date().toISOString() });
+export function openRemix(remix: Remix | null): void {
+  ownEditor().open(remix);
+  activate(ownEditor());
+}
 
-/**
- * Applies a rule to the open remix, or shows its refusal and gives false.
- * Edits that pass the same `gesture` object make one undo step, until an edit with none comes between.
- */
+/** Shows and plays a remix without saving it. Ending the visit brings back the user's own, with its history. */
+export function visitRemix(remix: Remix): () => void {
+  const guest = createEditor();
+  guest.open(remix);
+  activate(guest);
+  return () => {
+    if (editors().active === guest) activate(ownEditor());
+  };
+}
+
+/** Applies a rule to the open remix, or shows its refusal and gives false. See `RemixEditor.edit` for `gesture`. */
 export function editRemix(rule: Rule, gesture?: object): boolean {
-  const { remix, past } = useOpenRemix.getState();
-  if (!remix) return false;
-  const outcome = rule(remix);
-  if (isRefusal(outcome)) {
-    showNotice(REFUSAL_MESSAGES[outcome]);
-    return false;
-  }
-  if (outcome === remix) return true;
-  const continues = gesture !== undefined && stepped.has(gesture);
-  if (gesture) stepped.add(gesture);
-  else stepped = new WeakSet();
-  useOpenRemix.setState({
-    remix: touched(outcome),
-    past: continues ? past : [...past, remix].slice(-MAX_UNDO_STEPS),
-    future: [],
-  });
-  return true;
+  if (!useOpenRemix.getState().remix) return false;
+  const refusal = editors().active.edit(rule, gesture);
+  if (refusal) showNotice(REFUSAL_MESSAGES[refusal]);
+  return refusal === null;
 }
 
-export function undo(): void {
-  const { remix, past, future } = useOpenRemix.getState();
-  const previous = past.at(-1);
-  if (!remix || !previous) return;
-  setHistory({ remix: touched(previous), past: past.slice(0, -1), future: [...future, remix] });
-}
-
-export function redo(): void {
-  const { remix, past, future } = useOpenRemix.getState();
-  const next = future.at(-1);
-  if (!remix || !next) return;
-  setHistory({ remix: touched(next), past: [...past, remix], future: future.slice(0, -1) });
-}
+export const undo = (): void => editors().active.undo();
+export const redo = (): void => editors().active.redo();

@@ -1,13 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { dismissNotice } from '@/components/notices';
 import { useAppFonts } from '@/components/useAppFonts';
 import { colors } from '@/config/theme';
+import type { Services } from '@/services/createServices';
+import { endLaunch } from './launchState';
+import { beginLaunch } from './services';
 
 interface Props {
-  load: () => Promise<void>;
+  createServices: () => Services;
+  /** It may fail half way, and is then called again in a new launch. */
   start: () => Promise<void>;
   children: ReactNode;
 }
@@ -15,19 +20,32 @@ interface Props {
 type Phase = { name: 'loading' } | { name: 'ready' } | { name: 'failed'; reason: string };
 
 /** Holds the app back until it has what every page needs. */
-export function Launch({ load, start, children }: Props) {
+export function Launch({ createServices, start, children }: Props) {
   const fontsReady = useAppFonts();
   const [phase, setPhase] = useState<Phase>({ name: 'loading' });
 
+  // Made once, since they hold threads and devices.
+  const made = useRef<Services>(null);
+
+  useEffect(
+    () => () => {
+      endLaunch();
+      dismissNotice();
+    },
+    [],
+  );
+
   useEffect(() => {
     if (phase.name !== 'loading') return;
-    load()
-      .then(start)
-      .then(
-        () => setPhase({ name: 'ready' }),
-        (error: Error) => setPhase({ name: 'failed', reason: error.message }),
-      );
-  }, [phase, load, start]);
+    async function launch() {
+      beginLaunch((made.current ??= createServices()));
+      await start();
+    }
+    launch().then(
+      () => setPhase({ name: 'ready' }),
+      (error: Error) => setPhase({ name: 'failed', reason: error.message }),
+    );
+  }, [phase, createServices, start]);
 
   if (phase.name === 'ready' && fontsReady) return children;
   return (

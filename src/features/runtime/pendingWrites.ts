@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
+import { launchStore, onLaunchEnd, perLaunch } from './launchState';
 
 const RETRY_MS = 2000;
 /** A notice passes, so it comes back for as long as work is unsaved. */
@@ -9,22 +9,31 @@ export const SAVE_FAILED_MESSAGE =
   'Your latest changes could not be saved. Keep the app open and free some storage space: it will go on trying.';
 
 /** How many writes have failed and are being tried again. */
-export const useFailingWrites = create<number>(() => 0);
+export const useFailingWrites = launchStore<number>(() => 0);
 
-const lastInLine = new Map<string, Promise<void>>();
+const queues = perLaunch(() => new Map<string, Promise<void>>());
 
-const countFailing = (step: number) => useFailingWrites.setState((count) => count + step);
-
-let reminder: ReturnType<typeof setInterval> | undefined;
-useFailingWrites.subscribe((count, before) => {
-  if (before === 0) {
-    showNotice(SAVE_FAILED_MESSAGE);
-    reminder = setInterval(() => showNotice(SAVE_FAILED_MESSAGE), REMINDER_MS);
-  } else if (count === 0) {
-    clearInterval(reminder);
-    showNotice('Everything is saved again.');
-  }
+const reminder = perLaunch(() => {
+  let timer: ReturnType<typeof setInterval> | undefined;
+  onLaunchEnd(() => clearInterval(timer));
+  return {
+    start() {
+      showNotice(SAVE_FAILED_MESSAGE);
+      timer = setInterval(() => showNotice(SAVE_FAILED_MESSAGE), REMINDER_MS);
+    },
+    stop() {
+      clearInterval(timer);
+      showNotice('Everything is saved again.');
+    },
+  };
 });
+
+function countFailing(step: 1 | -1): void {
+  const before = useFailingWrites.getState();
+  useFailingWrites.setState(before + step);
+  if (before === 0) reminder().start();
+  else if (before + step === 0) reminder().stop();
+}
 
 async function untilWritten(write: () => Promise<void>): Promise<void> {
   const succeeds = () =>
@@ -45,6 +54,7 @@ async function untilWritten(write: () => Promise<void>): Promise<void> {
  * Other records do not wait, so that deleting one can make room.
  */
 export function queueWrite(key: string, write: () => Promise<void>): Promise<void> {
+  const lastInLine = queues();
   const written: Promise<void> = (lastInLine.get(key) ?? Promise.resolve())
     .then(() => untilWritten(write))
     .then(() => {
@@ -56,7 +66,7 @@ export function queueWrite(key: string, write: () => Promise<void>): Promise<voi
 
 /** Reads a record at a moment when this tab has nothing left to write to it. */
 export async function readWhenWritten<Result>(key: string, read: () => Promise<Result>): Promise<Result> {
-  await lastInLine.get(key);
+  await queues().get(key);
   const result = await read();
-  return lastInLine.has(key) ? readWhenWritten(key, read) : result;
+  return queues().has(key) ? readWhenWritten(key, read) : result;
 }

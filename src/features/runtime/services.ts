@@ -1,13 +1,15 @@
 import type { Services } from '@/services/createServices';
+import { endLaunch } from './launchState';
 
 let provided: Services | undefined;
 
-/** The app fills this at launch; tests fill it with services over fake devices. */
-export function provideServices(next: Services): void {
+/** Ends any launch before it. The app passes the real services, and tests pass services over fake devices. */
+export function beginLaunch(next: Services): void {
+  endLaunch();
   provided = next;
 }
 
 export function services(): Services {
-  if (!provided) throw new Error('provideServices must run before any feature is used');
+  if (!provided) throw new Error('beginLaunch must run before any feature is used');
   return provided;
 }

@@ -1,6 +1,6 @@
-import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
 import type { Flaw } from '@/services/storage/recordKind';
+import { launchStore } from './launchState';
 
 export interface UnreadableRecord {
   key: string;
@@ -9,7 +9,7 @@ export interface UnreadableRecord {
   remove: () => void;
 }
 
-export const useUnreadableRecords = create<UnreadableRecord[]>(() => []);
+export const useUnreadableRecords = launchStore<UnreadableRecord[]>(() => []);
 
 export const describeUnreadable = ({ noun, flaw }: Pick<UnreadableRecord, 'noun' | 'flaw'>): string =>
   flaw === 'newer'

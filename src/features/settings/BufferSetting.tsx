@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     backgroundColor: colors.well,
   },
   picker: {

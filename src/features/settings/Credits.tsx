@@ -4,7 +4,7 @@ import { showNotice } from '@/components/notices';
 import { Text } from '@/components/Text';
 import { publisher } from '@/config/publisher';
 import { colors } from '@/config/theme';
-import type { Pack } from '@/services/pack/format';
+import type { Pack } from '@/services/core/pack/format';
 import { SettingsGroup } from './SettingsGroup';
 
 const TYPEFACES =

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   },
   slot: {
     height: 8,
-    borderRadius: radius.key / 2,
+    borderRadius: radius.button / 2,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.well,

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { create } from 'zustand';
 import { BUFFER_SIZES_MS, DEFAULT_BUFFER_MS, SENSITIVITY } from '@/config/limits';
-import { keptRecords } from '../runtime/keptRecords';
+import { launchStore } from '../runtime/launchState';
+import { createRecordStore } from '../runtime/recordStore';
+import { services } from '../runtime/services';
 
 const settingsSchema = z.object({
   bufferMs: z.literal(BUFFER_SIZES_MS).default(DEFAULT_BUFFER_MS),
@@ -14,14 +15,25 @@ export type Settings = z.output<typeof settingsSchema>;
 const ID = 'device';
 const DEFAULTS = settingsSchema.parse({});
 
-export const keptSettings = keptRecords({
+export const settingsRecords = createRecordStore({
   name: 'settings',
   noun: 'set of settings',
   schema: settingsSchema,
 });
 
-export const useSettings = create<Settings>(() => DEFAULTS);
-keptSettings.useRecords.subscribe((records) => useSettings.setState(records.get(ID) ?? DEFAULTS));
+export const useSettings = launchStore<Settings>(() => DEFAULTS);
 
 export const changeSettings = (changes: Partial<Settings>): Promise<void> =>
-  keptSettings.get(ID) ? keptSettings.change(ID, changes) : keptSettings.put(ID, { ...DEFAULTS, ...changes });
+  settingsRecords.get(ID)
+    ? settingsRecords.change(ID, changes)
+    : settingsRecords.put(ID, { ...DEFAULTS, ...changes });
+
+export async function startSettings(): Promise<void> {
+  const { audio } = services();
+  settingsRecords.useRecords.subscribe((records) => useSettings.setState(records.get(ID) ?? DEFAULTS));
+  await settingsRecords.load();
+  audio.setBufferMs(useSettings.getState().bufferMs);
+  useSettings.subscribe(({ bufferMs }, before) => {
+    if (bufferMs !== before.bufferMs) audio.setBufferMs(bufferMs);
+  });
+}

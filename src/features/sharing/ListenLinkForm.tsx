@@ -6,11 +6,11 @@ import { Fact } from '@/components/Fact';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { publisher } from '@/config/publisher';
-import type { About } from '@/services/contract/service';
-import { orderedLoopIds } from '@/services/remix/extent';
+import type { About } from '@/services/core/contract/service';
+import { orderedLoopIds } from '@/services/core/remix/extent';
 import { aboutQuery } from '../accounts/about';
 import { queryClient } from '../accounts/queryClient';
-import { SendKey } from '../accounts/SendKey';
+import { SendButton } from '../accounts/SendButton';
 import { signInToServer } from '../accounts/signIn';
 import { TermsConsent } from '../accounts/TermsConsent';
 import { catalogue } from '../catalogue/catalogue';
@@ -49,7 +49,7 @@ export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion
       signIn: signInToServer,
     });
     // If the server refused because its terms have changed, this brings the new ones.
-    await queryClient.invalidateQueries(aboutQuery);
+    await queryClient().invalidateQueries(aboutQuery);
   }
 
   return (
@@ -67,7 +67,7 @@ export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion
         onChange={(accepts) => (accepts ? acceptTerms(termsVersion) : forgetAcceptedTerms())}
         onRead={() => setReading(true)}
       />
-      <SendKey
+      <SendButton
         service="contest"
         label={slot.target === 'social' ? 'Get link' : 'Upload'}
         icon={Upload}

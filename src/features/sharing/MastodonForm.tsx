@@ -12,7 +12,7 @@ import { DEFAULT_LIMITS } from '@/services/online/mastodon/instance';
 import { composePost } from '@/services/online/mastodon/post';
 import type { Account } from '../accounts/accounts';
 import { queryClient } from '../accounts/queryClient';
-import { SendKey } from '../accounts/SendKey';
+import { SendButton } from '../accounts/SendButton';
 import type { Recording } from '../recordings/recordings';
 import { takeCredit } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
@@ -46,11 +46,11 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
       queryKey: ['mastodonLimits', account.userId],
       queryFn: ({ signal }) => online.mastodon.readLimits(signal),
     },
-    queryClient,
+    queryClient(),
   );
   const { data: sizeBytes = 0 } = useQuery(
     { queryKey: ['takeSize', recording.fileUri], queryFn: () => takeFiles.size(recording.fileUri) },
-    queryClient,
+    queryClient(),
   );
 
   if (limits && sizeBytes > limits.maxBytes) {
@@ -96,7 +96,7 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
         value={audience}
         onChange={(next) => noteShare(slot, { audience: next })}
       />
-      <SendKey
+      <SendButton
         service="social"
         label="Post"
         icon={Send}

@@ -4,7 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { KeyRow, RowKey } from '@/components/KeyRow';
+import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/config/theme';
 import { noticeFailure } from '../accounts/failureMessage';
@@ -13,7 +13,7 @@ import { takeCredit } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
 import { copyLink } from './copyLink';
 import { DESTINATION_FACTS, forgetShares, type ShareRecord } from './shares';
-import { TakeDownKey } from './TakeDownKey';
+import { TakeDownButton } from './TakeDownButton';
 
 /** What came of a share: its link, and what can be done with it. */
 export function SentLink({ share, url, title }: { share: ShareRecord; url: string; title: string }) {
@@ -34,30 +34,30 @@ export function SentLink({ share, url, title }: { share: ShareRecord; url: strin
       </View>
       <Button kind="primary" icon={Copy} label="Copy link" onPress={() => copyLink(url)} />
       <WhileNotSigningIn service={service}>
-        <KeyRow>
+        <ButtonRow>
           {links.share && (
-            <RowKey
+            <RowButton
               icon={Share2}
               label="Send"
               aria-label="Send to another app"
               onPress={() => links.share?.(`“${title}”\n${takeCredit().line}\n${url}`).catch(noticeFailure)}
             />
           )}
-          <RowKey
+          <RowButton
             role="link"
             icon={ExternalLink}
             label="Open"
             onPress={() => links.open(url).catch(noticeFailure)}
           />
           {share.destination === 'listenLink' ? (
-            <TakeDownKey uploadId={share.id} ownerId={share.userId} title={title} />
+            <TakeDownButton uploadId={share.id} ownerId={share.userId} title={title} />
           ) : (
-            <RowKey
+            <RowButton
               label={share.destination === 'mastodon' ? 'Post again' : 'Upload again'}
               onPress={() => forgetShares(({ id }) => id === share.id)}
             />
           )}
-        </KeyRow>
+        </ButtonRow>
       </WhileNotSigningIn>
     </>
   );

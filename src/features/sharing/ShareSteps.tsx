@@ -13,7 +13,7 @@ export function ShareSteps({ slot, title, children }: { slot: Slot; title: strin
   const { account, signedIn } = useAccount('contest');
   const isLiveLink = slot.destination === 'listenLink' && share?.status === 'done';
   // Checks that the link is still up before the user hands it round.
-  useQuery({ ...hostedTakesQuery(account?.userId), enabled: isLiveLink && signedIn }, queryClient);
+  useQuery({ ...hostedTakesQuery(account?.userId), enabled: isLiveLink && signedIn }, queryClient());
 
   if (share?.status === 'uploading') return <TransferProgress uploadId={share.id} />;
   if (share?.remoteUrl) return <SentLink share={share} url={share.remoteUrl} title={title} />;

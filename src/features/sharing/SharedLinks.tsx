@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet, View } from 'react-native';
+import { RowButton } from '@/components/ButtonRow';
 import { formatMoment } from '@/components/formatMoment';
-import { RowKey } from '@/components/KeyRow';
 import { Text } from '@/components/Text';
 import { publisher } from '@/config/publisher';
 import { colors, space } from '@/config/theme';
@@ -15,10 +15,10 @@ import { RetryBanner } from '../accounts/RetryBanner';
 import { SettingsGroup } from '../settings/SettingsGroup';
 import { copyLink } from './copyLink';
 import { hostedTakesQuery } from './hostedTakes';
-import { TakeDownKey } from './TakeDownKey';
+import { TakeDownButton } from './TakeDownButton';
 
 function LinkList({ userId }: { userId: string }) {
-  const query = useQuery(hostedTakesQuery(userId), queryClient);
+  const query = useQuery(hostedTakesQuery(userId), queryClient());
   if (!query.data) return <Awaiting query={query} />;
   const { takes, usedBytes, quotaBytes } = query.data;
   return (
@@ -33,8 +33,8 @@ function LinkList({ userId }: { userId: string }) {
               color={colors.muted}
             >{`${formatMoment(createdAt)} · ${megabytes(sizeBytes)}`}</Text>
           </View>
-          <RowKey iconOnly icon={Copy} label={`Copy link to ${title}`} onPress={() => copyLink(url)} />
-          <TakeDownKey iconOnly uploadId={uploadId} ownerId={userId} title={title} />
+          <RowButton iconOnly icon={Copy} label={`Copy link to ${title}`} onPress={() => copyLink(url)} />
+          <TakeDownButton iconOnly uploadId={uploadId} ownerId={userId} title={title} />
         </View>
       ))}
       <Text variant="small" color={colors.muted}>

@@ -3,7 +3,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { Fact } from '@/components/Fact';
 import type { SoundCloudApp } from '@/services/online/soundCloud/createSoundCloud';
 import { useAccount } from '../accounts/accounts';
-import { SendKey } from '../accounts/SendKey';
+import { SendButton } from '../accounts/SendButton';
 import { signInToSoundCloud } from '../accounts/signIn';
 import type { Recording } from '../recordings/recordings';
 import { services } from '../runtime/services';
@@ -40,7 +40,7 @@ export function SoundCloudForm({
         value={audience}
         onChange={(next) => noteShare(slot, { audience: next })}
       />
-      <SendKey
+      <SendButton
         service="audioService"
         label="Upload"
         icon={Upload}

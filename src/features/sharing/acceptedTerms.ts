@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { keptRecords } from '../runtime/keptRecords';
+import { createRecordStore } from '../runtime/recordStore';
 
 const KEY = 'hosting';
 
 /** The version of the hosting terms that the user has accepted, so that they are asked once a version. */
-export const acceptedTerms = keptRecords({
+export const acceptedTerms = createRecordStore({
   name: 'terms',
   noun: 'note of accepted terms',
   schema: z.object({ termsVersion: z.string() }),

@@ -32,5 +32,5 @@ export async function takeDown(uploadId: string, ownerId: string | null): Promis
   await services().online.server.removeTake(uploadId);
   forgetShares(({ id }) => id === uploadId);
   showNotice('The link is down.');
-  await queryClient.invalidateQueries({ queryKey: [HOSTED_TAKES] });
+  await queryClient().invalidateQueries({ queryKey: [HOSTED_TAKES] });
 }

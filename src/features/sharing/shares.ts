@@ -1,8 +1,8 @@
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import { AUDIENCES } from '@/services/online/Uploader';
-import { keptRecords } from '../runtime/keptRecords';
+import { createRecordStore } from '../runtime/recordStore';
 
 export const DESTINATIONS = ['mastodon', 'soundCloud', 'listenLink'] as const;
 type Destination = (typeof DESTINATIONS)[number];
@@ -35,7 +35,7 @@ export type ShareTarget = ShareRecord['target'];
 /** A recording has one record for each destination. */
 export type Slot = Pick<ShareRecord, 'recordingId' | 'target' | 'destination'>;
 
-export const shares = keptRecords({ name: 'share', noun: 'share record', schema: shareRecordSchema });
+export const shares = createRecordStore({ name: 'share', noun: 'share record', schema: shareRecordSchema });
 
 export const keyOf = ({ recordingId, destination }: Omit<Slot, 'target'>): string =>
   `${recordingId}.${destination}`;

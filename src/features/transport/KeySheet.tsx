@@ -2,9 +2,9 @@ import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'rea
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
-import { KEYS, type Key } from '@/services/pack/keys';
-import type { Remix } from '@/services/remix/schema';
-import { setKey } from '@/services/remix/settingRules';
+import { KEYS, type Key } from '@/services/core/pack/keys';
+import type { Remix } from '@/services/core/remix/schema';
+import { setKey } from '@/services/core/remix/settingRules';
 import { editRemix } from '../remix/openRemix';
 import { shortKeyName, useRemixKey } from './remixKey';
 
@@ -76,15 +76,15 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     borderWidth: 1,
     borderColor: 'transparent',
-    backgroundColor: colors.key,
+    backgroundColor: colors.button,
     userSelect: 'none',
   },
   half: { flexBasis: '45%' },
   sixth: { flexBasis: '15%' },
   sounding: { borderColor: colors.readout },
-  pressed: { backgroundColor: colors.keyPressed },
+  pressed: { backgroundColor: colors.buttonPressed },
   chosen: { backgroundColor: colors.text, borderColor: colors.text },
 });

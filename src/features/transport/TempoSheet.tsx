@@ -10,7 +10,7 @@ import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
 import { BPM } from '@/config/limits';
 import { colors, radius, space } from '@/config/theme';
-import { setBpm } from '@/services/remix/settingRules';
+import { setBpm } from '@/services/core/remix/settingRules';
 import { editRemix } from '../remix/openRemix';
 
 const SCALE = { min: BPM.min, max: BPM.max, step: 1 };
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     paddingVertical: space.sm,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     backgroundColor: colors.well,
   },
   figure: { width: 120, height: 56, fontSize: 44, textAlign: 'center' },

@@ -7,11 +7,11 @@ import { Text } from '@/components/Text';
 import { useSpokenValue } from '@/components/useSpokenValue';
 import { BPM } from '@/config/limits';
 import { colors, radius, TOUCH_TARGET } from '@/config/theme';
-import { BEATS_PER_BAR } from '@/services/audio/time/musicalTime';
+import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
 import { useOpenRemix } from '../remix/openRemix';
 import { KeySheet } from './KeySheet';
-import { shortKeyName, useRemixKey } from './remixKey';
 import { masterLevel, playheadBar } from './liveValues';
+import { shortKeyName, useRemixKey } from './remixKey';
 import { TempoSheet } from './TempoSheet';
 
 /** The recess that shows bar, tempo and key. The last two open their sheets. */
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   display: {
     flex: 1,
     flexDirection: 'row',
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     backgroundColor: colors.well,
     overflow: 'hidden',
   },
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   setting: { borderLeftWidth: 1, borderLeftColor: colors.line, outlineOffset: -2 },
-  pressed: { backgroundColor: colors.key },
+  pressed: { backgroundColor: colors.button },
   legend: { fontSize: 11, lineHeight: 13 },
   figure: { fontSize: 18, lineHeight: 22 },
   position: { width: TOUCH_TARGET + 4, height: 22, fontSize: 18, textAlign: 'center' },

@@ -1,5 +1,6 @@
-import { Status } from '@/services/audio/engine/protocol';
-import { previewProgress } from '../catalogue/previewProgress';
+import { Status } from '@/services/core/engine/protocol';
+import { previewProgress } from '../catalogue/preview';
+import { onLaunchEnd } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { createHeardPosition } from './heardPosition';
 import { laneLevels, masterLevel, playheadBar } from './liveValues';
@@ -36,8 +37,11 @@ export function followSound(): void {
     if (following) requestAnimationFrame(show);
   }
 
-  audio.subscribe(() => {
+  function follow(): void {
     if (!following) requestAnimationFrame(show);
     following = true;
-  });
+  }
+
+  follow();
+  onLaunchEnd(audio.subscribe(follow));
 }

@@ -1,4 +1,4 @@
-import { barsToMs } from '@/services/audio/time/musicalTime';
+import { barsToMs } from '@/services/core/time/musicalTime';
 
 /** A gap this large is a seek or the loop coming round, and not jitter. */
 const JUMP_MS = 120;

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { Key } from '@/services/pack/keys';
-import { soundingKey } from '@/services/remix/keyMatching';
-import type { Remix } from '@/services/remix/schema';
+import type { Key } from '@/services/core/pack/keys';
+import { soundingKey } from '@/services/core/remix/keyMatching';
+import type { Remix } from '@/services/core/remix/schema';
 import { catalogue } from '../catalogue/catalogue';
 import { useOpenRemix } from '../remix/openRemix';
 

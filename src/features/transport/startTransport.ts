@@ -1,24 +1,18 @@
 import { showNotice } from '@/components/notices';
-import { loopIdsOf } from '@/services/remix/extent';
-import { createRemix, type Remix } from '@/services/remix/schema';
-import { scoreOf } from '@/services/remix/score';
+import { loopIdsOf } from '@/services/core/remix/extent';
+import { createRemix, type Remix } from '@/services/core/remix/schema';
+import { scoreOf, withLooperReleased } from '@/services/core/remix/score';
 import { catalogue } from '../catalogue/catalogue';
 import { useOpenRemix } from '../remix/openRemix';
+import { onLaunchEnd } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { followSound } from './followSound';
 
 const SILENCE = createRemix();
 
-const soundsTheSame = (a: Remix, b: Remix) =>
-  a.lanes === b.lanes &&
-  a.bpm === b.bpm &&
-  a.key === b.key &&
-  a.looping === b.looping &&
-  a.region === b.region;
-
 function sendScore(remix: Remix): void {
   const loops = [...loopIdsOf(remix)].flatMap((loopId) => catalogue().entries.get(loopId)?.loop ?? []);
-  services().audio.setScore(scoreOf(remix, catalogue()), loops);
+  services().audio.setScore(scoreOf(withLooperReleased(remix), catalogue()), loops);
 }
 
 /** Keeps the sound in step with the open remix. */
@@ -31,10 +25,8 @@ export function startTransport(): void {
       audio.stop();
       audio.seek(0);
     }
-    if (!soundsTheSame(remix, previous)) sendScore(remix);
+    if (remix !== previous) sendScore(remix);
   });
-  audio.subscribe((event) => {
-    if (event.type === 'problem') showNotice(event.message);
-  });
+  onLaunchEnd(audio.on('problem', showNotice));
   followSound();
 }

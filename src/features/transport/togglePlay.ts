@@ -1,5 +1,5 @@
 import { showNotice } from '@/components/notices';
-import { songBars } from '@/services/remix/extent';
+import { songBars } from '@/services/core/remix/extent';
 import { useOpenRemix } from '../remix/openRemix';
 import { services } from '../runtime/services';
 

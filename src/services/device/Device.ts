@@ -5,7 +5,8 @@ export interface Device {
   haptic(kind: 'snap' | 'record'): void;
   /** The app's memory and the device's, where the platform tells. */
   readMemory(): Promise<{ usedBytes: number; totalBytes: number } | null>;
-  onLowMemory(listener: () => void): void;
+  /** This and `onLeaving` give the function that stops listening. */
+  onLowMemory(listener: () => void): () => void;
   /** The app is going out of sight, and may not come back. */
-  onLeaving(listener: () => void): void;
+  onLeaving(listener: () => void): () => void;
 }

@@ -26,9 +26,10 @@ async function readMemory(): ReturnType<Device['readMemory']> {
   return usedBytes > 0 && totalBytes > 0 ? { usedBytes, totalBytes } : null;
 }
 
-function onLowMemory(listener: () => void): void {
-  if (Platform.OS === 'android') pollMemory(readMemory, listener);
-  else AppState.addEventListener('memoryWarning', listener);
+function onLowMemory(listener: () => void): () => void {
+  if (Platform.OS === 'android') return pollMemory(readMemory, listener);
+  const subscription = AppState.addEventListener('memoryWarning', listener);
+  return () => subscription.remove();
 }
 
 export const createDevice = (): Device => ({

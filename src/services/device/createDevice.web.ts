@@ -1,10 +1,12 @@
 import { createScreenLock } from './createScreenLock';
 import type { Device } from './Device';
 
-function onLeaving(listener: () => void): void {
-  document.addEventListener('visibilitychange', () => document.hidden && listener());
+function onLeaving(listener: () => void): () => void {
+  const listening = new AbortController();
+  document.addEventListener('visibilitychange', () => document.hidden && listener(), listening);
   // A page that is reloaded or replaced is hidden only as it ends, too late for a write to finish.
-  window.addEventListener('beforeunload', () => void listener());
+  window.addEventListener('beforeunload', () => void listener(), listening);
+  return () => listening.abort();
 }
 
 /** Browsers have no haptics to speak of, and keep quiet about memory. */
@@ -20,7 +22,7 @@ export function createDevice(): Device {
     },
     haptic() {},
     readMemory: async () => null,
-    onLowMemory() {},
+    onLowMemory: () => () => {},
     onLeaving,
   };
 }

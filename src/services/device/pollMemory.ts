@@ -6,9 +6,9 @@ const LOW_SHARE = 0.3;
 const RECOVERED_SHARE = 0.25;
 
 /** Android sends no memory warning, so this makes one: once each time that the app outgrows its share. */
-export function pollMemory(readMemory: Device['readMemory'], onLow: () => void): void {
+export function pollMemory(readMemory: Device['readMemory'], onLow: () => void): () => void {
   let warned = false;
-  setInterval(async () => {
+  const timer = setInterval(async () => {
     const memory = await readMemory();
     if (!memory) return;
     const share = memory.usedBytes / memory.totalBytes;
@@ -17,4 +17,5 @@ export function pollMemory(readMemory: Device['readMemory'], onLow: () => void):
     warned = true;
     onLow();
   }, MEMORY_POLL_MS);
+  return () => clearInterval(timer);
 }

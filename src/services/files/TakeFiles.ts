@@ -1,7 +1,7 @@
-import { BLOCK_FRAMES } from '../audio/flac/format';
-import { flacHeader, HEADER_BYTES } from '../audio/flac/header';
-import { findWholeEnd } from '../audio/flac/wholeFrames';
-import { framesToMs, msToFrames } from '../audio/time/musicalTime';
+import { BLOCK_FRAMES } from '../core/flac/format';
+import { flacHeader, HEADER_BYTES } from '../core/flac/header';
+import { findWholeEnd } from '../core/flac/wholeFrames';
+import { framesToMs, msToFrames } from '../core/time/musicalTime';
 import { fileNameFor } from './fileName';
 import type { FileBody, Folder } from './Folder';
 

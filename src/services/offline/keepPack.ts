@@ -1,5 +1,5 @@
 import { MIN_FREE_BYTES } from '@/config/limits';
-import { PACK_INDEX_FILE, type Pack } from '../pack/format';
+import { PACK_INDEX_FILE, type Pack } from '../core/pack/format';
 import { packFileUrl } from '../packSource/packFiles.web';
 
 export const PACK_CACHE = 'pack';

@@ -1,4 +1,4 @@
-import type { Pack } from '../pack/format';
+import type { Pack } from '../core/pack/format';
 
 /** Where the app finds its pack: inside the app on phones, on the server in browsers. */
 export interface PackSource {

@@ -1,4 +1,4 @@
-import { PACK_INDEX_FILE, packSchema } from '../pack/format';
+import { PACK_INDEX_FILE, packSchema } from '../core/pack/format';
 import { fetchPackFile, packFileUrl } from './packFiles.web';
 import type { PackSource } from './PackSource';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { storageOn } from './Storage';
-import { memoryShelf } from './testing/memoryShelf';
+import { memoryStore } from './testing/memoryStore';
 
 const note = {
   name: 'note',
@@ -11,8 +11,8 @@ const note = {
 };
 
 function notesOn(texts: Record<string, string> = {}) {
-  const shelf = memoryShelf(texts);
-  return { shelf, notes: storageOn(shelf).collection(note) };
+  const keyValues = memoryStore(texts);
+  return { keyValues, notes: storageOn(keyValues).collection(note) };
 }
 
 test('an older record is migrated as it is read, and stays as it was until it is changed', async () => {
@@ -21,15 +21,15 @@ test('an older record is migrated as it is read, and stays as it was until it is
     'note/b': '{"version":2,"text":"Ho"}',
     'notes/c': '{}',
   };
-  const { shelf, notes } = notesOn(texts);
+  const { keyValues, notes } = notesOn(texts);
   expect(Object.fromEntries(await notes.list())).toEqual({
     a: { value: { text: 'Hi', stars: 0 } },
     b: { value: { text: 'Ho', stars: 0 } },
   });
-  expect(Object.fromEntries(shelf.texts)).toEqual(texts);
+  expect(Object.fromEntries(keyValues.texts)).toEqual(texts);
 
   await notes.update('a', (value) => ({ ...value, stars: 5 }));
-  expect(shelf.texts.get('note/a')).toBe('{"version":3,"text":"Hi","stars":5}');
+  expect(keyValues.texts.get('note/a')).toBe('{"version":3,"text":"Hi","stars":5}');
 });
 
 test.each([
@@ -40,11 +40,11 @@ test.each([
   ['{"version":3,"text":"Hi","stars":"many"}', 'damaged'],
   ['{"version":4,"text":"Hi","stars":1}', 'newer'],
 ])('%j reads as %s, and is never written over', async (text, flaw) => {
-  const { shelf, notes } = notesOn({ 'note/a': text });
+  const { keyValues, notes } = notesOn({ 'note/a': text });
   expect(await notes.read('a')).toMatchObject({ flaw });
   await notes.update('a', () => ({ text: 'New', stars: 1 }));
   expect(await notes.replace('a', null, { text: 'New', stars: 1 })).toBe('conflict');
-  expect(shelf.texts.get('note/a')).toBe(text);
+  expect(keyValues.texts.get('note/a')).toBe(text);
 });
 
 test('a value that could not be read back is refused, and the last good one stays', async () => {

@@ -1,5 +1,5 @@
+import type { KeyValueStore } from './KeyValueStore';
 import { decodeRecord, encodeRecord, type Reading, type RecordKind } from './recordKind';
-import type { Shelf } from './Shelf';
 
 /** Stands for exactly what was stored at one moment. Null when nothing was. */
 export type Stamp = string | null;
@@ -14,36 +14,36 @@ export interface Collection<Value> {
   replace(id: string, stamp: Stamp, value: Value): Promise<Stamp | 'conflict'>;
   remove(id: string): Promise<void>;
   /** Tells of records written by another tab, or through another collection. */
-  watch(listener: (id: string) => void): void;
+  watch(listener: (id: string) => void): () => void;
 }
 
-export interface Storage extends Pick<Shelf, 'whileHolding'> {
+export interface Storage extends Pick<KeyValueStore, 'whileHolding'> {
   collection<Value extends object>(kind: RecordKind<Value>): Collection<Value>;
 }
 
-export function storageOn(shelf: Shelf): Storage {
-  const watchers: { owner: object; prefix: string; listener: (id: string) => void }[] = [];
+export function storageOn(keyValues: KeyValueStore): Storage {
+  const watchers = new Set<{ owner: object; prefix: string; listener: (id: string) => void }>();
   function announce(key: string, writer?: object): void {
     for (const { owner, prefix, listener } of watchers) {
       if (owner !== writer && key.startsWith(prefix)) listener(key.slice(prefix.length));
     }
   }
-  shelf.onChangeElsewhere(announce);
+  keyValues.onChangeElsewhere(announce);
 
   function collection<Value extends object>(kind: RecordKind<Value>): Collection<Value> {
     const prefix = `${kind.name}/`;
     async function write(id: string, change: (text: string | null) => string | null): Promise<void> {
-      await shelf.update(prefix + id, change);
+      await keyValues.update(prefix + id, change);
       announce(prefix + id, records);
     }
 
     const records: Collection<Value> = {
       async list() {
-        const entries = await shelf.entries(prefix);
+        const entries = await keyValues.entries(prefix);
         return new Map(entries.map(([key, text]) => [key.slice(prefix.length), decodeRecord(kind, text)]));
       },
       async read(id) {
-        const text = await shelf.get(prefix + id);
+        const text = await keyValues.get(prefix + id);
         return text === null ? null : { ...decodeRecord(kind, text), stamp: text };
       },
       update: (id, change) =>
@@ -62,10 +62,14 @@ export function storageOn(shelf: Shelf): Storage {
         return conflict ? 'conflict' : next;
       },
       remove: (id) => write(id, () => null),
-      watch: (listener) => void watchers.push({ owner: records, prefix, listener }),
+      watch(listener) {
+        const watcher = { owner: records, prefix, listener };
+        watchers.add(watcher);
+        return () => void watchers.delete(watcher);
+      },
     };
     return records;
   }
 
-  return { collection, whileHolding: shelf.whileHolding };
+  return { collection, whileHolding: keyValues.whileHolding };
 }

@@ -11,6 +11,8 @@ export interface RecordKind<Value extends object> {
   schema: z.ZodType<Value>;
   /** The first turns version 1 into 2, and so on. A kind with none is at version 1. */
   migrations?: ((older: Fields) => Fields)[];
+  /** For a document that has a parser and migrations of its own. Its value carries its `version`. */
+  parse?: (stored: Fields) => Reading<Value>;
 }
 
 export type Flaw = 'damaged' | 'newer';
@@ -27,6 +29,7 @@ export const encodeRecord = <Value extends object>(kind: RecordKind<Value>, valu
 export function decodeRecord<Value extends object>(kind: RecordKind<Value>, text: string): Reading<Value> {
   try {
     const stored = versioned.parse(JSON.parse(text));
+    if (kind.parse) return kind.parse(stored);
     if (stored.version > versionOf(kind)) return { flaw: 'newer' };
     const due = kind.migrations?.slice(stored.version - 1) ?? [];
     const current = due.reduce<Fields>((older, migrate) => migrate(older), stored);

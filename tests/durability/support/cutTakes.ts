@@ -1,5 +1,5 @@
-import { HEADER_BYTES } from '../../../src/services/audio/flac/header';
-import { recordingRecord, RATE, seeded, takeSample, together, writtenTake } from './samples';
+import { HEADER_BYTES } from '../../../src/services/core/flac/header';
+import { RATE, recordingRecord, seeded, takeSample, together, writtenTake } from './samples';
 
 const SECONDS = 4;
 

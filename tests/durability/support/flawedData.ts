@@ -10,9 +10,9 @@ export const FLAWED_RECORDS: Record<string, string> = {
   ...truncated(remixOfTone('Torn')),
   ...storedRemix('Overlapping', { lanes: [{ clips: [0, 2].map((startBar) => ({ ...clip, startBar })) }] })
     .records,
-  ...storedRemix('Future', { version: 2 }).records,
+  ...storedRemix('Future', { version: 99 }).records,
   ...truncated(recordingRecord('Nameless')),
-  ...recordingRecord('Later', { version: 2 }).records,
+  ...recordingRecord('Later', { version: 99 }).records,
   'settings/device': '\0\0\0\0',
 };
 

@@ -1,6 +1,6 @@
-import { deleteClip, duplicateClip, moveClip, resizeClip } from '../../../src/services/remix/clipRules';
-import { clipsOf } from '../../../src/services/remix/extent';
-import type { Rule } from '../../../src/services/remix/refusal';
+import { deleteClip, duplicateClip, moveClip, resizeClip } from '../../../src/services/core/remix/clipRules';
+import { clipsOf } from '../../../src/services/core/remix/extent';
+import type { Rule } from '../../../src/services/core/remix/refusal';
 import { seeded } from './samples';
 
 /** Seeded moves, resizes, copies and deletions, some aimed outside the grid. The last clip is never deleted. */

@@ -1,7 +1,7 @@
 // Stored data, made outside the app, for either platform to start with.
-import { BLOCK_FRAMES } from '../../../src/services/audio/flac/format';
-import { encodeFrame } from '../../../src/services/audio/flac/frame';
-import { flacHeader } from '../../../src/services/audio/flac/header';
+import { BLOCK_FRAMES } from '../../../src/services/core/flac/format';
+import { encodeFrame } from '../../../src/services/core/flac/frame';
+import { flacHeader } from '../../../src/services/core/flac/header';
 
 export const RATE = 48_000;
 

@@ -1,8 +1,8 @@
 // Three tracks of seven loops: enough to meet the cap of 16. Ids are like `dawn/kick`; names like `Dawn Kick`.
 import { SAMPLE_RATE } from '@/config/limits';
-import { barsToFrames } from '@/services/audio/time/musicalTime';
-import { packSchema } from '@/services/pack/format';
-import { packOnsets, packWaveform, WAVEFORM_PEAKS_PER_BAR } from '@/services/pack/loopDetails';
+import { packSchema } from '@/services/core/pack/format';
+import { packOnsets, packWaveform, WAVEFORM_PEAKS_PER_BAR } from '@/services/core/pack/loopDetails';
+import { barsToFrames } from '@/services/core/time/musicalTime';
 
 const TRACKS = [
   { title: 'Dawn', bpm: 128, key: 'A minor' },

@@ -1,10 +1,11 @@
 // A script for a bare JavaScript engine: it plays and records the song on the phone's two workers, with a sound
 // card and timers of its own. It runs after the workers' script, and is told what to do in `OPTIONS`.
 import { SAMPLE_RATE } from '@/config/limits';
-import { STATUS_LENGTH, TAKE_RING_FRAMES } from '@/services/audio/engine/protocol';
-import { barsToFrames } from '@/services/audio/time/musicalTime';
 import { PUMP_BLOCK_FRAMES } from '@/services/audio/workers/phone/createPump';
 import type { Letter, Role, ToMain } from '@/services/audio/workers/phone/messages';
+import { STATUS_LENGTH, TAKE_RING_FRAMES } from '@/services/core/engine/protocol';
+import { playing } from '@/services/core/testing/scores';
+import { barsToFrames } from '@/services/core/time/musicalTime';
 import { effectsAt, scoreFor } from '../song';
 
 export interface Options {
@@ -113,7 +114,7 @@ mail.pump.push(
 for (let blocks = 0; outcome.msPerSecond.length < OPTIONS.seconds; blocks++) {
   context.currentTime = (blocks * PUMP_BLOCK_FRAMES) / SAMPLE_RATE;
   if (blocks % BLOCKS_PER_EFFECT_MOVE === 0)
-    mail.pump.push(letterFor({ type: 'setEffects', effects: effectsAt((context.currentTime / 4) % 1) }));
+    mail.pump.push(letterFor(playing(effectsAt((context.currentTime / 4) % 1))));
   if (context.currentTime >= outcome.msPerSecond.length + 1) {
     outcome.msPerSecond.push(spentMs);
     spentMs = { pump: 0, helper: 0 };

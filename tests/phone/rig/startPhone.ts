@@ -8,7 +8,7 @@ import { setFlagsFromString } from 'node:v8';
 import { compileFunction } from 'node:vm';
 import { createClock } from '@sinonjs/fake-timers';
 import { SAMPLE_RATE } from '@/config/limits';
-import { framesToMs } from '@/services/audio/time/musicalTime';
+import { framesToMs } from '@/services/core/time/musicalTime';
 import { readPack } from '../../../packs/readPack';
 import { Disk, fileSystemOn } from '../../fakes/Disk';
 import { Listeners } from '../../fakes/Listeners';

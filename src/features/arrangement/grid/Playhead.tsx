@@ -2,22 +2,26 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '@/config/theme';
 import { playheadBar } from '../../transport/liveValues';
-import { finger } from './finger';
-import { movingStyle } from './Scrolled';
-import { barAt, barWidth, glideX, scrollX, viewSize } from './viewport';
+import { fingerTracker } from './viewport/finger';
+import { movingStyle } from './viewport/Scrolled';
+import { viewport } from './viewport/viewport';
 
 const CAP_SIZE = 6;
 const PIXELS_PER_POINT = PixelRatio.get();
 
 /** In whole pixels, so that the line stays sharp and a frame in which it moves less draws nothing. */
-const useAtPlayhead = () =>
-  useAnimatedStyle(() => {
+function useAtPlayhead() {
+  const { scrollX, barWidth } = viewport();
+  return useAnimatedStyle(() => {
     const x = playheadBar.get() * barWidth.get() - scrollX.get();
     return { transform: [{ translateX: Math.round(x * PIXELS_PER_POINT) / PIXELS_PER_POINT }] };
   });
+}
 
 /** The line across the lanes. It turns the page as it leaves the view, but never pulls back a user who looks elsewhere. */
 export function Playhead() {
+  const { finger } = fingerTracker();
+  const { barWidth, viewSize, barAt, glideX } = viewport();
   useAnimatedReaction(
     () => playheadBar.get(),
     (bar, lastBar) => {

@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect } from 'react';
 import { SectionList, StyleSheet, View, type SectionListData } from 'react-native';
-import { create } from 'zustand';
 import { Button } from '@/components/Button';
 import { Choices, type Choice } from '@/components/Choices';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,13 +8,14 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
 import { colors, space } from '@/config/theme';
-import { PART_TYPES, type Loop, type PartType } from '@/services/pack/format';
-import { clipsOf, loopIdsOf } from '@/services/remix/extent';
+import { PART_TYPES, type Loop, type PartType } from '@/services/core/pack/format';
+import { clipsOf, loopIdsOf } from '@/services/core/remix/extent';
 import { catalogue } from '../../catalogue/catalogue';
 import { PARTS } from '../../catalogue/parts';
 import { stopPreview } from '../../catalogue/preview';
+import { useAddRefusal } from '../../remix/addToRemix';
 import { OfferedLoop } from '../../remix/OfferedLoop';
-import { useAddRefusal } from '../../remix/useAddRefusal';
+import { launchStore } from '../../runtime/launchState';
 import { closeSheet, useRemix } from '../studio';
 import { TrackChoices } from './TrackChoices';
 
@@ -25,7 +25,7 @@ interface Filter {
 }
 
 /** It outlives the sheet, since a user often comes back for another of the same kind. */
-const useFilter = create<Filter>(() => ({ partType: null, trackId: null }));
+const useFilter = launchStore<Filter>(() => ({ partType: null, trackId: null }));
 
 const PART_CHOICES: Choice<PartType | null>[] = [
   { value: null, label: 'All', spoken: 'All parts' },

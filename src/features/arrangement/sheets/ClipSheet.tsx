@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
-import { clipBars } from '@/services/remix/extent';
-import type { Clip } from '@/services/remix/schema';
-import { ClipActionKey } from '../ClipActionKey';
+import type { Clip } from '@/services/core/remix/schema';
+import { ClipActionButton } from '../ClipActionButton';
 import type { ClipActionName } from '../clipActions';
 import { closeSheet, useSelectedClip } from '../studio';
 import { barCount, clipName, entryOf } from '../words';
@@ -24,17 +23,11 @@ export function ClipSheet() {
       </Text>
       <Stepper clip={clip} legend="Start" reading={`bar ${clip.startBar + 1}`} less="earlier" more="later" />
       <Stepper clip={clip} legend="Lane" reading={`lane ${laneIndex + 1}`} less="up" more="down" />
-      <Stepper
-        clip={clip}
-        legend="Length"
-        reading={barCount(clipBars(clip))}
-        less="shorten"
-        more="lengthen"
-      />
-      <ClipActionKey action="loop" clip={clip} />
+      <Stepper clip={clip} legend="Length" reading={barCount(clip.bars)} less="shorten" more="lengthen" />
+      <ClipActionButton action="loop" clip={clip} />
       <View style={styles.row}>
-        <ClipActionKey action="duplicate" clip={clip} style={styles.half} />
-        <ClipActionKey action="delete" clip={clip} kind="danger" style={styles.half} />
+        <ClipActionButton action="duplicate" clip={clip} style={styles.half} />
+        <ClipActionButton action="delete" clip={clip} kind="danger" style={styles.half} />
       </View>
     </Sheet>
   );
@@ -54,13 +47,13 @@ function Stepper({ clip, legend, reading, less, more }: StepperProps) {
       <Text variant="legend" color={colors.muted} style={styles.half}>
         {legend}
       </Text>
-      <ClipActionKey action={less} clip={clip} iconOnly style={styles.step} />
+      <ClipActionButton action={less} clip={clip} iconOnly style={styles.step} />
       <View aria-live="polite" style={styles.well}>
         <Text variant="readout" color={colors.readout}>
           {reading}
         </Text>
       </View>
-      <ClipActionKey action={more} clip={clip} iconOnly style={styles.step} />
+      <ClipActionButton action={more} clip={clip} iconOnly style={styles.step} />
     </View>
   );
 }
@@ -74,7 +67,7 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     backgroundColor: colors.well,
   },
 });

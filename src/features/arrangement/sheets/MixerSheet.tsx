@@ -5,7 +5,7 @@ import { Sheet } from '@/components/Sheet';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
 import { colors, space, TOUCH_TARGET, typeScale } from '@/config/theme';
-import { setLane } from '@/services/remix/settingRules';
+import { setLane } from '@/services/core/remix/settingRules';
 import { editRemix } from '../../remix/openRemix';
 import { laneSwitches } from '../laneSwitches';
 import { closeSheet, LANE_INDEXES, useRemix } from '../studio';

@@ -49,11 +49,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.xs,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     backgroundColor: colors.well,
     userSelect: 'none',
   },
   title: { maxWidth: 180, paddingHorizontal: space.sm },
-  pressed: { backgroundColor: colors.key },
+  pressed: { backgroundColor: colors.button },
   chosen: { backgroundColor: colors.text },
 });

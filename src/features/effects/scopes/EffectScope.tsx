@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/config/theme';
-import type { EffectType } from '@/services/remix/schema';
+import type { EffectType } from '@/services/core/remix/schema';
 import { DelayScope } from './DelayScope';
 import { FilterScope } from './FilterScope';
 import { LooperScope } from './LooperScope';
@@ -56,7 +56,13 @@ export function EffectScope({ type, color, hinted }: Props) {
 }
 
 const styles = StyleSheet.create({
-  recess: { flex: 1, borderRadius: radius.key, backgroundColor: colors.well, overflow: 'hidden' },
+  recess: { flex: 1, borderRadius: radius.button, backgroundColor: colors.well, overflow: 'hidden' },
   hint: { position: 'absolute', bottom: 2, right: space.sm, fontSize: 12, lineHeight: 16 },
-  rim: { position: 'absolute', inset: 0, borderRadius: radius.key, borderWidth: 2, borderColor: colors.well },
+  rim: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.button,
+    borderWidth: 2,
+    borderColor: colors.well,
+  },
 });

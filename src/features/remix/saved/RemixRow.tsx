@@ -3,15 +3,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { formatDuration } from '@/components/formatDuration';
 import { formatMoment } from '@/components/formatMoment';
-import { KeyRow, RowKey } from '@/components/KeyRow';
 import { showNotice } from '@/components/notices';
 import { RowSummary } from '@/components/RowSummary';
 import { UnfoldingRow } from '@/components/UnfoldingRow';
+import { formatDuration } from '@/config/formatDuration';
 import { colors } from '@/config/theme';
-import { songDurationMs } from '@/services/remix/extent';
+import { songDurationMs } from '@/services/core/remix/extent';
 import { UnreadableRow } from '../../runtime/UnreadableRow';
 import { useOpenRemix } from '../openRemix';
 import { openSavedRemix } from './autosave';
@@ -70,26 +70,26 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting }: P
         </Pressable>
       }
     >
-      <KeyRow>
-        <RowKey
+      <ButtonRow>
+        <RowButton
           icon={Pencil}
           label="Rename"
           aria-label={`Rename ${title}`}
           onPress={() => setDialog('rename')}
         />
-        <RowKey
+        <RowButton
           icon={Copy}
           label="Duplicate"
           aria-label={`Duplicate ${title}`}
           onPress={() => duplicateRemix(remix)}
         />
-        <RowKey
+        <RowButton
           icon={Trash2}
           label="Delete"
           aria-label={`Delete ${title}`}
           onPress={() => setDialog('delete')}
         />
-      </KeyRow>
+      </ButtonRow>
       {dialog === 'rename' && (
         <RenameSheet
           heading="Rename remix"
@@ -111,4 +111,4 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting }: P
   );
 }
 
-const styles = StyleSheet.create({ pressed: { backgroundColor: colors.key } });
+const styles = StyleSheet.create({ pressed: { backgroundColor: colors.button } });

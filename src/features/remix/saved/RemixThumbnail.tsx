@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { LANE_COUNT } from '@/config/limits';
 import { colors, partColors, radius, space, TOUCH_TARGET } from '@/config/theme';
-import { clipBars, songBars } from '@/services/remix/extent';
-import type { Remix } from '@/services/remix/schema';
+import { songBars } from '@/services/core/remix/extent';
+import type { Remix } from '@/services/core/remix/schema';
 import { catalogue } from '../../catalogue/catalogue';
 
 /** Each clip as a stroke, gathered into one path for each colour. An empty lane is a faint line. */
@@ -17,7 +17,7 @@ function strokesOf(remix: Remix, bars: number): Map<string, string> {
       const part = catalogue().entries.get(clip.loopId)?.loop.partType;
       add(
         part ? partColors[part] : colors.outline,
-        `M${clip.startBar} ${lane + 0.12}h${clipBars(clip)}v.76H${clip.startBar}z`,
+        `M${clip.startBar} ${lane + 0.12}h${clip.bars}v.76H${clip.startBar}z`,
       );
     }
   });
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     padding: space.xs,
-    borderRadius: radius.key,
+    borderRadius: radius.button,
     backgroundColor: colors.well,
   },
 });

@@ -1,37 +1,44 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createRemix } from '@/services/remix/schema';
-import { setBpm } from '@/services/remix/settingRules';
+import { createRemix } from '@/services/core/remix/schema';
+import { setBpm } from '@/services/core/remix/settingRules';
 import { storageOn } from '@/services/storage/Storage';
-import { memoryShelf } from '@/services/storage/testing/memoryShelf';
+import { memoryStore } from '@/services/storage/testing/memoryStore';
+import { beginLaunch, services } from '../../runtime/services';
+import * as editing from '../openRemix';
+import * as autosave from './autosave';
+import * as remixActions from './remixActions';
+import { startSavedRemixes } from './startSavedRemixes';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 /** Starts afresh, with remix "a" open and saved. */
 async function launch() {
-  vi.resetModules();
-  const shelf = memoryShelf();
+  const keyValues = memoryStore();
   const leaving: (() => void)[] = [];
-  const { provideServices } = await import('../../runtime/services');
-  provideServices({ storage: storageOn(shelf), device: { onLeaving: (listener) => leaving.push(listener) } });
-  await (await import('./startSavedRemixes')).startSavedRemixes();
-  const app = {
-    ...(await import('../openRemix')),
-    ...(await import('./autosave')),
-    ...(await import('./remixActions')),
-  };
+  beginLaunch({
+    storage: storageOn(keyValues),
+    device: {
+      onLeaving(listener) {
+        leaving.push(listener);
+        return () => leaving.splice(leaving.indexOf(listener), 1);
+      },
+    },
+  });
+  await startSavedRemixes();
+  const app = { ...editing, ...autosave, ...remixActions };
   app.openRemix(createRemix({ id: 'a', title: 'A', bpm: 70 }));
   await vi.runAllTimersAsync();
   const tempos = async () => {
-    const remixes = (await shelf.entries('remix/')).map(([, text]) => JSON.parse(text));
+    const remixes = (await keyValues.entries('remix/')).map(([, text]) => JSON.parse(text));
     return Object.fromEntries(remixes.map(({ title, bpm }) => [title, bpm]));
   };
-  return { ...app, shelf, tempos, leave: () => leaving.forEach((listener) => listener()) };
+  return { ...app, keyValues, tempos, leaving, leave: () => leaving.forEach((listener) => listener()) };
 }
 
 test('edits that never pause are each saved within a second, in far fewer writes', async () => {
   const app = await launch();
-  const writes = vi.spyOn(app.shelf, 'update');
+  const writes = vi.spyOn(app.keyValues, 'update');
   for (let bpm = 71; bpm <= 170; bpm++) {
     app.editRemix(setBpm(bpm));
     await vi.advanceTimersByTimeAsync(50);
@@ -55,13 +62,13 @@ test('leaving the app saves at once, and so does opening another remix', async (
 
 test('edits that wait for space survive closing and reopening their remix', async () => {
   const app = await launch();
-  app.shelf.full = true;
+  app.keyValues.full = true;
   app.editRemix(setBpm(90));
   app.openRemix(null);
   await app.openSavedRemix('a');
   expect(app.useOpenRemix.getState().remix?.bpm).toBe(90);
 
-  app.shelf.full = false;
+  app.keyValues.full = false;
   await vi.runAllTimersAsync();
   expect(await app.tempos()).toEqual({ A: 90 });
 });
@@ -77,9 +84,35 @@ test('an edit just before a delete does not bring the remix back', async () => {
 
 test('what a newer version wrote under the open remix stays, and edits go on in a copy', async () => {
   const app = await launch();
-  app.shelf.writeElsewhere('remix/a', { version: 2, title: 'Newer', bpm: 1 });
+  app.keyValues.writeElsewhere('remix/a', { version: 3, title: 'Newer', bpm: 1 });
   app.editRemix(setBpm(90));
   await vi.runAllTimersAsync();
   expect(await app.tempos()).toEqual({ Newer: 1, 'A copy': 90 });
   expect(app.useOpenRemix.getState().remix?.title).toBe('A copy');
+});
+
+test('a visited remix can be edited and is never saved, and the own one comes back with its history', async () => {
+  const app = await launch();
+  app.editRemix(setBpm(90));
+  const endVisit = app.visitRemix(createRemix({ title: 'Guest' }));
+  app.editRemix(setBpm(150));
+  await vi.runAllTimersAsync();
+  expect(app.useOpenRemix.getState().remix).toMatchObject({ title: 'Guest', bpm: 150 });
+  expect(await app.tempos()).toEqual({ A: 90 });
+
+  endVisit();
+  app.undo();
+  await vi.runAllTimersAsync();
+  expect(await app.tempos()).toEqual({ A: 70 });
+});
+
+test('starting again on the same services listens once, and writes an edit once', async () => {
+  const app = await launch();
+  beginLaunch(services());
+  await startSavedRemixes();
+  await vi.runAllTimersAsync();
+  const writes = vi.spyOn(app.keyValues, 'update');
+  app.editRemix(setBpm(90));
+  await vi.runAllTimersAsync();
+  expect([app.leaving.length, writes.mock.calls.length, await app.tempos()]).toEqual([1, 1, { A: 90 }]);
 });

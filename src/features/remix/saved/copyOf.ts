@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
-import { distinctTitle } from '@/services/remix/defaultTitle';
-import type { Remix } from '@/services/remix/schema';
+import { distinctTitle } from '@/services/core/remix/defaultTitle';
+import type { Remix } from '@/services/core/remix/schema';
 import { savedTitles } from './savedRemixes';
 
 /** A new remix that sounds the same and shares no id with this one. */
@@ -17,5 +17,7 @@ export function copyOf(remix: Remix): Remix {
       id: uuid(),
       clips: lane.clips.map((clip) => ({ ...clip, id: uuid() })),
     })),
+    sections: remix.sections.map((section) => ({ ...section, id: uuid() })),
+    moves: remix.moves.map((move) => ({ ...move, id: uuid() })),
   };
 }

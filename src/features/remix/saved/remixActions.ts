@@ -1,19 +1,19 @@
 import { showNotice } from '@/components/notices';
-import type { Remix } from '@/services/remix/schema';
-import { setTitle } from '@/services/remix/settingRules';
-import { editRemix, useOpenRemix } from '../openRemix';
+import type { Remix } from '@/services/core/remix/schema';
+import { setTitle } from '@/services/core/remix/settingRules';
+import { ownEditor } from '../openRemix';
 import { abandonRemix, saveNow } from './autosave';
 import { copyOf } from './copyOf';
 import { savedRemixes } from './savedRemixes';
 
 export function renameRemix(id: string, title: string): Promise<void> {
-  if (useOpenRemix.getState().remix?.id !== id) return savedRemixes.change(id, { title });
-  editRemix(setTitle(title));
+  if (ownEditor().store.getState().remix?.id !== id) return savedRemixes.change(id, { title });
+  ownEditor().edit(setTitle(title));
   return saveNow();
 }
 
 export function duplicateRemix(remix: Remix): Promise<void> {
-  const open = useOpenRemix.getState().remix;
+  const open = ownEditor().store.getState().remix;
   const copy = copyOf(open?.id === remix.id ? open : remix);
   showNotice(`Made “${copy.title}”.`);
   return savedRemixes.put(copy.id, copy);

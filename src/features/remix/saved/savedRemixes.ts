@@ -1,26 +1,36 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { z } from 'zod';
-import { layoutProblems } from '@/services/remix/layout';
-import { remixSchema, type Remix } from '@/services/remix/schema';
+import { layoutProblems } from '@/services/core/remix/layout';
+import { isNewerRemix, parseRemix } from '@/services/core/remix/parseRemix';
+import { remixSchema, type Remix } from '@/services/core/remix/schema';
 import type { RecordKind } from '@/services/storage/recordKind';
-import { keptRecords } from '../../runtime/keptRecords';
+import { createRecordStore } from '../../runtime/recordStore';
 
 export const remixKind: RecordKind<Remix> = {
   name: 'remix',
   noun: 'remix',
   schema: remixSchema.refine((remix) => layoutProblems(remix).length === 0),
+  parse(stored) {
+    const { remix, flaw } = parseRemix(stored);
+    return flaw ? { flaw } : { value: remix };
+  },
 };
 
 // Checking every clip of every remix would slow the launch. The list checks only what it sorts by,
-// and a remix is checked in full when its row is drawn.
+// and a remix is migrated and checked in full when its row is drawn.
 const listedSchema = z.looseObject({ id: z.string(), title: z.string(), updatedAt: z.string() });
 
 export type ListedRemix = z.output<typeof listedSchema>;
 
-export const savedRemixes = keptRecords({ ...remixKind, schema: listedSchema });
+export const savedRemixes = createRecordStore<ListedRemix>({
+  ...remixKind,
+  schema: listedSchema,
+  parse: (stored) =>
+    isNewerRemix(stored.version) ? { flaw: 'newer' } : { value: listedSchema.parse(stored) },
+});
 
 /** Undefined when it is damaged. */
-export const remixOf = (listed: ListedRemix): Remix | undefined => remixKind.schema.safeParse(listed).data;
+export const remixOf = (listed: ListedRemix): Remix | undefined => parseRemix(listed).remix;
 
 export const savedTitles = (): Set<string> =>
   new Set(Array.from(savedRemixes.useRecords.getState().values(), ({ title }) => title));

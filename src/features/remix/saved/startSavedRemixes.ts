@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { keptRecords } from '../../runtime/keptRecords';
-import { useOpenRemix } from '../openRemix';
+import { createRecordStore } from '../../runtime/recordStore';
+import { ownEditor } from '../openRemix';
 import { openSavedRemix, startAutosave } from './autosave';
 import { savedRemixes } from './savedRemixes';
 
 const ID = 'last';
 
-const bookmarks = keptRecords({
+const bookmarks = createRecordStore({
   name: 'openRemix',
   noun: 'note of the open remix',
   schema: z.object({ remixId: z.string().nullable() }),
@@ -19,7 +19,7 @@ export async function startSavedRemixes(): Promise<void> {
   const lastId = bookmarks.get(ID)?.remixId;
   if (lastId) await openSavedRemix(lastId);
 
-  useOpenRemix.subscribe(({ remix }, before) => {
+  ownEditor().store.subscribe(({ remix }, before) => {
     if (remix?.id !== before.remix?.id) void bookmarks.put(ID, { remixId: remix?.id ?? null });
   });
 }

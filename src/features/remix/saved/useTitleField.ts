@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MAX_TITLE_LENGTH } from '@/config/limits';
-import { titleSchema } from '@/services/remix/title';
+import { titleSchema } from '@/services/core/remix/title';
 
 /** A title being typed: `title` is what would be kept, if it is valid, and `field` goes to a TextField. */
 export function useTitleField(initial: string) {

@@ -1,5 +1,5 @@
-import type { Loop } from '../../pack/format';
-import type { Command, EngineEvent } from '../engine/protocol';
+import type { Command, EngineEvent } from '../../core/engine/protocol';
+import type { Loop } from '../../core/pack/format';
 
 export type OutputEvent =
   | EngineEvent

@@ -1,37 +1,54 @@
-import type { Loop } from '../../pack/format';
-import type { EffectParams, Score } from '../engine/protocol';
+import type { Emitter } from 'mitt';
+import type { StoreApi } from 'zustand/vanilla';
+import type { LiveLayers, RunId, Score } from '../../core/engine/protocol';
+import type { Loop } from '../../core/pack/format';
+import type { AudioOutput } from './AudioOutput';
 
 /** Why a take ended. */
 export type TakeEnd = 'asked' | 'longest' | 'interrupted' | 'memory' | 'storage';
 
-export interface SessionState {
-  /** `starting` lasts while the device opens and loops are decoded. */
-  transport: 'stopped' | 'starting' | 'playing';
-  take: 'none' | 'recording' | 'finishing';
+/** A run of the song. `starting` lasts while the device opens and loops are decoded. */
+export type RunState =
+  /** A take's file may still be closing after its run. */
+  | { transport: 'stopped'; run: null; take: 'none' | 'finishing' }
+  | { transport: 'starting' | 'playing'; run: RunId; take: 'none' | 'recording' | 'finishing' };
+
+export type SessionState = RunState & {
   /** Where Play begins and Stop returns to: the last seek, kept inside the loop region. */
   cueBar: number;
   previewLoopId: string | null;
   loadedLoops: number;
   loadedBytes: number;
   sharesMainThread: boolean;
+};
+
+export type SessionEvents = {
+  /** Something could not be played, in words fit to show. */
+  problem: string;
+  interrupted: undefined;
+};
+
+/** What the session's parts share. */
+export interface SessionContext {
+  output: AudioOutput;
+  store: StoreApi<SessionState>;
+  events: Emitter<SessionEvents>;
 }
 
-export type SessionEvent =
-  | { type: 'state'; state: SessionState }
-  /** Something could not be played, in words fit to show. */
-  | { type: 'problem'; message: string }
-  | { type: 'interrupted' };
-
-/** The app's one handle on sound. It loads what is needed, frees what is not, and rests the device in silence. */
+/** The app's one handle on sound. It loads what is needed, frees what is not, and stops the audio device in silence. */
 export interface AudioSession {
   readonly state: SessionState;
   /** The engine's live status; see `Status`. */
   readonly status: Float64Array;
   readonly latencyMs: number;
-  subscribe(listener: (event: SessionEvent) => void): () => void;
+  subscribe(listener: (state: SessionState, before: SessionState) => void): () => void;
+  on<Name extends keyof SessionEvents>(
+    name: Name,
+    listener: (detail: SessionEvents[Name]) => void,
+  ): () => void;
   /** `loops` are those that the score uses. */
   setScore(score: Score, loops: Loop[]): void;
-  setEffects(effects: EffectParams): void;
+  setLiveLayers(layers: LiveLayers): void;
   setBufferMs(bufferMs: number): void;
   play(): Promise<void>;
   /** Ends the song and any take at once. */

@@ -1,12 +1,11 @@
-import type { Loop } from '../../pack/format';
-import type { EffectParams, Score } from '../engine/protocol';
-import type { AudioOutput } from './AudioOutput';
-import type { SessionNews } from './SessionNews';
+import type { LiveLayers, Score } from '../../core/engine/protocol';
+import type { Loop } from '../../core/pack/format';
+import type { SessionContext } from './AudioSession';
 
-/** What the engine should hold: the score, the effects and exactly the loops in use. It fills each new engine. */
+/** What the engine should hold: the score, the live layers and exactly the loops in use. It fills each new engine. */
 export class EngineContents {
   score: Score | null = null;
-  private effects: EffectParams | null = null;
+  private layers: LiveLayers | null = null;
   private scoreLoops: Loop[] = [];
   private previewLoop: Loop | null = null;
   private sparingMemory = false;
@@ -16,21 +15,18 @@ export class EngineContents {
   private readonly failed = new Set<string>();
   private loading = Promise.resolve();
 
-  constructor(
-    private readonly output: AudioOutput,
-    private readonly news: SessionNews,
-  ) {}
+  constructor(private readonly session: SessionContext) {}
 
   setScore(score: Score, loops: Loop[]): void {
     this.score = score;
     this.scoreLoops = loops;
-    this.output.send({ type: 'setScore', score });
+    this.session.output.send({ type: 'setScore', score });
     this.holdWanted();
   }
 
-  setEffects(effects: EffectParams): void {
-    this.effects = effects;
-    this.output.send({ type: 'setEffects', effects });
+  setLiveLayers(layers: LiveLayers): void {
+    this.layers = layers;
+    this.session.output.send({ type: 'setLiveLayers', layers });
   }
 
   setPreviewLoop(loop: Loop | null): void {
@@ -46,8 +42,8 @@ export class EngineContents {
 
   fillNewEngine(): void {
     this.engineNumber++;
-    if (this.effects) this.setEffects(this.effects);
-    if (this.score) this.output.send({ type: 'setScore', score: this.score });
+    if (this.layers) this.setLiveLayers(this.layers);
+    if (this.score) this.session.output.send({ type: 'setScore', score: this.score });
     this.holdWanted();
   }
 
@@ -81,9 +77,12 @@ export class EngineContents {
     for (const loopId of this.loaded.keys()) {
       if (wanted.some((loop) => loop.id === loopId)) continue;
       this.loaded.delete(loopId);
-      this.output.unloadLoop(loopId);
+      this.session.output.unloadLoop(loopId);
     }
-    this.news.update({ loadedLoops: this.loaded.size, loadedBytes: this.output.heldBytes() });
+    this.session.store.setState({
+      loadedLoops: this.loaded.size,
+      loadedBytes: this.session.output.heldBytes(),
+    });
   }
 
   /** One at a time, since decoding needs floats. */
@@ -92,11 +91,14 @@ export class EngineContents {
     for (let loop = nextMissing(); loop; loop = nextMissing()) {
       const { engineNumber } = this;
       try {
-        await this.output.loadLoop(loop);
+        await this.session.output.loadLoop(loop);
         this.loaded.set(loop.id, engineNumber);
       } catch (error) {
         this.failed.add(loop.id);
-        this.news.report(`“${loop.name}” could not be loaded, so it is silent.`, error as Error);
+        this.session.events.emit(
+          'problem',
+          `“${loop.name}” could not be loaded, so it is silent. ${(error as Error).message}`,
+        );
       }
       this.freeUnwanted();
     }

@@ -1,6 +1,6 @@
 import { MAX_TAKE_MS } from '@/config/limits';
-import { Status } from '../engine/protocol';
-import { msToFrames } from '../time/musicalTime';
+import { Status, type EngineEvent, type RunId } from '../../core/engine/protocol';
+import { msToFrames } from '../../core/time/musicalTime';
 import type { AudioOutput } from './AudioOutput';
 import type { TakeEnd } from './AudioSession';
 
@@ -9,19 +9,21 @@ export class RunningTake {
   /** Resolves when the file is closed. */
   readonly ended: Promise<TakeEnd>;
   private end!: (end: Promise<TakeEnd>) => void;
-  /** Until the engine has begun it, the status and the events are those of the take before. */
+  /** Until the engine has begun it, the status is that of the take before. */
   private phase: 'waiting' | 'rolling' | 'closed' = 'waiting';
 
-  constructor(private readonly output: AudioOutput) {
+  constructor(
+    private readonly output: AudioOutput,
+    private readonly run: RunId,
+  ) {
     this.ended = new Promise((resolve) => (this.end = resolve));
   }
 
-  onStarted(): void {
-    if (this.phase === 'waiting') this.phase = 'rolling';
-  }
-
-  onEnded(frames: number): void {
-    if (this.phase === 'rolling') this.close(frames, frames >= msToFrames(MAX_TAKE_MS) ? 'longest' : 'asked');
+  onEngineEvent(event: EngineEvent): void {
+    if (event.run !== this.run || this.phase === 'closed') return;
+    if (event.type === 'takeStarted') this.phase = 'rolling';
+    if (event.type === 'takeEnded')
+      this.close(event.frames, event.frames >= msToFrames(MAX_TAKE_MS) ? 'longest' : 'asked');
   }
 
   /** Keeps what has been played, without waiting for an engine that may never render again. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { Status } from '../engine/protocol';
+import { Status } from '../../core/engine/protocol';
+import { clipOf, scoreWith } from '../../core/testing/scores';
 import { createAudioSession } from './createAudioSession';
 import { createHandTurnedOutput, loopNamed } from './testing/handTurnedOutput';
 
@@ -10,10 +11,10 @@ function setUp(loopIds = ['a']) {
   const { device, create } = createHandTurnedOutput();
   const session = createAudioSession(create);
   const problems = [];
-  session.subscribe((event) => event.type === 'problem' && problems.push(event.message));
+  session.on('problem', (message) => problems.push(message));
   const arrange = (ids, loopRegion = { startBar: 0, endBar: 4 }) => {
-    const lanes = ids.map((loopId) => ({ gain: 1, clips: [{ loopId, startBar: 0, bars: 4, semitones: 0 }] }));
-    session.setScore({ bpm: 120, lanes, loopRegion }, ids.map(loopNamed));
+    const clips = ids.map((id) => clipOf({ id, bars: 4 }));
+    session.setScore(scoreWith(clips, { loopRegion }), ids.map(loopNamed));
   };
   arrange(loopIds);
   const levelAfter = async (seconds) => (await device.turn(seconds)).at(-1);

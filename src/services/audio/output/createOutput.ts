@@ -1,5 +1,5 @@
 import { DEFAULT_BUFFER_MS } from '@/config/limits';
-import { framesToMs, msToFrames } from '../time/musicalTime';
+import { framesToMs, msToFrames } from '../../core/time/musicalTime';
 import { PUMP_BLOCK_FRAMES } from '../workers/phone/createPump';
 import type { Report, Role } from '../workers/phone/messages';
 import { collectGarbage, viewEngineMemory } from '../workers/phone/sharedMemory';
@@ -109,7 +109,7 @@ export const createOutput: CreateOutput = (onEvent) => {
     send(command) {
       const message = { type: 'command', json: JSON.stringify(command) } as const;
       // Effects move with every screen frame, and are nothing to the planner.
-      if (command.type === 'setEffects') threads.tell('pump', message);
+      if (command.type === 'setLiveLayers') threads.tell('pump', message);
       else threads.tellBoth(message);
     },
 

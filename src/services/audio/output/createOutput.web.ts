@@ -5,7 +5,7 @@ import {
   type EngineEvent,
   type EngineMemory,
   type LoopAudio,
-} from '../engine/protocol';
+} from '../../core/engine/protocol';
 import type { CreateOutput } from './AudioOutput';
 import { decodeLoop } from './browser/decodeLoop';
 import { createLoopMemory } from './browser/loopMemory';

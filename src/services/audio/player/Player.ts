@@ -1,4 +1,4 @@
-import { takeTurns } from '../../takeTurns';
+import pLimit from 'p-limit';
 
 /** Why a take stopped playing without being told to. */
 export type PlayerEnd = 'finished' | 'interrupted' | 'failed';
@@ -23,11 +23,11 @@ export function playerFrom(stream: Stream): Player {
   let wanted: { positionMs: () => number } | null = null;
   let sounding: Sounding | null = null;
   // Streams open and close in turn, so that quick taps never leave two sounding.
-  const inTurn = takeTurns();
+  const serially = pLimit(1);
 
   function stop(): void {
     wanted = null;
-    void inTurn(async () => {
+    void serially(async () => {
       const closing = sounding;
       sounding = null;
       await closing?.close();
@@ -46,7 +46,7 @@ export function playerFrom(stream: Stream): Player {
         onEnd(why);
         if (wanted === request) stop();
       }
-      inTurn(async () => {
+      serially(async () => {
         if (wanted !== request) return;
         sounding = await stream(fileUri, fromMs, end);
         request.positionMs = sounding.positionMs;

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { Stalled } from '../failures';
 import { createHttp } from './createHttp';
-import type { Outgoing, Reply } from './Transport';
+import type { Outgoing, Reply } from './messages';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

@@ -1,11 +1,11 @@
 import type { z } from 'zod';
 import { STALL_TIMEOUT_MS } from '@/config/limits';
-import { UPLOAD_CONTENT_TYPE } from '@/services/contract/uploads';
+import { UPLOAD_CONTENT_TYPE } from '@/services/core/contract/uploads';
 import { Cancelled, Offline, Refused, Stalled } from '../failures';
 import type { TakeReader } from '../Uploader';
+import type { Outgoing, OutgoingFile, Reply, SendFile } from './messages';
 import { readReply } from './readReply';
 import { sendData } from './sendData';
-import type { Outgoing, OutgoingFile, Reply, SendFile } from './Transport';
 
 /** A service's address, and what messages call it. */
 export interface Host {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RateLimited, Refused, ServiceFault, SignInNeeded, Stalled, TooLarge } from '../failures';
-import type { Reply } from './Transport';
+import type { Reply } from './messages';
 
 const MAX_REASON_LENGTH = 300;
 

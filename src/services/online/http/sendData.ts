@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type { Outgoing, Reply } from './Transport';
+import type { Outgoing, Reply } from './messages';
 
 /** Resolves with any status, and rejects only when no reply came. */
 export async function sendData(

@@ -1,6 +1,6 @@
 import { File, UploadType } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import type { SendFile } from './Transport';
+import type { SendFile } from './messages';
 
 /** Not through axios: React Native's networking on iOS copies the whole file into memory first. */
 export const sendFile: SendFile = async (request, { body, contentType, multipart }) => {

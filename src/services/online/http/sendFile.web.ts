@@ -1,5 +1,5 @@
+import type { SendFile } from './messages';
 import { sendData } from './sendData';
-import type { SendFile } from './Transport';
 
 /** A Blob is only a handle: the browser reads the file as it sends. */
 export const sendFile: SendFile = (request, { body, contentType, multipart }) => {

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test, type TestContext } from 'vitest';
 import { startTestServer, type TestServer } from '../../../../server/testing/startTestServer';
 import { SHORT_TAKE, silentTake } from '../../../../server/testing/takes';
-import { api } from '../../contract/api';
+import { api } from '../../core/contract/api';
 import { Offline, Refused, SignInNeeded, TooLarge } from '../failures';
 import { connectOwnServer } from '../testing/connect';
 import { answering, replyLost } from '../testing/faultyLine';

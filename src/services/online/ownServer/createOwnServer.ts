@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { MAX_UPLOAD_BYTES } from '@/config/limits';
 import { publisher } from '@/config/publisher';
-import { api, uploadPath } from '@/services/contract/api';
-import { hostedTakeSchema, hostedTakesSchema } from '@/services/contract/hosting';
-import { OAUTH } from '@/services/contract/oauth';
-import type { About } from '@/services/contract/service';
+import { api, uploadPath } from '@/services/core/contract/api';
+import { hostedTakeSchema, hostedTakesSchema } from '@/services/core/contract/hosting';
+import { OAUTH } from '@/services/core/contract/oauth';
+import type { About } from '@/services/core/contract/service';
 import { checkSize, megabytes, Refused, TooLarge } from '../failures';
 import type { Host } from '../http/createHttp';
 import { secureUrlSchema } from '../secureUrl';

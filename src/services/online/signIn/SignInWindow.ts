@@ -1,4 +1,4 @@
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import type { Issuer } from './credentials';
 
 /** Where the user meets a service's own sign-in page. */

@@ -1,4 +1,4 @@
-import type { SignInService } from '@/services/contract/oauth';
+import type { SignInService } from '@/services/core/contract/oauth';
 import { OnlineFailure, Refused, SignInFailed, SignInNeeded } from '../failures';
 import type { Call, Http } from '../http/createHttp';
 import { untilCancelled } from '../http/untilCancelled';
@@ -132,7 +132,10 @@ export function createSession(
     signIn,
     userId: (): string | null => held?.userId ?? null,
     issuer: (): Issuer | null => held?.issuer ?? null,
-    onChange: (listener: () => void): void => void listeners.add(listener),
+    onChange(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
     forget: (): Promise<void> => hold(null),
 
     /** Takes up the stored token if it is this user's. iOS keeps a keychain even after the app is removed. */

@@ -1,5 +1,5 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { phoneRedirectUri } from '@/services/contract/oauth';
+import { phoneRedirectUri } from '@/services/core/contract/oauth';
 import { Cancelled } from '../failures';
 import { untilCancelled } from '../http/untilCancelled';
 import { askForCode } from './askForCode';

@@ -1,4 +1,4 @@
-import { webRedirectUri } from '@/services/contract/oauth';
+import { webRedirectUri } from '@/services/core/contract/oauth';
 import { SignInFailed } from '../failures';
 import { untilCancelled } from '../http/untilCancelled';
 import { askForCode } from './askForCode';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { api } from '@/services/contract/api';
-import type { About } from '@/services/contract/service';
+import { api } from '@/services/core/contract/api';
+import type { About } from '@/services/core/contract/service';
 import { secureUrlSchema } from '../secureUrl';
 import { createSession, type SessionTools } from '../signIn/createSession';
 import { isExpiring, renewGrant, type Grant } from '../signIn/credentials';

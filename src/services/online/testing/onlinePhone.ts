@@ -3,7 +3,6 @@ import { fork } from 'node:child_process';
 import { createHash, randomFillSync } from 'node:crypto';
 import { join } from 'node:path';
 import { afterAll, afterEach, beforeEach, jest } from '@jest/globals';
-import publisher from '../../../../publisher.json';
 import { SHORT_TAKE } from '../../../../server/testing/takes';
 import { seedPhone } from '../../../../tests/durability/support/phoneStore';
 import { recordingRecord } from '../../../../tests/durability/support/samples';
@@ -45,7 +44,11 @@ function whileRunning<Result>(call: Promise<Result>): Promise<Result> {
   return call.finally(() => (phone.events === events ? undefined : new Promise(() => {})));
 }
 
-jest.doMock('../../../../publisher.json', () => ({ ...publisher, serverUrl: online.serverUrl }));
+jest.doMock('../../device/serverUrl', () => ({
+  get serverUrl() {
+    return online.serverUrl;
+  },
+}));
 const axios = jest.requireActual('axios/dist/node/axios.cjs').create({ adapter: 'http' });
 jest.doMock('axios', () => ({ request: (config) => whileRunning(axios.request(config)) }));
 jest.doMock('expo-file-system', () => {

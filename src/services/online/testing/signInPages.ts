@@ -1,6 +1,6 @@
 import { newEmail, PASSWORD } from '../../../../server/testing/fans';
 import { createVisitor, locationOf } from '../../../../server/testing/site';
-import { OAUTH } from '../../contract/oauth';
+import { OAUTH } from '../../core/contract/oauth';
 import { answerConsentPage } from './standIn';
 
 /** Goes through a service's sign-in pages as a user would, and gives the address that they end on. */

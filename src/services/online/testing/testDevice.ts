@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { webRedirectUri } from '../../contract/oauth';
+import { webRedirectUri } from '../../core/contract/oauth';
 import { createHttp } from '../http/createHttp';
 import { sendFile } from '../http/sendFile.web';
 import type { SessionTools } from '../signIn/createSession';
 import type { UploadAttempt } from '../Uploader';
-import { goThroughSignIn } from './signInPages';
 import { sha256 } from './sha256';
+import { goThroughSignIn } from './signInPages';
 
 export const CREDIT = 'A remix of music by Test Artist, made with Music Remix.';
 export const never = () => new AbortController().signal;

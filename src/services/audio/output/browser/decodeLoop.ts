@@ -1,8 +1,8 @@
 import { SAMPLE_RATE } from '@/config/limits';
-import type { Loop } from '../../../pack/format';
-import { shapeOf } from '../../../pack/loopDetails';
+import type { LoopAudio } from '../../../core/engine/protocol';
+import type { Loop } from '../../../core/pack/format';
+import { shapeOf } from '../../../core/pack/loopDetails';
 import { fetchPackFile } from '../../../packSource/packFiles.web';
-import type { LoopAudio } from '../../engine/protocol';
 import type { LoopMemory } from './loopMemory';
 
 let decoder: OfflineAudioContext | undefined;

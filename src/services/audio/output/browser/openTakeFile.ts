@@ -1,5 +1,5 @@
 import { wrap } from 'comlink';
-import type { EngineMemory } from '../../engine/protocol';
+import type { EngineMemory } from '../../../core/engine/protocol';
 import type { TakeWriter } from '../../workers/browser/take.worker';
 import { NOT_LOADED, scriptUrl } from '../../workers/browser/threads';
 

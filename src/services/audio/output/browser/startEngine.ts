@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '@/config/limits';
-import type { Command, EngineEvent, EngineMemory } from '../../engine/protocol';
+import type { Command, EngineEvent, EngineMemory } from '../../../core/engine/protocol';
 import { NOT_LOADED, PROCESSOR_NAME, scriptUrl } from '../../workers/browser/threads';
 
 /**
@@ -66,7 +66,7 @@ export function startEngine(
     send(command) {
       whenReady((port) => {
         port.postMessage(command);
-        if (command.type !== 'setEffects') planner.postMessage(command);
+        if (command.type !== 'setLiveLayers') planner.postMessage(command);
       });
     },
     close() {

@@ -1,6 +1,6 @@
 import { AudioBuffer } from 'react-native-audio-api';
 import { SAMPLE_RATE } from '@/config/limits';
-import { STATUS_LENGTH, TAKE_RING_FRAMES } from '../../engine/protocol';
+import { STATUS_LENGTH, TAKE_RING_FRAMES } from '../../../core/engine/protocol';
 import type { SharedEngineMemory, SharedSamples } from '../../workers/phone/sharedMemory';
 
 /** The library's class would arrive in another runtime as undefined; its C++ object and function arrive whole. */

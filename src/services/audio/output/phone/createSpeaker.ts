@@ -1,4 +1,4 @@
-import { takeTurns } from '../../../takeTurns';
+import pLimit from 'p-limit';
 import { claimSound } from './claimSound';
 import { openSoundCard, type SoundCard } from './openSoundCard';
 import type { Threads } from './startThreads';
@@ -10,7 +10,7 @@ export function createSpeaker(currentThreads: () => Threads, onLost: () => void)
   /** What ends each thing that listens or watches while the sound is on. */
   let watchers: (() => void)[] = [];
   // Each step waits on the system and on the pump, and must not meet another half done.
-  const inTurn = takeTurns();
+  const serially = pLimit(1);
 
   async function restPump(): Promise<void> {
     await currentThreads().ask('pump', { type: 'rest' });
@@ -50,9 +50,9 @@ export function createSpeaker(currentThreads: () => Threads, onLost: () => void)
   }
 
   return {
-    start: () => inTurn(start),
-    stop: () => inTurn(stop),
+    start: () => serially(start),
+    stop: () => serially(stop),
     /** Stops, and makes the next start open a new sound card: one that was interrupted may never play again. */
-    discard: () => inTurn(discard),
+    discard: () => serially(discard),
   };
 }

@@ -1,9 +1,9 @@
+import { assets } from '#phone/pack';
 import { Asset } from 'expo-asset';
 import { decodeAudioData } from 'react-native-audio-api';
-import { assets } from '#phone/pack';
 import { SAMPLE_RATE } from '@/config/limits';
-import type { Loop } from '../../../pack/format';
-import { shapeOf } from '../../../pack/loopDetails';
+import type { Loop } from '../../../core/pack/format';
+import { shapeOf } from '../../../core/pack/loopDetails';
 import type { SharedLoop, SharedSamples } from '../../workers/phone/sharedMemory';
 import { allocate, share } from './allocate';
 

@@ -1,6 +1,6 @@
 import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
-import type { TakeChunk } from '../../engine/takeEncoder';
-import { flacHeader } from '../../flac/header';
+import type { TakeChunk } from '../../../core/engine/takeEncoder';
+import { flacHeader } from '../../../core/flac/header';
 
 export type TakeFile = ReturnType<typeof openTakeFile>;
 

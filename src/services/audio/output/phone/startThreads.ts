@@ -1,7 +1,7 @@
 import { createWorkletRuntime, scheduleOnRuntime } from 'react-native-worklets';
 import { bytecode, source } from '#phone/workerScript';
 // The same two scripts as modules of the app, for a worker that has to run on the main runtime.
-import '../../engine/bundle';
+import '../../../core/engine/bundle';
 import '../../workers/phone/bundle';
 import {
   ROLES,

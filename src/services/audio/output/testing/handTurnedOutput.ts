@@ -1,4 +1,4 @@
-import { createOfflineHost } from '../../engine/createOfflineHost';
+import { createOfflineHost } from '../../../core/engine/createOfflineHost';
 import type { AudioOutput, OutputEvent } from '../AudioOutput';
 
 export const loopNamed = (id: string) => ({ id, name: id, bars: 1, frames: 96_000, sizeBytes: 192_000 });

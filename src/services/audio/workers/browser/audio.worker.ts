@@ -1,6 +1,6 @@
 // Runs in the AudioWorklet, after the engine's bundle.
-import type {} from '../../engine/bundle';
-import type { EngineMemory } from '../../engine/protocol';
+import type {} from '../../../core/engine/bundle';
+import type { EngineMemory } from '../../../core/engine/protocol';
 import { PROCESSOR_NAME } from './threads';
 
 // The compiler's DOM types leave out the worklet's own globals.

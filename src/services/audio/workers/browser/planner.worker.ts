@@ -1,5 +1,5 @@
 // Finds splices ahead of the playhead, and sends them straight to the audio thread.
-import type {} from '../../engine/bundle';
+import type {} from '../../../core/engine/bundle';
 import { importEngine } from './threads';
 
 importEngine();

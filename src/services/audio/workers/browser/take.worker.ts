@@ -1,10 +1,10 @@
 // Encodes one take and writes it as it plays. Only a sync access handle keeps every byte when the browser is killed.
 import { expose } from 'comlink';
 import { handleAt } from '../../../files/opfs';
-import type {} from '../../engine/bundle';
-import { Status, type EngineMemory } from '../../engine/protocol';
-import type { TakeChunk, TakeEncoder } from '../../engine/takeEncoder';
-import { flacHeader } from '../../flac/header';
+import type {} from '../../../core/engine/bundle';
+import { Status, type EngineMemory } from '../../../core/engine/protocol';
+import type { TakeChunk, TakeEncoder } from '../../../core/engine/takeEncoder';
+import { flacHeader } from '../../../core/flac/header';
 import { importEngine } from './threads';
 
 importEngine();

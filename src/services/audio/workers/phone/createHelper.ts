@@ -1,5 +1,5 @@
-import type { EngineMemory } from '../../engine/protocol';
-import type { TakeChunk, TakeEncoder } from '../../engine/takeEncoder';
+import type { EngineMemory } from '../../../core/engine/protocol';
+import type { TakeChunk, TakeEncoder } from '../../../core/engine/takeEncoder';
 import { commandOf, type Job, type Links, type ToHelper } from './messages';
 import { viewChannel, type SharedLoop, type SharedSamples } from './sharedMemory';
 

@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '@/config/limits';
-import { Status, type EngineMemory } from '../../engine/protocol';
+import { Status, type EngineMemory } from '../../../core/engine/protocol';
 import { commandOf, type Feed, type Job, type Links, type ToPump } from './messages';
 
 export const PUMP_BLOCK_FRAMES = 256;

@@ -1,6 +1,6 @@
 // What the main runtime and its two workers say to each other. docs/phone.md draws the picture.
-import type { Command, EngineEvent } from '../../engine/protocol';
-import type { TakeChunk } from '../../engine/takeEncoder';
+import type { Command, EngineEvent } from '../../../core/engine/protocol';
+import type { TakeChunk } from '../../../core/engine/takeEncoder';
 import { viewLoop, type SharedLoop, type SharedSamples } from './sharedMemory';
 
 /** The pump runs the engine, and must never wait. The helper does whatever takes long. */

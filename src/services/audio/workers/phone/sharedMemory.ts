@@ -6,7 +6,7 @@ import {
   type EngineMemory,
   type LoopAudio,
   type LoopShape,
-} from '../../engine/protocol';
+} from '../../../core/engine/protocol';
 
 export interface SharedSamples {
   /** The library's buffer. `getChannelData` points into it and does not keep it alive; a view keeps itself. */

@@ -1,0 +1,10 @@
+// The one script of the server's pages. Without it they still work, with the browser's own player and UTC.
+import { startDecisions } from './decisions';
+import { startForms } from './forms';
+import { startPlayers } from './players';
+import { startTimes } from './times';
+
+startTimes();
+startPlayers();
+startForms();
+startDecisions();

@@ -1,0 +1,46 @@
+import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { space } from '@/config/theme';
+import { setLooping } from '@/services/core/remix/settingRules';
+import { editRemix, useOpenRemix } from '../remix/openRemix';
+import { useSound } from '../runtime/useSound';
+import { togglePlay } from './togglePlay';
+import { TransportDisplay } from './TransportDisplay';
+
+export function TransportBar({ recordButton }: { recordButton: ReactNode }) {
+  const transport = useSound((sound) => sound.transport);
+  const looping = useOpenRemix((state) => state.remix?.looping ?? false);
+  const stopped = transport === 'stopped';
+  return (
+    <View role="group" aria-label="Transport" style={styles.row}>
+      <Button
+        kind="primary"
+        iconOnly
+        solidIcon
+        icon={stopped ? Play : Square}
+        label={stopped ? 'Play' : 'Stop'}
+        busy={transport === 'starting'}
+        onPress={togglePlay}
+        style={styles.play}
+      />
+      {recordButton}
+      <TransportDisplay />
+      <Button
+        iconOnly
+        icon={Repeat}
+        label="Looping"
+        lit={looping}
+        onPress={() => editRemix(setLooping(!looping))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { width: '100%', maxWidth: 560, alignSelf: 'center', flexDirection: 'row', gap: space.xs },
+  play: { width: 64 },
+});

@@ -1,0 +1,85 @@
+import { BLOCK_FRAMES, copy, createStereo, FULL_SCALE, silence, type Stereo } from './block';
+import type { Ramp } from './Ramp';
+
+/** Just under -1 dBFS, in 16-bit steps. */
+export const CEILING = 29200;
+
+/** The limiter hears this far ahead, and so delays the sound by as much. */
+export const LOOK_AHEAD_FRAMES = BLOCK_FRAMES;
+
+/** 32 ms: longer than half a cycle of the deepest bass, so the gain does not ride on its wave. */
+const HOLD_BLOCKS = 12;
+/** The share of the way back that each block covers: a time constant of 130 ms. */
+const RELEASE = 0.02;
+/** Nearer than this the gain snaps back, so that quiet sound passes bit for bit. */
+const RELEASED = 1e-4;
+
+/**
+ * A double this large has no digits finer than a 16-bit step, so adding it and taking it away rounds to one.
+ * On Hermes that is several times faster than Math.round.
+ */
+const ROUNDER = (1.5 * 2 ** 52) / FULL_SCALE;
+
+function peakOf({ left, right }: Stereo): number {
+  let highestSquare = 0;
+  for (let i = 0; i < BLOCK_FRAMES; i += 1) {
+    const leftSample = left[i];
+    const rightSample = right[i];
+    if (leftSample * leftSample > highestSquare) highestSquare = leftSample * leftSample;
+    if (rightSample * rightSample > highestSquare) highestSquare = rightSample * rightSample;
+  }
+  return Math.sqrt(highestSquare);
+}
+
+/**
+ * A look-ahead peak limiter, which also rounds the mix to 16 bits. The gain runs in a straight line across each
+ * block, between two values that are both low enough for that block's peak, so nothing can overshoot.
+ */
+export class Limiter {
+  /** The input's peak over the time that the gain is held. */
+  recentPeak = 0;
+  private readonly waiting = createStereo();
+  private readonly recentPeaks = new Float64Array(HOLD_BLOCKS);
+  private newest = 0;
+  private gain = 1;
+  /** The volume at both ends of the block that is waiting. */
+  private fromVolume = 1;
+  private toVolume = 1;
+
+  reset(): void {
+    silence(this.waiting);
+    this.recentPeaks.fill(0);
+    this.gain = 1;
+  }
+
+  /** Takes `block` in, and writes the block before it to `output`, where full scale is 1. `volume` acts after the limiting. */
+  process(block: Stereo, volume: Ramp, output: Stereo<Float32Array>): void {
+    this.hold(peakOf(block));
+    const allowed = this.recentPeak > CEILING ? CEILING / this.recentPeak : 1;
+    const room = allowed - this.gain;
+    const nextGain = room < RELEASED ? allowed : this.gain + room * RELEASE;
+
+    const { left, right } = this.waiting;
+    const { left: outputLeft, right: outputRight } = output;
+    const rounder = ROUNDER;
+    const firstGain = this.gain * this.fromVolume;
+    const step = (nextGain * this.toVolume - firstGain) / BLOCK_FRAMES / FULL_SCALE;
+    for (let i = 0, gain = firstGain / FULL_SCALE; i < BLOCK_FRAMES; i += 1, gain += step) {
+      outputLeft[i] = left[i] * gain + rounder - rounder;
+      outputRight[i] = right[i] * gain + rounder - rounder;
+    }
+    this.gain = nextGain;
+    this.fromVolume = volume.from;
+    this.toVolume = volume.to;
+    copy(block, this.waiting);
+  }
+
+  private hold(peak: number): void {
+    const { recentPeaks } = this;
+    this.newest = (this.newest + 1) % HOLD_BLOCKS;
+    recentPeaks[this.newest] = peak;
+    let loudest = 0;
+    for (let i = 0; i < HOLD_BLOCKS; i++) if (recentPeaks[i] > loudest) loudest = recentPeaks[i];
+    this.recentPeak = loudest;
+  }
+}

@@ -1,0 +1,40 @@
+/**
+ * All sound is made in blocks of this length, whatever a host asks for, and controls move only between
+ * blocks. That is why the output does not depend on the host's buffer size.
+ */
+export const BLOCK_FRAMES = 128;
+
+/** Every switch takes this long: 5 ms, too short to hear as a fade and too long to click. */
+export const FADE_FRAMES = 256;
+
+/** Samples are counted in 16-bit steps until they leave the engine, so a loop needs no scaling. */
+export const FULL_SCALE = 32768;
+
+export interface Stereo<Samples = Float64Array> {
+  left: Samples;
+  right: Samples;
+}
+
+export const createStereo = (frames = BLOCK_FRAMES): Stereo => ({
+  left: new Float64Array(frames),
+  right: new Float64Array(frames),
+});
+
+export function silence(sound: Stereo<Float64Array | Float32Array>): void {
+  sound.left.fill(0);
+  sound.right.fill(0);
+}
+
+export function copy(from: Stereo, to: Stereo, atFrame = 0): void {
+  to.left.set(from.left, atFrame);
+  to.right.set(from.right, atFrame);
+}
+
+export function addBlock(from: Stereo, to: Stereo): void {
+  const { left: fromLeft, right: fromRight } = from;
+  const { left, right } = to;
+  for (let i = 0; i < BLOCK_FRAMES; i++) {
+    left[i] += fromLeft[i];
+    right[i] += fromRight[i];
+  }
+}

@@ -1,0 +1,134 @@
+import { LANE_COUNT } from '@/config/limits';
+import { BLOCK_FRAMES, FULL_SCALE, type Stereo } from '../dsp/block';
+import { CEILING } from '../dsp/Limiter';
+import { METER_FRAMES } from './Lane';
+import { LoopStore } from './LoopStore';
+import { Preview } from './Preview';
+import { Status, type Command, type EngineEvent, type EngineMemory, type SpliceMessage } from './protocol';
+import { Recorder } from './Recorder';
+import { Sequencer } from './Sequencer';
+import { Transport } from './Transport';
+
+/** What is left of a meter's level at the next reading: it halves in 60 ms. */
+const METER_FALL = 0.88;
+
+/** The whole engine, one block at a time: it routes each message to its part, and reports on them all. */
+export class BlockEngine {
+  /** The first frame of the next block. */
+  frame = 0;
+  private readonly loops = new LoopStore();
+  private readonly sequencer = new Sequencer(this.loops);
+  private readonly preview = new Preview(this.loops);
+  private readonly recorder: Recorder;
+  private readonly transport: Transport;
+  private readonly status: Float64Array;
+  /** Transport commands that came while the last run was fading out, and belong to the next. */
+  private readonly postponed: Command[] = [];
+  private owesIdle = false;
+
+  constructor(
+    memory: EngineMemory,
+    private readonly emit: (event: EngineEvent) => void,
+  ) {
+    this.status = memory.status;
+    this.recorder = new Recorder(memory.takeRing);
+    // A host that hears an event may read the status at once.
+    this.transport = new Transport(this.sequencer, this.recorder, (event) => {
+      this.writeStatus();
+      emit(event);
+    });
+    this.status.fill(0);
+    this.writeStatus();
+  }
+
+  obey(message: Command | SpliceMessage): void {
+    this.route(message);
+    this.report();
+  }
+
+  renderBlock(output: Stereo<Float32Array>): void {
+    const { transport, sequencer, frame, postponed } = this;
+    transport.render(output, frame);
+    this.preview.joinInto(output, frame, transport.isSounding() ? sequencer.grid : null);
+    this.writeMeters();
+    this.frame += BLOCK_FRAMES;
+    if (postponed.length > 0 && transport.phase === 'stopped') {
+      for (const command of postponed.splice(0)) this.route(command);
+    }
+    this.report();
+  }
+
+  private route(message: Command | SpliceMessage): void {
+    const { loops, sequencer, preview, frame } = this;
+    switch (message.type) {
+      case 'setLiveLayers':
+        return this.transport.effects.setLiveLayers(message.layers);
+      case 'setScore':
+        return sequencer.setScore(message.score);
+      case 'splices':
+        loops.receive(message);
+        return sequencer.refresh();
+      case 'loadLoop':
+        loops.load(message.loop);
+        return sequencer.refresh();
+      case 'unloadLoop':
+        sequencer.forget(message.loopId, frame);
+        preview.forget(message.loopId, frame);
+        return loops.unload(message.loopId);
+      case 'startPreview':
+        this.owesIdle = true;
+        return preview.start(message.loopId, message.semitones, frame);
+      case 'stopPreview':
+        this.owesIdle = true;
+        return preview.stop(frame);
+      default:
+        return this.steer(message);
+    }
+  }
+
+  private steer(
+    command: Extract<Command, { type: 'play' | 'stop' | 'seek' | 'startTake' | 'finishTake' }>,
+  ): void {
+    const { transport } = this;
+    const starts = command.type === 'play' || command.type === 'startTake';
+    // Starting again cuts short the last run's echoes, unless they are being recorded.
+    if (starts && transport.phase === 'ringing' && !this.recorder.recording) transport.stop();
+    if (transport.phase === 'fading') {
+      this.postponed.push(command);
+    } else if (command.type === 'seek') {
+      transport.seek(command.bar, this.frame);
+    } else {
+      this.owesIdle ||= command.type !== 'finishTake';
+      if (starts) transport[command.type](command.run);
+      else transport[command.type]();
+    }
+  }
+
+  private report(): void {
+    this.writeStatus();
+    if (!this.owesIdle || this.transport.phase !== 'stopped' || this.preview.isActive()) return;
+    this.owesIdle = false;
+    this.emit({ type: 'idle', run: this.transport.run });
+  }
+
+  private writeStatus(): void {
+    const { status, transport, sequencer, frame } = this;
+    const sounding = transport.isSounding();
+    status[Status.bar] = transport.positionAt(frame);
+    status[Status.playing] = sequencer.running ? 1 : 0;
+    status[Status.bpm] = sounding ? sequencer.grid.bpm : sequencer.score.bpm;
+    status[Status.takeFrames] = this.recorder.framesInRing();
+    status[Status.previewProgress] = this.preview.progressAt(frame);
+  }
+
+  private writeMeters(): void {
+    const { status, transport } = this;
+    if (!transport.isSounding()) return void status.fill(0, Status.masterLevel);
+    if (this.frame % METER_FRAMES !== 0) return;
+    const master = Math.min(transport.limiter.recentPeak, CEILING) / FULL_SCALE;
+    status[Status.masterLevel] = Math.max(master, status[Status.masterLevel] * METER_FALL);
+    for (let lane = 0, slot = Status.firstLaneLevel; lane < LANE_COUNT; lane++, slot++) {
+      status[slot] = Math.max(this.sequencer.lanes[lane].levelAt(this.frame), status[slot] * METER_FALL);
+    }
+  }
+}

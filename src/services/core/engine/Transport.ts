@@ -1,0 +1,146 @@
+import { clamp } from '@/config/clamp';
+import { MAX_TAKE_MS, SONG_BARS } from '@/config/limits';
+import { BLOCK_FRAMES, createStereo, FADE_FRAMES, silence, type Stereo } from '../dsp/block';
+import { Limiter } from '../dsp/Limiter';
+import { Ramp } from '../dsp/Ramp';
+import { msToFrames } from '../time/musicalTime';
+import { Effects } from './Effects';
+import type { EngineEvent, RunId } from './protocol';
+import type { Recorder } from './Recorder';
+import { endBarOf, startBarOf } from './score';
+import type { Sequencer } from './Sequencer';
+
+/**
+ * `preparing` waits for the first bar's plans. `ringing` lets the echoes die after the song has ended.
+ * `fading` is the short fade that closes every run.
+ */
+export type Phase = 'stopped' | 'preparing' | 'playing' | 'ringing' | 'fading';
+
+/** After this long Play goes ahead anyway, and late lanes fade in as their plans arrive. */
+const LONGEST_WAIT_FRAMES = msToFrames(2000);
+/** A tail has died when it stays under this many 16-bit steps: -78 dB. */
+const SILENT_PEAK = 4;
+const LAST_TAKE_FADE_FRAME = msToFrames(MAX_TAKE_MS) - FADE_FRAMES;
+
+const SILENCE = createStereo();
+
+/** Starts and ends runs of the song, and carries its sound from the lanes through to the recorder. */
+export class Transport {
+  readonly effects = new Effects();
+  readonly limiter = new Limiter();
+  phase: Phase = 'stopped';
+  run: RunId = 0;
+  private cuedBar = 0;
+  private startBar = 0;
+  /** Frames spent preparing, or in silence while ringing. */
+  private waitedFrames = 0;
+  private readonly fade = new Ramp();
+
+  constructor(
+    private readonly sequencer: Sequencer,
+    private readonly recorder: Recorder,
+    private readonly emit: (event: EngineEvent) => void,
+  ) {}
+
+  isSounding(): boolean {
+    return this.phase !== 'stopped' && this.phase !== 'preparing';
+  }
+
+  positionAt(frame: number): number {
+    if (this.isSounding()) return this.sequencer.positionAt(frame);
+    return startBarOf(this.sequencer.score, this.phase === 'preparing' ? this.startBar : this.cuedBar);
+  }
+
+  play(run: RunId): void {
+    this.run = run;
+    this.emit({ type: 'started', run });
+    if (this.phase === 'stopped') this.prepare(this.cuedBar);
+  }
+
+  startTake(run: RunId): void {
+    this.run = run;
+    this.emit({ type: 'started', run });
+    if (this.recorder.recording) return;
+    this.recorder.start();
+    this.emit({ type: 'takeStarted', run });
+    if (this.phase === 'stopped') this.prepare(0);
+  }
+
+  finishTake(): void {
+    if (!this.recorder.recording) return;
+    if (this.phase === 'preparing') this.finish();
+    else this.sequencer.endAtBarLine();
+  }
+
+  stop(): void {
+    if (!this.isSounding()) return this.finish();
+    this.phase = 'fading';
+    this.fade.moveTo(0);
+  }
+
+  seek(bar: number, frame: number): void {
+    this.cuedBar = this.startBar = clamp(bar, 0, SONG_BARS);
+    if (this.phase !== 'playing') return;
+    this.sequencer.seek(this.cuedBar, frame);
+    this.effects.looper.interrupt();
+  }
+
+  render(output: Stereo<Float32Array>, frame: number): void {
+    if (this.phase === 'preparing') this.startWhenReady(frame);
+    if (!this.isSounding()) return silence(output);
+
+    const { fade, sequencer, recorder, effects } = this;
+    if (recorder.recording && recorder.heardFrames >= LAST_TAKE_FADE_FRAME) this.stop();
+    const mix = sequencer.render(frame);
+    // A held Looper would otherwise outlast the song for ever.
+    if (!sequencer.running) effects.looper.interrupt();
+    effects.follow(sequencer.score, sequencer.movePositionAt(frame + BLOCK_FRAMES));
+    effects.process(mix, frame, sequencer.grid);
+    sequencer.addDryLanes(mix);
+    fade.advance();
+    if (!fade.restsAt(1)) fade.blend(SILENCE, mix);
+    this.limiter.process(mix, effects.volume, output);
+    if (recorder.recording) recorder.write(output);
+
+    // One block of silence after the fade has pushed its end out of the limiter.
+    if (fade.restsAt(0)) this.finish();
+    else if (this.phase !== 'fading' && !sequencer.running) this.ringOut();
+  }
+
+  private prepare(bar: number): void {
+    const { score } = this.sequencer;
+    if (!score.loopRegion && endBarOf(score) === 0) return this.finish();
+    this.phase = 'preparing';
+    this.startBar = bar;
+    this.waitedFrames = 0;
+  }
+
+  private startWhenReady(frame: number): void {
+    const bar = this.positionAt(frame);
+    this.waitedFrames += BLOCK_FRAMES;
+    if (!this.sequencer.isReadyAt(bar) && this.waitedFrames < LONGEST_WAIT_FRAMES) return;
+    this.phase = 'playing';
+    this.waitedFrames = 0;
+    this.effects.reset(this.sequencer.score, bar);
+    this.limiter.reset();
+    this.fade.jumpTo(1);
+    this.sequencer.start(bar, frame);
+  }
+
+  private ringOut(): void {
+    this.phase = 'ringing';
+    this.waitedFrames = this.limiter.recentPeak < SILENT_PEAK ? this.waitedFrames + BLOCK_FRAMES : 0;
+    if (this.waitedFrames > this.effects.delay.gapFrames()) this.stop();
+  }
+
+  private finish(): void {
+    const { recorder, run } = this;
+    this.phase = 'stopped';
+    this.sequencer.halt();
+    if (recorder.recording) {
+      recorder.recording = false;
+      this.emit({ type: 'takeEnded', run, frames: recorder.framesInRing() });
+    }
+    this.emit({ type: 'stopped', run });
+  }
+}

@@ -1,0 +1,54 @@
+import { CUTOFF_HZ, RESONANCE } from '@/config/limits';
+import type { FilterParams } from '../dsp/Filter';
+import type { EffectLayer, EffectParams, LiveLayers } from './protocol';
+
+export const NO_LAYER: EffectLayer = {};
+export const NO_LIVE_LAYERS: LiveLayers = { tilt: NO_LAYER, finger: NO_LAYER };
+
+export const createEffectsOff = (): EffectParams => ({
+  looper: { enabled: false, engaged: false, lengthBeats: 1 },
+  highFilter: { enabled: false, cutoffHz: CUTOFF_HZ.min, resonance: RESONANCE.default },
+  lowFilter: { enabled: false, cutoffHz: CUTOFF_HZ.max, resonance: RESONANCE.default },
+  delay: { enabled: false, timeBeats: 1, feedback: 0, wet: 0 },
+});
+
+function overlayFilter(heard: FilterParams, layer: Partial<FilterParams>): void {
+  heard.enabled = layer.enabled ?? heard.enabled;
+  heard.cutoffHz = layer.cutoffHz ?? heard.cutoffHz;
+  heard.resonance = layer.resonance ?? heard.resonance;
+}
+
+function overlay(heard: EffectParams, { looper, highFilter, lowFilter, delay }: EffectLayer): void {
+  if (looper) {
+    heard.looper.enabled = looper.enabled ?? heard.looper.enabled;
+    heard.looper.lengthBeats = looper.lengthBeats ?? heard.looper.lengthBeats;
+    // Any layer can hold the Looper, and none lets go for another.
+    heard.looper.engaged ||= looper.engaged ?? false;
+  }
+  if (highFilter) overlayFilter(heard.highFilter, highFilter);
+  if (lowFilter) overlayFilter(heard.lowFilter, lowFilter);
+  if (delay) {
+    heard.delay.enabled = delay.enabled ?? heard.delay.enabled;
+    heard.delay.timeBeats = delay.timeBeats ?? heard.delay.timeBeats;
+    heard.delay.feedback = delay.feedback ?? heard.delay.feedback;
+    heard.delay.wet = delay.wet ?? heard.delay.wet;
+  }
+}
+
+/**
+ * What is heard: four layers, each over the last, one value at a time. The audio thread passes an object to
+ * fill, so that nothing is allocated.
+ */
+export function heardEffects(
+  stored: EffectParams,
+  move: EffectLayer,
+  { tilt, finger }: LiveLayers,
+  heard = createEffectsOff(),
+): EffectParams {
+  overlay(heard, stored);
+  heard.looper.engaged = move.looper?.engaged ?? stored.looper.engaged;
+  overlay(heard, move);
+  overlay(heard, tilt);
+  overlay(heard, finger);
+  return heard;
+}

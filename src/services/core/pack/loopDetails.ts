@@ -1,0 +1,28 @@
+import type { LoopShape } from '../engine/protocol';
+import type { Loop, PartType } from './format';
+
+export const WAVEFORM_PEAKS_PER_BAR = 32;
+
+const LEVELS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
+const TOP_LEVEL = LEVELS.length - 1;
+
+/** One character for each peak from 0 to 1. */
+export const packWaveform = (peaks: readonly number[]): string =>
+  peaks.map((peak) => LEVELS[Math.round(peak * TOP_LEVEL)]).join('');
+
+export const waveformOf = (loop: Loop): number[] =>
+  Array.from(loop.waveform, (level) => LEVELS.indexOf(level) / TOP_LEVEL);
+
+/** Frames in base 36, with spaces between. */
+export const packOnsets = (frames: readonly number[]): string =>
+  frames.map((frame) => frame.toString(36)).join(' ');
+
+export const isPercussive = (part: PartType): boolean => part === 'beat';
+
+/** What the engine needs to know of a loop besides its samples. */
+export const shapeOf = (loop: Loop): LoopShape => ({
+  id: loop.id,
+  bars: loop.bars,
+  percussive: isPercussive(loop.partType),
+  onsets: loop.onsets === '' ? [] : loop.onsets.split(' ').map((frame) => parseInt(frame, 36)),
+});
