@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { launchApp } from '../../tests/jest/launchApp';
 import { phone } from '../../tests/jest/phone';
 import { addLoops, findButton, findText, press, until } from '../../tests/jest/steps';
@@ -15,15 +16,9 @@ const reads = (name: string, text: string) =>
 const act = (name: string, actionName: string) =>
   fireEvent(screen.getByLabelText(name), 'accessibilityAction', { nativeEvent: { actionName } });
 
-function fingerOn(name: string) {
-  // Loaded anew after a launch, the testing library would try to add its hooks in the middle of a test.
-  jest.doMock('@testing-library/react-native', () => ({ fireEvent }));
-  return jest.requireActual('react-native-gesture-handler/jest-utils').createGestureController(name);
-}
-
 async function fingerOnSlider(name: string, x: number) {
   await fireEvent(slider(name), 'layout', { nativeEvent: { layout: { width: SLIDER_WIDTH } } });
-  const finger = fingerOn(name);
+  const finger = createGestureController(name);
   finger.begin({ x });
   finger.activate({ x });
   return finger;
@@ -171,7 +166,7 @@ test('the sensor rests while tilt can be neither seen nor heard', async () => {
 
 test('the Looper is held while a slider moves, is never saved held, and lets go on leaving the app', async () => {
   await playHats();
-  const thumb = fingerOn('Hold to loop');
+  const thumb = createGestureController('Hold to loop');
   thumb.begin();
   await loops();
   (await fingerOnSlider(CUTOFF, SLIDER_WIDTH * 0.85)).end();

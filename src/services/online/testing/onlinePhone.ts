@@ -44,11 +44,7 @@ function whileRunning<Result>(call: Promise<Result>): Promise<Result> {
   return call.finally(() => (phone.events === events ? undefined : new Promise(() => {})));
 }
 
-jest.doMock('../../device/serverUrl', () => ({
-  get serverUrl() {
-    return online.serverUrl;
-  },
-}));
+jest.doMock('../../device/serverUrl', () => ({ serverUrl: () => online.serverUrl }));
 const axios = jest.requireActual('axios/dist/node/axios.cjs').create({ adapter: 'http' });
 jest.doMock('axios', () => ({ request: (config) => whileRunning(axios.request(config)) }));
 jest.doMock('expo-file-system', () => {
