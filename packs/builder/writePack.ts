@@ -1,5 +1,6 @@
 import { encodeFlac } from '@/services/core/flac/encodeFlac';
 import {
+  isPitched,
   PACK_VERSION,
   packSchema,
   type Loop,
@@ -10,13 +11,14 @@ import {
 import type { Key } from '@/services/core/pack/keys';
 import {
   isPercussive,
+  packLevels,
   packOnsets,
-  packWaveform,
   WAVEFORM_PEAKS_PER_BAR,
 } from '@/services/core/pack/loopDetails';
 import { findOnsets } from '@/services/core/stretch/findOnsets';
 import type { Cover } from './cover/cover';
 import { drawCover } from './cover/drawCover';
+import { measureNotes } from './harmony/measureNotes';
 import { loopSlugOf, trackIdOf } from './ids';
 import { replacePack, type SaveAsset } from './packFolder';
 import { framesOf, peakOf, type Sound } from './sound';
@@ -26,6 +28,7 @@ export interface LoopDraft {
   /** Stands in for the name in the loop's id. */
   id?: string;
   name: string;
+  label?: string;
   part: PartType;
   bars: Loop['bars'];
   /** `loopFrames(bars, bpm)` long, and stored as it is, rounded to 16 bits. */
@@ -38,6 +41,7 @@ export interface TrackDraft {
   title: string;
   bpm: number;
   key: Key;
+  genre?: string;
   /** Drawn from the title when absent. */
   cover?: Cover;
   loops: readonly LoopDraft[];
@@ -60,12 +64,12 @@ export const writePack = (dir: string, { artist, licence, credits, tracks }: Pac
   });
 
 async function writeTrack(draft: TrackDraft, place: number, save: SaveAsset): Promise<Track> {
-  const { title, bpm, key } = draft;
+  const { title, bpm, key, genre } = draft;
   const id = trackIdOf(draft);
   const cover = draft.cover ?? (await drawCover(title, place));
   const coverAsset = save('covers', cover.extension, cover.bytes);
   const loops = draft.loops.map((loop) => writeLoop(loop, id, save));
-  return { id, title, bpm, key, coverAsset, bundled: true, loops };
+  return { id, title, bpm, key, genre, coverAsset, bundled: true, loops };
 }
 
 function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Loop {
@@ -77,13 +81,15 @@ function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Loop {
     trackId,
     partType: draft.part,
     name: draft.name,
+    label: draft.label,
     bars: draft.bars,
     audioAsset: save('loops', 'flac', encodeFlac(channels)),
     frames: left.length,
     channels: channels.length === 1 ? 1 : 2,
     sizeBytes: left.byteLength * channels.length,
     onsets: packOnsets(findOnsets(left, right, isPercussive(draft.part))),
-    waveform: packWaveform(waveformPeaks(draft)),
+    waveform: packLevels(waveformPeaks(draft)),
+    notes: isPitched(draft.part) ? packLevels(measureNotes(draft.sound, draft.bars)) : undefined,
   };
 }
 

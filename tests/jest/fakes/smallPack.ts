@@ -1,7 +1,7 @@
 // Three tracks of seven loops: enough to meet the cap of 16. Ids are like `dawn/kick`; names like `Dawn Kick`.
 import { SAMPLE_RATE } from '@/config/limits';
 import { packSchema } from '@/services/core/pack/format';
-import { packOnsets, packWaveform, WAVEFORM_PEAKS_PER_BAR } from '@/services/core/pack/loopDetails';
+import { packLevels, packOnsets, WAVEFORM_PEAKS_PER_BAR } from '@/services/core/pack/loopDetails';
 import { barsToFrames } from '@/services/core/time/musicalTime';
 
 const TRACKS = [
@@ -37,7 +37,7 @@ const tracks = TRACKS.map((track) => {
       channels: 1,
       sizeBytes: frames * Int16Array.BYTES_PER_ELEMENT,
       onsets: packOnsets(Array.from({ length: bars * 4 }, (_, beat) => Math.round(beat * beatFrames))),
-      waveform: packWaveform(
+      waveform: packLevels(
         Array.from({ length: bars * WAVEFORM_PEAKS_PER_BAR }, (_, at) => 1 - (at % 8) / 8),
       ),
     };

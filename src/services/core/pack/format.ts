@@ -9,6 +9,9 @@ export type PartType = (typeof PART_TYPES)[number];
 
 export const LOOP_BARS = [1, 2, 4, 8] as const;
 
+/** What a pad has room for. */
+export const MAX_LABEL_LENGTH = 12;
+
 /** Only these parts set a remix's key and shift to it. */
 export const isPitched = (part: PartType): boolean => part !== 'beat' && part !== 'fx';
 
@@ -20,6 +23,8 @@ const loopSchema = z.object({
   trackId: z.string().min(1),
   partType: z.enum(PART_TYPES),
   name: z.string().min(1),
+  /** The name, cut down to fit a pad. Absent where the name fits as it is. */
+  label: z.string().min(1).optional(),
   bars: z.literal(LOOP_BARS),
   /** 16-bit FLAC at the engine's rate. The name changes with the content, so it can be cached for good. */
   audioAsset: assetSchema,
@@ -27,9 +32,11 @@ const loopSchema = z.object({
   channels: z.literal([1, 2]),
   /** Bytes held once decoded. */
   sizeBytes: z.int().positive(),
-  // Both are packed as text (see loopDetails.ts), so that an index of a thousand loops opens quickly.
+  // These are packed as text (see loopDetails.ts), so that an index of a thousand loops opens quickly.
   onsets: z.string(),
   waveform: z.string(),
+  /** Absent from beats, fx and older packs. */
+  notes: z.string().optional(),
 });
 
 const trackSchema = z.object({
@@ -37,8 +44,10 @@ const trackSchema = z.object({
   title: z.string().min(1),
   bpm: z.number().positive(),
   key: z.enum(KEYS),
+  genre: z.string().min(1).optional(),
   coverAsset: assetSchema,
   bundled: z.literal(true).default(true),
+  /** The best stand first. */
   loops: z.array(loopSchema).min(1),
 });
 

@@ -6,12 +6,17 @@ export const WAVEFORM_PEAKS_PER_BAR = 32;
 const LEVELS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 const TOP_LEVEL = LEVELS.length - 1;
 
-/** One character for each peak from 0 to 1. */
-export const packWaveform = (peaks: readonly number[]): string =>
-  peaks.map((peak) => LEVELS[Math.round(peak * TOP_LEVEL)]).join('');
+/** One character for each level from 0 to 1. */
+export const packLevels = (levels: readonly number[]): string =>
+  levels.map((level) => LEVELS[Math.round(level * TOP_LEVEL)]).join('');
 
-export const waveformOf = (loop: Loop): number[] =>
-  Array.from(loop.waveform, (level) => LEVELS.indexOf(level) / TOP_LEVEL);
+const levelsIn = (packed: string): number[] =>
+  packed.split('').map((level) => LEVELS.indexOf(level) / TOP_LEVEL);
+
+export const waveformOf = (loop: Loop): number[] => levelsIn(loop.waveform);
+
+/** Bar by bar, how strongly each of the twelve notes sounds, from C upward. Empty if the pack does not say. */
+export const notesOf = (loop: Loop): number[] => levelsIn(loop.notes ?? '');
 
 /** Frames in base 36, with spaces between. */
 export const packOnsets = (frames: readonly number[]): string =>
