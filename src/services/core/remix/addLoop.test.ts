@@ -9,7 +9,7 @@ import { setLane, setRegion } from './settingRules';
 import { applied, catalogueWith, layoutOf, loopOf, remixWith, trackOf } from './testing/remixes';
 
 const many = Array.from({ length: 17 }, (_, index) =>
-  loopOf(`l${index}`, 'fx', ([1, 2, 4, 8] as const)[index % 4]),
+  loopOf(`l${index}`, 'beat', ([1, 2, 4, 8] as const)[index % 4]),
 );
 const heavy = [50e6, 70e6, 1].map((bytes, index) => loopOf(`heavy${index}`, 'fx', 8, bytes));
 const [beat, bass, lead] = [loopOf('beat', 'beat', 2), loopOf('bass', 'bass'), loopOf('lead', 'lead')];

@@ -3,9 +3,9 @@ import type { BarRange } from '../engine/protocol';
 import type { Catalogue } from '../pack/catalogue';
 import type { Loop } from '../pack/format';
 import { brokenCap } from './caps';
-import { putClip } from './clipRules';
-import { clipsOf, loopIdsOf, loopRegionOf, songBars } from './extent';
-import { isFree } from './layout';
+import { clipOf, putClip } from './clipRules';
+import { clipsOf, loopIdsOf, loopRegionOf, sectionSpans, songBars } from './extent';
+import { gapAround, isFree } from './layout';
 import type { Refusal, Rule } from './refusal';
 import type { Lane, Remix } from './schema';
 
@@ -65,17 +65,43 @@ export const addLoop =
     for (const { startBar, endBar } of [...undoubled, ...stretches]) {
       const laneIndex = laneIndexes.find((index) => isFree(remix.lanes[index].clips, startBar, endBar));
       if (laneIndex === undefined) continue;
-      return putClip(remix, {
-        clip: {
-          id: clipId,
-          loopId: loop.id,
-          startBar,
-          bars: endBar - startBar,
-          offsetBars: 0,
-          loopBars: loop.bars,
-        },
-        laneIndex,
-      });
+      return putClip(remix, { clip: clipOf(loop, clipId, { startBar, bars: endBar - startBar }), laneIndex });
     }
     return 'noRoom';
+  };
+
+/** The section that a bar is in, or else its phrase, as far as that lies outside sections and within the song. */
+export function phraseAround(remix: Remix, bar: number): BarRange {
+  const spans = sectionSpans(remix);
+  const section = spans.find(({ startBar, endBar }) => startBar <= bar && bar < endBar);
+  if (section) return { startBar: section.startBar, endBar: section.endBar };
+  const lines = [songBars(remix), ...spans.map(({ startBar }) => startBar)];
+  const phraseBar = bar - (bar % PHRASE_BARS);
+  return {
+    startBar: Math.max(phraseBar, ...lines.filter((line) => line <= bar)),
+    endBar: Math.min(phraseBar + PHRASE_BARS, ...lines.filter((line) => line > bar)),
+  };
+}
+
+/** A free bar of a lane. */
+export interface Spot {
+  laneIndex: number;
+  bar: number;
+}
+
+/** The bars that a loop placed on a spot fills: up to the next clip, or the end of the section or phrase. */
+export const barsFrom = (remix: Remix, { laneIndex, bar }: Spot): BarRange => ({
+  startBar: bar,
+  endBar: Math.min(gapAround(remix.lanes[laneIndex].clips, bar).endBar, phraseAround(remix, bar).endBar),
+});
+
+export const placeLoop =
+  (loop: Loop, spot: Spot, catalogue: Catalogue, clipId: string): Rule =>
+  (remix) => {
+    const { laneIndex, bar } = spot;
+    const { clips } = remix.lanes[laneIndex];
+    if (!isFree(clips, bar, bar + 1)) return 'taken';
+    const { endBar } = loop.partType === 'fx' ? gapAround(clips, bar) : barsFrom(remix, spot);
+    const clip = clipOf(loop, clipId, { startBar: bar, bars: endBar - bar });
+    return capRefusal(remix, loop.id, catalogue) ?? putClip(remix, { clip, laneIndex });
   };

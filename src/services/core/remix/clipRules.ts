@@ -1,9 +1,9 @@
 import { produce } from 'immer';
 import { clamp } from '@/config/clamp';
-import { SONG_BARS } from '@/config/limits';
-import { byStartBar, clipEndBar, orderedLoopIds, repeatsOf } from './extent';
-import { isFree, mostBars, nextFreeBar } from './layout';
-import type { Rule } from './refusal';
+import type { Loop } from '../pack/format';
+import { byStartBar, clipEndBar, orderedLoopIds, repeatsOf, type Block } from './extent';
+import { hopBar, isFree, landingBar, mostBars, nextFreeBar } from './layout';
+import { isRefusal, type Rule } from './refusal';
 import type { Clip, Remix } from './schema';
 
 export interface PlacedClip {
@@ -21,6 +21,14 @@ export function findClip(remix: Remix, clipId: string): PlacedClip | null {
   return null;
 }
 
+/** A loop joins in phrase, so that chords agree. An fx loop plays once, from its start. */
+export function clipOf(loop: Loop, id: string, { startBar, bars }: Block): Clip {
+  const clip = { id, loopId: loop.id, startBar, loopBars: loop.bars };
+  return loop.partType === 'fx'
+    ? { ...clip, bars: Math.min(bars, loop.bars), offsetBars: 0 }
+    : { ...clip, bars, offsetBars: startBar % loop.bars };
+}
+
 const without = (clips: Clip[], clipId: string) => clips.filter(({ id }) => id !== clipId);
 
 /** Puts a clip on a spot that is known to be free, and takes it from where it was. */
@@ -34,22 +42,19 @@ export function putClip(remix: Remix, { clip, laneIndex }: PlacedClip): Remix {
 }
 
 /** A clip can be undone away in the middle of a gesture. Its rules then do nothing. */
-const clipRule =
+export const clipRule =
   (clipId: string, edit: (remix: Remix, placed: PlacedClip) => ReturnType<Rule>): Rule =>
   (remix) => {
     const placed = findClip(remix, clipId);
     return placed ? edit(remix, placed) : remix;
   };
 
-/** A clip that jumped further than this from where it was dropped would seem to have vanished. */
-const FURTHEST_SNAP_BARS = 8;
-
 /** A clip dropped on another goes to the next bar where it fits, if that is near. */
 export const moveClip = (clipId: string, toLaneIndex: number, wantedBar: number): Rule =>
   clipRule(clipId, (remix, { clip, laneIndex: fromIndex }) => {
     const laneIndex = clamp(toLaneIndex, 0, remix.lanes.length - 1);
-    const startBar = nextFreeBar(without(remix.lanes[laneIndex].clips, clipId), wantedBar, clip.bars);
-    if (startBar === null || startBar > Math.max(0, wantedBar) + FURTHEST_SNAP_BARS) return 'taken';
+    const startBar = landingBar(without(remix.lanes[laneIndex].clips, clipId), wantedBar, clip.bars);
+    if (startBar === null) return 'taken';
     if (startBar === clip.startBar && laneIndex === fromIndex) return remix;
     return putClip(remix, { clip: { ...clip, startBar }, laneIndex });
   });
@@ -57,12 +62,15 @@ export const moveClip = (clipId: string, toLaneIndex: number, wantedBar: number)
 /** Moves a clip by whole steps in one direction until it is on a free spot, so that it hops over others. */
 export const stepClip = (clipId: string, { lanes = 0, bars = 0 }: { lanes?: Step; bars?: Step }): Rule =>
   clipRule(clipId, (remix, { clip, laneIndex: fromIndex }) => {
-    for (let steps = 1; steps < SONG_BARS; steps++) {
-      const laneIndex = fromIndex + steps * lanes;
-      const moved = { ...clip, startBar: clip.startBar + steps * bars };
-      if (!(laneIndex in remix.lanes) || moved.startBar < 0 || clipEndBar(moved) > SONG_BARS) break;
-      if (isFree(without(remix.lanes[laneIndex].clips, clipId), moved.startBar, clipEndBar(moved))) {
-        return putClip(remix, { clip: moved, laneIndex });
+    if (bars !== 0) {
+      const startBar = hopBar(without(remix.lanes[fromIndex].clips, clipId), clip, bars);
+      return startBar === null
+        ? 'blocked'
+        : putClip(remix, { clip: { ...clip, startBar }, laneIndex: fromIndex });
+    }
+    for (let laneIndex = fromIndex + lanes; lanes !== 0 && laneIndex in remix.lanes; laneIndex += lanes) {
+      if (isFree(remix.lanes[laneIndex].clips, clip.startBar, clipEndBar(clip))) {
+        return putClip(remix, { clip, laneIndex });
       }
     }
     return 'blocked';
@@ -77,6 +85,16 @@ export const resizeClip = (clipId: string, wantedRepeats: number): Rule =>
     // A cut clip with no room for a whole pass more must not shrink when asked to grow.
     const stays = bars < 1 || bars === clip.bars || (bars < clip.bars && wantedRepeats >= repeatsOf(clip));
     return stays ? remix : putClip(remix, { clip: { ...clip, bars }, laneIndex });
+  });
+
+/** One pass more or less, or the reason why not. */
+export const stepClipLength = (clipId: string, step: -1 | 1): Rule =>
+  clipRule(clipId, (remix, { clip }) => {
+    const endsOnPass = (clip.offsetBars + clip.bars) % clip.loopBars === 0;
+    const outcome = resizeClip(clipId, repeatsOf(clip) + (step > 0 && !endsOnPass ? 0 : step))(remix);
+    const grew = !isRefusal(outcome) && findClip(outcome, clipId)!.clip.bars > clip.bars;
+    if (step > 0) return grew ? outcome : 'cannotGrow';
+    return outcome === remix || grew ? 'cannotShrink' : outcome;
   });
 
 /** The copy goes to the next bar of the same lane where it fits. */

@@ -1,5 +1,6 @@
 import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
+import type { BarRange } from '../engine/protocol';
 import { byStartBar, clipEndBar, type Block } from './extent';
 import type { Problem } from './problems';
 import type { Remix } from './schema';
@@ -15,6 +16,29 @@ export function nextFreeBar(clips: readonly Block[], wantedBar: number, bars: nu
   }
   return startBar + bars <= SONG_BARS ? startBar : null;
 }
+
+/** A block that jumped further than this from where it was dropped would seem to have vanished. */
+const FURTHEST_SNAP_BARS = 8;
+
+/** Where a dropped block lands: on another, it goes to the next bar where it fits, if that is near. */
+export function landingBar(others: readonly Block[], wantedBar: number, bars: number): number | null {
+  const startBar = nextFreeBar(others, wantedBar, bars);
+  return startBar === null || startBar > Math.max(0, wantedBar) + FURTHEST_SNAP_BARS ? null : startBar;
+}
+
+/** The nearest start in one direction at which a block is free, so that it hops over others. */
+export function hopBar(others: readonly Block[], { startBar, bars }: Block, step: -1 | 1): number | null {
+  for (let bar = startBar + step; bar >= 0 && bar + bars <= SONG_BARS; bar += step) {
+    if (isFree(others, bar, bar + bars)) return bar;
+  }
+  return null;
+}
+
+/** The free bars on both sides of one that is free. */
+export const gapAround = (blocks: readonly Block[], bar: number): BarRange => ({
+  startBar: Math.max(0, ...blocks.map(clipEndBar).filter((endBar) => endBar <= bar)),
+  endBar: bar + mostBars(blocks, { startBar: bar, bars: 1 }),
+});
 
 /** How long a clip can be before it meets the next one or the end of the song. */
 export function mostBars(clips: readonly Block[], clip: Block): number {

@@ -39,6 +39,6 @@ export const setEffect =
     produce(remix, (draft) => void Object.assign(draft.effects[type], changes));
 
 export const setLane =
-  (laneIndex: number, changes: Partial<Pick<Lane, 'name' | 'muted' | 'solo' | 'volume'>>): Rule =>
+  (laneIndex: number, changes: Partial<Pick<Lane, 'name' | 'muted' | 'solo' | 'dry' | 'volume'>>): Rule =>
   (remix) =>
     produce(remix, (draft) => void Object.assign(draft.lanes[laneIndex], changes));
