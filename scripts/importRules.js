@@ -10,7 +10,8 @@ const featureRows = [
   ['remix'],
   ['transport'],
   ['arrangement', 'effects', 'recordings'],
-  ['motion', 'sharing', 'contest'],
+  ['pads', 'motion', 'sharing', 'contest'],
+  ['studio'],
 ];
 
 export const platformPackages = [

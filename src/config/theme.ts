@@ -62,3 +62,9 @@ export const HEADER_HEIGHT = 60;
 export const WIDE_WINDOW = 840;
 export const READING_WIDTH = 720;
 export const TWO_COLUMN_WIDTH = 1100;
+/** From this height the deck can breathe without costing the grid a lane. */
+export const TALL_WINDOW = 760;
+
+/** A phone on its side, where rows stacked on each other would leave no height. */
+export const isSideways = ({ width, height }: { width: number; height: number }): boolean =>
+  height < 500 && width > height;

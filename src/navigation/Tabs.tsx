@@ -19,7 +19,7 @@ import { StudioPage } from '@/pages/StudioPage';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const TAB_BAR_HEIGHT = 54;
+const TAB_BAR_HEIGHT = 49;
 
 const tab = (title: string, Glyph: Icon): BottomTabNavigationOptions => ({
   title,

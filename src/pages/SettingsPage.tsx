@@ -4,8 +4,6 @@ import type { StackPageProps } from '@/config/routes';
 import { space, TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
 import { ConnectedAccounts } from '@/features/accounts/ConnectedAccounts';
 import { catalogue } from '@/features/catalogue/catalogue';
-import { useOpenRemix } from '@/features/remix/openRemix';
-import { changeSensitivity } from '@/features/remix/changeSensitivity';
 import { BufferSetting } from '@/features/settings/BufferSetting';
 import { Credits } from '@/features/settings/Credits';
 import { MemoryUse } from '@/features/settings/MemoryUse';
@@ -15,12 +13,11 @@ import { SharedLinks } from '@/features/sharing/SharedLinks';
 
 export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
-  const sensitivity = useOpenRemix((state) => state.remix?.sensitivity);
   return (
     <Page title="Settings" onBack={navigation.goBack} maxWidth={wide ? TWO_COLUMN_WIDTH : undefined}>
       <ScrollView contentContainerStyle={[styles.content, wide && styles.columns]}>
         <View style={wide && styles.column}>
-          <SensitivitySetting inUse={sensitivity} onChange={changeSensitivity} />
+          <SensitivitySetting />
           <BufferSetting />
           <MemoryUse />
         </View>

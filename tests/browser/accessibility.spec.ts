@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
-import { dockTab, toggle } from './support/deck';
+import { dockTab, showEffects, toggle } from './support/deck';
 import { closeSheet, key, launchWith, sheet, signUpInSettings, test } from './support/online';
 import { button, openTab } from './support/steps';
 import { makeTake } from './support/takes';
@@ -39,12 +39,15 @@ test('axe finds nothing serious from the Library to Recording Review', async ({ 
   await checkSheet(named(page, /^Key,/), 'Key');
   await page.getByTestId('clip').first().focus();
   await checkSheet(named(page, /^Edit /), 'Clip');
+  await page.keyboard.press('Escape');
 
+  await expectAccessible(page, 'Studio with the XY pad');
+  await showEffects(page);
   await dockTab(page, 'Motion').click();
   await toggle(page, 'Motion').click();
   await expectAccessible(page, 'Studio');
   const phone = page.viewportSize()!;
-  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.setViewportSize({ width: 1600, height: 800 });
   await expect(toggle(page, 'High filter')).toBeVisible();
   await expectAccessible(page, 'Studio with every effect');
   await page.setViewportSize(phone);

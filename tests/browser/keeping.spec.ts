@@ -219,7 +219,7 @@ test('Settings shows memory and credits, and keeps what is chosen', async ({ pag
 
   await page.getByRole('combobox', { name: 'Audio buffer size' }).selectOption('171');
   await slider(page, 'Motion sensitivity').press('End');
-  await expect.poll(async () => (await storedOfKind(page, 'remix'))[0].sensitivity).toBe(2);
+  await expect.poll(async () => (await storedOfKind(page, 'settings'))[0]?.sensitivity).toBe(2);
   await page.reload();
   await expect(page.getByRole('combobox', { name: 'Audio buffer size' })).toHaveValue('171');
 
@@ -227,6 +227,6 @@ test('Settings shows memory and credits, and keeps what is chosen', async ({ pag
   await openTab(page, 'My Remixes');
   await button(page, 'New remix').click();
   await expect
-    .poll(async () => (await storedOfKind(page, 'remix')).map((remix) => remix.sensitivity))
-    .toEqual([2, 2]);
+    .poll(async () => (await storedOfKind(page, 'remix')).map((remix) => remix.sensitivity).sort())
+    .toEqual([1, 2]);
 });

@@ -1,6 +1,6 @@
 import { formatDuration } from '../../src/config/formatDuration';
 import { decodeTake } from '../durability/support/decodeTake';
-import { slider } from './support/deck';
+import { showEffects, slider } from './support/deck';
 import { firstSound, lastSound, levelAt, rms, storedTake } from './support/measure';
 import { addLoops, button, openTab, openTrack, play, saveTake } from './support/steps';
 import { recordedSeconds, recordFor, watchPlayer } from './support/takes';
@@ -64,6 +64,7 @@ soundTest(
     await watchPlayer(page);
     await page.goto('/');
     await addLoops(page, 'Steady', ['Tone']);
+    await showEffects(page);
     await play(page);
 
     // Times are read from the sound and the Record key, as a busy machine may deliver any press late.

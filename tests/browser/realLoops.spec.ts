@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { decodeTake } from '../durability/support/decodeTake';
+import { showEffects } from './support/deck';
 import { firstSound, rms, storedTake } from './support/measure';
 import { runCli, startServer } from './support/server';
 import { addLoops, button, play, saveTake } from './support/steps';
@@ -64,6 +65,7 @@ test('a remix of real loops from three tracks is recorded exactly as it was hear
     await play(page);
     await sound.listen(1);
 
+    await showEffects(page);
     await button(page, 'Record').click();
     await sound.listen(3);
     await page.getByRole('slider', { name: 'Low filter cutoff' }).click();

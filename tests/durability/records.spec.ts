@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { isRefusal } from '../../src/services/core/remix/refusal';
 import { remixSchema } from '../../src/services/core/remix/schema';
-import { expectReading, slider } from '../browser/support/deck';
+import { expectReading, showEffects, slider } from '../browser/support/deck';
 import { fingersOn, pointOn } from '../browser/support/fingers';
 import { button, openTab, play } from '../browser/support/steps';
 import { hearTake, notice, titleField, watchPlayer } from '../browser/support/takes';
@@ -34,6 +34,7 @@ for (const { name, stored } of releases) {
 
     await openTab(page, 'Studio');
     await expect(button(page, 'Tempo, 97 BPM')).toBeVisible();
+    await showEffects(page);
     await expectReading(page, 'Low filter resonance', /4/);
     await openTab(page, 'My Remixes');
     await button(page, 'Settings').click();
@@ -79,6 +80,7 @@ soundTest(
     await expect(page.getByText(/^Missing: /)).toBeVisible();
     await play(page);
     expect(Math.max(...(await sound.listen(0.5)))).toBe(0);
+    await showEffects(page);
     await slider(page, 'Low filter resonance').press('PageUp');
     await expect.poll(async () => (await storedTune(page)).effects?.lowFilter.enabled).toBe(true);
 
@@ -100,6 +102,7 @@ test('a failed write is shown, and is tried again until there is room', async ({
     };
   }`);
   await page.goto('/studio');
+  await showEffects(page);
   await slider(page, 'Low filter cutoff').press('Home');
   await expect(notice(page, 'Your latest changes could not be saved.')).toBeVisible();
   await openTab(page, 'My Remixes');
@@ -114,6 +117,7 @@ test('an edit made just before a reload is saved as the reload begins', async ({
   const onlooker = await context.newPage();
   await seedBrowser(onlooker, inStudio);
   await page.goto('/studio');
+  await showEffects(page);
   await slider(page, 'Low filter cutoff').focus();
   // With its timers stopped, only leaving can make the app save. The next page waits until it has.
   await page.evaluate('void (window.setTimeout = () => 0)');
@@ -129,6 +133,7 @@ test('an edit made just before a reload is saved as the reload begins', async ({
 test('one gesture is one undo step, and undoing it stores the start again', async ({ page }) => {
   await seedBrowser(page, inStudio);
   await page.goto('/studio');
+  await showEffects(page);
   const cutoff = slider(page, 'Low filter cutoff');
   const lowFilter = async () => (await storedTune(page)).effects?.lowFilter;
   const finger = await (await fingersOn(page))(await pointOn(cutoff, 0.7));
@@ -150,6 +155,7 @@ test('what 10,000 random edits leave has no overlap, and opens as it was stored'
   }, start);
   await seedBrowser(page, together(storedRemix('Tune', edited), lastOpen('Tune')));
   await page.goto('/studio');
+  await showEffects(page);
   // The store refuses to read or write a remix whose clips overlap or pass the last bar.
   await slider(page, 'Low filter cutoff').press('Home');
   await expect

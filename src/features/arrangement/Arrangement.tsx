@@ -9,7 +9,6 @@ import { AddLoopsSheet } from './sheets/AddLoopsSheet';
 import { ClipSheet } from './sheets/ClipSheet';
 import { MixerSheet } from './sheets/MixerSheet';
 import { closeSheet, useRemix, useStudio, type SheetName } from './studio';
-import { StudioHeader } from './StudioHeader';
 import { useShortcuts } from './useShortcuts';
 
 function RenameRemixSheet() {
@@ -34,22 +33,20 @@ const SHEETS: Record<SheetName, ReactNode> = {
 /** A take that ends by itself opens Review, which a sheet left open would cover. */
 const closeOnLeaving = () => closeSheet;
 
-function OpenSheet() {
+export function OpenSheet() {
   useFocusEffect(closeOnLeaving);
   const name = useStudio((state) => state.sheet);
   return name && SHEETS[name];
 }
 
-/** The open remix's header and grid. It fills the space that it is given. */
+/** The open remix's grid. It fills the space that it is given. */
 export function Arrangement() {
   const remixId = useRemix((remix) => remix.id);
   useShortcuts();
   useEffect(() => () => useStudio.setState(useStudio.getInitialState()), [remixId]);
   return (
     <View style={styles.arrangement}>
-      <StudioHeader />
       <Grid key={remixId} />
-      <OpenSheet />
     </View>
   );
 }

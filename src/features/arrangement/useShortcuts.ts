@@ -1,18 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { KeyPress } from '@/services/input/Input';
-import { redo, undo } from '../remix/openRemix';
 import { services } from '../runtime/services';
-import { togglePlay } from '../transport/togglePlay';
 import { CLIP_ACTIONS } from './clipActions';
 import { stepPlayhead } from './grid/ruler/rulerActions';
 import { viewport } from './grid/viewport/viewport';
 import { select, selectedClip } from './studio';
 
 const SHORTCUTS: Record<string, (() => void) | undefined> = {
-  Space: togglePlay,
-  'Mod+z': undo,
-  'Mod+Shift+z': redo,
-  'Mod+y': redo,
   '+': () => viewport().zoomIn(),
   '=': () => viewport().zoomIn(),
   '-': () => viewport().zoomOut(),
@@ -33,11 +27,11 @@ function obey({ combo, repeated }: KeyPress): boolean {
     return true;
   }
   const shortcut = SHORTCUTS[combo];
-  if (!(repeated && combo === 'Space')) shortcut?.();
+  shortcut?.();
   return shortcut !== undefined;
 }
 
 const listen = () => services().input.onKey(obey);
 
-/** The keyboard plays the Studio while it is the page in view. */
+/** The keyboard edits the grid while it is in view. */
 export const useShortcuts = (): void => useFocusEffect(listen);

@@ -10,13 +10,14 @@ import { editRemix } from '../remix/openRemix';
 import { DIALS, type Dial } from './dials';
 import { dockStyles } from './dockStyles';
 import { EFFECTS } from './effectNames';
-import { moveDial, releaseDial, useEffectOn, useTilted } from './liveEffects';
+import { moveDial, releaseDial, useEffectHeard, useEffectOn, useTilted } from './liveEffects';
 import { EffectScope } from './scopes/EffectScope';
 
 /** An effect's switch, a picture of what it does, and its sliders. The one to play has a row to itself. */
 export function EffectPanel({ type }: { type: EffectType }) {
   const on = useEffectOn(type);
-  const color = on ? colors.accent : colors.outline;
+  const heard = useEffectHeard(type);
+  const color = heard ? colors.accent : colors.outline;
   const [main, ...others] = Object.values(DIALS[type]);
   return (
     <View style={dockStyles.panel}>
@@ -28,7 +29,7 @@ export function EffectPanel({ type }: { type: EffectType }) {
           onPress={() => editRemix(setEffect(type, { enabled: !on }))}
           style={dockStyles.button}
         />
-        <EffectScope type={type} color={color} hinted={!on} />
+        <EffectScope type={type} color={color} hinted={!heard} />
       </View>
       <View style={dockStyles.sliders}>
         <DialSlider dial={main} color={color} />

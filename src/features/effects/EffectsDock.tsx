@@ -1,85 +1,169 @@
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radius, space } from '@/config/theme';
+import { colors, radius, space, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
 import type { EffectType } from '@/services/core/remix/schema';
 import { DockTab } from './DockTab';
+import { DockToggle, TOGGLE_WIDTH } from './DockToggle';
 import { EFFECT_TYPES, EFFECTS } from './effectNames';
 import { EffectPanel } from './EffectPanel';
 import { HoldButton } from './HoldButton';
-import { useEffectOn } from './liveEffects';
+import { useEffectHeard } from './liveEffects';
+import { XyPad } from './XyPad';
 
-/** Motion depends on the effects, so the page hands its parts in. */
+/** Motion depends on the effects, so the deck hands its parts in. */
 export interface DockMotion {
   on: boolean;
+  /** Null while the browser has not allowed it. The panel then asks. */
+  onSwitch: ((on: boolean) => void) | null;
   panel: ReactNode;
   pad: ReactNode;
 }
 
-/** From this width there is room for every panel at once. */
-const ALL_PANELS_WIDTH = 1200;
+type Tab = EffectType | 'motion';
 
-export function EffectsDock({ motion }: { motion: DockMotion | null }) {
-  const allPanels = useWindowDimensions().width >= ALL_PANELS_WIDTH;
-  const [chosen, choose] = useState<EffectType | 'motion'>('lowFilter');
+/** From these widths there is room for every panel at once. */
+const ALL_PANELS_WIDTH = { plain: 1200, withMotion: 1500 };
+
+interface Props {
+  motion: DockMotion | null;
+  /** It has a phone's width, whatever the window's. */
+  narrow: boolean;
+  /** The sliders and not the XY pad, where there is no room for both. */
+  showsEffects: boolean;
+  onShowEffects: (shown: boolean) => void;
+}
+
+export function EffectsDock({ motion, narrow, showsEffects, onShowEffects }: Props) {
+  const { width } = useWindowDimensions();
+  const [chosen, choose] = useState<Tab>('lowFilter');
   const shown = chosen === 'motion' && !motion ? 'lowFilter' : chosen;
 
-  const keys = (
-    <View style={styles.buttons}>
+  const hold = (
+    <View style={styles.hold}>
       {motion?.pad}
       <HoldButton />
     </View>
   );
+  const tabs = <Tabs motion={motion} shown={shown} onChoose={choose} />;
+  const panel = (
+    <View role="tabpanel" style={styles.fill}>
+      {shown === 'motion' ? motion?.panel : <EffectPanel key={shown} type={shown} />}
+    </View>
+  );
 
-  if (allPanels) {
+  if (!narrow && width >= WIDE_WINDOW) {
     return (
       <View role="group" aria-label="Effects" style={[styles.body, styles.wide]}>
-        {keys}
-        {EFFECT_TYPES.map((type) => (
-          <View key={type} style={[styles.module, type === 'delay' && styles.broad]}>
-            <EffectPanel type={type} />
+        {hold}
+        <View style={[styles.fill, styles.broad]}>
+          <XyPad />
+        </View>
+        {width >= ALL_PANELS_WIDTH[motion ? 'withMotion' : 'plain'] ? (
+          <AllPanels motion={motion} />
+        ) : (
+          <View style={[styles.module, styles.broad, styles.column]}>
+            <View style={styles.tabRow}>{tabs}</View>
+            {panel}
           </View>
-        ))}
-        {motion && <View style={[styles.module, styles.motion]}>{motion.panel}</View>}
+        )}
       </View>
     );
   }
+
+  function askForMotion() {
+    choose('motion');
+    onShowEffects(true);
+  }
+
+  // One toggle in one place, over either layout, so that it keeps the keyboard's focus.
   return (
-    <>
-      <View role="tablist" aria-label="Effects" style={styles.tabs}>
-        {EFFECT_TYPES.map((type) => (
-          <EffectTab key={type} type={type} selected={shown === type} onSelect={() => choose(type)} />
-        ))}
-        {motion && (
-          <DockTab
-            name="Motion"
-            shortName="Motion"
+    <View style={[styles.column, styles.grow]}>
+      {showsEffects && <View style={[styles.tabRow, styles.besideToggle]}>{tabs}</View>}
+      <View style={styles.body}>
+        {hold}
+        {showsEffects ? panel : <XyPad />}
+        {!showsEffects && motion && (
+          <DockToggle
+            label="Motion"
+            icon={Rotate3d}
             on={motion.on}
-            selected={shown === 'motion'}
-            onSelect={() => choose('motion')}
+            onChange={motion.onSwitch ?? askForMotion}
+            style={styles.underToggle}
           />
         )}
+        {!showsEffects && !motion && <View style={styles.toggleRoom} />}
       </View>
-      <View style={styles.body}>
-        {keys}
-        <View role="tabpanel" style={styles.panel}>
-          {shown === 'motion' ? motion?.panel : <EffectPanel key={shown} type={shown} />}
-        </View>
-      </View>
-    </>
+      <DockToggle
+        label="Effects"
+        icon={Settings2}
+        on={showsEffects}
+        litColor={colors.text}
+        onChange={onShowEffects}
+        style={[styles.corner, !showsEffects && !motion && styles.fullHeight]}
+      />
+    </View>
+  );
+}
+
+function Tabs({
+  motion,
+  shown,
+  onChoose,
+}: {
+  motion: DockMotion | null;
+  shown: Tab;
+  onChoose: (tab: Tab) => void;
+}) {
+  return (
+    <View role="tablist" aria-label="Effects" style={styles.tabs}>
+      {EFFECT_TYPES.map((type) => (
+        <EffectTab key={type} type={type} selected={shown === type} onSelect={() => onChoose(type)} />
+      ))}
+      {motion && (
+        <DockTab
+          name="Motion"
+          shortName="Motion"
+          on={motion.on}
+          selected={shown === 'motion'}
+          onSelect={() => onChoose('motion')}
+        />
+      )}
+    </View>
   );
 }
 
 function EffectTab({ type, ...props }: { type: EffectType; selected: boolean; onSelect: () => void }) {
-  return <DockTab {...EFFECTS[type]} on={useEffectOn(type)} {...props} />;
+  return <DockTab {...EFFECTS[type]} on={useEffectHeard(type)} {...props} />;
 }
 
+const AllPanels = ({ motion }: { motion: DockMotion | null }) => (
+  <>
+    {EFFECT_TYPES.map((type) => (
+      <View key={type} style={[styles.module, type === 'delay' && styles.broad]}>
+        <EffectPanel type={type} />
+      </View>
+    ))}
+    {motion && <View style={[styles.module, styles.motion]}>{motion.panel}</View>}
+  </>
+);
+
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.well },
-  body: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
-  wide: { width: '100%', maxWidth: 1600, alignSelf: 'center', gap: space.md },
-  buttons: { width: 64, gap: space.xs },
-  panel: { flex: 1 },
-  module: { flex: 1, paddingLeft: space.md, borderLeftWidth: 1, borderLeftColor: colors.line },
+  column: { gap: space.xs },
+  grow: { flexGrow: 1 },
+  fill: { flex: 1 },
+  body: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
+  wide: { width: '100%', maxWidth: 1800, alignSelf: 'center', gap: space.sm },
+  hold: { width: 64, gap: space.xs },
+  tabRow: { flexDirection: 'row' },
+  tabs: { flex: 1, flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.well },
+  corner: { position: 'absolute', top: 0, right: 0 },
+  fullHeight: { bottom: 0 },
+  toggleRoom: { width: TOGGLE_WIDTH },
+  besideToggle: { marginRight: TOGGLE_WIDTH + space.xs },
+  underToggle: { marginTop: TOUCH_TARGET + space.xs },
+  module: { flex: 1, paddingLeft: space.sm, borderLeftWidth: 1, borderLeftColor: colors.line },
   broad: { flex: 1.3 },
   motion: { minWidth: 276 },
 });

@@ -8,6 +8,7 @@ import { setEffect } from '@/services/core/remix/settingRules';
 import { editRemix, useOpenRemix } from '../remix/openRemix';
 import { onLaunchEnd, perLaunch } from '../runtime/launchState';
 import { services } from '../runtime/services';
+import { NO_BEND, type Bend } from './bends';
 import { ALL_DIALS, type Dial } from './dials';
 import { createLiveLayers } from './liveLayers';
 
@@ -17,20 +18,23 @@ const layers = perLaunch(createLiveLayers);
 export const useEffectOn = (type: EffectType): boolean =>
   useOpenRemix((state) => state.remix?.effects[type].enabled ?? false);
 
+/** On in the stored settings, or for as long as tilt or a finger plays it. */
+export function useEffectHeard(type: EffectType): boolean {
+  const played = useStore(layers().store, ({ tilt, finger }) => Boolean(tilt[type] ?? finger[type]));
+  return useEffectOn(type) || played;
+}
+
 export const useTilted = ({ effect, param }: Dial): boolean =>
   useStore(layers().store, ({ tilt }) => param in (tilt[effect] ?? {}));
 
 /** True while the Looper repeats, by hand or by tilt. */
 export const looperSounding = makeMutable(false);
 
-/** Whoever plays an effect means to hear it. */
-const switchOn = (effect: EffectType, gesture?: object) =>
-  editRemix(setEffect(effect, { enabled: true }), gesture);
-
 export function moveDial(dial: Dial, value: number, gesture: object): void {
   const firstMove = !layers().isUnderFinger(dial);
   layers().touchDial(dial, value);
-  if (firstMove) switchOn(dial.effect, gesture);
+  // Whoever moves a slider means to hear it.
+  if (firstMove) editRemix(setEffect(dial.effect, { enabled: true }), gesture);
 }
 
 /** Saves where the drag ended, as one undo step. */
@@ -40,9 +44,15 @@ export function releaseDial(dial: Dial, value: number, gesture: object): void {
 }
 
 export function holdLooper(held: boolean): void {
-  if (held === layers().isLooperHeld()) return;
-  if (held) switchOn('looper');
-  layers().holdLooper(held);
+  if (held !== layers().isLooperHeld()) layers().holdLooper(held);
+}
+
+/** Where the XY pad is held. */
+export const heldBend = makeMutable(NO_BEND);
+
+export function bendTo(place: Bend): void {
+  layers().bendTo(place);
+  heldBend.set(place);
 }
 
 export const setTiltLayer = (layer: EffectLayer): void => layers().setTilt(layer);
@@ -73,5 +83,10 @@ export function startEffects(): void {
     if (state.remix?.effects !== before.remix?.effects) showHeard();
   });
   // A finger that leaves with the app may never be seen to lift.
-  onLaunchEnd(device.onLeaving(() => holdLooper(false)));
+  onLaunchEnd(
+    device.onLeaving(() => {
+      holdLooper(false);
+      bendTo(NO_BEND);
+    }),
+  );
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import type { EffectLayer, LiveLayers } from '@/services/core/engine/protocol';
+import { NO_BEND, xyLayer, type Bend } from './bends';
 import type { Dial } from './dials';
 
 /** What fingers and tilt are doing to the effects. None of it is stored. */
@@ -7,9 +8,11 @@ export function createLiveLayers() {
   const store = createStore<LiveLayers>(() => ({ tilt: {}, finger: {} }));
   const underFingers = new Map<Dial, number>();
   let looperHeld = false;
+  let bend = NO_BEND;
 
   function updateFinger(): void {
-    const finger: EffectLayer = { looper: { engaged: looperHeld } };
+    const finger: EffectLayer = xyLayer(bend);
+    if (looperHeld) finger.looper = { enabled: true, engaged: true };
     for (const [{ effect, param }, value] of underFingers)
       finger[effect] = { ...finger[effect], [param]: value };
     store.setState({ finger });
@@ -24,6 +27,10 @@ export function createLiveLayers() {
     touchDial(dial: Dial, value: number | null): void {
       if (value === null) underFingers.delete(dial);
       else underFingers.set(dial, value);
+      updateFinger();
+    },
+    bendTo(place: Bend): void {
+      bend = place;
       updateFinger();
     },
     holdLooper(held: boolean): void {

@@ -24,10 +24,8 @@ export function useMotionOn(): boolean {
   return useOpenRemix((state) => state.remix?.motionEnabled ?? false) && ready;
 }
 
-/** Giving an effect an axis also switches it on, since tilt would otherwise seem to do nothing. */
-export function assignAxis(type: EffectType, motionAxis: Axis, gesture?: object): void {
-  editRemix(setEffect(type, motionAxis === 'none' ? { motionAxis } : { motionAxis, enabled: true }), gesture);
-}
+export const assignAxis = (type: EffectType, motionAxis: Axis, gesture?: object): void =>
+  void editRemix(setEffect(type, { motionAxis }), gesture);
 
 export function switchMotion(on: boolean): void {
   const gesture = {};

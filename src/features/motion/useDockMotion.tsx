@@ -6,7 +6,7 @@ import { colors } from '@/config/theme';
 import { dockStyles } from '../effects/dockStyles';
 import type { DockMotion } from '../effects/EffectsDock';
 import { services } from '../runtime/services';
-import { useMotion, useMotionOn } from './motion';
+import { switchMotion, useMotion, useMotionOn } from './motion';
 import { MotionPanel } from './MotionPanel';
 import { TiltPad } from './TiltPad';
 
@@ -35,6 +35,7 @@ export function useDockMotion(studioInView: boolean): DockMotion | null {
   if (access === 'absent') return null;
   return {
     on,
+    onSwitch: access === 'ready' ? switchMotion : null,
     panel: access === 'ready' ? <MotionPanel /> : <MotionPermission refused={access === 'refused'} />,
     pad: on && <TiltPad />,
   };

@@ -4,7 +4,7 @@ import { forwardRef, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { formatDuration } from '@/config/formatDuration';
-import { colors, space } from '@/config/theme';
+import { colors, TOUCH_TARGET } from '@/config/theme';
 import { Status } from '@/services/core/engine/protocol';
 import { framesToMs } from '@/services/core/time/musicalTime';
 import { services } from '../runtime/services';
@@ -15,10 +15,8 @@ const CLOCK_CHECK_MS = 100;
 
 const NAMES = { none: 'Record', recording: 'Finish recording', finishing: 'Finishing recording' } as const;
 
-/** Red on the idle key, and in the key's own ink once that is red itself. */
-const Dot = forwardRef<never, LucideProps>(function Dot({ color, ...props }, _ref) {
-  const ink = color === colors.ink ? color : colors.record;
-  return <Circle {...props} size={16} color={ink} fill={ink} />;
+const Dot = forwardRef<never, LucideProps>(function Dot(props, _ref) {
+  return <Circle {...props} size={12} color={colors.record} fill={colors.record} />;
 });
 
 /** Whole seconds, so that the key is drawn once a second. */
@@ -44,7 +42,8 @@ export function RecordButton() {
   return (
     <Button
       kind={running ? 'danger' : 'plain'}
-      icon={Dot}
+      icon={running ? undefined : Dot}
+      iconOnly={take === 'finishing'}
       busy={take === 'finishing'}
       label={running ? formatDuration(seconds * 1000) : 'Rec'}
       aria-label={NAMES[take]}
@@ -54,4 +53,6 @@ export function RecordButton() {
   );
 }
 
-const styles = StyleSheet.create({ button: { width: 76, paddingHorizontal: 0, gap: space.xs + 2 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexBasis: TOUCH_TARGET, maxWidth: 76, paddingHorizontal: 0, gap: 3 },
+});

@@ -2,23 +2,16 @@ import { SensitivitySlider } from './SensitivitySlider';
 import { changeSettings, useSettings } from './settings';
 import { SettingsGroup } from './SettingsGroup';
 
-interface Props {
-  /** The open remix's own, which is shown in place of the default. */
-  inUse?: number;
-  onChange: (sensitivity: number, gesture: object) => void;
-}
-
-export function SensitivitySetting({ inUse, onChange }: Props) {
+export function SensitivitySetting() {
   const forNewRemixes = useSettings((settings) => settings.sensitivity);
-  const reach = inUse === undefined ? 'new remixes' : 'the open remix and new ones';
   return (
-    <SettingsGroup title="Motion" note={`Higher needs less tilt to move an effect. It applies to ${reach}.`}>
+    <SettingsGroup
+      title="Motion"
+      note="Higher needs less tilt to move an effect. New remixes start with this, and each has its own in the Studio."
+    >
       <SensitivitySlider
-        value={inUse ?? forNewRemixes}
-        onRelease={(sensitivity, gesture) => {
-          void changeSettings({ sensitivity });
-          onChange(sensitivity, gesture);
-        }}
+        value={forNewRemixes}
+        onRelease={(sensitivity) => void changeSettings({ sensitivity })}
       />
     </SettingsGroup>
   );

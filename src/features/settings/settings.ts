@@ -8,6 +8,9 @@ const settingsSchema = z.object({
   bufferMs: z.literal(BUFFER_SIZES_MS).default(DEFAULT_BUFFER_MS),
   /** What new remixes start with. */
   sensitivity: z.number().min(SENSITIVITY.min).max(SENSITIVITY.max).default(SENSITIVITY.default),
+  deckFolded: z.boolean().optional(),
+  /** The sliders, and not the XY pad. */
+  deckShowsEffects: z.boolean().optional(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { space } from '@/config/theme';
 import { setLooping } from '@/services/core/remix/settingRules';
@@ -11,12 +11,16 @@ import { useSound } from '../runtime/useSound';
 import { togglePlay } from './togglePlay';
 import { TransportDisplay } from './TransportDisplay';
 
-export function TransportBar({ recordButton }: { recordButton: ReactNode }) {
+/** Under this width the row closes its gaps, so that every target keeps its size. */
+const TIGHT_WINDOW = 350;
+
+export function TransportBar({ recordButton, foldButton }: Record<'recordButton' | 'foldButton', ReactNode>) {
+  const tight = useWindowDimensions().width < TIGHT_WINDOW;
   const transport = useSound((sound) => sound.transport);
   const looping = useOpenRemix((state) => state.remix?.looping ?? false);
   const stopped = transport === 'stopped';
   return (
-    <View role="group" aria-label="Transport" style={styles.row}>
+    <View role="group" aria-label="Transport" style={[styles.row, tight && styles.tight]}>
       <Button
         kind="primary"
         iconOnly
@@ -36,11 +40,20 @@ export function TransportBar({ recordButton }: { recordButton: ReactNode }) {
         lit={looping}
         onPress={() => editRemix(setLooping(!looping))}
       />
+      {foldButton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { width: '100%', maxWidth: 560, alignSelf: 'center', flexDirection: 'row', gap: space.xs },
-  play: { width: 64 },
+  row: {
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingLeft: space.sm,
+  },
+  tight: { gap: 2, paddingLeft: 2 },
+  play: { flexGrow: 1, maxWidth: 64 },
 });

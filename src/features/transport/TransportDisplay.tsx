@@ -100,7 +100,8 @@ function MasterMeter() {
 
 const styles = StyleSheet.create({
   display: {
-    flex: 1,
+    flexGrow: 2,
+    flexBasis: 3 * TOUCH_TARGET,
     flexDirection: 'row',
     borderRadius: radius.button,
     backgroundColor: colors.well,
@@ -117,8 +118,8 @@ const styles = StyleSheet.create({
   setting: { borderLeftWidth: 1, borderLeftColor: colors.line, outlineOffset: -2 },
   pressed: { backgroundColor: colors.button },
   legend: { fontSize: 11, lineHeight: 13 },
-  figure: { fontSize: 18, lineHeight: 22 },
-  position: { width: TOUCH_TARGET + 4, height: 22, fontSize: 18, textAlign: 'center' },
+  figure: { fontSize: 17, lineHeight: 22 },
+  position: { width: TOUCH_TARGET, height: 22, fontSize: 17, textAlign: 'center' },
   meter: {
     position: 'absolute',
     left: 0,

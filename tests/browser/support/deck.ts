@@ -10,14 +10,22 @@ export const dockTab = (page: Page, name: string) => page.getByRole('tab', { nam
 export const expectReading = (page: Page, name: string, reading: string | RegExp) =>
   expect(slider(page, name)).toHaveAttribute('aria-valuetext', reading);
 
+/** Turns the deck to its sliders. A wide window shows them already. */
+export async function showEffects(page: Page): Promise<void> {
+  await button(page, 'Hold to loop').waitFor();
+  if (await toggle(page, 'Effects').isVisible()) await toggle(page, 'Effects').check();
+}
+
 export async function newRemix(page: Page): Promise<void> {
   await page.goto('/studio');
   await button(page, 'New remix').tap();
+  await showEffects(page);
 }
 
 /** Opens the app and plays a four-bar loop of the test pack, untouched. */
 export async function playLoop(page: Page, name: 'noise' | 'tone'): Promise<void> {
   await openStudioWith(page, [[clipOf(`steady/${name}`, 4, 0)]]);
+  await showEffects(page);
   await play(page);
   // Stop shows while the loop is still being decoded. The position moves only once it sounds.
   await expect(page.getByRole('timer').locator('input')).not.toHaveValue('1.1');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { colors, radius, space } from '@/config/theme';
+import { colors, radius } from '@/config/theme';
 import type { EffectType } from '@/services/core/remix/schema';
 import { DelayScope } from './DelayScope';
 import { FilterScope } from './FilterScope';
@@ -17,7 +17,7 @@ const HINT_WIDTH = 120;
 interface Props {
   type: EffectType;
   color: string;
-  /** Adds a few words on what the effect is for, where they fit. */
+  /** Says what the effect is for in place of the picture, where that fits. */
   hinted: boolean;
 }
 
@@ -38,8 +38,7 @@ export function EffectScope({ type, color, hinted }: Props) {
       style={styles.recess}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 && picture}
-      {hinted && width >= HINT_WIDTH && (
+      {hinted && HINTS[type] && width >= HINT_WIDTH ? (
         <Text
           variant="small"
           color={colors.muted}
@@ -49,6 +48,8 @@ export function EffectScope({ type, color, hinted }: Props) {
         >
           {HINTS[type]}
         </Text>
+      ) : (
+        width > 0 && picture
       )}
       <View style={styles.rim} />
     </View>
@@ -57,7 +58,7 @@ export function EffectScope({ type, color, hinted }: Props) {
 
 const styles = StyleSheet.create({
   recess: { flex: 1, borderRadius: radius.button, backgroundColor: colors.well, overflow: 'hidden' },
-  hint: { position: 'absolute', bottom: 2, right: space.sm, fontSize: 12, lineHeight: 16 },
+  hint: { marginVertical: 'auto', textAlign: 'center', fontSize: 13 },
   rim: {
     position: 'absolute',
     inset: 0,

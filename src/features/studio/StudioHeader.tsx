@@ -12,20 +12,22 @@ import { formatDuration } from '@/config/formatDuration';
 import { colors, radius, space, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
 import { songBars, songDurationMs } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
+import { ClipActionButton } from '../arrangement/ClipActionButton';
+import { openSheet, useRemix, useSelectedClip, useStudio } from '../arrangement/studio';
+import { barCount, barsInWords, clipName, entryOf, rangeOf } from '../arrangement/words';
 import { PARTS } from '../catalogue/parts';
 import { redo, undo, useOpenRemix } from '../remix/openRemix';
-import { ClipActionButton } from './ClipActionButton';
-import { openSheet, useRemix, useSelectedClip, useStudio } from './studio';
-import { barCount, barsInWords, clipName, entryOf, rangeOf } from './words';
+import { ViewSwitch, type StudioView } from './ViewSwitch';
 
 /** On a phone, the selected clip and its keys take the place of the title and the mixer's key, so that the grid loses no height. */
-export function StudioHeader() {
+export function StudioHeader({ view, onView }: { view: StudioView; onView: (view: StudioView) => void }) {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const clip = useSelectedClip()?.clip;
   const canUndo = useOpenRemix((state) => state.past.length > 0);
   const canRedo = useOpenRemix((state) => state.future.length > 0);
   return (
     <View style={styles.header}>
+      {(wide || !clip) && <ViewSwitch shown={view} onChange={onView} wide={wide} />}
       {(wide || !clip) && <RemixTitle />}
       {clip && <ClipButtons clip={clip} wide={wide} />}
       {(wide || !clip) && (
@@ -39,7 +41,13 @@ export function StudioHeader() {
       )}
       <Button kind="flat" iconOnly icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />
       <Button kind="flat" iconOnly icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
-      <Button iconOnly={!wide} icon={Plus} label="Add loops" onPress={() => openSheet('addLoops')} />
+      <Button
+        kind="flat"
+        iconOnly={!wide}
+        icon={Plus}
+        label="Add loops"
+        onPress={() => openSheet('addLoops')}
+      />
     </View>
   );
 }
@@ -114,7 +122,7 @@ function Caption({ name, detail, verb, icon: Glyph, color, onPress }: CaptionPro
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingRight: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   fill: { flex: 1 },
   clipButtons: { flexDirection: 'row', alignItems: 'center' },
   clipCaption: { maxWidth: 240 },

@@ -1,0 +1,49 @@
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, isSideways } from '@/config/theme';
+import { clipsOf } from '@/services/core/remix/extent';
+import type { Remix } from '@/services/core/remix/schema';
+import { Arrangement, OpenSheet } from '../arrangement/Arrangement';
+import { currentRemix } from '../arrangement/studio';
+import { useSettings } from '../settings/settings';
+import { Deck } from './Deck';
+import { StudioHeader } from './StudioHeader';
+import { useSharedShortcuts } from './useSharedShortcuts';
+import type { StudioView } from './ViewSwitch';
+
+/** A jam has nothing in its grid to look at. */
+const openingView = (remix: Remix): StudioView =>
+  remix.pads.length > 0 && clipsOf(remix).length === 0 ? 'pads' : 'arrange';
+
+/** The open remix in one of its two views, between the header and the deck. Each remix mounts its own. */
+export function Studio() {
+  const { top, left, right } = useSafeAreaInsets();
+  const [view, setView] = useState(() => openingView(currentRemix()));
+  // The switch answers first, and the view follows when it has been drawn.
+  const drawnView = useDeferredValue(view);
+  const folded = useSettings((settings) => settings.deckFolded ?? false);
+  const beside = isSideways(useWindowDimensions()) && !folded;
+  useSharedShortcuts();
+
+  return (
+    <View
+      role="main"
+      style={[styles.page, beside && styles.row, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={styles.fill}>
+        <StudioHeader view={view} onView={setView} />
+        {drawnView === 'arrange' && <Arrangement />}
+      </View>
+      <Deck folded={folded} beside={beside} panel={null} />
+      <OpenSheet />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two thumbs at play must not be taken by a browser for a pinch.
+  page: { flex: 1, backgroundColor: colors.ground, touchAction: 'pan-x pan-y' },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+});
