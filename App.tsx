@@ -8,6 +8,7 @@ import { startAccounts } from '@/features/accounts/startAccounts';
 import { loadCatalogue } from '@/features/catalogue/catalogue';
 import { startContest } from '@/features/contest/startContest';
 import { startEffects } from '@/features/effects/liveEffects';
+import { ExporterHost } from '@/features/export/ExporterHost';
 import { startMotion } from '@/features/motion/startMotion';
 import { startRecordings } from '@/features/recordings/startRecordings';
 import { startSavedRemixes } from '@/features/remix/saved/startSavedRemixes';
@@ -39,6 +40,7 @@ export function App() {
           <StatusBar style="light" />
           <Launch createServices={createServices} start={start}>
             <RootNavigator />
+            <ExporterHost />
           </Launch>
           <NoticeBar belowHeader />
         </PaperProvider>

@@ -10,6 +10,7 @@ const featureRows = [
   ['remix'],
   ['transport'],
   ['arrangement', 'effects', 'recordings'],
+  ['export'],
   ['pads', 'motion', 'sharing', 'contest'],
   ['studio'],
 ];

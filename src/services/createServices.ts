@@ -2,6 +2,7 @@ import { createAudioSession } from './audio/output/createAudioSession';
 import { createOutput } from './audio/output/createOutput';
 import { createPlayer } from './audio/player/createPlayer';
 import { createDevice } from './device/createDevice';
+import { createExporter } from './export/createExporter';
 import { createTakeFiles } from './files/createTakeFiles';
 import { createInput } from './input/createInput';
 import { createOnline } from './online/createOnline';
@@ -19,6 +20,7 @@ export const createServices = () => ({
   packSource: createPackSource(),
   storage: createStorage(),
   takeFiles: createTakeFiles(),
+  exporter: createExporter(),
   tilt: createTiltSensor(),
   device: createDevice(),
   input: createInput(),

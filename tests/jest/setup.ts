@@ -100,3 +100,8 @@ jest.doMock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// There is no web view here. tests/phone runs the real page in Chromium.
+jest.doMock('@/services/export/phone/EncoderPage', () =>
+  withDefault(jest.requireActual('./fakes/EncoderPage').EncoderPage),
+);

@@ -3,6 +3,7 @@ import { RowSummary } from '@/components/RowSummary';
 import { formatDuration } from '@/config/formatDuration';
 import { PlayButton } from './PlayButton';
 import type { Recording } from './recordings';
+import { trimmedMs } from './trimmedSound';
 
 /** A recording's play key, title, date and length. */
 export function RecordingSummary({ recording, onPlay }: { recording: Recording; onPlay?: () => void }) {
@@ -10,7 +11,7 @@ export function RecordingSummary({ recording, onPlay }: { recording: Recording; 
     <RowSummary
       lead={<PlayButton recording={recording} onPlay={onPlay} />}
       title={recording.title}
-      facts={[formatMoment(recording.createdAt), formatDuration(recording.durationMs)]}
+      facts={[formatMoment(recording.createdAt), formatDuration(trimmedMs(recording))]}
     />
   );
 }

@@ -2,23 +2,29 @@ import { showNotice } from '@/components/notices';
 import { queueWrite } from '../runtime/pendingWrites';
 import { services } from '../runtime/services';
 import { everyRecording, recordings, type Recording } from './recordings';
+import { keepSources } from './sources';
 import { takeCredit } from './takeCredit';
+import { removeStaleCopies, soundToSend } from './trimmedSound';
 
 /** The file goes first: that frees the room which removing the record may need, and leaves no file unlisted. */
 export async function deleteRecording({ id, fileUri }: Recording): Promise<void> {
   await queueWrite(fileUri, () => services().takeFiles.remove(fileUri));
   void recordings.remove(id);
+  await removeStaleCopies();
 }
 
 /** Recordings outlive their remix. */
 export async function detachRecordings(remixId: string): Promise<void> {
   const made = everyRecording().filter((each) => each.remixId === remixId);
-  await Promise.all(made.map(({ id }) => recordings.change(id, { remixId: null })));
+  await Promise.all(
+    made.flatMap((each) => [keepSources(each), recordings.change(each.id, { remixId: null })]),
+  );
 }
 
-export async function handOverRecording({ fileUri, title }: Recording): Promise<void> {
-  await services()
-    .takeFiles.handOver(fileUri, title, takeCredit())
+export async function handOverRecording(recording: Recording): Promise<void> {
+  const { title } = recording;
+  await soundToSend(recording)
+    .then(({ fileUri }) => services().takeFiles.handOver(fileUri, title, takeCredit()))
     .catch(() =>
       showNotice(`A copy of “${title}” could not be made. Free some storage space and try again.`),
     );

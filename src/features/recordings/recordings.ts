@@ -13,6 +13,14 @@ const recordingSchema = z.object({
   createdAt: z.iso.datetime({ offset: true }),
   /** `writing` until its file is sealed, then `unsaved` until it has been through Review. */
   status: z.enum(['writing', 'unsaved', 'saved']),
+  /** What is played and sent. The file itself is never cut. */
+  trim: z
+    .object({ startMs: z.int().nonnegative(), endMs: z.int().positive() })
+    .refine(({ startMs, endMs }) => startMs < endMs)
+    .optional(),
+  fadeOut: z.boolean().optional(),
+  /** The tracks that it was made from. The first gives its cover. */
+  trackIds: z.array(z.string()).optional(),
 });
 
 export type Recording = z.output<typeof recordingSchema>;

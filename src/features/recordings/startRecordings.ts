@@ -1,12 +1,20 @@
 import { startPlayback } from './playback';
 import { recordings } from './recordings';
 import { recoverTakes } from './recovery';
+import { keepSources } from './sources';
 import { useEndedTake } from './take';
+import { removeStaleCopies } from './trimmedSound';
 
 export async function startRecordings(openReview: (recordingId: string) => void): Promise<void> {
   await recordings.load();
   startPlayback();
-  useEndedTake.subscribe(({ recordingId }) => recordingId && openReview(recordingId));
+  useEndedTake.subscribe(({ recordingId }) => {
+    const ended = recordingId && recordings.get(recordingId);
+    if (!ended) return;
+    void keepSources(ended);
+    openReview(ended.id);
+  });
+  void removeStaleCopies();
   // The app does not wait for this: a take that cannot be mended yet must not keep the rest shut.
   void recoverTakes();
 }

@@ -9,6 +9,8 @@ export interface Folder {
   size(path: string): Promise<number>;
   read(path: string, start: number, end: number): Promise<Uint8Array>;
   body(path: string): Promise<FileBody>;
+  /** Makes the file and its folder if they are not there. */
+  append(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Writes `head` over the file's first bytes, then cuts the file to `length`. */
   patch(path: string, head: Uint8Array<ArrayBuffer>, length: number): Promise<void>;
   /** Gives the user a copy that begins with `head`, through the share sheet or as a download. */

@@ -7,7 +7,11 @@ const COPY_CHUNK_BYTES = 2 ** 20;
 // Looked up each time, never stored: iOS moves the folder on every update.
 export const fileAt = (path: string) => new File(Paths.document, path);
 
-async function withHandle<Result>(file: File, mode: FileMode, work: (handle: FileHandle) => Promise<Result>) {
+export async function withHandle<Result>(
+  file: File,
+  mode: FileMode,
+  work: (handle: FileHandle) => Promise<Result>,
+) {
   const handle = file.open(mode);
   try {
     return await work(handle);
@@ -58,6 +62,11 @@ export const createFolder = (): Folder => ({
       return handle.readBytes(end - start);
     }),
   body: async (path) => fileAt(path).uri,
+  async append(path, bytes) {
+    const file = fileAt(path);
+    if (!file.exists) file.create({ intermediates: true });
+    await withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+  },
   async patch(path, head, length) {
     const file = fileAt(path);
     await writeHead(file, head);

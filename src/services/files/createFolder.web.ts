@@ -32,6 +32,7 @@ export function createFolder(): Folder {
     read: async (path, start, end) =>
       new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
     body: fileAt,
+    append: (path, bytes) => inWorker((remote) => remote.append(path, bytes)),
     patch: (path, head, length) => inWorker((remote) => remote.patch(path, head, length)),
     async handOver(path, head, { name, type }) {
       const copy = new Blob([head, (await fileAt(path)).slice(head.length)], { type });

@@ -30,6 +30,11 @@ const reserve = async (bytes: number, piece = 0): Promise<void> =>
   });
 
 const folderWorker = {
+  append: async (path: string, bytes: Uint8Array): Promise<void> =>
+    change(await handleAt(path, { create: true }), (file) => {
+      if (file.write(bytes, { at: file.getSize() }) < bytes.length) throw new Error('Storage is full.');
+    }),
+
   patch: async (path: string, head: Uint8Array, length: number): Promise<void> =>
     change(await handleAt(path), (file) => {
       file.write(head, { at: 0 });

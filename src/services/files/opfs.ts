@@ -2,6 +2,7 @@ declare global {
   /** Only workers have these, so the page's types leave them out. */
   interface FileSystemSyncAccessHandle {
     write(bytes: Uint8Array, options?: { at: number }): number;
+    getSize(): number;
     truncate(length: number): void;
     flush(): void;
     close(): void;

@@ -8,11 +8,14 @@ export interface Player {
   readonly positionMs: number;
   /** Replaces whatever plays. `onEnd` is not called once `stop` or another `play` has been. */
   play(fileUri: string, fromMs: number, onEnd: (end: PlayerEnd) => void): void;
+  /** Of what sounds now, from 0 to 1. Safari on iPhones ignores it. */
+  setVolume(volume: number): void;
   stop(): void;
 }
 
 interface Sounding {
   positionMs(): number;
+  setVolume(volume: number): void;
   close(): Promise<void> | void;
 }
 
@@ -52,6 +55,7 @@ export function playerFrom(stream: Stream): Player {
         request.positionMs = sounding.positionMs;
       }).catch(() => end('failed'));
     },
+    setVolume: (volume) => sounding?.setVolume(volume),
     stop,
   };
 }

@@ -30,6 +30,7 @@ export function createPlayer(): Player {
       return {
         // The node reports 0 until its decoder has reached the place.
         positionMs: () => Math.max(fromMs, source.currentTime * 1000),
+        setVolume: (volume) => void (source.volume = volume),
         async close() {
           release();
           node.onEnded = null;

@@ -8,6 +8,7 @@ export function createPlayer(): Player {
   return playerFrom(async (fileUri, fromMs, end) => {
     URL.revokeObjectURL(element.src);
     element.src = URL.createObjectURL(await fileAt(fileUri));
+    element.volume = 1;
     element.currentTime = fromMs / 1000;
     // The browser also pauses the element itself: for a call, or when headphones come out.
     element.onpause = () => end(element.ended ? 'finished' : 'interrupted');
@@ -15,6 +16,7 @@ export function createPlayer(): Player {
     await element.play();
     return {
       positionMs: () => element.currentTime * 1000,
+      setVolume: (volume) => void (element.volume = volume),
       close() {
         element.onpause = element.onerror = null;
         element.pause();

@@ -1,0 +1,130 @@
+import pLimit from 'p-limit';
+import type { ComponentType } from 'react';
+import { findWholeEnd } from '../core/flac/wholeFrames';
+import type { FileBody, Folder } from '../files/Folder';
+import type { TakeCredit } from '../files/TakeFiles';
+import { frameCountOf, type Excerpt } from './excerpt';
+import type { Job, Port } from './job';
+
+export interface ExportedFile {
+  name: string;
+  type: string;
+  sizeBytes: number;
+  body: FileBody;
+  /** For a player. */
+  uri: string;
+}
+
+/** A file on its way out. It is no part of the app's storage. */
+export interface Draft {
+  write: Port['write'];
+  finish(): ExportedFile;
+  discard(): void;
+}
+
+/** `saved` is a download, where there is no share sheet for files. */
+export type Delivery = 'shared' | 'saved' | 'cancelled';
+
+/** What each platform gives. */
+export interface ExportPlatform extends Pick<Port, 'readAsset'> {
+  /** Starts the encoder, away from the UI's thread. `stop` ends it and frees its memory. */
+  start(job: Job, port: Port): { done: Promise<void>; stop(): void };
+  draft(name: string, type: string): Draft;
+  /** Must be called straight from a press. `text` goes with the file where the system allows it. */
+  send(file: ExportedFile, text: string): Promise<Delivery>;
+  /** Must be mounted for `start` to work. */
+  Host: ComponentType;
+}
+
+export interface Watch {
+  signal?: AbortSignal;
+  onProgress?: (share: number) => void;
+}
+
+const CUTS_FOLDER = 'cuts';
+/** An encoder that has asked for nothing in this long has died unheard. */
+const STALL_MS = 60_000;
+
+const cutUri = ({ fileUri, startMs, endMs, fadeMs }: Excerpt) =>
+  `${CUTS_FOLDER}/${fileUri.replace(/^.*\/|\.flac$/g, '')}_${startMs}_${endMs}_${fadeMs}.flac`;
+
+export function exporterOn(platform: ExportPlatform, folder: Folder) {
+  const serially = pLimit(1);
+
+  function run(job: Job, write: Port['write'], { signal, onProgress }: Watch = {}): Promise<void> {
+    const { fileUri } = job.excerpt;
+    let end = () => {};
+    return new Promise<void>((resolve, reject) => {
+      const cancel = () => reject(new Error('The export was cancelled.'));
+      if (signal?.aborted) return cancel();
+      let [running, active] = [true, false];
+      const watchdog = setInterval(() => {
+        if (!active) reject(new Error('The encoder stopped answering.'));
+        active = false;
+      }, STALL_MS);
+      const served =
+        <Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) =>
+        async (...args: Args) => {
+          if (!running) throw new Error('The export has ended.');
+          active = true;
+          return call(...args);
+        };
+      const encoder = platform.start(job, {
+        soundBytes: served(() => folder.size(fileUri)),
+        readSound: served((start, end) => folder.read(fileUri, start, end)),
+        readAsset: served(platform.readAsset),
+        write: served(write),
+        progress: served(async (share) => onProgress?.(share)),
+      });
+      signal?.addEventListener('abort', cancel);
+      encoder.done.then(resolve, reject);
+      end = () => {
+        running = false;
+        clearInterval(watchdog);
+        signal?.removeEventListener('abort', cancel);
+        encoder.stop();
+      };
+    }).finally(() => end());
+  }
+
+  async function holdsAll(path: string, excerpt: Excerpt): Promise<boolean> {
+    const read = (start: number, length: number) => folder.read(path, start, start + length);
+    return (await findWholeEnd(await folder.size(path), read)).totalFrames === frameCountOf(excerpt);
+  }
+
+  return {
+    Host: platform.Host,
+    send: platform.send,
+
+    /** The excerpt as a FLAC file in the app's folder. It is made once, so an upload that resumes reads the same bytes. */
+    cut: (excerpt: Excerpt, { artist, line }: TakeCredit, watch?: Watch): Promise<string> =>
+      serially(async () => {
+        const path = cutUri(excerpt);
+        if (await holdsAll(path, excerpt)) return path;
+        await folder.remove(path);
+        const job: Job = { format: 'flac', excerpt, tags: { ARTIST: artist, COMMENT: line } };
+        await run(job, (_, bytes) => folder.append(path, bytes), watch).catch(async (error) => {
+          await folder.remove(path);
+          throw error;
+        });
+        return path;
+      }),
+
+    /** Removes every cut but those of these excerpts. */
+    keepCuts: (excerpts: Excerpt[]): Promise<void> =>
+      serially(async () => {
+        const kept = new Set(excerpts.map(cutUri));
+        const paths = (await folder.names(CUTS_FOLDER)).map((name) => `${CUTS_FOLDER}/${name}`);
+        await Promise.all(paths.filter((path) => !kept.has(path)).map(folder.remove));
+      }),
+
+    /** The caller discards the draft once its file is no longer shown. */
+    async make(job: Job, draft: Draft, watch: Watch): Promise<ExportedFile> {
+      await run(job, draft.write, watch);
+      return draft.finish();
+    },
+    draft: platform.draft,
+  };
+}
+
+export type Exporter = ReturnType<typeof exporterOn>;

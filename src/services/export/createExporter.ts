@@ -1,0 +1,52 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import { createFolder, withHandle } from '../files/createFolder';
+import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
+import { createWebViews } from './phone/createWebViews';
+
+const draftsFolder = () => new Directory(Paths.cache, 'exports');
+
+function draft(name: string, type: string): Draft {
+  const folder = new Directory(draftsFolder(), uuid());
+  const file = new File(folder, name);
+  let finished = false;
+  return {
+    async write(position, bytes) {
+      if (!file.exists) file.create({ intermediates: true });
+      await withHandle(file, FileMode.ReadWrite, (handle) => {
+        handle.offset = position;
+        return handle.writeBytes(bytes);
+      });
+    },
+    finish() {
+      finished = true;
+      return { name, type, sizeBytes: file.size, body: file.uri, uri: file.uri };
+    },
+    // The app that was given a finished file may read it much later. That one goes at the next launch.
+    discard: () => void (!finished && folder.exists && folder.delete()),
+  };
+}
+
+const send: ExportPlatform['send'] = async ({ uri, name, type }, text) => {
+  if (Platform.OS === 'ios') {
+    const { action } = await Share.share({ url: uri, message: text });
+    return action === Share.sharedAction ? 'shared' : 'cancelled';
+  }
+  // Neither Expo nor React Native can give Android's sheet a file and a text together.
+  await shareAsync(uri, { mimeType: type, dialogTitle: name });
+  return 'shared';
+};
+
+const readAsset: ExportPlatform['readAsset'] = async (source) => {
+  const { localUri } = await Asset.fromModule(source as number).downloadAsync();
+  return new File(localUri!).bytes();
+};
+
+export function createExporter() {
+  const leftOver = draftsFolder();
+  if (leftOver.exists) leftOver.delete();
+  return exporterOn({ ...createWebViews(), draft, send, readAsset }, createFolder());
+}

@@ -1,0 +1,54 @@
+import { proxy, wrap } from 'comlink';
+import { createFolder } from '../files/createFolder';
+import type { runJob } from './encoder/runJob';
+import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
+
+const NOT_LOADED = 'A part of the app could not be loaded. Check your connection and try again.';
+
+const start: ExportPlatform['start'] = (job, port) => {
+  const worker = new Worker('/workers/export.js');
+  const done = new Promise<void>((resolve, reject) => {
+    worker.onerror = () => reject(new Error(NOT_LOADED));
+    wrap<typeof runJob>(worker)(job, proxy(port)).then(resolve, reject);
+  });
+  return { done, stop: () => worker.terminate() };
+};
+
+/** A blob, which the browser keeps outside the page's memory, and which needs none of the app's storage. */
+function draft(name: string, type: string): Draft {
+  let blob = new Blob();
+  let uri = '';
+  return {
+    async write(position, bytes) {
+      const gap = new Uint8Array(Math.max(0, position - blob.size));
+      blob = new Blob([blob.slice(0, position), gap, bytes, blob.slice(position + bytes.length)]);
+    },
+    finish() {
+      const body = new File([blob], name, { type });
+      uri = URL.createObjectURL(body);
+      return { name, type, sizeBytes: body.size, body, uri };
+    },
+    discard: () => URL.revokeObjectURL(uri),
+  };
+}
+
+const send: ExportPlatform['send'] = async ({ body, name, uri }, text) => {
+  const files = [body as File];
+  if (navigator.canShare?.({ files })) {
+    const refusal = await navigator.share({ files, text }).catch((error: Error) => error);
+    if (!refusal) return 'shared';
+    // The second is a press while the sheet is open already.
+    if (['AbortError', 'InvalidStateError'].includes(refusal.name)) return 'cancelled';
+  }
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  return 'saved';
+};
+
+const readAsset: ExportPlatform['readAsset'] = async (source) => {
+  const response = await fetch(typeof source === 'object' ? source.uri : String(source)).catch(() => null);
+  if (!response?.ok) throw new Error(NOT_LOADED);
+  return new Uint8Array(await response.arrayBuffer());
+};
+
+export const createExporter = () =>
+  exporterOn({ start, draft, send, readAsset, Host: () => null }, createFolder());
