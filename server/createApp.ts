@@ -7,6 +7,7 @@ import { oauthRoutes } from './accounts/appSignIn';
 import { selfServiceRoutes } from './accounts/selfServiceRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { apiRoutes } from './api/apiRoutes';
+import { soundCloudReturn } from './api/soundCloud';
 import type { Backend, NodeEnv } from './Backend';
 import { deskRoutes } from './desk/deskRoutes';
 import { appUrlOf, listenRoutes } from './hosting/listenRoutes';
@@ -65,6 +66,7 @@ export function createApp(backend: Backend, webDir: string) {
     .on('GET', ['/site/*', '/desk/*', '/listen/*'], compress())
     .route('/', apiRoutes(backend))
     .route('/', oauthRoutes(backend))
+    .route('/', soundCloudReturn)
     // Every other post is a form on one of our pages.
     .on('POST', ['/account/*', '/desk/*', '/listen/*'], ownFormsOnly(origins), formSizeLimit)
     .route('/', signInRoutes(backend))

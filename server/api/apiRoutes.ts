@@ -3,7 +3,7 @@ import { deleteAccount, getAccount } from '../accounts/users';
 import type { Backend } from '../Backend';
 import { findCurrentContest } from '../contests/contests';
 import { listEntries, submitEntry } from '../contests/entries';
-import { hostTake, listTakes, removeOwnTake } from '../hosting/takes';
+import { changeTake, hostTake, listTakes, removeOwnTake } from '../hosting/takes';
 import { hostingTerms, quotaBytes } from '../hosting/terms';
 import { clientAddress } from '../http/guards';
 import { implement } from './implement';
@@ -29,6 +29,7 @@ export function apiRoutes(backend: Backend) {
       submitEntry(backend, { ...upload, body: c.env.incoming }, contestId),
     getMyTakes: ({ userId }) => listTakes(backend, userId),
     hostTake: ({ trackId, ...upload }, c) => hostTake(backend, { ...upload, body: c.env.incoming }, trackId),
+    changeTake: ({ userId, uploadId, ...changes }) => changeTake(backend, userId, uploadId, changes),
     removeTake: ({ userId, uploadId }) => removeOwnTake(backend, userId, uploadId),
     getSoundCloudToken: (grant, c) => brokerToken(backend, grant, clientAddress(backend, c)),
   }).get(OPENAPI_PATH, (c) => c.json(openApiDocument(origins[0])));

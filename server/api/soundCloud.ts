@@ -1,10 +1,19 @@
+import { Hono } from 'hono';
 import type { z } from 'zod';
+import { publisher } from '@/config/publisher';
+import {
+  phoneRedirectUri,
+  SOUNDCLOUD_RETURN_PATH,
+  soundCloudState,
+  webRedirectUri,
+} from '@/services/core/contract/oauth';
 import type { soundCloudGrantSchema } from '@/services/core/contract/service';
 import { redirectUris } from '../accounts/oauthProvider';
 import type { Backend } from '../Backend';
 import { countAttempt } from '../rateLimit';
 import { RequestError } from '../RequestError';
 import type { Settings } from '../settings';
+import { messagePage } from '../site/layout';
 
 /** Shorter than the app's patience, so that the app hears why. */
 const TIMEOUT_MS = 20_000;
@@ -31,10 +40,12 @@ export async function brokerToken(
   if (!SOUNDCLOUD_CLIENT_ID || !SOUNDCLOUD_CLIENT_SECRET) {
     throw new RequestError('notFound', 'This server is not connected to SoundCloud.');
   }
-  if (
-    'redirect_uri' in grant &&
-    !redirectUris(backend.origins, 'audioService').includes(grant.redirect_uri)
-  ) {
+  const redirects = [
+    ...backend.origins.map((origin) => origin + SOUNDCLOUD_RETURN_PATH),
+    // Installed copies of 1.0.0 ask SoundCloud to return straight to them.
+    ...redirectUris(backend.origins, 'audioService'),
+  ];
+  if ('redirect_uri' in grant && !redirects.includes(grant.redirect_uri)) {
     throw new RequestError('badRequest', 'That is not one of this app’s redirects.');
   }
   await countAttempt(backend, 'soundCloudByAddress', address);
@@ -57,3 +68,30 @@ export async function brokerToken(
     throw new RequestError('vendorUnreachable', 'SoundCloud did not answer. Try again in a moment.');
   }
 }
+
+const ANSWER_PARAMETERS = ['code', 'state', 'error'];
+
+/** SoundCloud's one redirect. The state chooses between two fixed places, so it can send nobody elsewhere. */
+export const soundCloudReturn = new Hono().get(SOUNDCLOUD_RETURN_PATH, (c) => {
+  const query = c.req.query();
+  const answer = new URLSearchParams(
+    Object.entries(query).filter(([name]) => ANSWER_PARAMETERS.includes(name)),
+  );
+  const returnsTo = (place: 'phone' | 'browser') => query.state?.startsWith(soundCloudState(place, ''));
+
+  if (returnsTo('browser')) return c.redirect(`${webRedirectUri('', 'audioService')}?${answer}`, 303);
+  if (!returnsTo('phone')) {
+    throw new RequestError('badRequest', 'This sign-in is not valid. Go back to the app and start again.');
+  }
+  // Any installed app can claim the scheme, so it takes a tap.
+  return c.html(
+    messagePage(
+      'Continue to the app?',
+      `Continue only if you came here from ${publisher.appName} just now.`,
+      {
+        label: 'Continue',
+        href: `${phoneRedirectUri('audioService')}?${answer}`,
+      },
+    ),
+  );
+});

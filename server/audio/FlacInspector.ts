@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import { RequestError } from '../RequestError';
@@ -53,6 +54,8 @@ function drawWaveform(meanSquares: number[]): string {
 export class FlacInspector {
   private readonly splitter = new FlacSplitter();
   private readonly meanSquares: number[] = [];
+  /** Of the blocks alone, so that new tags do not make it another sound. */
+  private readonly soundHash = createHash('sha256');
   private totalFrames = 0;
   private nextDecodeFrame = 0;
 
@@ -67,6 +70,7 @@ export class FlacInspector {
     return {
       durationMs: Math.round((1000 * this.totalFrames) / this.stream.sampleRate),
       waveform: drawWaveform(this.meanSquares),
+      soundHash: this.soundHash.digest('base64url'),
       totalBytes: this.stream.totalBytes(this.totalFrames),
     };
   }
@@ -80,6 +84,7 @@ export class FlacInspector {
     for (const block of blocks) {
       const maxFrames = (this.maxDurationMs * this.stream.sampleRate) / 1000;
       this.totalFrames += block.frames;
+      this.soundHash.update(block.bytes);
       if (this.totalFrames > maxFrames) {
         const minutes = Math.floor(this.maxDurationMs / MINUTE_MS);
         throw new RequestError(

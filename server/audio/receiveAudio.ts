@@ -24,14 +24,14 @@ interface Rules<Kept> {
   /** Asked with the declared size at first, and as the bytes arrive. It throws to stop the upload. */
   admit(sizeBytes: number): void;
   /** Writes the row that refers to the audio. One user's calls never overlap, on any replica. */
-  keep(transaction: Database, audio: AudioFacts & { audioId: string }): Promise<Kept>;
+  keep(transaction: Database, audio: AudioFacts & { audioId: string }, soundHash: string): Promise<Kept>;
 }
 
 async function copyInspected(
   body: IncomingMessage,
   file: FileHandle,
   { maxDurationMs, admit }: Omit<Rules<never>, 'keep'>,
-): Promise<AudioFacts> {
+): Promise<AudioFacts & { soundHash: string }> {
   const inspector = new FlacInspector(maxDurationMs);
   let sizeBytes = 0;
   // The connection must outlive a refusal, to carry its reason.
@@ -69,7 +69,9 @@ export async function receiveAudio<Kept>(
   const audioId = randomUUID();
   await db.insertInto('audioFiles').values({ id: audioId, createdAt: now().toISOString() }).execute();
   try {
-    const facts = await store.write(audioId, (file) => copyInspected(body, file, { ...rules, admit }));
+    const { soundHash, ...facts } = await store.write(audioId, (file) =>
+      copyInspected(body, file, { ...rules, admit }),
+    );
     return await db.transaction().execute(async (transaction) => {
       // A write that changes nothing locks the user's row in both databases.
       const user = await transaction
@@ -78,7 +80,7 @@ export async function receiveAudio<Kept>(
         .where('id', '=', userId)
         .executeTakeFirst();
       if (user.numUpdatedRows === 0n) throw signInRequired();
-      return rules.keep(transaction, { ...facts, audioId });
+      return rules.keep(transaction, { ...facts, audioId }, soundHash);
     });
   } catch (error) {
     if (body.readableAborted) throw new RequestError('tooSlow', 'The upload was cut off. Try again.');

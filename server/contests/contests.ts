@@ -5,7 +5,7 @@ import type { ContestRow, Database } from '../database/tables';
 import { notFound } from '../RequestError';
 import { versionOf } from '../versionOf';
 
-export type ContestDetails = Omit<ContestRow, 'id' | 'closedAt' | 'termsVersion' | 'demo'>;
+export type ContestDetails = Omit<ContestRow, 'id' | 'closedAt' | 'termsVersion' | 'demo' | 'pictureVersion'>;
 
 export function statusAt(
   now: Date,
@@ -17,9 +17,19 @@ export function statusAt(
   return time < closesAt ? 'open' : 'judging';
 }
 
+export const picturePath = <Id extends string>(contestId: Id) => `/site/prizes/${contestId}` as const;
+
+export const pictureOf = (contestId: string, version: string | null): string | undefined =>
+  version ? `${picturePath(contestId)}?v=${version}` : undefined;
+
 export function describeContest(now: Date, row: ContestRow): Contest {
-  const { closedAt, demo, ...details } = row;
-  return { ...details, status: statusAt(now, row), demo: demo === 1 };
+  const { closedAt, demo, pictureVersion, ...details } = row;
+  return {
+    ...details,
+    prizePicture: pictureOf(row.id, pictureVersion),
+    status: statusAt(now, row),
+    demo: demo === 1,
+  };
 }
 
 /** A data folder that began on someone's own machine still holds its demo, which the public must not see. */

@@ -6,7 +6,7 @@ import type { Backend } from '../Backend';
 import type { Database } from '../database/tables';
 import { RequestError } from '../RequestError';
 import { isoAfter, MINUTE_MS } from '../time';
-import { getContest, statusAt } from './contests';
+import { getContest, pictureOf, statusAt } from './contests';
 
 /** An upload that began in time has this long after the deadline to end. */
 export const UPLOAD_GRACE_MS = 10 * MINUTE_MS;
@@ -25,7 +25,7 @@ export async function listEntries(db: Database, now: Date, userId: string): Prom
     .selectFrom('entries')
     .innerJoin('contests', 'contests.id', 'entries.contestId')
     .select(['entries.id', 'uploadId', 'entries.title', 'durationMs', 'state', 'reason', 'createdAt'])
-    .select(['contestId', 'contests.title as contestTitle', 'prize', 'awardAt'])
+    .select(['contestId', 'contests.title as contestTitle', 'prize', 'pictureVersion', 'awardAt'])
     .select(['opensAt', 'closesAt', 'closedAt'])
     .where('userId', '=', userId)
     .orderBy('createdAt', 'desc')
@@ -37,6 +37,7 @@ export async function listEntries(db: Database, now: Date, userId: string): Prom
       id: row.contestId,
       title: row.contestTitle,
       prize: row.prize,
+      prizePicture: pictureOf(row.contestId, row.pictureVersion),
       status: statusAt(now, row),
       awardAt: row.awardAt,
     },

@@ -5,6 +5,7 @@ import { Kysely, Migrator, PostgresDialect, SqliteDialect, type Dialect } from '
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
+import { addJudgingAndLinks } from './migrations/addJudgingAndLinks';
 import { createAccounts } from './migrations/createAccounts';
 import { createContests } from './migrations/createContests';
 import type { Database, Tables } from './tables';
@@ -37,6 +38,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
   const migrations = {
     '001-accounts': createAccounts(databaseType(settings)),
     '002-contests': createContests,
+    '003-judging-and-links': addJudgingAndLinks,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -18,6 +18,8 @@ export interface ContestRow {
   closedAt: string | null;
   termsVersion: string;
   demo: 0 | 1;
+  /** Follows the prize's picture, so that its address can be cached for good. */
+  pictureVersion: string | null;
 }
 
 /** What inspecting an upload found. */
@@ -43,6 +45,7 @@ interface EntryRow extends Upload {
   audioId: string;
   state: EntryState;
   reason: string | null;
+  winnerMailedAt: string | null;
 }
 
 export interface TakeRow extends Upload {
@@ -50,17 +53,30 @@ export interface TakeRow extends Upload {
   audioId: string | null;
   credit: string;
   trackId: string | null;
+  /** The text after the # of the remix's link. */
+  remixLink: string | null;
 }
 
 export interface Tables {
   contests: ContestRow;
   /** Every wording that an entrant may have accepted. */
   contestTerms: { contestId: string; version: string; text: string };
+  /** In base64, which both databases keep alike. */
+  prizePictures: { contestId: string; jpeg: string };
   entries: EntryRow;
   takes: TakeRow;
   reports: { id: string; takeId: string; reason: string; details: string; createdAt: string };
   /** Every file that the store may hold, listed before its first byte is written. */
   audioFiles: { id: string; createdAt: string };
+  /** The room that each upload takes while it arrives. */
+  uploadsInHand: {
+    audioId: string;
+    userId: string;
+    destination: string;
+    sizeBytes: number;
+    heldUntil: string;
+  };
+  bans: { key: string; contestId: string | null };
   operators: { userId: string };
   rateLimits: { key: string; attempts: number; endsAt: string };
 

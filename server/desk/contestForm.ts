@@ -43,7 +43,7 @@ export const newContestForm = (now: Date): Form => ({
   errors: {},
 });
 
-export const formOfContest = ({ demo, closedAt, ...contest }: ContestRow): Form => ({
+export const formOfContest = ({ demo, closedAt, pictureVersion, ...contest }: ContestRow): Form => ({
   values: {
     ...contest,
     winnerCount: String(contest.winnerCount),

@@ -6,7 +6,14 @@ import { player } from '../site/player';
 import { REPORT_REASONS } from './reports';
 import { listenPath, type LiveTake } from './takes';
 
-export function listenPage(take: LiveTake, { origin, appUrl }: { origin: string; appUrl: string }) {
+interface Addresses {
+  origin: string;
+  appUrl: string;
+  /** Opens this very remix in the app. */
+  remixUrl: string | null;
+}
+
+export function listenPage(take: LiveTake, { origin, appUrl, remixUrl }: Addresses) {
   const path = listenPath(take.id);
   const preview = {
     type: 'music.song',
@@ -33,7 +40,7 @@ export function listenPage(take: LiveTake, { origin, appUrl }: { origin: string;
         ${player(take, `${path}/audio`)}
         <p>${take.credit}</p>
         <div class="row spread">
-          <a class="key" href="${appUrl}">Make your own remix</a>
+          <a class="key" href="${remixUrl ?? appUrl}">${remixUrl ? 'Remix it' : 'Make your own remix'}</a>
           <a class="key flat" href="${path}/report">Report</a>
         </div>
       </div>

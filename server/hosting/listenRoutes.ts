@@ -1,7 +1,7 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { APP_SCHEME } from '@/config/publisher';
+import { APP_SCHEME, publisher } from '@/config/publisher';
 import { sendAudio } from '../audio/sendAudio';
 import type { Backend, NodeEnv } from '../Backend';
 import { clientAddress } from '../http/guards';
@@ -18,9 +18,14 @@ const reportSchema = z.object({
   details: paragraphs(1000),
 });
 
+/** The browser app if there is one, and otherwise the installed app. It ends in a slash. */
+function appBaseOf(settings: Settings): string {
+  if (servesApp(settings)) return '/';
+  return publisher.appUrl?.replace(/\/?$/, '/') ?? `${APP_SCHEME}://`;
+}
+
 /** Where to get or open the app. */
-export const appUrlOf = (settings: Settings): string =>
-  settings.APP_URL ?? (servesApp(settings) ? '/' : `${APP_SCHEME}://`);
+export const appUrlOf = (settings: Settings): string => settings.APP_URL ?? appBaseOf(settings);
 
 /** What a friend with the link sees. It needs no app and no account. */
 export function listenRoutes(backend: Backend) {
@@ -32,7 +37,11 @@ export function listenRoutes(backend: Backend) {
       c.set('take', await getLiveTake(db, c.req.param('id') ?? ''));
       await next();
     })
-    .get('/', (c) => c.html(listenPage(c.var.take, { origin: origins[0], appUrl: appUrlOf(settings) })))
+    .get('/', (c) => {
+      const { take } = c.var;
+      const remixUrl = take.remixLink && `${appBaseOf(settings)}remix#${take.remixLink}`;
+      return c.html(listenPage(take, { origin: origins[0], appUrl: appUrlOf(settings), remixUrl }));
+    })
     .get('/audio', (c) => sendAudio(c, store, c.var.take))
     .get('/cover', (c, next) => {
       const { coverAsset } = pack.tracks.find(({ id }) => id === c.var.take.trackId) ?? pack.tracks[0];

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_TAKE_MS } from '@/config/limits';
+import { ban } from '../accounts/bans';
+import { FlacInspector } from '../audio/FlacInspector';
 import { releaseAudio } from '../audio/releaseAudio';
 import type { Backend } from '../Backend';
 import type { Database } from '../database/tables';
-import { selectLiveTakes } from './takes';
+import { selectLiveTakes, type LiveTake } from './takes';
 
 export const REPORT_REASONS = [
   'It uses my work without permission',
@@ -62,12 +65,28 @@ export async function dismissReports(db: Database, takeId: string): Promise<void
   await db.deleteFrom('reports').where('takeId', '=', takeId).execute();
 }
 
+async function readSoundHash({ store }: Backend, { audioId, sizeBytes }: LiveTake): Promise<string> {
+  const inspector = new FlacInspector(2 * MAX_TAKE_MS);
+  for await (const chunk of await store.read(audioId, { start: 0, end: sizeBytes - 1 }))
+    await inspector.push(chunk);
+  return (await inspector.end()).soundHash;
+}
+
+/** The sound is banned for its owner alone: two fans can render the same starter, sample for sample. */
 export async function removeTake(backend: Backend, takeId: string): Promise<void> {
   // Its owner or another operator may have been quicker.
   const take = await selectLiveTakes(backend.db).where('takes.id', '=', takeId).executeTakeFirst();
   if (!take) return;
+  const soundHash = await readSoundHash(backend, take).catch((err) =>
+    backend.log.warn({ err }, 'a removed take could not be read, so only its upload id is banned'),
+  );
   await backend.db.transaction().execute(async (transaction) => {
-    await transaction.updateTable('takes').set({ audioId: null }).where('id', '=', takeId).execute();
+    await transaction
+      .updateTable('takes')
+      .set({ audioId: null, remixLink: null })
+      .where('id', '=', takeId)
+      .execute();
+    if (soundHash) await ban(transaction, take.userId, { soundHash });
     await dismissReports(transaction, takeId);
   });
   await releaseAudio(backend, [take.audioId]);

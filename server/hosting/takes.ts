@@ -1,32 +1,39 @@
 import { randomBytes } from 'node:crypto';
 import { MAX_TAKE_MS } from '@/config/limits';
 import { publisher } from '@/config/publisher';
-import type { HostedTake } from '@/services/core/contract/hosting';
+import type { HostedTake, TakeChanges } from '@/services/core/contract/hosting';
 import { creditLine } from '@/services/core/pack/credit';
+import { isBanned } from '../accounts/bans';
 import { receiveAudio, type Upload } from '../audio/receiveAudio';
 import { releaseAudio } from '../audio/releaseAudio';
 import type { Backend } from '../Backend';
 import type { Database, TakeRow } from '../database/tables';
-import { RequestError } from '../RequestError';
+import { notFound, RequestError } from '../RequestError';
 import { hostingTerms, quotaBytes } from './terms';
 
 export const listenPath = (takeId: string) => `/listen/${takeId}`;
 
 function describeTake({ origins }: Backend, take: TakeRow): HostedTake {
   const { uploadId, title, durationMs, sizeBytes, createdAt } = take;
-  return { uploadId, title, url: origins[0] + listenPath(take.id), durationMs, sizeBytes, createdAt };
+  const url = origins[0] + listenPath(take.id);
+  return { uploadId, title, url, durationMs, sizeBytes, createdAt, hasRemixLink: take.remixLink !== null };
 }
+
+const takenDown = () =>
+  new RequestError(
+    'takenDown',
+    'This recording was removed for breaking the terms, and cannot be put online again.',
+  );
 
 const selectTakes = (db: Database, userId: string) =>
   db.selectFrom('takes').selectAll().where('userId', '=', userId);
 
 export async function listTakes(backend: Backend, userId: string) {
-  const rows = await selectTakes(backend.db, userId)
-    .where('audioId', 'is not', null)
-    .orderBy('createdAt', 'desc')
-    .execute();
+  const all = await selectTakes(backend.db, userId).orderBy('createdAt', 'desc').execute();
+  const rows = all.filter(({ audioId }) => audioId);
   return {
     takes: rows.map((row) => describeTake(backend, row)),
+    removedUploadIds: all.filter(({ audioId }) => !audioId).map(({ uploadId }) => uploadId),
     usedBytes: rows.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
     quotaBytes: quotaBytes(backend.settings),
   };
@@ -38,8 +45,7 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
 
   const findEarlier = async (db: Database) => {
     const take = await selectTakes(db, userId).where('uploadId', '=', uploadId).executeTakeFirst();
-    if (take && !take.audioId)
-      throw new RequestError('takenDown', 'This take was removed for breaking the terms.');
+    if (take && !take.audioId) throw takenDown();
     return take && describeTake(backend, take);
   };
   const readQuota = async (db: Database) => {
@@ -64,9 +70,10 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
     // A take that stops by itself ends with a fade, just past the limit.
     maxDurationMs: MAX_TAKE_MS + 1000,
     admit: await readQuota(backend.db),
-    async keep(transaction, audio) {
+    async keep(transaction, audio, soundHash) {
       const raced = await findEarlier(transaction);
       if (raced) return raced;
+      if (await isBanned(transaction, userId, { soundHash })) throw takenDown();
       // Other uploads may have ended since this one began.
       const admit = await readQuota(transaction);
       admit(audio.sizeBytes);
@@ -76,6 +83,7 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
         id: randomBytes(16).toString('base64url'),
         credit: creditLine(backend.pack.artist, publisher.appName),
         trackId: trackId ?? null,
+        remixLink: null,
         ...{ userId, uploadId, title, termsVersion, createdAt },
         ...audio,
       };
@@ -83,6 +91,23 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
       return describeTake(backend, take);
     },
   });
+}
+
+export async function changeTake(
+  backend: Backend,
+  userId: string,
+  uploadId: string,
+  { title, remixLink }: TakeChanges,
+): Promise<HostedTake> {
+  const take = await backend.db
+    .updateTable('takes')
+    .set((eb) => ({ title: title ?? eb.ref('title'), remixLink: remixLink === '' ? null : remixLink }))
+    .where('userId', '=', userId)
+    .where('uploadId', '=', uploadId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('link'));
+  if (!take.audioId) throw takenDown();
+  return describeTake(backend, take);
 }
 
 export async function removeOwnTake(backend: Backend, userId: string, uploadId: string): Promise<void> {
@@ -106,11 +131,12 @@ export const selectLiveTakes = (db: Database) =>
     .where('audioId', 'is not', null)
     .$narrowType<{ audioId: string }>();
 
-export const getLiveTake = (db: Database, id: string) =>
-  selectLiveTakes(db)
-    .where('takes.id', '=', id)
-    .executeTakeFirstOrThrow(
-      () => new RequestError('notFound', 'This remix has been taken down, or the link is not complete.'),
-    );
+export async function getLiveTake(db: Database, id: string) {
+  const take = await selectLiveTakes(db).where('takes.id', '=', id).executeTakeFirst();
+  if (take) return take;
+  throw (await db.selectFrom('takes').select('id').where('id', '=', id).executeTakeFirst())
+    ? new RequestError('takenDown', 'This remix was removed for breaking the terms.')
+    : new RequestError('notFound', 'This remix has been taken down, or the link is not complete.');
+}
 
 export type LiveTake = Awaited<ReturnType<typeof getLiveTake>>;

@@ -6,6 +6,7 @@ import { messagePage } from '../site/layout';
 
 const HEADINGS: Partial<Record<ErrorCode, string>> = {
   notFound: 'Nothing here',
+  takenDown: 'Removed',
   serverError: 'Something went wrong',
 };
 

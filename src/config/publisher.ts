@@ -1,6 +1,6 @@
 // What differs from one publisher's app to the next. The values stand in publisher.json.
 import { z } from 'zod';
-import publisherJson from '../../publisher.json' with { type: 'json' };
+import publisherJson from '../../publisher.json';
 
 /** The scheme of the app's links. Sign-in servers know it, so it is the same for every publisher. */
 export const APP_SCHEME = 'musicremix';
@@ -16,6 +16,11 @@ const publisherSchema = z.strictObject({
   packDir: z.string().min(1).nullable(),
   /** The phone app's contest server. Browsers use the server that gave them the page. */
   serverUrl: address.transform((url) => url.replace(/\/+$/, '')).nullable(),
+  /** Where the browser app is published, which remix links open. */
+  appUrl: address
+    .transform((url) => url.replace(/\/+$/, ''))
+    .nullable()
+    .default(null),
   contactEmail: z.email().nullable(),
   privacyPolicyUrl: address.nullable(),
 });

@@ -74,7 +74,7 @@ test('a friend plays a link, seeks in it and reports it, and an operator removes
   await button(page, 'Remove this take').click();
   await expect(page.getByText('Nothing is reported')).toBeVisible();
   await page.goto(url);
-  await expect(page.getByText('This remix has been taken down')).toBeVisible();
+  await expect(page.getByText('This remix was removed')).toBeVisible();
 });
 
 test('an operator listens through entries, and decides without stopping the music', async ({

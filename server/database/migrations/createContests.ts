@@ -1,7 +1,7 @@
 import type { ColumnDefinitionBuilder, Migration } from 'kysely';
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const ownedBy = (target: string) => (column: ColumnDefinitionBuilder) =>
+export const required = (column: ColumnDefinitionBuilder) => column.notNull();
+export const ownedBy = (target: string) => (column: ColumnDefinitionBuilder) =>
   column.notNull().references(target).onDelete('cascade');
 
 export const createContests: Migration = {

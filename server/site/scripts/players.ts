@@ -3,6 +3,15 @@ import { formatDuration } from '@/config/formatDuration';
 
 const SEEK_SECONDS: Record<string, number | undefined> = { ArrowLeft: -5, ArrowRight: 5 };
 
+/** A media element does not say why it failed, so the server is asked. */
+async function explainFailure(src: string): Promise<string> {
+  const answer = await fetch(src, { headers: { Range: 'bytes=0-0' } }).catch(() => null);
+  if (answer?.status === 404 || answer?.status === 410) return 'This remix has been removed.';
+  if (answer?.redirected) return 'You are signed out. Reload the page to sign in.';
+  if (answer && !answer.ok) return 'The server could not send this remix. Try again later.';
+  return 'This could not be played. Check your connection, then press Play again.';
+}
+
 function startPlayer(player: HTMLElement, next: HTMLElement | undefined): void {
   const audio = player.querySelector('audio')!;
   const button = player.querySelector('button')!;
@@ -41,9 +50,9 @@ function startPlayer(player: HTMLElement, next: HTMLElement | undefined): void {
     for (const other of document.querySelectorAll('audio')) if (other !== audio) other.pause();
   });
   audio.addEventListener('ended', () => next?.querySelector('button')?.click());
-  audio.addEventListener('error', () => {
+  audio.addEventListener('error', async () => {
     audio.pause();
-    problem.textContent = 'This could not be played. Check your connection, then press Play again.';
+    problem.textContent = await explainFailure(audio.src);
   });
 }
 

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { titleSchema } from '@/services/core/remix/title';
+import { storedTitleSchema } from '@/services/core/remix/title';
 import { createRecordStore } from '../runtime/recordStore';
 
 const recordingSchema = z.object({
   id: z.string().min(1),
   remixId: z.string().nullable(),
-  title: titleSchema,
+  title: storedTitleSchema,
   /** Relative to the app's folder, which iOS moves on every update. */
   fileUri: z.string().regex(/^takes\/[\w-]+\.flac$/),
   durationMs: z.number().nonnegative(),

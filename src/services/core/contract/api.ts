@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { currentContestSchema, entryQuerySchema, entrySchema } from './contest';
-import { hostedTakeQuerySchema, hostedTakeSchema, hostedTakesSchema } from './hosting';
+import { hostedTakeQuerySchema, hostedTakeSchema, hostedTakesSchema, takeChangesSchema } from './hosting';
 import { aboutSchema, accountSchema, soundCloudGrantSchema } from './service';
 import { uploadParamsSchema } from './uploads';
 
 export interface Endpoint {
   summary: string;
-  method: 'GET' | 'PUT' | 'POST' | 'DELETE';
+  method: 'GET' | 'PUT' | 'PATCH' | 'POST' | 'DELETE';
   path: string;
   /** Needs `Authorization: Bearer`. */
   signedIn: boolean;
@@ -55,7 +55,7 @@ export const api = {
     response: z.array(entrySchema),
   },
   submitEntry: {
-    summary: 'Enter a recording in a contest',
+    summary: 'Enter a recording in a contest; a second under another id is refused as alreadyEntered',
     method: 'PUT',
     path: '/api/v1/entries/:uploadId',
     signedIn: true,
@@ -79,6 +79,15 @@ export const api = {
     params: uploadParamsSchema,
     query: hostedTakeQuerySchema,
     body: 'audio',
+    response: hostedTakeSchema,
+  },
+  changeTake: {
+    summary: 'Rename a hosted take, or attach or take away its remix link',
+    method: 'PATCH',
+    path: '/api/v1/takes/:uploadId',
+    signedIn: true,
+    params: uploadParamsSchema,
+    body: takeChangesSchema,
     response: hostedTakeSchema,
   },
   removeTake: {

@@ -10,6 +10,7 @@ export const contestSchema = z.object({
   summary: z.string(),
   rules: z.string().describe('The full official rules, as plain text.'),
   prize: z.string(),
+  prizePicture: z.string().startsWith('/').optional().describe('The path of a JPEG on this server.'),
   selectionMethod: z.string(),
   winnerCount: z.int().positive(),
   opensAt: z.iso.datetime(),
@@ -29,10 +30,19 @@ export const currentContestSchema = z.object({
 export const entrySchema = z.object({
   id: z.string(),
   uploadId: z.uuid(),
-  contest: contestSchema.pick({ id: true, title: true, prize: true, status: true, awardAt: true }),
+  contest: contestSchema.pick({
+    id: true,
+    title: true,
+    prize: true,
+    prizePicture: true,
+    status: true,
+    awardAt: true,
+  }),
   title: z.string(),
   durationMs: z.int(),
-  status: z.enum(['submitted', 'rejected', 'winner']),
+  status: z
+    .enum(['submitted', 'rejected', 'winner'])
+    .describe('Only an operator rejects. A refused upload is no entry.'),
   reason: z.string().nullable().describe('Why an operator rejected it.'),
   submittedAt: z.iso.datetime(),
 });

@@ -17,3 +17,12 @@ export type SignInService = 'contest' | 'social' | 'audioService';
 export const webRedirectUri = (origin: string, service: SignInService): string =>
   `${origin}/oauth/${service}`;
 export const phoneRedirectUri = (service: SignInService): string => `${APP_SCHEME}://oauth/${service}`;
+
+/**
+ * A SoundCloud app has one redirect, so phones and browsers both name this page of our server. It hands the answer
+ * on to `phoneRedirectUri('audioService')` or the server's own `webRedirectUri`, as the sign-in's state says.
+ */
+export const SOUNDCLOUD_RETURN_PATH = '/auth/soundcloud';
+
+export const soundCloudState = (returnsTo: 'phone' | 'browser', nonce: string): string =>
+  `${returnsTo}.${nonce}`;

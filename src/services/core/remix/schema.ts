@@ -12,7 +12,7 @@ import { LOOP_BARS } from '../pack/format';
 import { parseKey } from '../pack/keys';
 import { curvesSchema, effectsSchema } from './effectsSchema';
 import { id, lengthBars, share, startBar, wholeWithin, within } from './fields';
-import { titleSchema } from './title';
+import { storedTitleSchema } from './title';
 
 export const REMIX_VERSION = 2;
 
@@ -85,7 +85,7 @@ const regionSchema = z
 export const remixSchema = z.strictObject({
   version: z.literal(REMIX_VERSION),
   id,
-  title: titleSchema.default('Untitled remix'),
+  title: storedTitleSchema.default('Untitled remix'),
   bpm: wholeWithin(BPM).default(BPM.default),
   key: keySchema.default('auto'),
   createdAt: moment,

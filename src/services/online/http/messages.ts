@@ -1,7 +1,7 @@
 import type { FileBody } from '../../files/Folder';
 
 export interface Outgoing {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
