@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { publisher } from '@/config/publisher';
 import type { StackRoutes } from '@/config/routes';
 import { colors, fonts } from '@/config/theme';
+import { PageLayout } from '@/pages/PageLayout';
 import { RecordingReviewPage } from '@/pages/RecordingReviewPage';
 import { SettingsPage } from '@/pages/SettingsPage';
 import { TrackDetailPage } from '@/pages/TrackDetailPage';
@@ -51,7 +52,12 @@ const documentTitle: DocumentTitleOptions = {
 export function RootNavigator() {
   return (
     <NavigationContainer ref={navigation} theme={theme} linking={links} documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          route.name === 'Tabs' ? children : <PageLayout overTabs>{children}</PageLayout>
+        }
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailPage} options={{ title: 'Track' }} />
         <Stack.Screen

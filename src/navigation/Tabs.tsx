@@ -15,6 +15,7 @@ import { colors, typeScale } from '@/config/theme';
 import { ContestPage } from '@/pages/ContestPage';
 import { LibraryPage } from '@/pages/LibraryPage';
 import { MyRemixesPage } from '@/pages/MyRemixesPage';
+import { PageLayout } from '@/pages/PageLayout';
 import { StudioPage } from '@/pages/StudioPage';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -36,6 +37,7 @@ export function Tabs() {
           <BottomTabBar {...props} />
         </View>
       )}
+      screenLayout={({ children }) => <PageLayout>{children}</PageLayout>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

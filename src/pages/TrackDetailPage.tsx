@@ -1,24 +1,24 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
-import { space, WIDE_WINDOW } from '@/config/theme';
+import { isSideways, space, WIDE_WINDOW } from '@/config/theme';
 import { catalogue } from '@/features/catalogue/catalogue';
 import { LoopsByPart } from '@/features/catalogue/LoopsByPart';
-import { stopPreview } from '@/features/catalogue/preview';
 import { TRACK_GRID_WIDTH } from '@/features/catalogue/TrackGrid';
 import { TrackHeading } from '@/features/catalogue/TrackHeading';
 import { remixTrack } from '@/features/remix/newRemix';
 import { OfferedLoop } from '@/features/remix/OfferedLoop';
 import { OpenRemixBar } from '@/features/remix/OpenRemixBar';
+import { returnToTab } from './returnToTab';
 
 export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDetail'>) {
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
-  useEffect(() => stopPreview, []);
+  const window = useWindowDimensions();
+  const sideways = isSideways(window);
+  const wide = window.width >= WIDE_WINDOW || sideways;
 
   const track = catalogue().tracks.find(({ id }) => id === route.params.trackId);
   if (!track) {
@@ -33,7 +33,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
     );
   }
 
-  const openStudio = () => navigation.popTo('Tabs', { screen: 'Studio' });
+  const openStudio = () => returnToTab(navigation, 'Studio');
   const remix = () => {
     remixTrack(track.id);
     openStudio();
@@ -41,7 +41,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
   const heading = (
     <TrackHeading
       track={track}
-      tall={wide}
+      tall={wide && !sideways}
       action={<Button kind="primary" icon={WandSparkles} label="Remix this track" onPress={remix} />}
       hint="Remix it to get a whole song to play with. Or tap a loop to hear it, and add the ones that you like."
     />
@@ -50,7 +50,11 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
   return (
     <Page title={track.title} onBack={navigation.goBack} maxWidth={TRACK_GRID_WIDTH}>
       <View style={styles.columns}>
-        {wide && <View style={styles.side}>{heading}</View>}
+        {wide && (
+          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+            {heading}
+          </ScrollView>
+        )}
         <LoopsByPart
           track={track}
           header={wide ? undefined : heading}
@@ -64,5 +68,6 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  side: { padding: space.lg },
+  side: { flexGrow: 0, flexShrink: 0, width: 332 },
+  sideContent: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -26,7 +26,7 @@ export function TrackHeading({ track, tall, action, hint }: Props) {
         <View style={tall ? styles.wordsBelow : styles.wordsBeside}>
           <View>
             <Text color={colors.muted} numberOfLines={2}>
-              {catalogue().artist}
+              {[catalogue().artist, track.genre].filter(Boolean).join(' · ')}
             </Text>
             <TrackFacts track={track} />
           </View>

@@ -4,6 +4,7 @@ import type { Vector } from '@/services/sensors/upward';
 import { setTiltLayer } from '../effects/liveEffects';
 import { useOpenRemix } from '../remix/openRemix';
 import { perLaunch } from '../runtime/launchState';
+import { useTaste } from '../transport/taste';
 import { useMotion } from './motion';
 import { degreesFrom, LEVEL, smoothed, valuesOf } from './tilt';
 import { tiltLayer } from './tiltLayer';
@@ -21,7 +22,7 @@ function createTiltFollower() {
   function applyTilt(): void {
     const { remix } = useOpenRemix.getState();
     const driving = remix?.motionEnabled && useMotion.getState().access === 'ready';
-    layer = driving ? tiltLayer(tilt, remix.effects, layer) : {};
+    layer = driving && !useTaste.getState().taste ? tiltLayer(tilt, remix.effects, layer) : {};
     setTiltLayer(layer);
     liveTilt.set(tilt);
   }

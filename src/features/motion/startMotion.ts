@@ -1,6 +1,7 @@
 import { useOpenRemix } from '../remix/openRemix';
 import { onLaunchEnd } from '../runtime/launchState';
 import { services } from '../runtime/services';
+import { useTaste } from '../transport/taste';
 import { tiltFollower } from './followTilt';
 import { useMotion } from './motion';
 
@@ -38,6 +39,7 @@ export function startMotion(): void {
     if (afresh || remix?.effects !== before?.effects || remix?.sensitivity !== before?.sensitivity) refresh();
   });
   useMotion.subscribe(refresh);
+  useTaste.subscribe(refresh);
   onLaunchEnd(audio.subscribe(listenIfNeeded));
   onLaunchEnd(() => stopListening?.());
   tilt.watchAccess((access) => useMotion.setState({ access }));

@@ -19,8 +19,8 @@ const Dot = forwardRef<never, LucideProps>(function Dot(props, _ref) {
   return <Circle {...props} size={12} color={colors.record} fill={colors.record} />;
 });
 
-/** Whole seconds, so that the key is drawn once a second. */
-function useTakeSeconds(running: boolean): number {
+/** Whole seconds, so that what shows them is drawn once a second. */
+export function useTakeSeconds(running: boolean): number {
   const [seconds, setSeconds] = useState(0);
   useEffect(() => {
     if (!running) return;

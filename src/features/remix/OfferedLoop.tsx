@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import { showNotice } from '@/components/notices';
 import type { Loop } from '@/services/core/pack/format';
 import { loopIdsOf } from '@/services/core/remix/extent';
 import { semitonesFor, soundingKey } from '@/services/core/remix/keyMatching';
@@ -23,22 +24,21 @@ export const OfferedLoop = memo(function OfferedLoop({ loop }: { loop: Loop }) {
   return <LoopRow loop={loop} onPreview={() => previewInKey(loop)} action={<AddButton loop={loop} />} />;
 });
 
-/** Turns into a tick once the loop is in the remix, and can still add it again. */
+/** Turns into a tick once the loop is in the remix. The tick asks before it adds another copy. */
 function AddButton({ loop: { id, name } }: { loop: Loop }) {
   const refused = useAddRefusal([id]) !== null;
   const used = useOpenRemix(({ remix }) => remix !== null && loopIdsOf(remix).has(id));
+  const add = () => addToRemix(id);
+  const offerCopy = () =>
+    showNotice(`${name} is in the remix already.`, { label: 'Add again', onPress: add });
   return (
     <Button
-      // On two lines, which leaves the row to the waveform.
-      label={'Add to\nremix'}
-      aria-label={`Add to remix: ${name}`}
-      icon={used ? Check : undefined}
-      iconOnly={used}
+      iconOnly
+      kind={used ? 'flat' : 'plain'}
+      icon={used ? Check : Plus}
+      label={`${used ? 'In the remix' : 'Add to remix'}: ${name}`}
       disabled={refused}
-      onPress={() => addToRemix(id)}
-      style={styles.button}
+      onPress={used ? offerCopy : add}
     />
   );
 }
-
-const styles = StyleSheet.create({ button: { minWidth: 76, paddingHorizontal: 10 } });

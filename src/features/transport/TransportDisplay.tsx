@@ -93,7 +93,7 @@ const Legend = ({ children }: { children: string }) => (
   </Text>
 );
 
-function MasterMeter() {
+export function MasterMeter() {
   const level = useAnimatedStyle(() => ({ transform: [{ scaleX: masterLevel.get() }] }));
   return <Animated.View style={[styles.meter, level]} />;
 }

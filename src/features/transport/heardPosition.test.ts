@@ -20,8 +20,14 @@ it('shows the bar that is heard, which is later than the engine’s by the laten
     expect(Math.abs(bar * BAR_MS - (timeMs - 171))).toBeLessThan(20);
 });
 
+it.each([0, 21, 85, 171])('never shows the bar after the loop’s end, at a latency of %i ms', (latencyMs) => {
+  expect(Math.max(...shownBars(latencyMs).map(({ bar }) => bar))).toBeLessThan(4);
+});
+
 it('moves evenly between the engine’s bursts, and jumps only when the loop comes round', () => {
-  const bars = shownBars(85).slice(30);
+  const bars = shownBars(85)
+    .slice(30)
+    .filter(({ bar }) => bar < 3.9999);
   const stepsMs = bars.slice(1).map(({ bar }, frame) => (bar - bars[frame].bar) * BAR_MS);
   expect(stepsMs.filter((stepMs) => Math.abs(stepMs - 1000 / 60) > 2)).toEqual([
     expect.closeTo(-4 * BAR_MS, -2),

@@ -5,6 +5,8 @@ const JUMP_MS = 120;
 /** The share of the remaining gap that each screen frame closes. */
 const CORRECTION = 0.1;
 
+const JUST_BEFORE = 1e-6;
+
 interface Reading {
   timeMs: number;
   bar: number;
@@ -32,6 +34,9 @@ export function createHeardPosition(): (reading: Reading, latencyMs: number) => 
     const bar =
       Math.abs(target - glided) * barMs > JUMP_MS ? target : glided + (target - glided) * CORRECTION;
     shown = { ...reading, bar };
-    return bar;
+    // The song may turn or jump at the next bar line, so the glide waits there until the engine is seen past it.
+    const nextLine = Math.floor(heard.bar) + 1;
+    const passed = readings.some((later) => Math.floor(later.bar) === nextLine);
+    return passed ? bar : Math.min(bar, nextLine - JUST_BEFORE);
   };
 }

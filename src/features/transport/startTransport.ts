@@ -7,8 +7,10 @@ import { useOpenRemix } from '../remix/openRemix';
 import { onLaunchEnd } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { followSound } from './followSound';
+import { endTastesWithTheirSound, useTaste } from './taste';
 
 const SILENCE = createRemix();
+const LEFT_WHILE_RECORDING = 'Its remix was closed, so recording stopped. Everything up to then is here.';
 
 function sendScore(remix: Remix): void {
   const loops = [...loopIdsOf(remix)].flatMap((loopId) => catalogue().entries.get(loopId)?.loop ?? []);
@@ -18,15 +20,28 @@ function sendScore(remix: Remix): void {
 /** Keeps the sound in step with the open remix. */
 export function startTransport(): void {
   const { audio } = services();
-  sendScore(useOpenRemix.getState().remix ?? SILENCE);
-  useOpenRemix.subscribe((state, before) => {
-    const [remix, previous] = [state.remix ?? SILENCE, before.remix ?? SILENCE];
+  const wanted = () => useTaste.getState().taste?.remix ?? useOpenRemix.getState().remix ?? SILENCE;
+  let playing = wanted();
+
+  function follow(): void {
+    const [remix, previous] = [wanted(), playing];
+    if (remix === previous) return;
+    playing = remix;
     if (remix.id !== previous.id) {
+      if (audio.state.take === 'recording') showNotice(LEFT_WHILE_RECORDING);
       audio.stop();
       audio.seek(0);
     }
-    if (remix !== previous) sendScore(remix);
+    sendScore(remix);
+  }
+
+  sendScore(playing);
+  useTaste.subscribe(follow);
+  useOpenRemix.subscribe(({ remix }, before) => {
+    if (remix?.id !== before.remix?.id) useTaste.setState({ taste: null });
+    follow();
   });
+  endTastesWithTheirSound();
   onLaunchEnd(audio.on('problem', showNotice));
   followSound();
 }

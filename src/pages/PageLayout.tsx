@@ -1,0 +1,42 @@
+import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { StackRoutes } from '@/config/routes';
+import { colors } from '@/config/theme';
+import { stopPreview } from '@/features/catalogue/preview';
+import { SoundBar, useRemixSounding } from '@/features/studio/SoundBar';
+import { stopTaste } from '@/features/transport/taste';
+import { returnToTab } from './returnToTab';
+
+const silenceOnLeaving = () => () => {
+  stopPreview();
+  stopTaste();
+};
+
+/** What every page shares: its previews stop when it is covered, and a bar shows that the Studio is sounding. */
+export function PageLayout({ overTabs = false, children }: { overTabs?: boolean; children: ReactNode }) {
+  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  const insets = useSafeAreaInsets();
+  const [{ name }, focused, sounding] = [useRoute(), useIsFocused(), useRemixSounding()];
+  const showsBar = focused && sounding && name !== 'Studio';
+  useFocusEffect(silenceOnLeaving);
+
+  const openStudio = () =>
+    overTabs ? returnToTab(navigation, 'Studio') : navigation.popTo('Tabs', { screen: 'Studio' });
+  return (
+    <View style={styles.fill}>
+      <SafeAreaInsetsContext value={showsBar && insets.bottom > 0 ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {showsBar && (
+        <View style={[styles.foot, overTabs && { paddingBottom: insets.bottom }]}>
+          <SoundBar onOpenStudio={openStudio} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, foot: { backgroundColor: colors.panel } });

@@ -1,0 +1,14 @@
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { StackRoutes, TabRoutes } from '@/config/routes';
+
+/**
+ * Closes the pages over the tabs, and then shows one of those. Done as one step, it would replace the browser's
+ * only earlier entry, and Back would leave the app.
+ */
+export function returnToTab(
+  navigation: Pick<NativeStackNavigationProp<StackRoutes>, 'popTo'>,
+  screen: keyof TabRoutes,
+): void {
+  navigation.popTo('Tabs');
+  setTimeout(() => navigation.popTo('Tabs', { screen }));
+}
