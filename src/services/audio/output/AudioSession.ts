@@ -1,6 +1,7 @@
 import type { Emitter } from 'mitt';
 import type { StoreApi } from 'zustand/vanilla';
-import type { LiveLayers, RunId, Score } from '../../core/engine/protocol';
+import type { LaneStatus } from '../../core/engine/liveStatus';
+import type { BarReport, EffectParams, LiveLayers, RunId, Score } from '../../core/engine/protocol';
 import type { Loop } from '../../core/pack/format';
 import type { AudioOutput } from './AudioOutput';
 
@@ -16,6 +17,8 @@ export type RunState =
 export type SessionState = RunState & {
   /** Where Play begins and Stop returns to: the last seek, kept inside the loop region. */
   cueBar: number;
+  /** Pads were played in the last run, so `playedBars` is a jam worth keeping. */
+  jammed: boolean;
   previewLoopId: string | null;
   loadedLoops: number;
   loadedBytes: number;
@@ -41,6 +44,16 @@ export interface AudioSession {
   /** The engine's live status; see `Status`. */
   readonly status: Float64Array;
   readonly latencyMs: number;
+  /** Where Play and Record would begin now. */
+  readonly startBar: number;
+  /** The latest bars of this run or the last, oldest first. */
+  readonly playedBars: readonly BarReport[];
+  // These three are for reading once a screen frame. Like `status`, they run `latencyMs` ahead of what is heard.
+  readLane(lane: number): LaneStatus;
+  /** The bar to which a jump is queued. */
+  readQueuedJump(): number | null;
+  /** Stored settings, moves, tilt and finger together. Null unless the song is playing. */
+  readHeardEffects(): EffectParams | null;
   subscribe(listener: (state: SessionState, before: SessionState) => void): () => void;
   on<Name extends keyof SessionEvents>(
     name: Name,
@@ -54,11 +67,18 @@ export interface AudioSession {
   /** Ends the song and any take at once. */
   stop(): void;
   seek(bar: number): void;
+  /** Queues a pad's loop for the next bar, or its stop, or cancels either. While stopped, it starts the music. */
+  tapPad(loopId: string): void;
+  /** Hands every lane back to its clips, on the next bar. */
+  backToSong(): void;
+  /** Queues a jump for the next bar, or cancels it. While stopped, it seeks. */
+  jumpTo(bar: number): void;
+  forgetJam(): void;
   startPreview(loop: Loop, semitones: number): Promise<void>;
   stopPreview(): void;
   /** Records into a new file, starting the song if need be. Resolves when the take has ended and its file is closed. */
-  record(fileUri: string): Promise<TakeEnd>;
-  /** Ends the song on the next bar, and the take when the echoes have died. */
+  record(fileUri: string, onBar?: (bar: BarReport) => void): Promise<TakeEnd>;
+  /** Ends the song on the next bar, and the take when the echoes have died. A late press ends both on the last. */
   finishTake(): void;
   /** Stops everything and frees every loop. The next Play loads them again. */
   freeMemory(): void;

@@ -1,5 +1,5 @@
 import { MAX_TAKE_MS } from '@/config/limits';
-import { Status, type EngineEvent, type RunId } from '../../core/engine/protocol';
+import { Status, type BarReport, type EngineEvent, type RunId } from '../../core/engine/protocol';
 import { msToFrames } from '../../core/time/musicalTime';
 import type { AudioOutput } from './AudioOutput';
 import type { TakeEnd } from './AudioSession';
@@ -15,6 +15,7 @@ export class RunningTake {
   constructor(
     private readonly output: AudioOutput,
     private readonly run: RunId,
+    private readonly onBar?: (bar: BarReport) => void,
   ) {
     this.ended = new Promise((resolve) => (this.end = resolve));
   }
@@ -22,6 +23,7 @@ export class RunningTake {
   onEngineEvent(event: EngineEvent): void {
     if (event.run !== this.run || this.phase === 'closed') return;
     if (event.type === 'takeStarted') this.phase = 'rolling';
+    if (event.type === 'barPlayed') this.onBar?.(event.bar);
     if (event.type === 'takeEnded')
       this.close(event.frames, event.frames >= msToFrames(MAX_TAKE_MS) ? 'longest' : 'asked');
   }

@@ -1,7 +1,8 @@
-import type { EngineEvent, RunId } from '../../core/engine/protocol';
+import type { BarReport, EngineEvent, RunId } from '../../core/engine/protocol';
 import { barInRegion } from '../../core/engine/score';
 import type { SessionContext, SessionState, TakeEnd } from './AudioSession';
 import type { EngineContents } from './EngineContents';
+import type { LivePlay } from './LivePlay';
 import type { OutputPower } from './OutputPower';
 import { RunningTake } from './RunningTake';
 
@@ -15,6 +16,7 @@ export class SongRunner {
     private readonly session: SessionContext,
     private readonly contents: EngineContents,
     private readonly power: OutputPower,
+    private readonly live: LivePlay,
   ) {}
 
   private get state(): SessionState {
@@ -22,7 +24,8 @@ export class SongRunner {
   }
 
   async play(): Promise<void> {
-    if (this.state.transport === 'stopped') await this.playFrom(() => this.state.cueBar);
+    if (this.state.transport === 'stopped')
+      await this.playFrom(() => this.state.cueBar, this.beginFromRest());
   }
 
   stop(): void {
@@ -38,23 +41,29 @@ export class SongRunner {
     if (transport === 'playing') this.session.output.send({ type: 'seek', bar: cueBar });
   }
 
+  jumpTo(bar: number): void {
+    if (this.state.transport === 'playing') this.live.send({ type: 'jump', bar });
+    else this.seek(bar);
+  }
+
   updateCue(): void {
     const cueBar = barInRegion(this.seekBar, this.contents.score?.loopRegion ?? null);
     if (cueBar !== this.state.cueBar) this.session.store.setState({ cueBar });
   }
 
-  async record(fileUri: string): Promise<TakeEnd> {
+  async record(fileUri: string, onBar?: (bar: BarReport) => void): Promise<TakeEnd> {
     const { output, store } = this.session;
     const before = this.state;
     if (before.take !== 'none') throw new Error('A take is already being recorded.');
     const fromRest = before.transport !== 'playing';
-    const run = before.transport === 'playing' ? before.run : this.beginRun();
+    const run = before.transport === 'playing' ? before.run : this.beginFromRest();
     store.setState({ take: 'recording' });
     try {
       await Promise.all([fromRest && this.getReady(run), output.openTake(fileUri)]);
       // A new id, in case the song has just ended by itself and word of that is on its way.
       const takeRun = ++this.newestRun;
-      this.take = new RunningTake(output, takeRun);
+      this.take = new RunningTake(output, takeRun, onBar);
+      if (fromRest) output.send({ type: 'seek', bar: this.state.cueBar });
       if (this.state.run === run) this.start('startTake', takeRun);
       else this.take.cutOff('asked');
       return await this.take.ended;
@@ -71,7 +80,8 @@ export class SongRunner {
   finishTake(): void {
     if (this.state.take !== 'recording') return;
     this.session.store.setState({ take: 'finishing' });
-    if (this.take) this.session.output.send({ type: 'finishTake' });
+    const { output } = this.session;
+    if (this.take) output.send({ type: 'finishTake', latencyMs: output.latencyMs });
     else this.stop();
   }
 
@@ -87,21 +97,29 @@ export class SongRunner {
 
   onEngineEvent(event: EngineEvent): void {
     this.take?.onEngineEvent(event);
+    this.live.onEngineEvent(event);
     if (event.type === 'stopped' && event.run === this.state.run) this.endRun();
   }
 
   /** Has a new engine go on from where the last one was. */
-  carryOn(bar: number): void {
-    if (this.state.transport === 'playing') void this.playFrom(() => bar);
+  carryOn(bar: number, padLoopIds: string[]): void {
+    if (this.state.transport !== 'playing') return;
+    void this.playFrom(() => bar, this.beginRun());
+    for (const loopId of padLoopIds) this.live.tapPad(loopId);
   }
 
   /** The bar is asked for late, since it may be sought while the loops load. */
-  private async playFrom(bar: () => number): Promise<void> {
-    const run = this.beginRun();
+  private async playFrom(bar: () => number, run: RunId): Promise<void> {
     await this.getReady(run);
     if (this.state.run !== run) return;
     this.session.output.send({ type: 'seek', bar: bar() });
     this.start('play', run);
+  }
+
+  private beginFromRest(): RunId {
+    // Record may be pressed while pads are still waiting to start.
+    if (this.state.transport === 'stopped') this.live.beginRun(this.newestRun + 1);
+    return this.beginRun();
   }
 
   private beginRun(): RunId {
@@ -117,8 +135,9 @@ export class SongRunner {
 
   private start(type: 'play' | 'startTake', run: RunId): void {
     this.power.onSounding(run);
+    const padLoopIds = this.live.takeWaiting();
     this.session.store.setState({ transport: 'playing', run });
-    this.session.output.send({ type, run });
+    this.session.output.send({ type, run, padLoopIds });
   }
 
   private endRun(): void {

@@ -1,9 +1,12 @@
 import mitt from 'mitt';
 import { createStore } from 'zustand/vanilla';
+import { readHeardEffects, readQueuedJump } from '../../core/engine/liveStatus';
 import { Status } from '../../core/engine/protocol';
+import { EMPTY_SCORE, startBarOf } from '../../core/engine/score';
 import type { CreateOutput, OutputEvent } from './AudioOutput';
 import type { AudioSession, SessionEvents, SessionState, TakeEnd } from './AudioSession';
 import { EngineContents } from './EngineContents';
+import { LivePlay } from './LivePlay';
 import { OutputPower } from './OutputPower';
 import { Previews } from './Previews';
 import { SongRunner } from './SongRunner';
@@ -13,6 +16,7 @@ const AT_REST: SessionState = {
   run: null,
   take: 'none',
   cueBar: 0,
+  jammed: false,
   previewLoopId: null,
   loadedLoops: 0,
   loadedBytes: 0,
@@ -26,7 +30,8 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
   const session = { output, store, events };
   const contents = new EngineContents(session);
   const power = new OutputPower(session, contents);
-  const song = new SongRunner(session, contents, power);
+  const live = new LivePlay(session, contents);
+  const song = new SongRunner(session, contents, power, live);
   const previews = new Previews(session, contents, power);
 
   function halt(cause: TakeEnd): void {
@@ -39,11 +44,12 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
     if (song.isRecording()) halt('interrupted');
     power.onNewEngine();
     const bar = output.status[Status.bar];
+    const padLoopIds = live.soundingLoopIds();
     contents.fillNewEngine();
     store.setState({ sharesMainThread: output.sharesMainThread });
     previews.onNewEngine();
     power.stopIfSilent();
-    song.carryOn(bar);
+    song.carryOn(bar, padLoopIds);
   }
 
   function handle(event: OutputEvent): void {
@@ -69,6 +75,13 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
     if (store.getState().transport !== 'playing') previews.stop();
   }
 
+  function play(): Promise<void> {
+    makeRoomForSong();
+    return song.play();
+  }
+
+  const isPlaying = () => store.getState().transport === 'playing';
+
   return {
     get state() {
       return store.getState();
@@ -79,6 +92,15 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
     get latencyMs() {
       return output.latencyMs;
     },
+    get startBar() {
+      return startBarOf(contents.score ?? EMPTY_SCORE, store.getState().cueBar);
+    },
+    get playedBars() {
+      return live.playedBars;
+    },
+    readLane: (lane) => live.readLane(lane),
+    readQueuedJump: () => (isPlaying() ? readQueuedJump(output.status) : null),
+    readHeardEffects: () => (isPlaying() ? readHeardEffects(output.status) : null),
     subscribe: store.subscribe,
     on(name, listener) {
       events.on(name, listener);
@@ -90,17 +112,22 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
     },
     setLiveLayers: (layers) => contents.setLiveLayers(layers),
     setBufferMs: (bufferMs) => output.setBufferMs(bufferMs),
-    play() {
-      makeRoomForSong();
-      return song.play();
-    },
+    play,
     stop: () => song.stop(),
     seek: (bar) => song.seek(bar),
+    tapPad(loopId) {
+      if (!live.hasPad(loopId)) return;
+      if (store.getState().transport === 'stopped') void play();
+      live.tapPad(loopId);
+    },
+    backToSong: () => live.backToSong(),
+    jumpTo: (bar) => song.jumpTo(bar),
+    forgetJam: () => live.forgetJam(),
     startPreview: (loop, semitones) => previews.start(loop, semitones),
     stopPreview: () => previews.stop(),
-    record(fileUri) {
+    record(fileUri, onBar) {
       makeRoomForSong();
-      return song.record(fileUri);
+      return song.record(fileUri, onBar);
     },
     finishTake: () => song.finishTake(),
     freeMemory() {

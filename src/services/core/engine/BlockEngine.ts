@@ -2,12 +2,13 @@ import { LANE_COUNT } from '@/config/limits';
 import { BLOCK_FRAMES, FULL_SCALE, type Stereo } from '../dsp/block';
 import { CEILING } from '../dsp/Limiter';
 import { METER_FRAMES } from './Lane';
+import { writeLaunches } from './liveStatus';
 import { LoopStore } from './LoopStore';
 import { Preview } from './Preview';
 import { Status, type Command, type EngineEvent, type EngineMemory, type SpliceMessage } from './protocol';
 import { Recorder } from './Recorder';
 import { Sequencer } from './Sequencer';
-import { Transport } from './Transport';
+import { Transport, type LiveCommand } from './Transport';
 
 /** What is left of a meter's level at the next reading: it halves in 60 ms. */
 const METER_FALL = 0.88;
@@ -25,6 +26,8 @@ export class BlockEngine {
   /** Transport commands that came while the last run was fading out, and belong to the next. */
   private readonly postponed: Command[] = [];
   private owesIdle = false;
+  /** The sequencer's count of cues when its launches were last written. */
+  private writtenCues = 0;
 
   constructor(
     memory: EngineMemory,
@@ -43,6 +46,7 @@ export class BlockEngine {
 
   obey(message: Command | SpliceMessage): void {
     this.route(message);
+    writeLaunches(this.sequencer, this.status);
     this.report();
   }
 
@@ -87,20 +91,27 @@ export class BlockEngine {
   }
 
   private steer(
-    command: Extract<Command, { type: 'play' | 'stop' | 'seek' | 'startTake' | 'finishTake' }>,
+    command: LiveCommand | Extract<Command, { type: 'play' | 'stop' | 'seek' | 'startTake' | 'finishTake' }>,
   ): void {
-    const { transport } = this;
+    const { transport, frame } = this;
     const starts = command.type === 'play' || command.type === 'startTake';
     // Starting again cuts short the last run's echoes, unless they are being recorded.
     if (starts && transport.phase === 'ringing' && !this.recorder.recording) transport.stop();
-    if (transport.phase === 'fading') {
-      this.postponed.push(command);
-    } else if (command.type === 'seek') {
-      transport.seek(command.bar, this.frame);
-    } else {
-      this.owesIdle ||= command.type !== 'finishTake';
-      if (starts) transport[command.type](command.run);
-      else transport[command.type]();
+    if (transport.phase === 'fading') return void this.postponed.push(command);
+    this.owesIdle ||= starts || command.type === 'stop';
+    switch (command.type) {
+      case 'play':
+        return transport.play(command.run, command.padLoopIds ?? []);
+      case 'startTake':
+        return transport.startTake(command.run, command.padLoopIds ?? [], frame);
+      case 'finishTake':
+        return transport.finishTake(frame, command.latencyMs ?? 0);
+      case 'stop':
+        return transport.stop();
+      case 'seek':
+        return transport.seek(command.bar, frame);
+      default:
+        return transport.perform(command, frame);
     }
   }
 
@@ -119,16 +130,23 @@ export class BlockEngine {
     status[Status.bpm] = sounding ? sequencer.grid.bpm : sequencer.score.bpm;
     status[Status.takeFrames] = this.recorder.framesInRing();
     status[Status.previewProgress] = this.preview.progressAt(frame);
+    if (sequencer.cues === this.writtenCues) return;
+    this.writtenCues = sequencer.cues;
+    writeLaunches(sequencer, status);
+    status.set(transport.effects.settings, Status.firstEffect);
   }
 
   private writeMeters(): void {
     const { status, transport } = this;
-    if (!transport.isSounding()) return void status.fill(0, Status.masterLevel);
+    if (!transport.isSounding()) return void status.fill(0, Status.masterLevel, Status.firstLanePad);
     if (this.frame % METER_FRAMES !== 0) return;
     const master = Math.min(transport.limiter.recentPeak, CEILING) / FULL_SCALE;
     status[Status.masterLevel] = Math.max(master, status[Status.masterLevel] * METER_FALL);
     for (let lane = 0, slot = Status.firstLaneLevel; lane < LANE_COUNT; lane++, slot++) {
-      status[slot] = Math.max(this.sequencer.lanes[lane].levelAt(this.frame), status[slot] * METER_FALL);
+      const heard = this.sequencer.lanes[lane];
+      status[slot] = Math.max(heard.levelAt(this.frame), status[slot] * METER_FALL);
+      status[Status.firstLaneProgress + lane] = heard.voice.progressAt(this.frame);
     }
+    status.set(transport.effects.settings, Status.firstEffect);
   }
 }

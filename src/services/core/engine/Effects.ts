@@ -4,7 +4,8 @@ import { Filter } from '../dsp/Filter';
 import { Looper } from '../dsp/Looper';
 import { Ramp } from '../dsp/Ramp';
 import type { BarGrid } from '../time/BarGrid';
-import { createEffectsOff, heardEffects, NO_LIVE_LAYERS } from './effectLayers';
+import { CURVE_TARGETS } from './curves';
+import { createEffectsOff, heardEffects, NO_LIVE_LAYERS, writeSettings } from './effectLayers';
 import { MoveReader } from './MoveReader';
 import type { LiveLayers, Score } from './protocol';
 
@@ -17,6 +18,10 @@ export class Effects {
   /** A move's volume. It acts last, so the limiter applies it. */
   readonly volume = new Ramp();
   readonly heard = createEffectsOff();
+  /** `heard` and the volume, in the order of `CURVE_TARGETS`. */
+  readonly settings = new Float64Array(CURVE_TARGETS.length);
+  /** Counts each time that they may have changed. */
+  changes = 0;
   private readonly moves = new MoveReader();
   private live = NO_LIVE_LAYERS;
   /** The score that `heard` was worked out for. Null when a live layer has changed since. */
@@ -44,6 +49,8 @@ export class Effects {
     if (!heard.delay.enabled && this.delayIsBorrowed) this.delay.ringOut();
     else this.delay.set(heard.delay);
     this.volume.moveTo(moves.volume());
+    writeSettings(heard, moves.volume(), this.settings);
+    this.changes += 1;
   }
 
   /** Forgets all sound, and puts each control where it belongs at this place in the song. */

@@ -1,23 +1,34 @@
 import { clamp } from '@/config/clamp';
-import { LANE_COUNT } from '@/config/limits';
+import { LANE_COUNT, SONG_BARS } from '@/config/limits';
 import { addBlock, BLOCK_FRAMES, type Stereo } from '../dsp/block';
 import { BarGrid } from '../time/BarGrid';
 import { Bus } from './Bus';
 import { Lane, type Occasion } from './Lane';
+import { Launcher } from './Launcher';
 import type { LoopStore } from './LoopStore';
-import type { Score } from './protocol';
-import { clipAt, EMPTY_SCORE, endBarOf, repeatAt } from './score';
+import type { Score, ScoreClip, ScorePad } from './protocol';
+import { clipAt, EMPTY_SCORE, endBarOf, isEndless, repeatAt } from './score';
 
 const BEFORE_BAR_LINE = 1e-9;
 
-/** Walks the score bar by bar, and mixes the lanes. */
+/** Walks the score bar by bar, with the pads over it, and mixes the lanes. */
 export class Sequencer {
   readonly grid = new BarGrid();
   private readonly effectBus = new Bus();
   private readonly dryBus = new Bus();
   readonly lanes = Array.from({ length: LANE_COUNT }, () => new Lane(this.effectBus));
+  readonly launcher = new Launcher();
+  /** For each lane, the bar of its loop that it is on, and the shift that is really heard. */
+  readonly barsOfLoops = new Int32Array(LANE_COUNT);
+  readonly semitones = new Int32Array(LANE_COUNT);
   score = EMPTY_SCORE;
   running = false;
+  /** Where the next bar line leads, if not onward. */
+  queuedJump: number | null = null;
+  /** The frame on which this bar began, or the song ended. */
+  barFrame = 0;
+  /** Counts each time that the lanes are told what to play. */
+  cues = 0;
   private bar = 0;
   /** How often the repeat at the playhead has gone back to its start. */
   private returns = 0;
@@ -29,6 +40,7 @@ export class Sequencer {
 
   setScore(score: Score): void {
     this.score = score;
+    this.launcher.setPads(score.pads);
     this.hasDryLane = score.lanes.some(({ dry }) => dry);
     this.lanes.forEach((lane, index) => lane.gain.moveTo(clamp(score.lanes[index]?.gain ?? 0, 0, 1)));
     this.refresh();
@@ -49,9 +61,9 @@ export class Sequencer {
   isReadyAt(bar: number): boolean {
     const { score, loops } = this;
     for (let lane = 0; lane < LANE_COUNT; lane++) {
-      const clip = clipAt(score, lane, bar);
-      const loop = clip && loops.loop(clip.loopId);
-      if (loop && !loops.plan(loop, score.bpm, clip.semitones)) return false;
+      const part = this.partAt(lane, bar);
+      const loop = part && loops.loop(part.loopId);
+      if (loop && !loops.plan(loop, score.bpm, part.semitones)) return false;
     }
     return true;
   }
@@ -62,18 +74,33 @@ export class Sequencer {
     this.endsAtBarLine = false;
     this.grid.cue(bar, frame, this.score.bpm);
     this.bar = Math.floor(bar);
+    this.barFrame = frame;
     this.returns = 0;
     this.cueLanes(frame, 'start', true);
   }
 
   seek(wanted: number, frame: number): void {
-    const { loopRegion } = this.score;
-    const bar = loopRegion && wanted >= loopRegion.endBar ? loopRegion.startBar : wanted;
+    const bar = this.reachable(wanted);
     const takesOver = this.isReadyAt(bar);
     this.grid.cue(bar, frame, takesOver ? this.score.bpm : this.grid.bpm);
     this.bar = Math.floor(bar);
+    this.barFrame = frame;
     this.returns = 0;
+    this.queuedJump = null;
     this.cueLanes(frame, 'change', takesOver);
+  }
+
+  /** Does now, and in step, what is queued for the next bar line, as if it had come in time for the last. */
+  catchUp(): void {
+    this.launcher.launchQueued();
+    if (this.queuedJump !== null) {
+      const lineFrame = this.grid.frameOf(this.bar);
+      this.bar = this.reachable(this.queuedJump);
+      this.grid.pin(this.bar, lineFrame, this.grid.bpm);
+      this.returns = 0;
+      this.queuedJump = null;
+    }
+    this.refresh();
   }
 
   endAtBarLine(): void {
@@ -82,7 +109,7 @@ export class Sequencer {
 
   /** Cuts everything off, so the sound must have been faded already. */
   halt(): void {
-    this.running = false;
+    this.end();
     for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].voice.clear();
     this.effectBus.tails.clear();
     this.dryBus.tails.clear();
@@ -124,45 +151,74 @@ export class Sequencer {
     for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].addTo(frame, from, to);
   }
 
+  private end(): void {
+    this.running = false;
+    this.queuedJump = null;
+    this.launcher.clear();
+    this.cues += 1;
+  }
+
+  /** A bar past the region's end means the region's start. */
+  private reachable(bar: number): number {
+    const { loopRegion } = this.score;
+    return loopRegion && bar >= loopRegion.endBar ? loopRegion.startBar : bar;
+  }
+
+  private partAt(lane: number, bar: number): ScoreClip | ScorePad | null {
+    const slot = this.launcher.slots[lane];
+    return slot.takenOver ? slot.pad : clipAt(this.score, lane, bar);
+  }
+
   private crossBarLine(frame: number): void {
-    const { grid, score } = this;
+    const { grid, score, queuedJump } = this;
     const { loopRegion } = score;
     const repeat = repeatAt(score, this.bar);
-    this.bar += 1;
-    const endsRepeat = repeat !== null && this.bar === repeat.endBar;
-    const goesBack = endsRepeat && this.returns + 1 < repeat.plays;
+    const onward = this.bar + 1;
+    const endsRepeat = repeat !== null && onward === repeat.endBar;
+    const goesBack = queuedJump === null && endsRepeat && this.returns + 1 < repeat.plays;
     if (goesBack) this.returns += 1;
-    else if (endsRepeat || !repeat) this.returns = 0;
-    if (this.endsAtBarLine || (!goesBack && !loopRegion && this.bar >= endBarOf(score))) {
-      this.running = false;
+    else if (endsRepeat || !repeat || queuedJump !== null) this.returns = 0;
+    const wanted = queuedJump ?? (goesBack ? repeat.startBar : onward);
+    const endless = !loopRegion && isEndless(score);
+    this.barFrame = frame;
+    if (this.endsAtBarLine || (!loopRegion && !endless && !goesBack && wanted >= endBarOf(score))) {
+      this.bar = onward;
+      this.end();
       for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].release(frame, 'change');
       return;
     }
 
-    const exactFrame = grid.frameOf(this.bar);
-    const wraps = !goesBack && loopRegion !== null && this.bar >= loopRegion.endBar;
-    if (goesBack) this.bar = repeat.startBar;
-    if (wraps) this.bar = loopRegion.startBar;
+    const exactFrame = grid.frameOf(onward);
+    const wraps = loopRegion !== null && wanted >= loopRegion.endBar;
+    this.bar = endless ? wanted % SONG_BARS : this.reachable(wanted);
+    this.queuedJump = null;
+    this.launcher.crossBarLine();
     // A new tempo or key takes over for all lanes at once, on the first bar line for which all are ready.
     const takesOver = this.isReadyAt(this.bar);
     const bpm = takesOver ? score.bpm : grid.bpm;
-    if (goesBack || wraps || bpm !== grid.bpm) grid.pin(this.bar, exactFrame, bpm);
+    if (this.bar !== onward || bpm !== grid.bpm) grid.pin(this.bar, exactFrame, bpm);
     this.cueLanes(frame, wraps ? 'boundary' : 'change', takesOver);
   }
 
   private cueLanes(frame: number, occasion: Occasion, takesOver: boolean): void {
-    const { loops, grid, bar } = this;
+    const { loops, grid, bar, launcher } = this;
     this.needsCue = false;
+    this.cues += 1;
+    launcher.joinPhrase(bar);
     for (let i = 0; i < LANE_COUNT; i++) {
       const lane = this.lanes[i];
+      const slot = launcher.slots[i];
       lane.route(this.score.lanes[i]?.dry ? this.dryBus : this.effectBus, frame);
-      const clip = clipAt(this.score, i, bar);
-      const loop = clip && loops.loop(clip.loopId);
+      const part = this.partAt(i, bar);
+      const loop = part && loops.loop(part.loopId);
       const keepsPlan = !takesOver && lane.voice.loop === loop;
-      const plan = loop && (keepsPlan ? lane.voice.plan : loops.plan(loop, grid.bpm, clip.semitones));
+      const plan = loop && (keepsPlan ? lane.voice.plan : loops.plan(loop, grid.bpm, part.semitones));
+      slot.loopId = part && part.loopId;
       if (plan) {
-        const passBar = bar - ((bar - clip.startBar + clip.offsetBars) % plan.bars);
-        lane.play(loop, plan, grid, passBar, frame, occasion);
+        const partBar = 'startBar' in part ? bar - part.startBar + part.offsetBars : slot.padBar;
+        lane.play(loop, plan, grid, bar - (partBar % plan.bars), frame, occasion);
+        this.barsOfLoops[i] = partBar % loop.bars;
+        if (!keepsPlan) this.semitones[i] = part.semitones;
       } else {
         lane.release(frame, occasion);
       }

@@ -3,11 +3,13 @@ import { MAX_TAKE_MS, SONG_BARS } from '@/config/limits';
 import { BLOCK_FRAMES, createStereo, FADE_FRAMES, silence, type Stereo } from '../dsp/block';
 import { Limiter } from '../dsp/Limiter';
 import { Ramp } from '../dsp/Ramp';
-import { msToFrames } from '../time/musicalTime';
+import { beatsToFrames, msToFrames } from '../time/musicalTime';
+import { BarLog } from './BarLog';
 import { Effects } from './Effects';
-import type { EngineEvent, RunId } from './protocol';
+import { lateFrames } from './lateness';
+import type { Command, EngineEvent, RunId } from './protocol';
 import type { Recorder } from './Recorder';
-import { endBarOf, startBarOf } from './score';
+import { endBarOf, isEndless, startBarOf } from './score';
 import type { Sequencer } from './Sequencer';
 
 /**
@@ -22,6 +24,8 @@ const LONGEST_WAIT_FRAMES = msToFrames(2000);
 const SILENT_PEAK = 4;
 const LAST_TAKE_FADE_FRAME = msToFrames(MAX_TAKE_MS) - FADE_FRAMES;
 
+export type LiveCommand = Extract<Command, { type: 'tapPad' | 'backToSong' | 'jump' }>;
+
 const SILENCE = createStereo();
 
 /** Starts and ends runs of the song, and carries its sound from the lanes through to the recorder. */
@@ -35,12 +39,17 @@ export class Transport {
   /** Frames spent preparing, or in silence while ringing. */
   private waitedFrames = 0;
   private readonly fade = new Ramp();
+  private readonly log: BarLog;
+  /** The take's length, when a late finish has taken back its end. */
+  private cutTakeFrames: number | null = null;
 
   constructor(
     private readonly sequencer: Sequencer,
     private readonly recorder: Recorder,
     private readonly emit: (event: EngineEvent) => void,
-  ) {}
+  ) {
+    this.log = new BarLog(sequencer, this.effects, (bar) => emit({ type: 'barPlayed', run: this.run, bar }));
+  }
 
   isSounding(): boolean {
     return this.phase !== 'stopped' && this.phase !== 'preparing';
@@ -51,25 +60,48 @@ export class Transport {
     return startBarOf(this.sequencer.score, this.phase === 'preparing' ? this.startBar : this.cuedBar);
   }
 
-  play(run: RunId): void {
+  play(run: RunId, padLoopIds: string[]): void {
     this.run = run;
     this.emit({ type: 'started', run });
-    if (this.phase === 'stopped') this.prepare(this.cuedBar);
+    if (this.phase === 'stopped') this.prepare(padLoopIds);
   }
 
-  startTake(run: RunId): void {
+  startTake(run: RunId, padLoopIds: string[], frame: number): void {
     this.run = run;
     this.emit({ type: 'started', run });
     if (this.recorder.recording) return;
     this.recorder.start();
+    this.log.originFrame = frame;
     this.emit({ type: 'takeStarted', run });
-    if (this.phase === 'stopped') this.prepare(0);
+    if (this.phase === 'stopped') this.prepare(padLoopIds);
   }
 
-  finishTake(): void {
+  finishTake(frame: number, latencyMs: number): void {
+    const { sequencer } = this;
     if (!this.recorder.recording) return;
-    if (this.phase === 'preparing') this.finish();
-    else this.sequencer.endAtBarLine();
+    if (this.phase === 'preparing') return this.finish();
+    const framesToLine = sequencer.barFrame - this.log.originFrame;
+    // A take that has only just begun goes on to the next line, rather than be left with nothing.
+    const hasBegun = framesToLine >= beatsToFrames(1, sequencer.grid.bpm);
+    if (!hasBegun || !this.isJustLate(frame, latencyMs)) return sequencer.endAtBarLine();
+    this.cutTakeFrames = framesToLine;
+    this.stop();
+  }
+
+  perform(command: LiveCommand, frame: number): void {
+    const { sequencer } = this;
+    // In the song's last echoes, a pad starts the music again.
+    const restarts = this.phase === 'ringing' && command.type === 'tapPad' && !this.recorder.recording;
+    if (this.phase !== 'playing' && this.phase !== 'preparing' && !restarts) return;
+    if (command.type === 'tapPad') sequencer.launcher.tap(command.loopId);
+    else if (command.type === 'backToSong') sequencer.launcher.backToSong();
+    else if (this.phase === 'preparing') this.startBar = command.bar;
+    else sequencer.queuedJump = sequencer.queuedJump === command.bar ? null : command.bar;
+
+    if (!sequencer.running || this.isJustLate(frame, command.latencyMs ?? 0)) sequencer.catchUp();
+    if (!restarts) return;
+    this.phase = 'playing';
+    sequencer.start(startBarOf(sequencer.score, this.cuedBar), frame);
   }
 
   stop(): void {
@@ -95,6 +127,7 @@ export class Transport {
     // A held Looper would otherwise outlast the song for ever.
     if (!sequencer.running) effects.looper.interrupt();
     effects.follow(sequencer.score, sequencer.movePositionAt(frame + BLOCK_FRAMES));
+    this.log.follow(frame);
     effects.process(mix, frame, sequencer.grid);
     sequencer.addDryLanes(mix);
     fade.advance();
@@ -107,11 +140,18 @@ export class Transport {
     else if (this.phase !== 'fading' && !sequencer.running) this.ringOut();
   }
 
-  private prepare(bar: number): void {
-    const { score } = this.sequencer;
-    if (!score.loopRegion && endBarOf(score) === 0) return this.finish();
+  private isJustLate(frame: number, latencyMs: number): boolean {
+    const { running, barFrame, grid } = this.sequencer;
+    return running && frame - barFrame <= lateFrames(grid.bpm, latencyMs);
+  }
+
+  private prepare(padLoopIds: string[]): void {
+    const { score, launcher } = this.sequencer;
+    if (!score.loopRegion && endBarOf(score) === 0 && !isEndless(score)) return this.finish();
+    for (const loopId of padLoopIds) launcher.tap(loopId);
+    launcher.launchQueued();
     this.phase = 'preparing';
-    this.startBar = bar;
+    this.startBar = this.cuedBar;
     this.waitedFrames = 0;
   }
 
@@ -124,6 +164,7 @@ export class Transport {
     this.effects.reset(this.sequencer.score, bar);
     this.limiter.reset();
     this.fade.jumpTo(1);
+    this.log.originFrame = frame;
     this.sequencer.start(bar, frame);
   }
 
@@ -134,12 +175,15 @@ export class Transport {
   }
 
   private finish(): void {
-    const { recorder, run } = this;
+    const { recorder, run, cutTakeFrames } = this;
+    if (cutTakeFrames === null) this.log.close();
+    else this.log.forget();
+    this.cutTakeFrames = null;
     this.phase = 'stopped';
     this.sequencer.halt();
     if (recorder.recording) {
       recorder.recording = false;
-      this.emit({ type: 'takeEnded', run, frames: recorder.framesInRing() });
+      this.emit({ type: 'takeEnded', run, frames: cutTakeFrames ?? recorder.framesInRing() });
     }
     this.emit({ type: 'stopped', run });
   }

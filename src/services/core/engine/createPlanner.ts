@@ -22,6 +22,8 @@ export function createPlanner(status: Float64Array, deliver: (message: SpliceMes
   const jobs = new Map<string, Job>();
   let score = EMPTY_SCORE;
   let preview: PreviewedLoop | null = null;
+  /** The pads that this run has used, among which are all that sound. */
+  let tapped = new Set<string>();
   let queue: Job[] = [];
   /** Where the playhead was when the queue was ordered. Null when a command has made the order stale. */
   let orderedAt: Playhead | null = null;
@@ -35,7 +37,7 @@ export function createPlanner(status: Float64Array, deliver: (message: SpliceMes
   }
 
   function order(playhead: Playhead): void {
-    const needs = needsOf(score, preview, playhead);
+    const needs = needsOf(score, preview, playhead, tapped);
     // Until a new tempo has taken over, the engine may still reach any clip at the old one.
     const outgoingBpm = playhead.bpm === score.bpm ? null : playhead.bpm;
     dropJobs(({ bpm }, key) => !needs.has(key) && bpm !== outgoingBpm);
@@ -73,6 +75,16 @@ export function createPlanner(status: Float64Array, deliver: (message: SpliceMes
           break;
         case 'setScore':
           score = command.score;
+          break;
+        case 'stop':
+          tapped = new Set();
+          break;
+        case 'play':
+        case 'startTake':
+          command.padLoopIds?.forEach((loopId) => tapped.add(loopId));
+          break;
+        case 'tapPad':
+          tapped.add(command.loopId);
           break;
         case 'startPreview':
           preview = command;

@@ -52,3 +52,25 @@ export function heardEffects(
   overlay(heard, finger);
   return heard;
 }
+
+/** Lists the settings in the order of `CURVE_TARGETS`. Written out, as a look-up by name is slow on Hermes. */
+export function writeSettings(
+  { looper, highFilter, lowFilter, delay }: EffectParams,
+  volume: number,
+  settings: Float64Array,
+): void {
+  settings[0] = looper.enabled ? 1 : 0;
+  settings[1] = looper.enabled && looper.engaged ? 1 : 0;
+  settings[2] = looper.lengthBeats;
+  settings[3] = highFilter.enabled ? 1 : 0;
+  settings[4] = highFilter.cutoffHz;
+  settings[5] = highFilter.resonance;
+  settings[6] = lowFilter.enabled ? 1 : 0;
+  settings[7] = lowFilter.cutoffHz;
+  settings[8] = lowFilter.resonance;
+  settings[9] = delay.enabled ? 1 : 0;
+  settings[10] = delay.timeBeats;
+  settings[11] = delay.feedback;
+  settings[12] = delay.wet;
+  settings[13] = volume;
+}

@@ -84,7 +84,7 @@ describe('memory', () => {
         for (const bar of [0.7, 1.3]) rig.seek(bar).hear(SAMPLE_RATE / 50);
         rig.send({ type: 'stop' }).hearUntil('idle');
       }
-      rig.events.length = rig.splices.length = 0;
+      rig.events.length = rig.bars.length = rig.splices.length = 0;
       return heldBytes();
     }
     const start = await heldAfterCycles();

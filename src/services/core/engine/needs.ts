@@ -26,6 +26,9 @@ function barsUntil({ startBar, bars }: ScoreClip, bar: number, score: Score): nu
   return 2 * SONG_BARS + startBar;
 }
 
+/** A pad may be tapped at any time, but the song's next bars are sure to come. */
+const IDLE_PAD_BARS = 4;
+
 export const keyOf = ({ loopId, bpm, semitones }: Rendition): string => `${bpm} ${semitones} ${loopId}`;
 
 /** Every rendition that the engine may ask for, by key, with the soonest first. */
@@ -33,6 +36,7 @@ export function needsOf(
   score: Score,
   preview: PreviewedLoop | null,
   playhead: Playhead,
+  tappedLoopIds: ReadonlySet<string>,
 ): Map<string, Rendition> {
   const needs: { rendition: Rendition; bars: number }[] = [];
   const add = ({ loopId, semitones }: PreviewedLoop, bars: number) => {
@@ -48,6 +52,7 @@ export function needsOf(
   for (const lane of score.lanes) {
     for (const clip of lane.clips) add(clip, barsUntil(clip, playhead.bar, score));
   }
+  for (const pad of score.pads) add(pad, tappedLoopIds.has(pad.loopId) ? 0 : IDLE_PAD_BARS);
   if (preview) add(preview, 1);
 
   // A Map keeps a repeated key in its first place.

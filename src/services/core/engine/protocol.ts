@@ -4,7 +4,7 @@ import type { DelayParams } from '../dsp/Delay';
 import type { FilterParams } from '../dsp/Filter';
 import type { LooperParams } from '../dsp/Looper';
 import type { StretchPlan, StretchSource } from '../stretch/plan';
-import type { CurveTarget } from './curves';
+import { CURVE_TARGETS, type CurveTarget } from './curves';
 
 /** The one copy of a loop. A mono loop has the same array on both sides. */
 export interface LoopAudio extends StretchSource {
@@ -21,6 +21,15 @@ export interface ScoreClip {
   /** The loop's bar on which the clip begins. */
   offsetBars: number;
   semitones: number;
+}
+
+export interface ScorePad {
+  loopId: string;
+  lane: number;
+  loopBars: number;
+  semitones: number;
+  /** It plays once, from its start. Any other joins in phrase, and repeats. */
+  once: boolean;
 }
 
 export interface BarRange {
@@ -51,6 +60,8 @@ export interface Score {
   bpm: number;
   /** A dry lane passes by the effects. */
   lanes: { gain: number; dry: boolean; clips: ScoreClip[] }[];
+  /** With pads and no clips, play goes on until it is stopped. */
+  pads: ScorePad[];
   repeats: ScoreRepeat[];
   moves: ScoreMove[];
   /** The stored settings, which moves and the live layers lie over. */
@@ -78,23 +89,35 @@ export interface LiveLayers {
 /** Names one run of the song, from Play to silence. Events carry it, so that a host can tell late ones. */
 export type RunId = number;
 
+/** A command that acts on the next bar line, or at once if it is only a little late for the last one as heard. */
+export interface Timed {
+  /** How far the engine runs ahead of what is heard. */
+  latencyMs?: number;
+}
+
 export type Command =
   | { type: 'loadLoop'; loop: LoopAudio }
   | { type: 'unloadLoop'; loopId: string }
   | { type: 'setScore'; score: Score }
   | { type: 'setLiveLayers'; layers: LiveLayers }
   /** Starts from the bar last sought, or from the region's start if that bar is outside it. */
-  | { type: 'play'; run: RunId }
+  | { type: 'play'; run: RunId; padLoopIds?: string[] }
   /** Ends the song and any take at once, with a short fade. */
   | { type: 'stop' }
   | { type: 'seek'; bar: number }
+  /** Queues the pad's loop, or its stop if it sounds, or cancels what was queued. */
+  | ({ type: 'tapPad'; loopId: string } & Timed)
+  /** Hands every lane back to its clips. */
+  | ({ type: 'backToSong' } & Timed)
+  /** Queues a jump, or cancels it if it is the one queued. */
+  | ({ type: 'jump'; bar: number } & Timed)
   /** Joins in time and shifted while the song plays; otherwise plays as it is. Repeats until stopped. */
   | { type: 'startPreview'; loopId: string; semitones: number }
   | { type: 'stopPreview' }
-  /** While stopped, also starts the song from the region's start. The take stops the song at its longest. */
-  | { type: 'startTake'; run: RunId }
-  /** Ends the song on the next bar, and the take when the echoes have died. */
-  | { type: 'finishTake' };
+  /** While stopped, also starts the song as `play` does. The take stops the song at its longest. */
+  | { type: 'startTake'; run: RunId; padLoopIds?: string[] }
+  /** Ends the song on the next bar, and the take when the echoes have died. If late, ends both on the last. */
+  | ({ type: 'finishTake' } & Timed);
 
 /** One tempo and key of a loop. */
 export interface Rendition {
@@ -109,6 +132,33 @@ export interface SpliceMessage extends Rendition {
   plan: StretchPlan | null;
 }
 
+/** What a lane played in one bar. */
+export interface PlayedLoop {
+  loopId: string;
+  loopBars: number;
+  /** Which of the loop's bars it was. */
+  loopBar: number;
+  semitones: number;
+  gain: number;
+  dry: boolean;
+}
+
+/** A place from 0 to 1 through the bar, and then each of `CURVE_TARGETS`. */
+export const EFFECT_ROW_LENGTH = 1 + CURVE_TARGETS.length;
+
+/** A bar as it was heard, reported when it is over. */
+export interface BarReport {
+  /** From the take's first frame, or with no take from the run's. A take that begins in mid-bar makes it negative. */
+  startFrame: number;
+  /** Less than a whole bar when a seek or Stop cut it short. */
+  frames: number;
+  bpm: number;
+  /** Null for a lane that was silent or muted. */
+  lanes: (PlayedLoop | null)[];
+  /** Rows of `EFFECT_ROW_LENGTH` numbers. The effects ran straight from each to the next. */
+  effectRows: number[];
+}
+
 export type EngineEvent =
   /** Answers every `play` and `startTake`, after all events of the run before. */
   | { type: 'started'; run: RunId }
@@ -116,6 +166,7 @@ export type EngineEvent =
   | { type: 'takeStarted'; run: RunId }
   /** The song has stopped, whether it was told to or ran out. */
   | { type: 'stopped'; run: RunId }
+  | { type: 'barPlayed'; run: RunId; bar: BarReport }
   /** The take's last frame is in the ring. */
   | { type: 'takeEnded'; run: RunId; frames: number }
   /** Nothing sounds any more, so the host may stop rendering. */
@@ -138,8 +189,19 @@ export const Status = {
   /** Peak levels from 0 to 1, which fall slowly enough to be read once a screen frame. */
   masterLevel: 6,
   firstLaneLevel: 7,
+  // The rest is read through `liveStatus.ts`. Pads and bars count from 1 here, so that 0 means none.
+  firstLanePad: 7 + LANE_COUNT,
+  firstLaneQueue: 7 + 2 * LANE_COUNT,
+  firstLaneProgress: 7 + 3 * LANE_COUNT,
+  firstLaneTakenOver: 7 + 4 * LANE_COUNT,
+  queuedJump: 7 + 5 * LANE_COUNT,
+  /** Each of `CURVE_TARGETS`, as it is heard. */
+  firstEffect: 8 + 5 * LANE_COUNT,
 } as const;
-export const STATUS_LENGTH = Status.firstLaneLevel + LANE_COUNT;
+export const STATUS_LENGTH = Status.firstEffect + CURVE_TARGETS.length;
+
+/** What a lane's queue slot holds when it is not a pad. */
+export const QUEUED = { stop: -1, song: -2 } as const;
 
 /** About 11 s, so the take survives a stalled encoder. */
 export const TAKE_RING_FRAMES = 2 ** 19;

@@ -3,7 +3,7 @@ import { LOOK_AHEAD_FRAMES } from '../dsp/Limiter';
 import { BLOCK_FRAMES as CHUNK_FRAMES } from '../flac/format';
 import { barsToFrames } from '../time/musicalTime';
 import { createOfflineHost } from './createOfflineHost';
-import type { LoopAudio, Score } from './protocol';
+import type { BarReport, LoopAudio, Score } from './protocol';
 import { endBarOf, playedBars } from './score';
 
 /** Gives how many frames of the chunk are left when the silence at its end is cut. */
@@ -20,12 +20,20 @@ function interleave({ left, right }: Stereo<Float32Array>, chunk: Int16Array): n
 /**
  * Plays the score once through, from bar 0 on frame 0 to the last sample of its tail, in flat memory. Each chunk
  * is interleaved stereo and one FLAC block long, but for the last. It is good until the next is asked for.
+ * `onBar` gets each bar's report, of which `performanceOf` makes the song's performance.
  */
-export function* renderScore(score: Score, loops: LoopAudio[]): Generator<Int16Array, void> {
+export function* renderScore(
+  score: Score,
+  loops: LoopAudio[],
+  onBar?: (bar: BarReport) => void,
+): Generator<Int16Array, void> {
   let stopped = false;
-  const host = createOfflineHost((event) => (stopped ||= event.type === 'stopped'));
+  const host = createOfflineHost((event) => {
+    if (event.type === 'barPlayed') onBar?.(event.bar);
+    stopped ||= event.type === 'stopped';
+  });
   for (const loop of loops) host.send({ type: 'loadLoop', loop });
-  host.send({ type: 'setScore', score: { ...score, loopRegion: null } });
+  host.send({ type: 'setScore', score: { ...score, pads: [], loopRegion: null } });
   host.send({ type: 'play', run: 1 });
   host.render(new Float32Array(LOOK_AHEAD_FRAMES), new Float32Array(LOOK_AHEAD_FRAMES));
 

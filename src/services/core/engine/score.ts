@@ -5,6 +5,7 @@ import type { BarRange, Score, ScoreClip, ScoreRepeat } from './protocol';
 export const EMPTY_SCORE: Score = {
   bpm: BPM.default,
   lanes: [],
+  pads: [],
   repeats: [],
   moves: [],
   effects: createEffectsOff(),
@@ -30,6 +31,14 @@ export function endBarOf({ lanes }: Score): number {
   }
   return endBar;
 }
+
+export function padIndexOf({ pads }: Score, loopId: string | null): number {
+  for (let i = 0; i < pads.length; i++) if (pads[i].loopId === loopId) return i;
+  return -1;
+}
+
+/** Pads on an empty grid have no song to end with. */
+export const isEndless = (score: Score): boolean => score.pads.length > 0 && endBarOf(score) === 0;
 
 /** The repeat that `bar` is in. One that reaches out of the loop region plays once, as the region comes first. */
 export function repeatAt({ repeats, loopRegion }: Score, bar: number): ScoreRepeat | null {

@@ -3,6 +3,7 @@ import type { Score, ScoreMove } from '../engine/protocol';
 import type { Catalogue } from '../pack/catalogue';
 import { clipEndBar, loopRegionOf, sectionSpans } from './extent';
 import { semitonesFor, soundingKey } from './keyMatching';
+import { padsOf } from './pads';
 import type { Lane, Move, Remix } from './schema';
 
 export const isAudible = (lane: Lane, remix: Remix): boolean =>
@@ -17,7 +18,7 @@ const scoreMoveOf = (move: Move): ScoreMove => ({
   }),
 });
 
-/** All that the engine plays for a remix. A clip whose loop is missing from the pack is silent. */
+/** All that the engine plays for a remix. A clip or a pad whose loop is missing from the pack is silent. */
 export function scoreOf(remix: Remix, catalogue: Catalogue): Score {
   const key = soundingKey(remix, catalogue);
   return {
@@ -31,6 +32,12 @@ export function scoreOf(remix: Remix, catalogue: Catalogue): Score {
         return entry ? { loopId, startBar, bars, offsetBars, semitones: semitonesFor(entry, key) } : [];
       }),
     })),
+    pads: padsOf(remix).flatMap(({ loopId, lane }) => {
+      const entry = catalogue.entries.get(loopId);
+      if (!entry) return [];
+      const { bars: loopBars, partType } = entry.loop;
+      return { loopId, lane, loopBars, semitones: semitonesFor(entry, key), once: partType === 'fx' };
+    }),
     repeats: sectionSpans(remix)
       .filter(({ plays }) => plays > 1)
       .map(({ startBar, endBar, plays }) => ({ startBar, endBar, plays })),

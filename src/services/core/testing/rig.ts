@@ -5,6 +5,7 @@ import { createMemory } from '../engine/createOfflineHost';
 import { createPlanner } from '../engine/createPlanner';
 import {
   Status,
+  type BarReport,
   type Command,
   type EngineEvent,
   type LoopAudio,
@@ -24,7 +25,10 @@ export class Rig {
   readonly memory = createMemory();
   readonly events: EngineEvent[] = [];
   readonly splices: SpliceMessage[] = [];
-  readonly engine = createEngine(this.memory, (event) => this.events.push(event));
+  readonly bars: BarReport[] = [];
+  readonly engine = createEngine(this.memory, (event) =>
+    event.type === 'barPlayed' ? this.bars.push(event.bar) : this.events.push(event),
+  );
   readonly planner = createPlanner(this.memory.status, (message) => {
     this.splices.push(message);
     this.engine.send(message);
