@@ -55,16 +55,24 @@ describe('a server on one’s own machine', () => {
     await expect(startTestServer({ env: { PORT } })).rejects.toThrow(`Port ${PORT} is in use`);
   });
 
-  it('serves the app isolated and under a strict policy, at each of its routes', async () => {
+  it('serves the app under a strict policy that lets it be framed, at each of its routes', async () => {
     for (const route of ['/', '/studio', '/tracks/first', '/oauth/contest?code=1']) {
       const response = await request(server, route);
       expect(await response.text()).toBe('the app');
       expect(Object.fromEntries(response.headers)).toMatchObject({
-        'cross-origin-opener-policy': 'same-origin',
-        'cross-origin-embedder-policy': 'require-corp',
-        'content-security-policy': expect.stringMatching(/^default-src 'self';(?!.*script-src)/),
+        'content-security-policy': expect.stringMatching(
+          /^default-src 'self'; script-src 'self' 'wasm-unsafe-eval';(?!.*frame-ancestors)/,
+        ),
         'cache-control': 'no-cache',
       });
+      expect([...response.headers.keys()].filter((name) => /^(cross-origin|x-frame)/.test(name))).toEqual([]);
+    }
+  });
+
+  it('never lets sign-in, account pages or the desk be framed', async () => {
+    for (const path of ['/auth/oauth2/authorize', '/account/sign-in', '/account/delete', DESK_PATH]) {
+      const { headers } = await request(server, path);
+      expect(headers.get('Content-Security-Policy'), path).toContain("frame-ancestors 'none'");
     }
   });
 

@@ -20,9 +20,10 @@ export const SERVER_ROUTES = SERVER_PATH_PREFIXES.map((prefix) => prefix.replace
 export const CACHE_FOR_GOOD = 'public, max-age=31536000, immutable';
 
 const appHeaders = secureHeaders({
-  // Isolation lets the app share loops between threads.
-  crossOriginOpenerPolicy: 'same-origin',
-  crossOriginEmbedderPolicy: 'require-corp',
+  // An artist may frame the app on their own site. The server's pages, sign-in among them, refuse every frame.
+  xFrameOptions: false,
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: false,
   strictTransportSecurity: false,
   contentSecurityPolicy: {
     defaultSrc: ["'self'"],
@@ -36,9 +37,8 @@ const appHeaders = secureHeaders({
     // Users name their own Mastodon server.
     connectSrc: ["'self'", 'blob:', 'https:', 'http://127.0.0.1:*', 'http://localhost:*'],
     objectSrc: ["'none'"],
-    baseUri: ["'none'"],
+    baseUri: ["'self'"],
     formAction: ["'self'"],
-    frameAncestors: ["'none'"],
   },
 });
 

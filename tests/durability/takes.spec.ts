@@ -155,10 +155,11 @@ test('interrupted at 12 s, Review opens with 12 s', async ({ launch }) => {
   await recordFor(page, 1);
   const { fileUri } = await theTake(page, 'writing');
   await fastForward(page, fileUri, 11);
-  await page.waitForFunction(`engineFrames[2] >= ${12.1 * RATE}`);
+  await page.waitForFunction(`soundedFrames >= ${12.1 * RATE}`);
   // However late a busy machine delivers the interruption, the take must hold just what had sounded by then.
-  const soundedS = (await page.evaluate<number>('soundCard.suspend().then(() => engineFrames[2])')) / RATE;
+  await page.evaluate('soundCard.suspend()');
   await expect(review(page)).toBeVisible();
+  const soundedS = (await page.evaluate<number>('soundedFrames')) / RATE;
   const keptS = await wholeSeconds(page, fileUri);
   expect(keptS).toBeCloseTo(soundedS, 1);
   await expectReading(page, 'Position', `0:00 of ${formatDuration(keptS * 1000)}`);

@@ -18,4 +18,6 @@ export interface Folder {
   /** Does nothing to a file that is not there. */
   remove(path: string): Promise<void>;
   hasRoom(bytes: number): Promise<boolean>;
+  /** True in a private window, which forgets its files when it closes. */
+  isTemporary(): Promise<boolean>;
 }

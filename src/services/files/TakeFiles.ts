@@ -12,7 +12,7 @@ export interface TakeCredit {
 }
 
 /** Everything that is done with a take once the output has stopped writing it. */
-export interface TakeFiles extends Pick<Folder, 'size' | 'hasRoom'> {
+export interface TakeFiles extends Pick<Folder, 'size' | 'hasRoom' | 'isTemporary'> {
   /** Of every take that has a file. */
   takeIds(): Promise<string[]>;
   /** For streaming uploads. */
@@ -58,6 +58,7 @@ export function takeFilesIn(folder: Folder): TakeFiles {
     size: folder.size,
     body: (fileUri) => readyToSend(fileUri).then(() => folder.body(fileUri)),
     hasRoom: folder.hasRoom,
+    isTemporary: folder.isTemporary,
 
     // The title is left out, so that a rename never changes a file that is being played or uploaded.
     async seal(fileUri, credit) {

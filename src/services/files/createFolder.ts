@@ -82,5 +82,6 @@ export const createFolder = (): Folder => ({
     const file = fileAt(path);
     if (file.exists) file.delete();
   },
+  isTemporary: async () => false,
   hasRoom: async (bytes) => Paths.availableDiskSpace >= bytes,
 });

@@ -1,36 +1,16 @@
-import { connectWorker } from './connectWorker';
+import { browserDisk, fileAt } from './browser/browserDisk';
+import { connectWorker } from './browser/connectWorker';
 import type { Folder } from './Folder';
-import { fileAt, locate } from './opfs';
 
 /** Long enough for the browser to have begun the download. */
 const DOWNLOAD_LINK_LIFE_MS = 60_000;
 
-const ifMissing =
-  <Result>(result: Result) =>
-  (error: Error): Result => {
-    if (error.name === 'NotFoundError') return result;
-    throw error;
-  };
-
-async function names(folderName: string): Promise<string[]> {
-  const [folder] = await locate(`${folderName}/`);
-  const found: string[] = [];
-  for await (const name of folder.keys()) found.push(name);
-  return found;
-}
-
-async function remove(path: string): Promise<void> {
-  const [folder, name] = await locate(path);
-  await folder.removeEntry(name);
-}
-
 export function createFolder(): Folder {
   const inWorker = connectWorker();
   return {
-    names: (folderName) => names(folderName).catch(ifMissing([])),
-    size: (path) => fileAt(path).then((file) => file.size, ifMissing(0)),
-    read: async (path, start, end) =>
-      new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
+    names: async (folderName) => (await browserDisk()).names(folderName),
+    size: async (path) => (await browserDisk()).size(path),
+    read: async (path, start, end) => (await browserDisk()).read(path, start, end),
     body: fileAt,
     append: (path, bytes) => inWorker((remote) => remote.append(path, bytes)),
     patch: (path, head, length) => inWorker((remote) => remote.patch(path, head, length)),
@@ -40,7 +20,8 @@ export function createFolder(): Folder {
       Object.assign(document.createElement('a'), { href, download: name }).click();
       setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LINK_LIFE_MS);
     },
-    remove: (path) => remove(path).catch(ifMissing(undefined)),
+    remove: async (path) => (await browserDisk()).remove(path),
+    isTemporary: async () => (await browserDisk()).isTemporary,
     async hasRoom(bytes) {
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
       // Chromium overstates the quota, so that sites cannot tell devices apart by it. Only asking for the room tells.

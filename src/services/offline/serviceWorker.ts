@@ -1,4 +1,3 @@
-// Responses are stored whole, so the headers that isolate the page hold offline too.
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';

@@ -1,57 +1,30 @@
 import { DEFAULT_BUFFER_MS } from '@/config/limits';
-import {
-  STATUS_LENGTH,
-  TAKE_RING_FRAMES,
-  type EngineEvent,
-  type EngineMemory,
-  type LoopAudio,
-} from '../../core/engine/protocol';
+import { STATUS_LENGTH, type LoopAudio } from '../../core/engine/protocol';
+import { buffersOf } from '../workers/browser/threads';
 import type { CreateOutput } from './AudioOutput';
 import { decodeLoop } from './browser/decodeLoop';
-import { createLoopMemory } from './browser/loopMemory';
 import { openTakeFile, type TakeFile } from './browser/openTakeFile';
 import { startEngine, type RunningEngine } from './browser/startEngine';
 
 /** Suspending drops what is still on its way out, which would cut the closing fade. */
 const DRAIN_MS = 400;
 
-function createSharedMemory(): EngineMemory {
+export const createOutput: CreateOutput = (onEvent) => {
   if (!isSecureContext) {
     throw new Error(
       'Browsers play this kind of sound only on a page opened over HTTPS. Open the app’s https:// address.',
     );
   }
-  if (!crossOriginIsolated) {
-    throw new Error(
-      'This page may not share sound between threads. Open it in its own tab, in an up-to-date browser.',
-    );
-  }
-  return {
-    status: new Float64Array(new SharedArrayBuffer(STATUS_LENGTH * Float64Array.BYTES_PER_ELEMENT)),
-    takeRing: new Int16Array(new SharedArrayBuffer(TAKE_RING_FRAMES * 2 * Int16Array.BYTES_PER_ELEMENT)),
-  };
-}
-
-const channelsOf = ({ left, right }: LoopAudio) => (left === right ? [left] : [left, right]);
-
-export const createOutput: CreateOutput = (onEvent) => {
-  const memory = createSharedMemory();
-  const loopMemory = createLoopMemory();
-  // Kept here, so that loops are decoded before the first tap, and only once however many engines come.
-  const loops = new Map<string, LoopAudio>();
+  const status = new Float64Array(STATUS_LENGTH);
+  /** Loops that were decoded before the first tap wait here. The engine is given them, and not copies. */
+  const waiting = new Map<string, LoopAudio>();
+  const loopBytes = new Map<string, number>();
   let bufferMs = DEFAULT_BUFFER_MS;
   let engine: RunningEngine | null = null;
   let take: TakeFile | null = null;
   let wanted = false;
   let resumed = false;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function handleEngineEvent(event: EngineEvent): void {
-    if (event.type === 'takeStarted') {
-      take?.follow().catch((error: Error) => onEvent({ type: 'takeFailed', message: error.message }));
-    }
-    onEvent(event);
-  }
 
   function discardEngine(): void {
     engine?.close();
@@ -69,8 +42,8 @@ export const createOutput: CreateOutput = (onEvent) => {
   function ensureEngine(): RunningEngine {
     if (engine && (wanted || engine.bufferMs === bufferMs)) return engine;
     discardEngine();
-    const started = (engine = startEngine(memory, bufferMs, {
-      onEvent: handleEngineEvent,
+    const started = (engine = startEngine(status, bufferMs, {
+      onEvent,
       onCrash: handleLoss,
     }));
     started.context.onstatechange = () => {
@@ -81,7 +54,7 @@ export const createOutput: CreateOutput = (onEvent) => {
   }
 
   return {
-    status: memory.status,
+    status,
     sharesMainThread: false,
     get latencyMs() {
       return engine ? (engine.context.baseLatency + (engine.context.outputLatency ?? 0)) * 1000 : 0;
@@ -113,25 +86,31 @@ export const createOutput: CreateOutput = (onEvent) => {
     },
 
     async loadLoop(loop) {
-      const audio = loops.get(loop.id) ?? (await decodeLoop(loop, loopMemory));
-      engine?.send({ type: 'loadLoop', loop: audio });
-      loops.set(loop.id, audio);
+      const audio = waiting.get(loop.id) ?? (await decodeLoop(loop));
+      const buffers = buffersOf(audio);
+      loopBytes.set(loop.id, buffers.length * audio.left.byteLength);
+      if (!engine) return void waiting.set(loop.id, audio);
+      waiting.delete(loop.id);
+      engine.send({ type: 'loadLoop', loop: audio }, buffers);
     },
 
     unloadLoop(loopId) {
       engine?.send({ type: 'unloadLoop', loopId });
-      const loop = loops.get(loopId);
-      if (loop) channelsOf(loop).forEach(loopMemory.release);
-      loops.delete(loopId);
+      waiting.delete(loopId);
+      loopBytes.delete(loopId);
     },
 
-    heldBytes: () =>
-      [...loops.values()].flatMap(channelsOf).reduce((sum, channel) => sum + channel.byteLength, 0),
+    heldBytes: () => [...loopBytes.values()].reduce((sum, bytes) => sum + bytes, 0),
 
-    send: (command) => engine?.send(command),
+    send(command) {
+      const takePort =
+        command.type === 'startTake' &&
+        take?.connect(({ message }) => onEvent({ type: 'takeFailed', message }));
+      engine?.send(command, takePort ? [takePort] : []);
+    },
 
     async openTake(fileUri) {
-      take = await openTakeFile(fileUri, memory);
+      take = await openTakeFile(fileUri);
     },
 
     async closeTake(frames) {

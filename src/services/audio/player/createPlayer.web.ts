@@ -1,4 +1,4 @@
-import { fileAt } from '../../files/opfs';
+import { fileAt } from '../../files/browser/browserDisk';
 import { playerFrom, type Player } from './Player';
 
 export function createPlayer(): Player {

@@ -1,7 +1,14 @@
-import { playsUntouched, type StretchPlan } from '../stretch/plan';
+import { fitsUntouched, type StretchPlan } from '../stretch/plan';
 import { planStretch } from '../stretch/planStretch';
 import { needsOf, type Playhead, type PreviewedLoop } from './needs';
-import { Status, type LoopAudio, type Planner, type Rendition, type SpliceMessage } from './protocol';
+import {
+  Status,
+  type LoopAudio,
+  type LoopShape,
+  type Planner,
+  type Rendition,
+  type SpliceMessage,
+} from './protocol';
 import { EMPTY_SCORE } from './score';
 
 /** A few milliseconds on a phone. */
@@ -9,16 +16,35 @@ const SEARCHES_PER_CALL = 12;
 
 interface Job {
   rendition: Rendition;
-  /** Null once the plan is with the engine. */
+  loop: LoopAudio | LoopOutline;
+  /** Null until it is begun, and once it is done. */
   steps: Generator<void, StretchPlan> | null;
+  /** Whether the plan is with the engine. */
+  done: boolean;
+}
+
+/** A loop whose samples are on another thread. */
+export interface LoopOutline extends LoopShape {
+  frames: number;
+  isMono: boolean;
+}
+
+export interface BorrowingPlanner extends Planner {
+  /** In place of `loadLoop`, where threads share no memory. */
+  offer(loop: LoopOutline): void;
 }
 
 /**
  * Finds splices for the engine, off the audio thread. It hears the same commands, reads the playhead from the
- * status, and plans first what will be heard first.
+ * status, and plans first what will be heard first. `borrow` gives an offered loop's samples, good until it is
+ * asked for another, or null while they are on their way.
  */
-export function createPlanner(status: Float64Array, deliver: (message: SpliceMessage) => void): Planner {
-  const loops = new Map<string, LoopAudio>();
+export function createPlanner(
+  status: Float64Array,
+  deliver: (message: SpliceMessage) => void,
+  borrow: (loop: LoopOutline) => LoopAudio | null = () => null,
+): BorrowingPlanner {
+  const loops = new Map<string, Job['loop']>();
   const jobs = new Map<string, Job>();
   let score = EMPTY_SCORE;
   let preview: PreviewedLoop | null = null;
@@ -29,10 +55,10 @@ export function createPlanner(status: Float64Array, deliver: (message: SpliceMes
   let orderedAt: Playhead | null = null;
 
   function dropJobs(unwanted: (rendition: Rendition, key: string) => boolean): void {
-    jobs.forEach(({ rendition, steps }, key) => {
+    jobs.forEach(({ rendition, done }, key) => {
       if (!unwanted(rendition, key)) return;
       jobs.delete(key);
-      if (!steps) deliver({ type: 'splices', ...rendition, plan: null });
+      if (done) deliver({ type: 'splices', ...rendition, plan: null });
     });
   }
 
@@ -45,13 +71,12 @@ export function createPlanner(status: Float64Array, deliver: (message: SpliceMes
     queue = [];
     needs.forEach((rendition, key) => {
       const loop = loops.get(rendition.loopId);
-      if (!loop || playsUntouched(loop, rendition.bpm, rendition.semitones)) return;
-      const job = jobs.get(key) ?? {
-        rendition,
-        steps: planStretch(loop, rendition.bpm, rendition.semitones),
-      };
+      if (!loop) return;
+      const frames = 'left' in loop ? loop.left.length : loop.frames;
+      if (fitsUntouched(loop.bars, frames, rendition.bpm, rendition.semitones)) return;
+      const job = jobs.get(key) ?? { rendition, loop, steps: null, done: false };
       jobs.set(key, job);
-      if (job.steps) queue.push(job);
+      if (!job.done) queue.push(job);
     });
     orderedAt = playhead;
   }
@@ -61,7 +86,22 @@ export function createPlanner(status: Float64Array, deliver: (message: SpliceMes
     dropJobs((rendition) => rendition.loopId === loopId);
   }
 
+  function samplesFor({ loop }: Job): LoopAudio | null {
+    if ('left' in loop) return loop;
+    // A job that was interrupted will start again, as its samples are about to go.
+    jobs.forEach((other) => {
+      if (other.loop !== loop) other.steps = null;
+    });
+    return borrow(loop);
+  }
+
   return {
+    offer(loop) {
+      forgetLoop(loop.id);
+      loops.set(loop.id, loop);
+      orderedAt = null;
+    },
+
     send(command) {
       switch (command.type) {
         case 'setLiveLayers':
@@ -103,10 +143,16 @@ export function createPlanner(status: Float64Array, deliver: (message: SpliceMes
       if (orderedAt?.bar !== bar || orderedAt.bpm !== bpm) order({ bar, bpm });
 
       const [job] = queue;
+      if (job && !job.steps) {
+        const loop = samplesFor(job);
+        if (!loop) return false;
+        job.steps = planStretch(loop, job.rendition.bpm, job.rendition.semitones);
+      }
       for (let search = 0; job?.steps && search < SEARCHES_PER_CALL; search++) {
         const step = job.steps.next();
         if (!step.done) continue;
         job.steps = null;
+        job.done = true;
         queue.shift();
         deliver({ type: 'splices', ...job.rendition, plan: step.value });
       }

@@ -48,8 +48,11 @@ export const planOf = (splices: readonly Splice[], rate: number, bars: number): 
   midGains: splices.map((splice) => splice.midGain),
 });
 
+export const fitsUntouched = (bars: number, frames: number, bpm: number, semitones: number): boolean =>
+  semitones === 0 && Math.abs(barsToFrames(bars, bpm) - frames) < 1;
+
 export const playsUntouched = (loop: StretchSource, bpm: number, semitones: number): boolean =>
-  semitones === 0 && Math.abs(barsToFrames(loop.bars, bpm) - loop.left.length) < 1;
+  fitsUntouched(loop.bars, loop.left.length, bpm, semitones);
 
 /** One grain plays it all. When rounding makes a pass a frame longer, the second repeats the last frame. */
 export const untouchedPlan = (loop: StretchSource): StretchPlan =>

@@ -6,8 +6,8 @@ import { SIGN_IN_CHANNEL } from './handBackSignIn.web';
 import type { OpenSignInWindow } from './SignInWindow';
 
 /**
- * A popup. The app is cross-origin isolated, so the two lose hold of each other once the popup leaves for the
- * sign-in page: its return is heard on a channel, and its being closed is never heard at all.
+ * A popup. Sign-in pages cut the tie to their opener, so the two lose hold of each other once the popup
+ * leaves for one: its return is heard on a channel, and its being closed is never heard at all.
  */
 export const openSignInWindow: OpenSignInWindow = (service) => {
   const popup = window.open('', '_blank', 'popup,width=480,height=720');

@@ -1,6 +1,7 @@
 import { SAMPLE_RATE } from '@/config/limits';
-import type { Command, EngineEvent, EngineMemory } from '../../../core/engine/protocol';
-import { NOT_LOADED, PROCESSOR_NAME, scriptUrl } from '../../workers/browser/threads';
+import { appUrl } from '../../../address/appUrl.web';
+import type { Command, EngineEvent } from '../../../core/engine/protocol';
+import { NOT_LOADED, PROCESSOR_NAME, type ToPage } from '../../workers/browser/threads';
 
 /**
  * The hint sizes one callback, which is as long as a slider's move can wait. This keeps that wait under 20 ms at
@@ -8,18 +9,23 @@ import { NOT_LOADED, PROCESSOR_NAME, scriptUrl } from '../../workers/browser/thr
  */
 const CALLBACKS_PER_BUFFER = 7;
 
+/** The planner hears of loops from the audio thread, which holds them, and effects are nothing to it. */
+const NOT_FOR_PLANNER: Command['type'][] = ['loadLoop', 'unloadLoop', 'setLiveLayers'];
+
+const scriptUrl = (name: string) => appUrl(`workers/${name}.js`);
+
 export interface RunningEngine {
   readonly context: AudioContext;
   readonly bufferMs: number;
   /** Rejects if the engine's scripts could not be loaded. */
   readonly ready: Promise<unknown>;
-  send(command: Command): void;
+  send(command: Command, handedOver?: Transferable[]): void;
   close(): void;
 }
 
-/** The engine in an AudioWorklet, with its planner in a worker beside it. */
+/** The engine in an AudioWorklet, with its planner in a worker beside it. Its reports keep `status` fresh. */
 export function startEngine(
-  memory: EngineMemory,
+  status: Float64Array,
   bufferMs: number,
   listeners: { onEvent(event: EngineEvent): void; onCrash(): void },
 ): RunningEngine {
@@ -28,8 +34,9 @@ export function startEngine(
     latencyHint: bufferMs / CALLBACKS_PER_BUFFER / 1000,
   });
   const planner = new Worker(scriptUrl('planner'));
+  let closed = false;
   const splices = new MessageChannel();
-  planner.postMessage(memory.status, [splices.port1]);
+  planner.postMessage(null, [splices.port1]);
 
   // With no planner, every stretched loop would be silent.
   const plannerRuns = new Promise((resolve, reject) => {
@@ -44,9 +51,12 @@ export function startEngine(
     const node = new AudioWorkletNode(context, PROCESSOR_NAME, {
       numberOfInputs: 0,
       outputChannelCount: [2],
-      processorOptions: memory,
     });
-    node.port.onmessage = ({ data }) => listeners.onEvent(data);
+    node.port.onmessage = ({ data }: MessageEvent<ToPage>) => {
+      if (closed || 'freed' in data) return;
+      status.set(data.status);
+      if (data.event) listeners.onEvent(data.event);
+    };
     node.onprocessorerror = listeners.onCrash;
     node.port.postMessage(null, [splices.port2]);
     node.connect(context.destination);
@@ -63,13 +73,14 @@ export function startEngine(
     context,
     bufferMs,
     ready,
-    send(command) {
+    send(command, handedOver = []) {
       whenReady((port) => {
-        port.postMessage(command);
-        if (command.type !== 'setLiveLayers') planner.postMessage(command);
+        port.postMessage(command, handedOver);
+        if (!NOT_FOR_PLANNER.includes(command.type)) planner.postMessage(command);
       });
     },
     close() {
+      closed = true;
       context.onstatechange = null;
       whenReady((port) => port.close());
       planner.terminate();

@@ -1,33 +1,25 @@
 // Runs in the AudioWorklet, after the engine's bundle.
 import type {} from '../../../core/engine/bundle';
-import type { EngineMemory } from '../../../core/engine/protocol';
+import { hostEngine } from './hostEngine';
 import { PROCESSOR_NAME } from './threads';
 
 // The compiler's DOM types leave out the worklet's own globals.
 declare class AudioWorkletProcessor {
   readonly port: MessagePort;
 }
-declare function registerProcessor(
-  name: string,
-  processor: new (options: AudioWorkletNodeOptions) => AudioWorkletProcessor,
-): void;
+declare function registerProcessor(name: string, processor: new () => AudioWorkletProcessor): void;
 
 class EngineProcessor extends AudioWorkletProcessor {
-  private readonly engine;
+  private host: ReturnType<typeof hostEngine> | null = null;
 
-  constructor({ processorOptions }: AudioWorkletNodeOptions) {
+  constructor() {
     super();
-    this.engine = RemixEngine.createEngine(processorOptions as EngineMemory, (event) =>
-      this.port.postMessage(event),
-    );
-    this.port.onmessage = ({ data, ports: [planner] }) => {
-      if (planner) planner.onmessage = (splices) => this.engine.send(splices.data);
-      else this.engine.send(data);
-    };
+    // The first message brings a port to the planner; the rest are the host's.
+    this.port.onmessage = ({ ports: [planner] }) => (this.host = hostEngine(this.port, planner));
   }
 
   process(_inputs: Float32Array[][], outputs: Float32Array[][]): boolean {
-    this.engine.render(outputs[0][0], outputs[0][1]);
+    this.host?.render(outputs[0][0], outputs[0][1]);
     return true;
   }
 }

@@ -1,10 +1,11 @@
 import { wrap, type Remote } from 'comlink';
+import { appUrl } from '../../address/appUrl.web';
 import type { FolderWorker } from './folder.worker';
 
 type Call<Result> = (worker: Remote<FolderWorker>) => Promise<Result>;
 
 function start() {
-  const worker = new Worker('/workers/folder.js');
+  const worker = new Worker(appUrl('workers/folder.js'));
   const lost = new Promise<void>((resolve) => (worker.onerror = () => resolve()));
   return { remote: wrap<FolderWorker>(worker), lost };
 }
