@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NoticeBar } from '@/components/NoticeBar';
+import { SecondTapGuard } from '@/components/overlays/SecondTapGuard';
 import { paperTheme } from '@/components/paperTheme';
 import { startAccounts } from '@/features/accounts/startAccounts';
 import { loadCatalogue } from '@/features/catalogue/catalogue';
@@ -43,6 +44,7 @@ export function App() {
             <ExporterHost />
           </Launch>
           <NoticeBar belowHeader />
+          <SecondTapGuard />
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

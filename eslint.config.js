@@ -37,6 +37,19 @@ export default defineConfig([
     rules: forbid(platformPackages, 'Device and network packages belong in src/services.'),
   },
   {
+    files: ['**/*.tsx'],
+    ignores: ['src/components/overlays/Overlay.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportSpecifier[imported.name='Modal']",
+          message: 'Two Modals freeze an iPhone. Use Overlay.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/services/**'],
     ignores: tests,
     rules: forbid(['react'], 'Services know nothing of React.'),

@@ -1,7 +1,17 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useRef, type ComponentRef } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
+import { AnyFingerPressable } from './AnyFingerPressable';
 import type { Icon } from './Icon';
+import { guardPlaceOf, useUnguarded } from './overlays/secondTaps';
 import { Text } from './Text';
 
 const KINDS = {
@@ -11,7 +21,7 @@ const KINDS = {
   flat: { face: 'transparent', ink: colors.text },
 } as const;
 
-interface Props extends Omit<PressableProps, 'children' | 'style'> {
+interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   /** Shown on the key, and read by screen readers unless `aria-label` says more. */
   label: string;
   icon?: Icon;
@@ -23,6 +33,15 @@ interface Props extends Omit<PressableProps, 'children' | 'style'> {
   lit?: boolean;
   litColor?: string;
   busy?: boolean;
+  /** Ignores presses for a moment after it appears. A red button always does. */
+  destructive?: boolean;
+  /** A double tap is one press, even if the first puts something else under the finger. */
+  once?: boolean;
+  /** Never ignores a press, as Stop must not. */
+  unguarded?: boolean;
+  /** Answers while another finger plays a pad or a slider. */
+  anyFinger?: boolean;
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,14 +55,34 @@ export function Button({
   lit,
   litColor = colors.accent,
   busy,
+  destructive = kind === 'danger',
+  once,
+  unguarded = false,
+  anyFinger,
+  onPress,
   disabled,
   style,
   ...props
 }: Props) {
   const { face, ink } = lit ? { face: litColor, ink: colors.ink } : KINDS[kind];
   const raised = face !== 'transparent';
+  const Surface = anyFinger ? AnyFingerPressable : Pressable;
+  const view = useRef<ComponentRef<typeof View>>(null);
+
+  useUnguarded(view, unguarded);
+  useEffect(() => {
+    if (destructive) guardPlaceOf(view);
+  }, [destructive]);
+
+  function press() {
+    if (once) guardPlaceOf(view);
+    onPress?.();
+  }
+
   return (
-    <Pressable
+    <Surface
+      ref={view}
+      onPress={press}
       role={lit === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={lit}
@@ -69,7 +108,7 @@ export function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Surface>
   );
 }
 

@@ -1,7 +1,8 @@
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { colors, radius, space } from '@/config/theme';
 import { Button } from './Button';
+import { Overlay } from './overlays/Overlay';
 import { Text } from './Text';
 
 interface Props {
@@ -16,7 +17,7 @@ interface Props {
 export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel }: Props) {
   return (
     // Paper's dialog alone neither holds the keyboard's focus nor covers a sheet.
-    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+    <Overlay label={title} onClose={onCancel}>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <Dialog.Content style={styles.content}>
           <Text role="heading" variant="title">
@@ -29,7 +30,7 @@ export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCance
           <Button kind="danger" label={confirmLabel} onPress={onConfirm} />
         </Dialog.Actions>
       </Dialog>
-    </Modal>
+    </Overlay>
   );
 }
 

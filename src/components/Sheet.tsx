@@ -2,18 +2,17 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space, WIDE_WINDOW } from '@/config/theme';
 import { Button } from './Button';
 import { NoticeBar } from './NoticeBar';
+import { Overlay } from './overlays/Overlay';
 import { Text } from './Text';
 
 interface Props {
@@ -31,37 +30,35 @@ export function Sheet({ title, onClose, scrolls = true, tall = !scrolls, childre
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
-          <View
-            style={[
-              styles.panel,
-              wide && styles.floating,
-              tall && styles.tall,
-              { paddingBottom: insets.bottom },
-            ]}
-          >
-            <View style={styles.header}>
-              <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              <Button kind="flat" iconOnly icon={X} label="Close" onPress={onClose} />
-            </View>
-            {scrolls ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+        <View
+          style={[
+            styles.panel,
+            wide && styles.floating,
+            tall && styles.tall,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <Button kind="flat" iconOnly icon={X} label="Close" onPress={onClose} />
           </View>
-          {/* Last in order, so that the focus starts inside the panel. */}
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        </KeyboardAvoidingView>
-        <NoticeBar />
-      </GestureHandlerRootView>
-    </Modal>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+        {/* Last in order, so that the focus starts inside the panel. */}
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      </KeyboardAvoidingView>
+      <NoticeBar />
+    </Overlay>
   );
 }
 

@@ -105,3 +105,11 @@ jest.doMock(
 jest.doMock('@/services/export/phone/EncoderPage', () =>
   withDefault(jest.requireActual('./fakes/EncoderPage').EncoderPage),
 );
+
+// The preset's View has only the older ways to measure. Nothing is laid out here.
+jest.requireActual('react-native').View.prototype.getBoundingClientRect = () => ({
+  left: 0,
+  top: 0,
+  right: 0,
+  bottom: 0,
+});

@@ -47,6 +47,8 @@ export function RecordButton() {
       busy={take === 'finishing'}
       label={running ? formatDuration(seconds * 1000) : 'Rec'}
       aria-label={NAMES[take]}
+      anyFinger
+      once
       onPress={pressRecord}
       style={styles.button}
     />

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showNotice } from '@/components/notices';
+import { useSecondTapGuard } from '@/components/overlays/secondTaps';
 import { TextField } from '@/components/TextField';
 import { clamp } from '@/config/clamp';
 import { space } from '@/config/theme';
@@ -57,6 +58,7 @@ export function TakeReview({ recording, onSaved, onDiscarded }: Props) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const discarded = useRef(false);
+  useSecondTapGuard();
 
   useEffect(
     () => () => {

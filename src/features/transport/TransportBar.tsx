@@ -28,6 +28,8 @@ export function TransportBar({ recordButton, foldButton }: Record<'recordButton'
         icon={stopped ? Play : Square}
         label={stopped ? 'Play' : 'Stop'}
         busy={transport === 'starting'}
+        anyFinger
+        unguarded={!stopped}
         onPress={togglePlay}
         style={styles.play}
       />

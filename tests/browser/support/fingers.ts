@@ -7,9 +7,14 @@ export interface Point {
 
 /** A point halfway down an element, and this share of the way across it. */
 export async function pointOn(element: Locator, across = 0.5): Promise<Point> {
+  await secondTapGuardGone(element.page());
   const { x, y, width, height } = (await element.boundingBox())!;
   return { x: x + width * across, y: y + height / 2 };
 }
+
+/** Locators wait for this by themselves. Input at a bare point must ask. */
+export const secondTapGuardGone = (page: Page) =>
+  page.getByTestId('second-tap guard').first().waitFor({ state: 'detached' });
 
 /** Real touch input. Each call of the result puts one more finger down. */
 export async function fingersOn(page: Page) {

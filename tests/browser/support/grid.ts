@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { seedBrowser } from '../../durability/support/browserStore';
-import type { Point } from './fingers';
+import { secondTapGuardGone, type Point } from './fingers';
 
 export const clipOf = (loopId: string, loopBars: number, startBar: number, repeats = 1) => ({
   loopId,
@@ -31,6 +31,7 @@ export const expectClips = (page: Page, labels: string[]) =>
 
 /** Where a bar of a lane is on the screen now. Both count from 0, and lane -1 is the ruler. */
 export async function spotOn(page: Page, lane: number, bar: number): Promise<Point> {
+  await secondTapGuardGone(page);
   const { x, y, width, height } = (await page.getByTestId('all bars').boundingBox())!;
   const ruler = (await page.getByRole('slider', { name: 'Playhead' }).boundingBox())!;
   return {

@@ -81,6 +81,7 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting }: P
           icon={Copy}
           label="Duplicate"
           aria-label={`Duplicate ${title}`}
+          once
           onPress={() => duplicateRemix(remix)}
         />
         <RowButton

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { without } from './areas';
+import { useGuarded } from './secondTaps';
+
+/** Lies over whatever is guarded, and takes its touches. Keyboards and screen readers pass it by. */
+export function SecondTapGuard() {
+  const { areas, holes } = useGuarded();
+  if (areas.length === 0) return null;
+  return (
+    <View aria-hidden testID="second-tap guard" style={styles.screen}>
+      {areas
+        .flatMap((area) => without(area, holes))
+        .map(({ left, top, right, bottom }, index) => (
+          <View
+            key={index}
+            style={[styles.piece, { left, top, width: right - left, height: bottom - top }]}
+          />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  // On Android, gestures pass through a view that has no background.
+  piece: { position: 'absolute', backgroundColor: '#00000001' },
+});

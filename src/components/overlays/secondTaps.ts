@@ -1,0 +1,61 @@
+// The second half of a double tap must not land on whatever the first has just brought under the finger.
+import { use, useEffect, useLayoutEffect, type ComponentRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { create } from 'zustand';
+import type { Area } from './areas';
+import { OverlayId, useOverlays } from './overlays';
+
+const SECOND_TAP_MS = 400;
+const EVERYWHERE: Area = { left: 0, top: 0, right: 10_000, bottom: 10_000 };
+
+export type ViewRef = RefObject<ComponentRef<typeof View> | null>;
+
+/** The areas that take no presses now, and the holes in them. */
+export const useGuarded = create<{ areas: Area[]; holes: Area[] }>(() => ({ areas: [], holes: [] }));
+
+/** The views that are never guarded, each with the overlay that it is in. */
+const unguarded = new Map<ViewRef, string | undefined>();
+
+function areaOf({ current }: ViewRef): Area[] {
+  if (!current) return [];
+  const { left, top, right, bottom } = current.getBoundingClientRect();
+  return [{ left, top, right, bottom }];
+}
+
+function findHoles(): void {
+  const topmost = useOverlays.getState().at(-1)?.id;
+  const holes = [...unguarded].flatMap(([view, overlayId]) => (overlayId === topmost ? areaOf(view) : []));
+  useGuarded.setState({ holes });
+}
+
+function guard(area: Area): void {
+  useGuarded.setState(({ areas }) => ({ areas: [...areas, area] }));
+  // Once what is opening or closing has been laid out.
+  setTimeout(findHoles);
+  setTimeout(
+    () => useGuarded.setState(({ areas }) => ({ areas: areas.filter((each) => each !== area) })),
+    SECOND_TAP_MS,
+  );
+}
+
+/** For a moment, the place where this view is now takes no presses, whatever comes to lie there. */
+export const guardPlaceOf = (view: ViewRef): void => areaOf(view).forEach(guard);
+
+/** For what covers the screen: it takes no presses as it appears, nor does what it uncovers as it goes. */
+export function useSecondTapGuard(): void {
+  useLayoutEffect(() => {
+    const guardAll = () => guard({ ...EVERYWHERE });
+    guardAll();
+    return guardAll;
+  }, []);
+}
+
+/** For what is played in time, and so answers every tap. */
+export function useUnguarded(view: ViewRef, enabled = true): void {
+  const overlayId = use(OverlayId);
+  useEffect(() => {
+    if (!enabled) return;
+    unguarded.set(view, overlayId);
+    return () => void unguarded.delete(view);
+  }, [view, overlayId, enabled]);
+}

@@ -1,0 +1,62 @@
+import type { Locator, Page } from '@playwright/test';
+import { pointOn, secondTapGuardGone, type Point } from './support/fingers';
+import { clipOf, openStudioWith } from './support/grid';
+import { button, openTab, play } from './support/steps';
+import { expect, test } from './support/test';
+
+const tapAt = (page: Page, { x, y }: Point) => page.touchscreen.tap(x, y);
+
+/** Stops the page's clock, so that on any machine the taps come within the guard's time. */
+async function quickly(page: Page, taps: () => Promise<void>): Promise<void> {
+  await secondTapGuardGone(page);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await taps();
+  await page.clock.resume();
+  await secondTapGuardGone(page);
+}
+
+async function doubleTap(page: Page, first: Locator, second = first): Promise<void> {
+  const from = await pointOn(first);
+  await quickly(page, async () => {
+    await tapAt(page, from);
+    await page.clock.runFor(150);
+    const box = second === first ? null : await second.boundingBox();
+    await tapAt(page, box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : from);
+  });
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  await openStudioWith(page, [[clipOf('steady/tone', 4, 0, 16)]]);
+});
+
+test('a double tap neither confirms a deletion nor makes two copies', async ({ page }) => {
+  await openTab(page, 'My Remixes');
+  await button(page, 'Options for Given').tap();
+  await doubleTap(page, button(page, 'Delete Given'), button(page, 'Delete remix'));
+  await button(page, 'Cancel').tap();
+  await doubleTap(page, button(page, 'Duplicate Given'));
+  await expect(page.getByRole('button', { name: /^Open Given/ })).toHaveCount(2);
+});
+
+test('a closing sheet guards what it uncovers, but never Stop', async ({ page }) => {
+  await play(page);
+  const looping = page.getByRole('switch', { name: 'Looping' });
+  const wasLooping = await looping.isChecked();
+  const points = [await pointOn(looping), await pointOn(button(page, 'Stop'))];
+  await button(page, 'Mixer').tap();
+  const close = await pointOn(button(page, 'Close'));
+  await quickly(page, async () => {
+    for (const point of [close, ...points]) {
+      await tapAt(page, point);
+      await page.clock.runFor(100);
+    }
+  });
+  await expect(button(page, 'Play')).toBeVisible();
+  await expect(looping).toBeChecked({ checked: wasLooping });
+});
+
+test('a double tap on Rec starts a recording and does not finish it', async ({ page }) => {
+  await doubleTap(page, button(page, 'Record'));
+  await expect(button(page, 'Finish recording')).toContainText('0:03');
+});
