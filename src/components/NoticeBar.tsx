@@ -12,17 +12,24 @@ const useBars = create<string[]>(() => []);
 
 const readingTimeMs = (message: string) => 3000 + 50 * message.length;
 
-/** Shows the current notice near the top, clear of the transport and the tabs. Touches pass through its words. */
-export function NoticeBar({ belowHeader = false }: { belowHeader?: boolean }) {
+interface Props {
+  /** The bar of all pages, which gives way to any other. */
+  belowHeader?: boolean;
+  /** At the foot of its parent, for a page that has controls under its header. */
+  atFoot?: boolean;
+}
+
+/** Shows the current notice, clear of the transport and the tabs. Touches pass through its words. */
+export function NoticeBar({ belowHeader = false, atFoot = false }: Props) {
   const id = useId();
   const { top } = useSafeAreaInsets();
   const notice = useNotice((state) => state.notice);
   const topmost = useBars((bars) => bars.at(-1) === id);
 
   useEffect(() => {
-    useBars.setState((bars) => [...bars, id], true);
+    useBars.setState((bars) => (belowHeader ? [id, ...bars] : [...bars, id]), true);
     return () => useBars.setState((bars) => bars.filter((bar) => bar !== id), true);
-  }, [id]);
+  }, [id, belowHeader]);
 
   useEffect(() => {
     if (!notice || !topmost) return;
@@ -37,7 +44,10 @@ export function NoticeBar({ belowHeader = false }: { belowHeader?: boolean }) {
       duration={Infinity}
       onDismiss={dismissNotice}
       action={notice.action && { ...notice.action, labelStyle: styles.action }}
-      wrapperStyle={[styles.wrapper, { top: belowHeader ? top + HEADER_HEIGHT - space.sm : top }]}
+      wrapperStyle={[
+        styles.wrapper,
+        !atFoot && { top: belowHeader ? top + HEADER_HEIGHT - space.sm : top, bottom: 'auto' },
+      ]}
       contentStyle={styles.words}
     >
       <Text variant="small" color={colors.ink}>
@@ -48,7 +58,7 @@ export function NoticeBar({ belowHeader = false }: { belowHeader?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', paddingBottom: 0, maxWidth: READING_WIDTH, alignSelf: 'center' },
+  wrapper: { paddingBottom: 0, maxWidth: READING_WIDTH, alignSelf: 'center' },
   words: { pointerEvents: 'none' },
   action: { fontFamily: fonts.legend, textTransform: 'uppercase', paddingVertical: 2 },
 });

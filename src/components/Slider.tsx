@@ -1,6 +1,12 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type KeyDownEvent, type StyleProp, type ViewStyle } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  PointerType,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import { colors, radius, TOUCH_TARGET } from '@/config/theme';
 import { LiveReadout } from './LiveReadout';
@@ -25,6 +31,8 @@ interface Props {
   onChange?: Listener;
   /** The finger has lifted, or a key has made its step. */
   onRelease?: Listener;
+  /** Follows a finger from the moment it lands. Only for a slider that is in nothing that scrolls. */
+  instant?: boolean;
   color?: string;
   /** Drawn in place of the slot and cap. `travel` runs from 0 to 1. */
   renderTrack?: (travel: DerivedValue<number>, width: DerivedValue<number>) => ReactNode;
@@ -42,6 +50,12 @@ const PRESSES: Record<string, number | undefined> = {
   Home: -Infinity,
 };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** A touch shows within this many points whether it is sliding or scrolling. */
+const SLOP = 8;
+const SIDEWAYS = {
+  activeOffsetX: [-SLOP / 2, SLOP / 2] as [number, number],
+  failOffsetY: [-SLOP, SLOP] as [number, number],
+};
 
 /** A fader. Each has a gesture of its own, so several can be played at once. */
 export function Slider({
@@ -52,6 +66,7 @@ export function Slider({
   legend,
   onChange,
   onRelease,
+  instant = false,
   color = colors.accent,
   renderTrack,
   style,
@@ -84,7 +99,7 @@ export function Slider({
     testID: label,
     // The listeners need React's thread anyway, and so the cap never runs ahead of the sound.
     disableReanimated: true,
-    minDistance: 0,
+    ...(instant ? { minDistance: 0 } : SIDEWAYS),
     onBegin: ({ x }) => {
       const span = Math.max(1, width.get() - CAP_WIDTH);
       const fromCap = x - travel.get() * span;
@@ -97,11 +112,23 @@ export function Slider({
         value: shown.get(),
         moved: false,
       };
-      if (!onCap) moveTo(x);
+      if (instant && !onCap) moveTo(x);
     },
+    onActivate: ({ x }) => moveTo(x),
     onUpdate: ({ x }) => moveTo(x),
     onFinalize: letGo,
   });
+
+  const tap = useTapGesture({
+    disableReanimated: true,
+    enabled: !instant,
+    maxDistance: SLOP,
+    onActivate: ({ x, pointerType }) => {
+      if (pointerType !== PointerType.KEY) moveTo(x);
+      letGo();
+    },
+  });
+  const touches = useCompetingGestures(pan, tap);
 
   // The other thumb can take this slider off the screen in mid-drag.
   const onUnmount = useEffectEvent(letGo);
@@ -128,7 +155,7 @@ export function Slider({
       {renderTrack?.(travel, width) ?? (
         <SliderTrack travel={travel} width={width} color={color} stops={scale.stops} />
       )}
-      <GestureDetector gesture={pan}>
+      <GestureDetector gesture={touches} touchAction={instant ? 'none' : 'pan-y'}>
         <View
           accessible
           role="slider"

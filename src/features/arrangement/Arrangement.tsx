@@ -5,8 +5,8 @@ import { setTitle } from '@/services/core/remix/settingRules';
 import { editRemix } from '../remix/openRemix';
 import { RenameSheet } from '../remix/saved/RenameSheet';
 import { Grid } from './grid/Grid';
-import { AddLoopsSheet } from './sheets/AddLoopsSheet';
 import { ClipSheet } from './sheets/ClipSheet';
+import { LoopPicker } from './sheets/LoopPicker';
 import { MixerSheet } from './sheets/MixerSheet';
 import { closeSheet, useRemix, useStudio, type SheetName } from './studio';
 import { useShortcuts } from './useShortcuts';
@@ -24,7 +24,7 @@ function RenameRemixSheet() {
 }
 
 const SHEETS: Record<SheetName, ReactNode> = {
-  addLoops: <AddLoopsSheet />,
+  addLoops: <LoopPicker title="Add loops" onClose={closeSheet} />,
   clip: <ClipSheet />,
   mixer: <MixerSheet />,
   rename: <RenameRemixSheet />,

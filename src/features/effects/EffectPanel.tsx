@@ -52,6 +52,7 @@ function DialSlider({ dial, color }: { dial: Dial; color: string }) {
   const tilted = useTilted(dial);
   return (
     <Slider
+      instant
       label={dial.label}
       legend={tilted ? `${dial.legend} · tilt` : dial.legend}
       scale={dial.scale}

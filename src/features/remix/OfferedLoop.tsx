@@ -13,7 +13,7 @@ import { addToRemix, useAddRefusal } from './addToRemix';
 import { useOpenRemix } from './openRemix';
 
 /** Starts or stops a loop's preview. While the open remix plays, the loop joins in its key. */
-function previewInKey(loop: Loop): void {
+export function previewInKey(loop: Loop): void {
   const { remix } = useOpenRemix.getState();
   const key = remix && soundingKey(remix, catalogue());
   togglePreview(loop, semitonesFor(catalogue().entries.get(loop.id)!, key));

@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { catalogue } from '../../catalogue/catalogue';
@@ -13,13 +13,20 @@ interface Props {
 export function TrackChoices({ trackId, onChange }: Props) {
   return (
     <View>
-      <ScrollView horizontal role="radiogroup" aria-label="Track" contentContainerStyle={styles.row}>
-        {[null, ...catalogue().tracks].map((track) => {
+      <FlatList
+        horizontal
+        role="radiogroup"
+        aria-label="Track"
+        contentContainerStyle={styles.row}
+        data={[null, ...catalogue().tracks]}
+        keyExtractor={(track) => track?.id ?? ''}
+        initialNumToRender={3}
+        windowSize={5}
+        renderItem={({ item: track }) => {
           const id = track?.id ?? null;
           const chosen = id === trackId;
           return (
             <Pressable
-              key={id ?? ''}
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(id)}
@@ -36,8 +43,8 @@ export function TrackChoices({ trackId, onChange }: Props) {
               </Text>
             </Pressable>
           );
-        })}
-      </ScrollView>
+        }}
+      />
     </View>
   );
 }
