@@ -1,4 +1,5 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -10,6 +11,7 @@ import { catalogue } from '@/features/catalogue/catalogue';
 import { LoopsByPart } from '@/features/catalogue/LoopsByPart';
 import { TRACK_GRID_WIDTH } from '@/features/catalogue/TrackGrid';
 import { TrackHeading } from '@/features/catalogue/TrackHeading';
+import { startJam } from '@/features/pads/padActions';
 import { remixTrack } from '@/features/remix/newRemix';
 import { OfferedLoop } from '@/features/remix/OfferedLoop';
 import { OpenRemixBar } from '@/features/remix/OpenRemixBar';
@@ -38,12 +40,21 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
     remixTrack(track.id);
     openStudio();
   };
+  const jam = () => {
+    startJam(track);
+    openStudio();
+  };
   const heading = (
     <TrackHeading
       track={track}
       tall={wide && !sideways}
-      action={<Button kind="primary" icon={WandSparkles} label="Remix this track" onPress={remix} />}
-      hint="Remix it to get a whole song to play with. Or tap a loop to hear it, and add the ones that you like."
+      action={
+        <>
+          <Button kind="primary" icon={LayoutGrid} label="Jam" onPress={jam} style={styles.action} />
+          <Button icon={WandSparkles} label="Remix this track" onPress={remix} style={styles.action} />
+        </>
+      }
+      hint="Jam to play its loops live on pads, or remix it as a whole song. Tap a loop to hear it."
     />
   );
 
@@ -67,6 +78,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1, paddingHorizontal: space.sm },
   columns: { flex: 1, flexDirection: 'row' },
   side: { flexGrow: 0, flexShrink: 0, width: 332 },
   sideContent: { paddingHorizontal: space.lg, paddingBottom: space.lg },

@@ -7,7 +7,7 @@ import { catalogue } from './catalogue';
 import { Cover } from './Cover';
 import { TrackFacts } from './TrackFacts';
 
-const COVER_SIZE = { tall: 300, beside: 116 };
+const COVER_SIZE = { tall: 300, beside: 96 };
 
 interface Props {
   track: Track;
@@ -23,16 +23,14 @@ export function TrackHeading({ track, tall, action, hint }: Props) {
     <View style={[styles.heading, tall && styles.narrow]}>
       <View style={[styles.top, !tall && styles.row]}>
         <Cover track={track} size={tall ? COVER_SIZE.tall : COVER_SIZE.beside} />
-        <View style={tall ? styles.wordsBelow : styles.wordsBeside}>
-          <View>
-            <Text color={colors.muted} numberOfLines={2}>
-              {[catalogue().artist, track.genre].filter(Boolean).join(' · ')}
-            </Text>
-            <TrackFacts track={track} />
-          </View>
-          {action}
+        <View style={!tall && styles.wordsBeside}>
+          <Text color={colors.muted} numberOfLines={2}>
+            {[catalogue().artist, track.genre].filter(Boolean).join(' · ')}
+          </Text>
+          <TrackFacts track={track} />
         </View>
       </View>
+      <View style={styles.actions}>{action}</View>
       <Text variant="small" color={colors.muted}>
         {hint}
       </Text>
@@ -45,6 +43,6 @@ const styles = StyleSheet.create({
   narrow: { width: COVER_SIZE.tall },
   top: { gap: space.lg },
   row: { flexDirection: 'row' },
-  wordsBeside: { flex: 1, justifyContent: 'space-between', gap: space.md },
-  wordsBelow: { gap: space.lg },
+  wordsBeside: { flex: 1, justifyContent: 'center' },
+  actions: { flexDirection: 'row', gap: space.sm },
 });

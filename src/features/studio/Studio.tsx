@@ -6,6 +6,7 @@ import { clipsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { Arrangement, OpenSheet } from '../arrangement/Arrangement';
 import { currentRemix } from '../arrangement/studio';
+import { Pads } from '../pads/Pads';
 import { useSettings } from '../settings/settings';
 import { Deck } from './Deck';
 import { StudioHeader } from './StudioHeader';
@@ -33,7 +34,7 @@ export function Studio() {
     >
       <View style={styles.fill}>
         <StudioHeader view={view} onView={setView} />
-        {drawnView === 'arrange' && <Arrangement />}
+        {drawnView === 'pads' ? <Pads /> : <Arrangement />}
       </View>
       <Deck folded={folded} beside={beside} panel={null} />
       <OpenSheet />

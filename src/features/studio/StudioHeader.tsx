@@ -16,6 +16,7 @@ import { ClipActionButton } from '../arrangement/ClipActionButton';
 import { openSheet, useRemix, useSelectedClip, useStudio } from '../arrangement/studio';
 import { barCount, barsInWords, clipName, entryOf, rangeOf } from '../arrangement/words';
 import { PARTS } from '../catalogue/parts';
+import { EditPadsButton } from '../pads/EditPadsButton';
 import { redo, undo, useOpenRemix } from '../remix/openRemix';
 import { ViewSwitch, type StudioView } from './ViewSwitch';
 
@@ -41,13 +42,17 @@ export function StudioHeader({ view, onView }: { view: StudioView; onView: (view
       )}
       <Button kind="flat" iconOnly icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />
       <Button kind="flat" iconOnly icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
-      <Button
-        kind="flat"
-        iconOnly={!wide}
-        icon={Plus}
-        label="Add loops"
-        onPress={() => openSheet('addLoops')}
-      />
+      {view === 'pads' ? (
+        <EditPadsButton />
+      ) : (
+        <Button
+          kind="flat"
+          iconOnly={!wide}
+          icon={Plus}
+          label="Add loops"
+          onPress={() => openSheet('addLoops')}
+        />
+      )}
     </View>
   );
 }

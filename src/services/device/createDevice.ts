@@ -11,10 +11,12 @@ const HAPTICS =
   Platform.OS === 'android'
     ? {
         snap: () => Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick),
+        pad: () => Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key),
         record: () => Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Long_Press),
       }
     : {
         snap: () => Haptics.selectionAsync(),
+        pad: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
         record: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
       };
 

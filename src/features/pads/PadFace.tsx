@@ -1,0 +1,138 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import VolumeOff from 'lucide-react-native/icons/volume-x';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+import { Text } from '@/components/Text';
+import { Waveform } from '@/components/Waveform';
+import { colors, radius, space } from '@/config/theme';
+import type { Loop } from '@/services/core/pack/format';
+import { waveformOf } from '@/services/core/pack/loopDetails';
+import { catalogue } from '../catalogue/catalogue';
+import { Cover } from '../catalogue/Cover';
+import { PARTS } from '../catalogue/parts';
+import { Blink } from './Blink';
+import { laneProgress, useLivePads } from './followPads';
+import type { PadState } from './padStates';
+
+/** How much a pad has room to show. */
+export type PadSize = 'small' | 'medium' | 'large';
+
+const SIZES = {
+  small: { disc: 26, fontSize: 14, padding: space.xs, waveBars: 0 },
+  medium: { disc: 36, fontSize: 15, padding: 6, waveBars: 20 },
+  large: { disc: 44, fontSize: 18, padding: 10, waveBars: 48 },
+} as const;
+const RING = 3;
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const MISSING = { color: colors.muted, icon: TriangleAlert };
+
+export const lookOf = (loopId: string) => {
+  const partType = catalogue().entries.get(loopId)?.loop.partType;
+  return partType ? PARTS[partType] : MISSING;
+};
+
+interface Props {
+  loopId: string;
+  state: PadState;
+  size: PadSize;
+  silenced: boolean;
+  editing: boolean;
+  shortcut?: string;
+}
+
+/** Dark in its part's colour at rest, and lit from within while it sounds. */
+export function PadFace({ loopId, state, size, silenced, editing, shortcut }: Props) {
+  const entry = catalogue().entries.get(loopId);
+  const { color, icon } = lookOf(loopId);
+  const { disc, fontSize, padding, waveBars } = SIZES[size];
+  const sounding = state === 'playing' || state === 'stopping';
+  const lit = sounding && !silenced;
+  const ink = lit ? colors.ink : color;
+  const waiting = state === 'queued' ? Play : state === 'stopping' ? Square : null;
+  const Glyph = editing ? Pencil : (waiting ?? (silenced ? VolumeOff : icon));
+  return (
+    <View aria-hidden style={[styles.face, { padding, backgroundColor: lit ? color : `${color}24` }]}>
+      {state === 'queued' && <Blink style={{ backgroundColor: `${color}59` }} />}
+      {state === 'stopping' && <Blink style={styles.fading} />}
+      <View style={styles.top}>
+        <View style={{ padding: RING + 1 }}>
+          <View style={styles.disc}>
+            {entry && <Cover track={entry.track} size={disc - 2 * (RING + 1)} />}
+          </View>
+          {sounding && <Ring loopId={loopId} size={disc} color={ink} />}
+        </View>
+        {shortcut && (
+          <Text variant="readout" color={ink} style={styles.shortcut}>
+            {shortcut.toUpperCase()}
+          </Text>
+        )}
+        <Glyph size={size === 'large' ? 20 : 15} color={ink} fill={Glyph === waiting ? ink : 'none'} />
+      </View>
+      {entry && waveBars > 0 && (
+        <Wave loop={entry.loop} color={lit ? `${colors.ink}99` : `${color}80`} bars={waveBars} />
+      )}
+      <Text
+        variant="item"
+        color={lit ? colors.ink : colors.text}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={{ fontSize, lineHeight: fontSize + 3 }}
+      >
+        {entry ? (size === 'large' ? entry.loop.name : (entry.loop.label ?? entry.loop.name)) : 'Missing'}
+      </Text>
+      {state === 'queued' && <View style={[styles.outline, { borderColor: color }]} />}
+    </View>
+  );
+}
+
+function Wave({ loop, color, bars }: { loop: Loop; color: string; bars: number }) {
+  const peaks = useMemo(() => waveformOf(loop), [loop]);
+  return <Waveform peaks={peaks} color={color} height={20} bars={bars} />;
+}
+
+function Ring({ loopId, size, color }: { loopId: string; size: number; color: string }) {
+  const progress = laneProgress[useLivePads((live) => live.lanes[loopId] ?? 0)];
+  const around = Math.PI * (size - RING);
+  const drawn = useAnimatedProps(() => ({ strokeDashoffset: around * (1 - progress.get()) }));
+  const circle = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - RING) / 2,
+    fill: 'none',
+    stroke: color,
+    strokeWidth: RING,
+  };
+  return (
+    <View style={styles.ring}>
+      <Svg width={size} height={size}>
+        <Circle {...circle} strokeOpacity={0.2} />
+        <AnimatedCircle {...circle} strokeDasharray={[around, around]} animatedProps={drawn} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'space-between',
+    borderRadius: radius.button,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.lip,
+    overflow: 'hidden',
+  },
+  fading: { backgroundColor: `${colors.ink}4D` },
+  outline: { position: 'absolute', inset: 0, borderRadius: radius.button, borderWidth: 2 },
+  top: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  disc: { borderRadius: 99, overflow: 'hidden' },
+  ring: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
+  shortcut: { marginLeft: 'auto' },
+});

@@ -1,0 +1,104 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { colors, radius, TALL_WINDOW, WIDE_WINDOW } from '@/config/theme';
+import { padsOf } from '@/services/core/remix/pads';
+import { useRemix } from '../arrangement/studio';
+import { LoopPad } from './LoopPad';
+import { openPadSheet } from './padActions';
+import { lookOf, type PadSize } from './PadFace';
+import { layOutPads, PAD_COLUMNS, type PadCell } from './padLayout';
+import { PAD_SHORTCUTS } from './usePadShortcuts';
+
+const ROWS = Array.from({ length: PAD_COLUMNS }, (_, row) => row);
+/** From a cell's edge to its lane's tray, and to its pad. */
+const TRAY_INSET = 2;
+const PAD_INSET = 4;
+
+const sizeFor = (width: number, height: number): PadSize =>
+  width >= 150 && height >= 124 ? 'large' : height >= 102 ? 'medium' : 'small';
+
+export function PadGrid() {
+  const window = useWindowDimensions();
+  const remix = useRemix((open) => open);
+  const cells = useMemo(() => layOutPads(padsOf(remix)), [remix]);
+  // A guess that spares most phones a second render.
+  const [size, setSize] = useState<PadSize>(window.height >= TALL_WINDOW ? 'medium' : 'small');
+  const hasKeyboardRoom = window.width >= WIDE_WINDOW && size !== 'small';
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.width > 0) setSize(sizeFor(layout.width / PAD_COLUMNS, layout.height / PAD_COLUMNS));
+  }
+
+  return (
+    <View role="group" aria-label="Pads" onLayout={measure} style={styles.grid}>
+      {ROWS.map((row) => (
+        <View key={row} style={styles.row}>
+          {cells.slice(row * PAD_COLUMNS, (row + 1) * PAD_COLUMNS).map(({ pad, joins }, column) => (
+            <View key={pad?.loopId ?? column} style={styles.cell}>
+              {pad ? (
+                <>
+                  <Tray joins={joins} color={lookOf(pad.loopId).color} />
+                  <LoopPad
+                    {...pad}
+                    size={size}
+                    shortcut={hasKeyboardRoom ? PAD_SHORTCUTS[row * PAD_COLUMNS + column] : undefined}
+                  />
+                </>
+              ) : (
+                <EmptyPad />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The rim that a lane's pads share: only one of the pads inside it plays at a time. */
+function Tray({ joins: { left, right, top, bottom }, color }: { joins: PadCell['joins']; color: string }) {
+  const edge = (joined: boolean) => (joined ? 0 : TRAY_INSET);
+  const corner = (joined: boolean) => (joined ? 0 : radius.button + PAD_INSET - TRAY_INSET);
+  return (
+    <View
+      style={{
+        position: 'absolute',
+        left: edge(left),
+        right: edge(right),
+        top: edge(top),
+        bottom: edge(bottom),
+        borderTopLeftRadius: corner(top || left),
+        borderTopRightRadius: corner(top || right),
+        borderBottomLeftRadius: corner(bottom || left),
+        borderBottomRightRadius: corner(bottom || right),
+        backgroundColor: `${color}66`,
+      }}
+    />
+  );
+}
+
+const EmptyPad = () => (
+  <Pressable
+    role="button"
+    aria-label="Empty pad. Add a loop"
+    onPress={() => openPadSheet({ name: 'add' })}
+    style={({ pressed }) => [styles.empty, pressed && styles.pressed]}
+  >
+    <Plus size={20} color={colors.outline} aria-hidden />
+  </Pressable>
+);
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  cell: { flex: 1, padding: PAD_INSET },
+  empty: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    backgroundColor: colors.ground,
+  },
+  pressed: { backgroundColor: colors.button },
+});
