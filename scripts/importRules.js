@@ -1,7 +1,7 @@
 // Which folder may import which. docs/architecture.md gives the reasons.
 
 /** Each may import only those before it. */
-const coreFolders = ['time', 'dsp', 'stretch', 'flac', 'engine', 'pack', 'remix', 'contract'];
+const coreFolders = ['time', 'dsp', 'stretch', 'flac', 'engine', 'pack', 'remix', 'performance', 'contract'];
 
 /** A feature may import only those in the rows above its own. */
 const featureRows = [

@@ -3,12 +3,13 @@ import { showNotice } from '@/components/notices';
 import { MAX_TAKE_MS, MIN_FREE_BYTES } from '@/config/limits';
 import type { TakeEnd } from '@/services/audio/output/AudioSession';
 import { distinctTitle } from '@/services/core/remix/defaultTitle';
-import { clipsOf } from '@/services/core/remix/extent';
+import { loopIdsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { takeUri } from '@/services/files/TakeFiles';
 import { useOpenRemix } from '../remix/openRemix';
 import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';
+import { keepPerformance } from './performances';
 import { everyRecording, recordings, unsealedRecording, type Recording } from './recordings';
 import { sealTake, whileWriting } from './sealTake';
 
@@ -55,9 +56,11 @@ async function recordWhileSpaceLasts(fileUri: string): Promise<TakeEnd> {
     outOfSpace ||= await lacksRoom(RESERVE_BYTES);
     if (outOfSpace && running) audio.stop();
   }, SPACE_CHECK_MS);
-  const end = await audio.record(fileUri).finally(() => {
+  const performance = keepPerformance(fileUri);
+  const end = await audio.record(fileUri, performance.add).finally(() => {
     running = false;
     clearInterval(watch);
+    return performance.written();
   });
   return outOfSpace ? 'storage' : end;
 }
@@ -78,18 +81,20 @@ async function recordTake(recording: Recording): Promise<void> {
 
 async function startTake(): Promise<void> {
   const { remix } = useOpenRemix.getState();
-  if (!remix || clipsOf(remix).length === 0) return showNotice('Add a loop first, then record.');
+  if (!remix || loopIdsOf(remix).size === 0) return showNotice('Add a loop first, then record.');
   useTakeUnderWay.setState(true);
   if (await lacksRoom(MIN_FREE_BYTES)) {
     useTakeUnderWay.setState(false);
     return showNotice(NO_SPACE_MESSAGE);
   }
-  services().device.haptic('record');
+  const { audio, device } = services();
+  device.haptic('record');
+  if (audio.state.transport === 'stopped' && audio.startBar > 0) showNotice(`From bar ${audio.startBar + 1}`);
   const recording = newRecording(remix);
   await whileWriting(recording.id, () => recordTake(recording));
 }
 
-/** Starts a take, or asks the one that runs to end on the next bar. */
+/** Starts a take, or asks the one that runs to end on a bar line. */
 export function pressRecord(): void {
   const { audio, device } = services();
   if (!useTakeUnderWay.getState()) return void startTake();

@@ -31,6 +31,7 @@ export function startTransport(): void {
       if (audio.state.take === 'recording') showNotice(LEFT_WHILE_RECORDING);
       audio.stop();
       audio.seek(0);
+      audio.forgetJam();
     }
     sendScore(remix);
   }

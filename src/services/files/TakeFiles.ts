@@ -21,6 +21,9 @@ export interface TakeFiles extends Pick<Folder, 'size' | 'hasRoom' | 'isTemporar
   seal(fileUri: string, credit: TakeCredit): Promise<number>;
   /** Levels from 0 to 1, evenly spread over the take. */
   peaks(fileUri: string, durationMs: number): Promise<number[]>;
+  /** The text of the take's performance, which is empty if it has none. */
+  readPerformance(fileUri: string): Promise<string>;
+  appendPerformance(fileUri: string, text: string): Promise<void>;
   /** Gives the user a tagged copy, through the share sheet or as a download. */
   handOver(fileUri: string, title: string, credit: TakeCredit): Promise<void>;
   remove(fileUri: string): Promise<void>;
@@ -31,6 +34,8 @@ const TAKES_FOLDER = 'takes';
 export const takeUri = (takeId: string): string => `${TAKES_FOLDER}/${takeId}.flac`;
 
 const peaksUri = (fileUri: string) => `${fileUri}.peaks`;
+
+const performanceUri = (fileUri: string) => `${fileUri}.performance`;
 
 const headerFor = (totalFrames: number, { artist, line }: TakeCredit, title?: string) =>
   flacHeader({
@@ -75,6 +80,13 @@ export function takeFilesIn(folder: Folder): TakeFiles {
       return Array.from({ length: blocks }, (_, block) => (levels[block] ?? 0) / 255);
     },
 
+    async readPerformance(fileUri) {
+      const size = await folder.size(performanceUri(fileUri));
+      return size > 0 ? new TextDecoder().decode(await folder.read(performanceUri(fileUri), 0, size)) : '';
+    },
+    appendPerformance: (fileUri, text) =>
+      folder.append(performanceUri(fileUri), new TextEncoder().encode(text)),
+
     async handOver(fileUri, title, credit) {
       const totalFrames = await readyToSend(fileUri);
       const copy = { name: `${fileNameFor(title)}.flac`, type: 'audio/flac' };
@@ -82,7 +94,9 @@ export function takeFilesIn(folder: Folder): TakeFiles {
     },
 
     async remove(fileUri) {
-      await Promise.all([folder.remove(fileUri), folder.remove(peaksUri(fileUri))]);
+      await Promise.all(
+        [fileUri, peaksUri(fileUri), performanceUri(fileUri)].map((path) => folder.remove(path)),
+      );
     },
   };
 }

@@ -1,10 +1,14 @@
 import { FADE_FRAMES } from '../dsp/block';
 import { BLOCK_FRAMES } from '../flac/format';
 import { encodeFrame } from '../flac/frame';
+import { MOST_LATE_FRAMES } from './lateness';
 import { TAKE_RING_FRAMES } from './protocol';
 
 /** A waveform needs only some of the samples. An odd step takes them from both sides. */
 const PEAK_STRIDE = 17;
+
+/** A late finish may take back the end, and a take that is cut off needs room for a fade. */
+const HELD_FRAMES = MOST_LATE_FRAMES + FADE_FRAMES;
 
 export interface TakeChunk {
   /** One FLAC frame, to append to the take's file. */
@@ -56,9 +60,8 @@ export function createTakeEncoder(takeRing: Int16Array): TakeEncoder {
   }
 
   return {
-    // A fade's length is held back, in case the take is cut off with no fade of the engine's.
     drain: (takeFrames) =>
-      takeFrames - encodedFrames >= BLOCK_FRAMES + FADE_FRAMES ? nextChunk(takeFrames, false) : null,
+      takeFrames - encodedFrames >= BLOCK_FRAMES + HELD_FRAMES ? nextChunk(takeFrames, false) : null,
     finish(takeFrames) {
       if (encodedFrames >= takeFrames) return null;
       const last = ringIndex(takeFrames - 1);
