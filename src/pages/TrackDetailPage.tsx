@@ -50,8 +50,8 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
       tall={wide && !sideways}
       action={
         <>
-          <Button kind="primary" icon={LayoutGrid} label="Jam" onPress={jam} style={styles.action} />
-          <Button icon={WandSparkles} label="Remix this track" onPress={remix} style={styles.action} />
+          <Button kind="primary" icon={LayoutGrid} label="Jam" once onPress={jam} style={styles.action} />
+          <Button icon={WandSparkles} label="Remix this track" once onPress={remix} style={styles.action} />
         </>
       }
       hint="Jam to play its loops live on pads, or remix it as a whole song. Tap a loop to hear it."

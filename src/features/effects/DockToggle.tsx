@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { AnyFingerPressable } from '@/components/AnyFingerPressable';
 import type { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, radius, TOUCH_TARGET } from '@/config/theme';
@@ -19,7 +20,7 @@ interface Props {
 export function DockToggle({ label, icon: Glyph, on, litColor = colors.accent, onChange, style }: Props) {
   const ink = on ? colors.ink : colors.text;
   return (
-    <Pressable
+    <AnyFingerPressable
       role="switch"
       aria-label={label}
       aria-checked={on}
@@ -35,7 +36,7 @@ export function DockToggle({ label, icon: Glyph, on, litColor = colors.accent, o
       <Text variant="legend" color={ink} maxFontSizeMultiplier={1.1} style={styles.legend}>
         {label}
       </Text>
-    </Pressable>
+    </AnyFingerPressable>
   );
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent, type KeyDownEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
+import { Unguarded } from '@/components/Unguarded';
 import { clamp } from '@/config/clamp';
 import { colors, radius } from '@/config/theme';
 import { AT_REST, NO_BEND, type Bend } from './bends';
@@ -80,7 +81,7 @@ export function XyPad() {
   useEffect(() => release, []);
 
   return (
-    <View style={styles.pad}>
+    <Unguarded style={styles.pad}>
       {size.width > 0 && <XyFace size={size} x={x} y={y} />}
       <GestureDetector gesture={pan}>
         <View
@@ -102,7 +103,7 @@ export function XyPad() {
           style={styles.touch}
         />
       </GestureDetector>
-    </View>
+    </Unguarded>
   );
 }
 

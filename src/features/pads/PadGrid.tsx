@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { Unguarded } from '@/components/Unguarded';
 import { colors, radius, TALL_WINDOW, WIDE_WINDOW } from '@/config/theme';
 import { padsOf } from '@/services/core/remix/pads';
 import { useRemix } from '../arrangement/studio';
@@ -31,7 +32,7 @@ export function PadGrid() {
   }
 
   return (
-    <View role="group" aria-label="Pads" onLayout={measure} style={styles.grid}>
+    <Unguarded role="group" aria-label="Pads" onLayout={measure} style={styles.grid}>
       {ROWS.map((row) => (
         <View key={row} style={styles.row}>
           {cells.slice(row * PAD_COLUMNS, (row + 1) * PAD_COLUMNS).map(({ pad, joins }, column) => (
@@ -52,7 +53,7 @@ export function PadGrid() {
           ))}
         </View>
       ))}
-    </View>
+    </Unguarded>
   );
 }
 

@@ -1,3 +1,4 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { Text } from '@/components/Text';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { loopIdsOf, sectionSpans, songBars } from '@/services/core/remix/extent';
 import { useRemix } from '../arrangement/studio';
+import { keepJam } from '../recordings/performances';
 import { services } from '../runtime/services';
 import { useSound } from '../runtime/useSound';
 import { Blink } from './Blink';
@@ -50,6 +52,9 @@ export function PadStrip() {
           {hint()}
         </Text>
       )}
+      {keepable && (
+        <Button once icon={BookmarkPlus} label="Keep that jam" onPress={keepJam} style={styles.button} />
+      )}
       {returnable && <BackToSong />}
     </View>
   );
@@ -62,6 +67,7 @@ function BackToSong() {
       <Button
         icon={CornerUpLeft}
         label="Back to song"
+        anyFinger
         onPress={() => services().audio.backToSong()}
         style={styles.button}
       />
@@ -77,6 +83,7 @@ function SectionChip({ name, startBar, endBar }: { name: string; startBar: numbe
     <View>
       <Button
         kind="flat"
+        anyFinger
         label={name}
         aria-label={`Jump to ${name}${queued ? ', on the next bar' : current ? ', current section' : ''}`}
         onPress={() => services().audio.jumpTo(startBar)}

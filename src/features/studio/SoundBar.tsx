@@ -34,6 +34,7 @@ export function SoundBar({ onOpenStudio }: { onOpenStudio: () => void }) {
           kind={recording ? 'danger' : 'plain'}
           icon={Square}
           label="Stop"
+          unguarded
           onPress={() => services().audio.stop()}
         />
         <Pressable
