@@ -52,10 +52,6 @@ const PRESSES: Record<string, number | undefined> = {
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A touch shows within this many points whether it is sliding or scrolling. */
 const SLOP = 8;
-const SIDEWAYS = {
-  activeOffsetX: [-SLOP / 2, SLOP / 2] as [number, number],
-  failOffsetY: [-SLOP, SLOP] as [number, number],
-};
 
 /** A fader. Each has a gesture of its own, so several can be played at once. */
 export function Slider({
@@ -99,7 +95,9 @@ export function Slider({
     testID: label,
     // The listeners need React's thread anyway, and so the cap never runs ahead of the sound.
     disableReanimated: true,
-    ...(instant ? { minDistance: 0 } : SIDEWAYS),
+    minDistance: instant ? 0 : undefined,
+    activeOffsetX: instant ? undefined : [-SLOP / 2, SLOP / 2],
+    failOffsetY: instant ? undefined : [-SLOP, SLOP],
     onBegin: ({ x }) => {
       const span = Math.max(1, width.get() - CAP_WIDTH);
       const fromCap = x - travel.get() * span;
