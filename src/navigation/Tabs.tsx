@@ -44,6 +44,7 @@ export function Tabs() {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...typeScale.legend, fontSize: 11, lineHeight: 14 },
+        tabBarIconStyle: { height: 24 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >

@@ -15,10 +15,13 @@ import { startJam } from '@/features/pads/padActions';
 import { remixTrack } from '@/features/remix/newRemix';
 import { OfferedLoop } from '@/features/remix/OfferedLoop';
 import { OpenRemixBar } from '@/features/remix/OpenRemixBar';
+import { useRemixSounding } from '@/features/studio/SoundBar';
 import { returnToTab } from './returnToTab';
 
 export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDetail'>) {
   const window = useWindowDimensions();
+  // The page's layout then has a bar that names the remix and leads to it.
+  const sounding = useRemixSounding();
   const sideways = isSideways(window);
   const wide = window.width >= WIDE_WINDOW || sideways;
 
@@ -72,7 +75,10 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
           renderLoop={(loop) => <OfferedLoop loop={loop} />}
         />
       </View>
-      <OpenRemixBar loopIds={track.loops.map(({ id }) => id)} onOpenStudio={openStudio} />
+      <OpenRemixBar
+        loopIds={track.loops.map(({ id }) => id)}
+        onOpenStudio={sounding ? undefined : openStudio}
+      />
     </Page>
   );
 }

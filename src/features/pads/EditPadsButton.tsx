@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import { colors } from '@/config/theme';
 import { usePadEditing } from './padActions';
 
 export function EditPadsButton() {
@@ -10,6 +11,7 @@ export function EditPadsButton() {
       label="Edit"
       aria-label="Edit pads"
       lit={editing}
+      litColor={colors.text}
       onPress={() => usePadEditing.setState({ editing: !editing })}
       style={styles.button}
     />

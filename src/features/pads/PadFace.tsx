@@ -5,7 +5,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { Waveform } from '@/components/Waveform';
@@ -15,6 +20,7 @@ import { waveformOf } from '@/services/core/pack/loopDetails';
 import { catalogue } from '../catalogue/catalogue';
 import { Cover } from '../catalogue/Cover';
 import { PARTS } from '../catalogue/parts';
+import { laneLevels } from '../transport/liveValues';
 import { Blink } from './Blink';
 import { laneProgress, useLivePads } from './followPads';
 import type { PadState } from './padStates';
@@ -23,11 +29,13 @@ import type { PadState } from './padStates';
 export type PadSize = 'small' | 'medium' | 'large';
 
 const SIZES = {
-  small: { disc: 26, fontSize: 14, padding: space.xs, waveBars: 0 },
-  medium: { disc: 36, fontSize: 15, padding: 6, waveBars: 20 },
+  small: { disc: 28, fontSize: 13, padding: space.xs, waveBars: 0 },
+  medium: { disc: 36, fontSize: 14, padding: 6, waveBars: 20 },
   large: { disc: 44, fontSize: 18, padding: 10, waveBars: 48 },
 } as const;
 const RING = 3;
+const GLOW_STEPS = 4;
+const BRIGHTEST_GLOW = 0.32;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -59,6 +67,7 @@ export function PadFace({ loopId, state, size, silenced, editing, shortcut }: Pr
   const Glyph = editing ? Pencil : (waiting ?? (silenced ? VolumeOff : icon));
   return (
     <View aria-hidden style={[styles.face, { padding, backgroundColor: lit ? color : `${color}24` }]}>
+      {lit && <Glow loopId={loopId} />}
       {state === 'queued' && <Blink style={{ backgroundColor: `${color}59` }} />}
       {state === 'stopping' && <Blink style={styles.fading} />}
       <View style={styles.top}>
@@ -97,8 +106,19 @@ function Wave({ loop, color, bars }: { loop: Loop; color: string; bars: number }
   return <Waveform peaks={peaks} color={color} height={20} bars={bars} />;
 }
 
+const useSoundingLane = (loopId: string) => useLivePads((live) => live.lanes[loopId] ?? 0);
+
+/** Brightens with the lane's level, so that each pad beats with its own sound. */
+function Glow({ loopId }: { loopId: string }) {
+  const level = laneLevels[useSoundingLane(loopId)];
+  const still = useReducedMotion();
+  const step = useDerivedValue(() => (still ? 0 : Math.round(GLOW_STEPS * Math.min(1, 2 * level.get()))));
+  const glow = useAnimatedStyle(() => ({ opacity: (BRIGHTEST_GLOW * step.get()) / GLOW_STEPS }));
+  return <Animated.View style={[styles.glow, glow]} />;
+}
+
 function Ring({ loopId, size, color }: { loopId: string; size: number; color: string }) {
-  const progress = laneProgress[useLivePads((live) => live.lanes[loopId] ?? 0)];
+  const progress = laneProgress[useSoundingLane(loopId)];
   const around = Math.PI * (size - RING);
   const drawn = useAnimatedProps(() => ({ strokeDashoffset: around * (1 - progress.get()) }));
   const circle = {
@@ -129,6 +149,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.lip,
     overflow: 'hidden',
   },
+  glow: { position: 'absolute', inset: 0, backgroundColor: colors.text },
   fading: { backgroundColor: `${colors.ink}4D` },
   outline: { position: 'absolute', inset: 0, borderRadius: radius.button, borderWidth: 2 },
   top: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Unguarded } from '@/components/Unguarded';
 import { colors, radius, TALL_WINDOW, WIDE_WINDOW } from '@/config/theme';
@@ -12,9 +12,9 @@ import { layOutPads, PAD_COLUMNS, type PadCell } from './padLayout';
 import { PAD_SHORTCUTS } from './usePadShortcuts';
 
 const ROWS = Array.from({ length: PAD_COLUMNS }, (_, row) => row);
-/** From a cell's edge to its lane's tray, and to its pad. */
-const TRAY_INSET = 2;
-const PAD_INSET = 4;
+/** Half the gap between two lanes' trays, and the width of a tray's rim. */
+const GAP = 3;
+const RIM = 2;
 
 const sizeFor = (width: number, height: number): PadSize =>
   width >= 150 && height >= 124 ? 'large' : height >= 102 ? 'medium' : 'small';
@@ -38,14 +38,13 @@ export function PadGrid() {
           {cells.slice(row * PAD_COLUMNS, (row + 1) * PAD_COLUMNS).map(({ pad, joins }, column) => (
             <View key={pad?.loopId ?? column} style={styles.cell}>
               {pad ? (
-                <>
-                  <Tray joins={joins} color={lookOf(pad.loopId).color} />
+                <Tray joins={joins} color={lookOf(pad.loopId).color}>
                   <LoopPad
                     {...pad}
                     size={size}
                     shortcut={hasKeyboardRoom ? PAD_SHORTCUTS[row * PAD_COLUMNS + column] : undefined}
                   />
-                </>
+                </Tray>
               ) : (
                 <EmptyPad />
               )}
@@ -58,24 +57,28 @@ export function PadGrid() {
 }
 
 /** The rim that a lane's pads share: only one of the pads inside it plays at a time. */
-function Tray({ joins: { left, right, top, bottom }, color }: { joins: PadCell['joins']; color: string }) {
-  const edge = (joined: boolean) => (joined ? 0 : TRAY_INSET);
-  const corner = (joined: boolean) => (joined ? 0 : radius.button + PAD_INSET - TRAY_INSET);
+function Tray({ joins, color, children }: { joins: PadCell['joins']; color: string; children: ReactNode }) {
+  const { left, right, top, bottom } = joins;
+  const gap = (joined: boolean) => (joined ? 0 : GAP);
+  const corner = (joined: boolean) => (joined ? 0 : radius.button + RIM);
   return (
     <View
       style={{
-        position: 'absolute',
-        left: edge(left),
-        right: edge(right),
-        top: edge(top),
-        bottom: edge(bottom),
+        flex: 1,
+        marginLeft: gap(left),
+        marginRight: gap(right),
+        marginTop: gap(top),
+        marginBottom: gap(bottom),
+        padding: RIM,
         borderTopLeftRadius: corner(top || left),
         borderTopRightRadius: corner(top || right),
         borderBottomLeftRadius: corner(bottom || left),
         borderBottomRightRadius: corner(bottom || right),
-        backgroundColor: `${color}66`,
+        backgroundColor: `${color}80`,
       }}
-    />
+    >
+      {children}
+    </View>
   );
 }
 
@@ -93,9 +96,10 @@ const EmptyPad = () => (
 const styles = StyleSheet.create({
   grid: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
-  cell: { flex: 1, padding: PAD_INSET },
+  cell: { flex: 1 },
   empty: {
     flex: 1,
+    margin: GAP,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,

@@ -70,7 +70,7 @@ function PadSheet({ loopId }: { loopId: string }) {
   return (
     <Sheet title={loopOf(loopId)?.name ?? loopId} onClose={closePadSheet}>
       <Text variant="small" color={colors.muted}>
-        Its lane. Pads that share a lane take turns, and pads in different lanes play together.
+        Choose its lane. Pads in one lane take turns, and different lanes play together.
       </Text>
       <Choices
         label="Lane"

@@ -52,7 +52,7 @@ export function PadStrip() {
           {hint()}
         </Text>
       )}
-      {keepable && (
+      {keepable && !editing && (
         <Button once icon={BookmarkPlus} label="Keep that jam" onPress={keepJam} style={styles.button} />
       )}
       {returnable && <BackToSong />}

@@ -10,7 +10,8 @@ import { useOpenRemix } from './openRemix';
 interface Props {
   /** The loops on offer. If a cap keeps any of them out, the bar says so. */
   loopIds: string[];
-  onOpenStudio: () => void;
+  /** Without it, the bar only counts. */
+  onOpenStudio?: () => void;
 }
 
 /** Says where added loops go and how many more fit. */
@@ -27,14 +28,16 @@ export function OpenRemixBar({ loopIds, onOpenStudio }: Props) {
       ) : null}
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="item" numberOfLines={1}>
-            {remix.title}
-          </Text>
+          {onOpenStudio && (
+            <Text variant="item" numberOfLines={1}>
+              {remix.title}
+            </Text>
+          )}
           <Text aria-live="polite" variant="small" color={colors.muted}>
             {`${loopIdsOf(remix).size} of ${MAX_LOOPS_PER_REMIX} loops`}
           </Text>
         </View>
-        <Button label="Open Studio" onPress={onOpenStudio} />
+        {onOpenStudio && <Button label="Open Studio" onPress={onOpenStudio} />}
       </View>
     </View>
   );
@@ -43,7 +46,7 @@ export function OpenRemixBar({ loopIds, onOpenStudio }: Props) {
 const styles = StyleSheet.create({
   bar: {
     gap: space.sm,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     paddingHorizontal: space.lg,
     backgroundColor: colors.panel,
     borderTopLeftRadius: radius.panel,

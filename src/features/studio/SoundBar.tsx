@@ -1,11 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Lamp } from '@/components/Lamp';
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/config/formatDuration';
-import { colors, radius, READING_WIDTH, space, TOUCH_TARGET } from '@/config/theme';
+import { colors, READING_WIDTH, space } from '@/config/theme';
 import { useTakeSeconds } from '../recordings/RecordButton';
 import { useOpenRemix } from '../remix/openRemix';
 import { services } from '../runtime/services';
@@ -37,26 +36,16 @@ export function SoundBar({ onOpenStudio }: { onOpenStudio: () => void }) {
           unguarded
           onPress={() => services().audio.stop()}
         />
-        <Pressable
-          role="button"
-          aria-label={`${doing} ${title}. Back to the Studio`}
-          onPress={onOpenStudio}
-          style={({ pressed }) => [styles.way, pressed && styles.pressed]}
-        >
-          <View style={styles.words}>
-            <Lamp
-              color={recording ? colors.record : colors.readout}
-              label={recording ? `${doing} ${formatDuration(seconds * 1000)}` : doing}
-            />
-            <Text variant="item" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {title}
-            </Text>
-          </View>
-          <Text variant="legend" color={colors.muted}>
-            To the Studio
+        <View style={styles.words}>
+          <Lamp
+            color={recording ? colors.record : colors.readout}
+            label={recording ? `${doing} ${formatDuration(seconds * 1000)}` : doing}
+          />
+          <Text variant="item" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
           </Text>
-          <ChevronRight size={18} color={colors.muted} aria-hidden />
-        </Pressable>
+        </View>
+        <Button label="Open Studio" onPress={onOpenStudio} />
       </View>
       <MasterMeter />
     </View>
@@ -74,19 +63,10 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: READING_WIDTH,
     flexDirection: 'row',
-    gap: space.xs,
-    padding: space.sm,
-    paddingLeft: space.lg,
-  },
-  way: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.button,
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
   },
-  pressed: { backgroundColor: colors.buttonPressed },
   words: { flex: 1 },
 });

@@ -8,9 +8,10 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { counted } from '@/config/counted';
 import { formatDuration } from '@/config/formatDuration';
 import { colors, radius, space, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
-import { songBars, songDurationMs } from '@/services/core/remix/extent';
+import { loopIdsOf, songBars, songDurationMs } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
 import { ClipActionButton } from '../arrangement/ClipActionButton';
 import { openSheet, useRemix, useSelectedClip, useStudio } from '../arrangement/studio';
@@ -57,19 +58,41 @@ export function StudioHeader({ view, onView }: { view: StudioView; onView: (view
   );
 }
 
+/** Under this width the title has room for the song's length alone. */
+const BARS_FIT_WIDTH = 380;
+
 function RemixTitle() {
+  const { width } = useWindowDimensions();
   const title = useRemix((remix) => remix.title);
   const bars = useRemix(songBars);
-  const durationMs = useRemix(songDurationMs);
+  const duration = formatDuration(useRemix(songDurationMs));
+  const loops = useRemix((remix) => loopIdsOf(remix).size);
+  // A jam has no length, only loops.
+  const detail = bars === 0 && loops > 0 ? counted(loops, 'loop') : `${barCount(bars)} · ${duration}`;
+  const narrow = width < WIDE_WINDOW;
   return (
     <View role="heading" aria-label={title} style={styles.fill}>
-      <Caption
-        name={title}
-        icon={Pencil}
-        detail={`${barCount(bars)} · ${formatDuration(durationMs)}`}
-        verb="Rename"
+      <Pressable
+        role="button"
+        aria-label={`Rename ${title}, ${detail}`}
         onPress={() => openSheet('rename')}
-      />
+        style={({ pressed }) => [styles.caption, narrow && styles.tight, pressed && styles.pressed]}
+      >
+        <View style={styles.nameRow}>
+          <Text
+            variant="item"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={[styles.name, narrow && styles.smallName]}
+          >
+            {title}
+          </Text>
+          {!narrow && <Pencil size={13} color={colors.muted} style={styles.glyph} aria-hidden />}
+        </View>
+        <Text variant="readout" color={colors.readout} numberOfLines={1} style={styles.detail}>
+          {bars > 0 && width < BARS_FIT_WIDTH ? duration : detail}
+        </Text>
+      </Pressable>
     </View>
   );
 }
@@ -127,7 +150,7 @@ function Caption({ name, detail, verb, icon: Glyph, color, onPress }: CaptionPro
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
   fill: { flex: 1 },
   clipButtons: { flexDirection: 'row', alignItems: 'center' },
   clipCaption: { maxWidth: 240 },
@@ -144,5 +167,7 @@ const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1 },
   glyph: { flexShrink: 0 },
-  detail: { fontSize: 13, lineHeight: 16 },
+  tight: { minWidth: TOUCH_TARGET, paddingRight: 0 },
+  smallName: { fontSize: 15, lineHeight: 19 },
+  detail: { fontSize: 12, lineHeight: 16 },
 });

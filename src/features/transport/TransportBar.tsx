@@ -4,7 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { space } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import { setLooping } from '@/services/core/remix/settingRules';
 import { editRemix, useOpenRemix } from '../remix/openRemix';
 import { useSound } from '../runtime/useSound';
@@ -40,6 +40,7 @@ export function TransportBar({ recordButton, foldButton }: Record<'recordButton'
         icon={Repeat}
         label="Looping"
         lit={looping}
+        litColor={colors.text}
         onPress={() => editRemix(setLooping(!looping))}
       />
       {foldButton}
