@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { createRemix } from '@/services/core/remix/schema';
 import { starterOf } from '@/services/core/remix/starter';
 import { render } from '../../cli/commands/render';
 import { buildPack, type BuildReport } from '../../packs/builder/buildPack';
@@ -9,7 +10,7 @@ import { probe } from '../../packs/builder/decode/probe';
 import { loudnessOf } from '../../packs/builder/loudness';
 import { seamClick } from '../../packs/builder/seam';
 import { peakOf } from '../../packs/builder/sound';
-import { dot, range } from '../../packs/builder/statistics';
+import { dot } from '../../packs/builder/statistics';
 import { surveyStem } from '../../packs/builder/stems/surveyStem';
 import { rivalTempo } from '../../packs/builder/stems/tempo';
 import { trackLoudness } from '../../packs/builder/trackGain';
@@ -90,12 +91,18 @@ describe.skipIf(withoutRealAudio('the album'))('two real tracks, given only titl
   test('both drops of each starter remix have bass, middle and treble, and the breakdown is quieter', async () => {
     const [remix, out] = [join(folder, 'remix.json'), join(folder, 'remix.wav')];
     for (const track of report.pack.tracks) {
-      writeFileSync(remix, JSON.stringify({ version: 1, ...starterOf(track) }));
+      const starter = createRemix(starterOf(track));
+      const [dropBar, breakBar, secondDropBar] = [/^(Drop|Chorus)$/, /^(Break|Bridge)$/, / 2$/].map(
+        (name) => starter.sections.find((section) => name.test(section.name))!.startBar,
+      );
+      writeFileSync(remix, JSON.stringify(starter));
       await render(remix, { pack: join(folder, 'out'), out });
       const phrasesDb = (filters: string) => {
         const samples = filtered(out, filters);
         const frames = (8 * 240 * 48_000) / track.bpm;
-        const phrases = range(5).map((phrase) => samples.subarray(phrase * frames, (phrase + 1) * frames));
+        const phrases = [dropBar, breakBar, secondDropBar].map((bar) =>
+          samples.subarray((bar / 8) * frames, (bar / 8 + 1) * frames),
+        );
         return phrases.map((phrase) => 10 * Math.log10(dot(phrase, phrase) / frames));
       };
       for (const [band, leastDb] of [
@@ -103,10 +110,10 @@ describe.skipIf(withoutRealAudio('the album'))('two real tracks, given only titl
         ['bandpass=700', -35],
         ['highpass=6000', -38],
       ] as const) {
-        const [, , drop, , secondDrop] = phrasesDb(band);
+        const [drop, , secondDrop] = phrasesDb(band);
         expect(Math.min(drop, secondDrop), `${track.title}, ${band}`).toBeGreaterThan(leastDb);
       }
-      const [, , drop, breakdown] = phrasesDb('anull');
+      const [drop, breakdown] = phrasesDb('anull');
       expect(drop - breakdown, track.title).toBeGreaterThan(4);
     }
   });

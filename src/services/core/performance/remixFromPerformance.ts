@@ -1,13 +1,12 @@
-import { v4 as uuid } from 'uuid';
 import { counted } from '@/config/counted';
 import { LANE_COUNT, SONG_BARS } from '@/config/limits';
 import type { Catalogue } from '../pack/catalogue';
 import { isPitched } from '../pack/format';
 import { KEYS } from '../pack/keys';
 import { brokenCap } from '../remix/caps';
-import { clipEndBar } from '../remix/extent';
+import { clipsFromBars } from '../remix/clipsFromBars';
 import { semitonesFor } from '../remix/keyMatching';
-import { laneSchema, type Clip, type Remix } from '../remix/schema';
+import { laneSchema, type Remix } from '../remix/schema';
 import { barsToMs } from '../time/musicalTime';
 import { byCount } from './byCount';
 import { movesFromBars } from './movesFromBars';
@@ -60,29 +59,12 @@ function keyOf(played: Played[], catalogue: Catalogue): { key: Remix['key']; fit
   return { key: best.key ?? 'off', fitsAll: best.fits === pitched.length };
 }
 
-/** Bars in which a loop runs on become one clip. */
-function clipsOf(cells: (Played | null)[]): Clip[] {
-  const clips: Clip[] = [];
-  cells.forEach((played, bar) => {
-    if (!played) return;
-    const { loopId, loopBars, loopBar } = played;
-    const last = clips.at(-1);
-    const runsOn =
-      last?.loopId === loopId &&
-      clipEndBar(last) === bar &&
-      (last.offsetBars + last.bars) % loopBars === loopBar;
-    if (runsOn) last.bars += 1;
-    else clips.push({ id: uuid(), loopId, startBar: bar, bars: 1, offsetBars: loopBar, loopBars });
-  });
-  return clips;
-}
-
 function laneOf(cells: (Played | null)[]) {
   const played = cells.filter((cell) => cell !== null);
   const volumes = byCount(played.map(({ gain }) => gain));
   const dry = byCount(played.map((cell) => cell.dry));
   return {
-    lane: laneSchema.parse({ volume: volumes[0], dry: dry[0], clips: clipsOf(cells) }),
+    lane: laneSchema.parse({ volume: volumes[0], dry: dry[0], clips: clipsFromBars(cells) }),
     changed: volumes.length > 1 || dry.length > 1,
   };
 }

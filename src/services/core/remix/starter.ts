@@ -1,113 +1,133 @@
 import { v4 as uuid } from 'uuid';
-import { BPM } from '@/config/limits';
 import type { Loop, PartType, Track } from '../pack/format';
-import { PHRASE_BARS } from './addLoop';
-import { byStartBar } from './extent';
-import { isFree } from './layout';
-import { laneSchema, type Clip, type Remix } from './schema';
+import { waveformOf } from '../pack/loopDetails';
+import { beatKindOf, bestLoopsOf, playableBpm, type BeatKind } from './casting';
+import { clipsFromBars, type LoopBar } from './clipsFromBars';
+import { presetMove } from './movePresets';
+import { laneSchema, type Remix, type Section } from './schema';
+import { FORMS, STEP_BARS, type Form, type Role } from './starterForms';
 
-interface Role {
+interface Casting {
   /** The first of these that the track still has plays the role. */
   parts: PartType[];
-  /** A letter for every four bars: the role's first loop, its second, or a rest. */
-  plan: string;
-  /** A part says too little of stems: a beat may be a whole kit or one shaker. Names say more. */
-  prefers?: RegExp;
-  avoids?: RegExp;
+  /** From 0, for a loop that is made for the role, to 2. */
+  misfit(loop: Loop, isSecond: boolean): number;
 }
 
-const STEP_BARS = PHRASE_BARS / 2;
+const beatMisfit = (wanted: BeatKind | null) => (loop: Loop) => {
+  const kind = loop.partType === 'beat' ? beatKindOf(loop) : null;
+  return kind === wanted ? 0 : kind === 'fill' || kind === 'kick' ? 2 : 1;
+};
+const isBacking = ({ name }: Loop) => /backing|harmon/i.test(name);
 
-const BACKING = /backing|harmon/i;
-/** What leads into a section does not bear repeating through it. */
-const FILL = /build|fill|\broll\b/i;
-const KICK_OR_FILL = new RegExp(`kick|${FILL.source}`, 'i');
+const isTune = ({ name }: Loop) => /hook|lead|melod/i.test(name);
 
-// The phrases are intro, build, drop, breakdown and second drop.
-const ROLES: Role[] = [
-  { parts: ['beat'], plan: '.A AA AA .. AA', prefers: /kick|drum|beat/i, avoids: FILL },
-  { parts: ['beat'], plan: 'AA BB AA .B AA', prefers: /hat|tops|ride|shaker/i, avoids: KICK_OR_FILL },
-  { parts: ['bass', 'beat'], plan: '.. AA AA .. BB', avoids: KICK_OR_FILL },
-  { parts: ['lead', 'vocal'], plan: 'AA AA AA BB BB', prefers: BACKING },
-  { parts: ['vocal', 'lead'], plan: '.. .. AA AA BB', avoids: BACKING },
-  { parts: ['fx'], plan: '.. .A .. .A ..' },
-];
-const STARTER_BARS = 5 * PHRASE_BARS;
+const CASTINGS: Record<Role, Casting> = {
+  kick: { parts: ['beat'], misfit: beatMisfit('kick') },
+  tops: { parts: ['beat'], misfit: beatMisfit('tops') },
+  bass: { parts: ['bass', 'beat'], misfit: beatMisfit(null) },
+  // A tune is saved for the second half, where it is news.
+  lead: {
+    parts: ['lead', 'vocal'],
+    misfit: (loop, isSecond) => (isBacking(loop) || (isSecond && isTune(loop)) ? 0 : 1),
+  },
+  hook: { parts: ['vocal', 'lead'], misfit: (loop) => (isBacking(loop) ? 2 : 1) },
+};
 
 interface Cast {
-  plan: string;
+  role: Role;
   first: Loop;
   second: Loop;
 }
 
-/** The lower, the better a loop suits a role. Its part counts for more than its name. */
-function misfit({ parts, prefers, avoids }: Role, { partType, name }: Loop): number {
-  const nameMisfit = avoids?.test(name) ? 2 : prefers?.test(name) ? 0 : 1;
-  return 3 * parts.indexOf(partType) + nameMisfit;
-}
-
-/** Each role gets a loop before any gets its second. Among loops that suit it equally, the artist's order decides. */
-function castOf(track: Track): Cast[] {
-  const unused = new Set(track.loops);
-  function take(role: Role, first?: Loop): Loop | undefined {
+/** Each role gets a loop before any gets its second. Among loops that suit it equally, the pack's order decides. */
+function castOf(loops: Loop[]): Cast[] {
+  const unused = new Set(loops);
+  function take({ parts, misfit }: Casting, first?: Loop): Loop | undefined {
     // A lone bass had better play again than give way to drums.
-    const follows = (loop: Loop) =>
-      !first || loop.partType === first.partType || role.prefers?.test(loop.name);
-    const suited = [...unused].filter((loop) => role.parts.includes(loop.partType) && follows(loop));
-    const [best] = suited.sort((a, b) => misfit(role, a) - misfit(role, b));
+    const follows = (loop: Loop) => !first || loop.partType === first.partType || misfit(loop, true) === 0;
+    const rank = (loop: Loop) => 3 * parts.indexOf(loop.partType) + misfit(loop, first !== undefined);
+    const suited = [...unused].filter((loop) => parts.includes(loop.partType) && follows(loop));
+    const [best] = suited.sort((a, b) => rank(a) - rank(b));
     unused.delete(best);
     return best;
   }
-  return ROLES.flatMap((role) => {
-    const first = take(role);
-    return first ? { role, first } : [];
-  }).map(({ role, first }) => ({
-    plan: role.plan,
-    first,
-    second: (role.plan.includes('B') && take(role, first)) || first,
+  return (Object.keys(CASTINGS) as Role[])
+    .flatMap((role) => {
+      const first = take(CASTINGS[role]);
+      return first ? { role, first } : [];
+    })
+    .map(({ role, first }) => ({
+      role,
+      first,
+      second: (role !== 'kick' && take(CASTINGS[role], first)) || first,
+    }));
+}
+
+type LaneBars = (LoopBar | null)[];
+
+const barOf = ({ id, bars }: Loop, bar: number): LoopBar => ({
+  loopId: id,
+  loopBars: bars,
+  loopBar: bar % bars,
+});
+
+const roleBars = (form: Form, { role, first, second }: Cast): LaneBars =>
+  [...form.plans[role].replaceAll(' ', '')].flatMap((letter, step) =>
+    Array.from({ length: STEP_BARS }, (_, bar) => {
+      const rests = letter === '.' || (bar === STEP_BARS - 1 && letter === letter.toLowerCase());
+      return rests ? null : barOf(letter.toUpperCase() === 'A' ? first : second, step * STEP_BARS + bar);
+    }),
+  );
+
+/** Names seldom tell a riser from an impact, but its waveform does. */
+function rises(loop: Loop): boolean {
+  const levels = waveformOf(loop);
+  return levels.reduce((lean, level, index) => lean + level * (2 * index + 1 - levels.length), 0) > 0;
+}
+
+function fxBars(form: Form, fx: Loop[], songBars: number): LaneBars {
+  const bars: LaneBars = Array.from({ length: songBars }, () => null);
+  function playOnce(loop: Loop, startBar: number): void {
+    for (let bar = 0; bar < loop.bars; bar++)
+      if (startBar + bar in bars) bars[startBar + bar] = barOf(loop, bar);
+  }
+  const [riser, impact] = [fx.find(rises), fx.find((loop) => !rises(loop))];
+  if (impact) for (const bar of form.impacts) playOnce(impact, bar);
+  if (riser) for (const bar of form.risesTo) playOnce(riser, bar - riser.bars);
+  return bars;
+}
+
+function sectionsOf({ sections }: Form): Section[] {
+  let endBar = 0;
+  return sections.map(([name, bars, plays = 1]) => ({
+    id: uuid(),
+    name,
+    startBar: (endBar += bars) - bars,
+    plays,
   }));
 }
 
-/** Loops of one track agree only when each starts on a multiple of its length, so a long one waits or comes early. */
-function clipOver(loop: Loop, fromBar: number, endBar: number): Clip {
-  const repeats = Math.max(1, Math.floor((endBar - fromBar) / loop.bars));
-  return {
-    id: uuid(),
-    loopId: loop.id,
-    startBar: endBar - repeats * loop.bars,
-    bars: repeats * loop.bars,
-    offsetBars: 0,
-    loopBars: loop.bars,
-  };
-}
+/** A whole song from one track, in a form that suits its tempo. It leaves room for loops of other tracks. */
+export function starterOf(track: Track): Pick<Remix, 'bpm' | 'lanes' | 'sections' | 'moves'> {
+  const bpm = playableBpm(track.bpm);
+  const form = FORMS.find(({ upToBpm }) => bpm <= upToBpm)!;
+  const songBars = form.sections.reduce((sum, [, bars]) => sum + bars, 0);
+  const loops = bestLoopsOf(track);
+  const cast = castOf(loops);
+  const fx = loops.filter(({ partType }) => partType === 'fx');
+  const parts = cast.map((each) => roleBars(form, each));
+  const lanes = fx.length > 0 ? [...parts, fxBars(form, fx, songBars)] : parts;
 
-const clipsFor = ({ plan, first, second }: Cast): Clip[] =>
-  Array.from(plan.replaceAll(' ', '').matchAll(/A+|B+/g), ({ 0: run, index }) =>
-    clipOver(run[0] === 'A' ? first : second, index * STEP_BARS, (index + run.length) * STEP_BARS),
-  );
-
-/** A track that lacks some parts would leave holes. The first lane fills one in the intro, and the last any other. */
-function fillSilence(lanes: Clip[][], cast: Cast[]): void {
-  for (let startBar = 0; startBar < STARTER_BARS; startBar += STEP_BARS) {
-    if (!isFree(lanes.flat(), startBar, startBar + STEP_BARS)) continue;
-    const laneIndex = startBar < PHRASE_BARS ? 0 : lanes.length - 1;
-    const { first, second } = cast[laneIndex];
-    const loop = second.bars < first.bars ? second : first;
-    lanes[laneIndex].push(clipOver(loop, startBar, startBar + Math.max(STEP_BARS, loop.bars)));
-    lanes[laneIndex].sort(byStartBar);
+  // A track that lacks some parts would leave holes, which the last part that it has fills.
+  const filler = Math.max(0, parts.length - 1);
+  for (let bar = 0; bar < songBars; bar++) {
+    if (parts.every((bars) => !bars[bar])) lanes[filler][bar] ??= barOf(cast.at(-1)?.first ?? fx[0], bar);
   }
-}
-
-/** Half or double time keeps the feel of a track whose tempo a remix cannot have. */
-function playableBpm(bpm: number): number {
-  if (bpm < BPM.min) return playableBpm(bpm * 2);
-  return bpm > BPM.max ? playableBpm(bpm / 2) : Math.round(bpm);
-}
-
-/** A first arrangement of one track, which builds up and breaks down and leaves room for loops of others. */
-export function starterOf(track: Track): Pick<Remix, 'bpm' | 'lanes'> {
-  const cast = castOf(track);
-  const lanes = cast.map(clipsFor);
-  fillSilence(lanes, cast);
-  return { bpm: playableBpm(track.bpm), lanes: lanes.map((clips) => laneSchema.parse({ clips })) };
+  return {
+    bpm,
+    lanes: lanes.map((bars) => laneSchema.parse({ clips: clipsFromBars(bars) })),
+    sections: sectionsOf(form),
+    moves: form.moves.map((move) => presetMove(...move)),
+  };
 }

@@ -5,7 +5,7 @@ import { isRefusal, type Rule } from '../refusal';
 import { createRemix, type Clip, type Remix } from '../schema';
 
 export const loopOf = (id: string, partType: PartType, bars: Loop['bars'] = 4, sizeBytes = 1e6) =>
-  ({ id, name: id, partType, bars, sizeBytes }) as Loop;
+  ({ id, name: id, partType, bars, sizeBytes, waveform: '' }) as Loop;
 
 export const trackOf = (loops: Loop[], fields: Partial<Track> = {}) =>
   ({ id: 'track', title: 'Track', bpm: 120, key: 'A minor', loops, ...fields }) as Track;
