@@ -10,6 +10,7 @@ import { loadCatalogue } from '@/features/catalogue/catalogue';
 import { startContest } from '@/features/contest/startContest';
 import { startEffects } from '@/features/effects/liveEffects';
 import { ExporterHost } from '@/features/export/ExporterHost';
+import { startLinks } from '@/features/links/visit';
 import { startMotion } from '@/features/motion/startMotion';
 import { startRecordings } from '@/features/recordings/startRecordings';
 import { startSavedRemixes } from '@/features/remix/saved/startSavedRemixes';
@@ -30,7 +31,7 @@ async function start(): Promise<void> {
   startDeviceGuards();
   startEffects();
   startMotion();
-  await Promise.all([startSharing(), startContest()]);
+  await Promise.all([startSharing(), startContest(), startLinks()]);
 }
 
 export function App() {

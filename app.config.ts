@@ -12,6 +12,9 @@ const permissions = (...names: string[]) => names.map((name) => `android.permiss
 
 if (process.env.EAS_BUILD_PROFILE === 'store') checkReadyForStores(publisher);
 
+/** Links at this address open in the app, once the site vouches for it. See docs/sharing.md. */
+const site = publisher.appUrl?.startsWith('https:') ? new URL(`${publisher.appUrl}/`) : null;
+
 const config: ExpoConfig = {
   name: publisher.appName,
   slug: 'music-remix',
@@ -22,10 +25,21 @@ const config: ExpoConfig = {
   backgroundColor: colors.ground,
   ios: {
     bundleIdentifier: publisher.bundleId,
+    associatedDomains: site ? [`applinks:${site.host}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: publisher.bundleId,
+    intentFilters: site
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: site.host, path: site.pathname },
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',

@@ -7,11 +7,12 @@ const coreFolders = ['time', 'dsp', 'stretch', 'flac', 'engine', 'pack', 'remix'
 const featureRows = [
   ['runtime'],
   ['settings', 'catalogue', 'accounts'],
-  ['remix'],
+  ['remix', 'uploads'],
   ['transport'],
   ['arrangement', 'effects', 'recordings'],
   ['export'],
-  ['pads', 'motion', 'sharing', 'contest'],
+  ['pads', 'motion', 'links'],
+  ['sharing', 'contest', 'backup'],
   ['studio'],
 ];
 

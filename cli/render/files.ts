@@ -1,19 +1,18 @@
 import { open, readFile, rename, rm, stat, type FileHandle } from 'node:fs/promises';
 import { getSystemErrorMap } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { MAX_REMIX_BYTES } from '@/config/limits';
 
 /** The system's own words, such as "no such file or directory", without Node's codes around them. */
 const reasonOf = (error: NodeJS.ErrnoException) =>
   getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.message;
 
-const MAX_REMIX_MB = 2;
-
 async function readText(file: string): Promise<string> {
   const unreadable = (cause: Error) => {
     throw new Error(`${file} cannot be read: ${reasonOf(cause)}.`, { cause });
   };
-  if ((await stat(file).catch(unreadable)).size > MAX_REMIX_MB * 1e6) {
-    throw new Error(`${file} is not a remix: it is over the limit of ${MAX_REMIX_MB} MB.`);
+  if ((await stat(file).catch(unreadable)).size > MAX_REMIX_BYTES) {
+    throw new Error(`${file} is not a remix: it is over the limit of ${MAX_REMIX_BYTES / 1e6} MB.`);
   }
   return legacyHookDecode(await readFile(file).catch(unreadable));
 }

@@ -9,6 +9,7 @@ import { clientAddress } from '../http/guards';
 import { implement } from './implement';
 import { OPENAPI_PATH, openApiDocument } from './openApi';
 import { brokerToken, describeSoundCloud } from './soundCloud';
+import { readStandings } from './standings';
 
 export function apiRoutes(backend: Backend) {
   const { db, settings, origins, now } = backend;
@@ -31,6 +32,7 @@ export function apiRoutes(backend: Backend) {
     hostTake: ({ trackId, ...upload }, c) => hostTake(backend, { ...upload, body: c.env.incoming }, trackId),
     changeTake: ({ userId, uploadId, ...changes }) => changeTake(backend, userId, uploadId, changes),
     removeTake: ({ userId, uploadId }) => removeOwnTake(backend, userId, uploadId),
+    getStandings: ({ ids }) => readStandings(db, ids),
     getSoundCloudToken: (grant, c) => brokerToken(backend, grant, clientAddress(backend, c)),
   }).get(OPENAPI_PATH, (c) => c.json(openApiDocument(origins[0])));
 }

@@ -39,7 +39,7 @@ export function listenRoutes(backend: Backend) {
     })
     .get('/', (c) => {
       const { take } = c.var;
-      const remixUrl = take.remixLink && `${appBaseOf(settings)}remix#${take.remixLink}`;
+      const remixUrl = take.remixLink && `${appBaseOf(settings)}#${take.remixLink}`;
       return c.html(listenPage(take, { origin: origins[0], appUrl: appUrlOf(settings), remixUrl }));
     })
     .get('/audio', (c) => sendAudio(c, store, c.var.take))

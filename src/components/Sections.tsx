@@ -18,7 +18,15 @@ export interface Section {
 const FIRST_ROWS = 9;
 
 /** One scrolling list with headed sections. Only rows near the screen are drawn. */
-export function Sections({ sections, header }: { sections: Section[]; header?: ReactElement }) {
+export function Sections({
+  sections,
+  header,
+  footer,
+}: {
+  sections: Section[];
+  header?: ReactElement;
+  footer?: ReactElement;
+}) {
   return (
     <SectionList
       sections={sections}
@@ -33,6 +41,7 @@ export function Sections({ sections, header }: { sections: Section[]; header?: R
         </View>
       )}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       initialNumToRender={FIRST_ROWS}
       windowSize={5}
       stickySectionHeadersEnabled

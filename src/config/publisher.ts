@@ -46,3 +46,6 @@ export function checkReadyForStores(settings: Publisher): void {
 }
 
 export const publisher = parsePublisher(publisherJson);
+
+/** The example's id is one that no store has. */
+export const hasPhoneApp = !publisher.bundleId.startsWith('example.');

@@ -11,6 +11,7 @@ import type { StackRoutes } from '@/config/routes';
 import { colors, fonts } from '@/config/theme';
 import { PageLayout } from '@/pages/PageLayout';
 import { RecordingReviewPage } from '@/pages/RecordingReviewPage';
+import { RemixLinkPage } from '@/pages/RemixLinkPage';
 import { SettingsPage } from '@/pages/SettingsPage';
 import { TrackDetailPage } from '@/pages/TrackDetailPage';
 import { links } from './links';
@@ -20,14 +21,20 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const navigation = createNavigationContainerRef<StackRoutes>();
 
-/** A take can end on any page, or be found unfinished before there is one. */
-export function openReview(recordingId: string): void {
-  if (navigation.isReady()) return navigation.navigate('RecordingReview', { recordingId });
+/** The navigator is not there yet at launch, nor while a link is open. */
+function whenReady(navigate: () => void): void {
+  if (navigation.isReady()) return navigate();
   const stopWaiting = navigation.addListener('ready', () => {
     stopWaiting();
-    openReview(recordingId);
+    navigate();
   });
 }
+
+/** A recording can end on any page, or be found unfinished before there is one. */
+export const openReview = (recordingId: string): void =>
+  whenReady(() => navigation.navigate('RecordingReview', { recordingId }));
+
+const openStudio = () => whenReady(() => navigation.navigate('Tabs', { screen: 'Studio' }));
 
 const font = { fontFamily: fonts.body, fontWeight: 'normal' } as const;
 
@@ -51,22 +58,28 @@ const documentTitle: DocumentTitleOptions = {
 
 export function RootNavigator() {
   return (
-    <NavigationContainer ref={navigation} theme={theme} linking={links} documentTitle={documentTitle}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) =>
-          route.name === 'Tabs' ? children : <PageLayout overTabs>{children}</PageLayout>
-        }
-      >
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailPage} options={{ title: 'Track' }} />
-        <Stack.Screen
-          name="RecordingReview"
-          getComponent={() => RecordingReviewPage}
-          options={{ title: 'Recording' }}
-        />
-        <Stack.Screen name="Settings" getComponent={() => SettingsPage} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <RemixLinkPage onRemixed={openStudio}>
+      <NavigationContainer ref={navigation} theme={theme} linking={links} documentTitle={documentTitle}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) =>
+            route.name === 'Tabs' ? children : <PageLayout overTabs>{children}</PageLayout>
+          }
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen
+            name="TrackDetail"
+            getComponent={() => TrackDetailPage}
+            options={{ title: 'Track' }}
+          />
+          <Stack.Screen
+            name="RecordingReview"
+            getComponent={() => RecordingReviewPage}
+            options={{ title: 'Recording' }}
+          />
+          <Stack.Screen name="Settings" getComponent={() => SettingsPage} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </RemixLinkPage>
   );
 }

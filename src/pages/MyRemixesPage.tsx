@@ -14,8 +14,10 @@ import { Page } from '@/components/Page';
 import { Sections } from '@/components/Sections';
 import type { TabPageProps } from '@/config/routes';
 import { space, TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
+import { KeepingWarning } from '@/features/backup/KeepingWarning';
 import { EnterContestSheet } from '@/features/contest/entering/EnterContestSheet';
 import { EnteredStatus } from '@/features/contest/results/EnteredStatus';
+import { ShareRemixButton } from '@/features/links/ShareRemixButton';
 import { pausePlayback } from '@/features/recordings/playback';
 import { detachRecordings } from '@/features/recordings/recordingActions';
 import { useRecording } from '@/features/recordings/recordings';
@@ -52,6 +54,7 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
     brief: !wide,
     onOpened: toStudio,
     onDeleting: detachRecordings,
+    renderButton: (remix) => <ShareRemixButton remix={remix} />,
   });
   const [sending, setSending] = useState<Sending | null>(null);
   const recordings = useRecordingsSection({
@@ -104,11 +107,11 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
         </ScrollView>
       ) : wide ? (
         <View style={styles.columns}>
-          <Sections sections={[remixes]} header={<StorageWarnings />} />
+          <Sections sections={[remixes]} header={<StorageWarnings />} footer={<KeepingWarning />} />
           <Sections sections={[recordings]} />
         </View>
       ) : (
-        <Sections sections={[remixes, recordings]} header={<StorageWarnings />} />
+        <Sections sections={[remixes, recordings]} header={<StorageWarnings />} footer={<KeepingWarning />} />
       )}
       {sending && <SendingSheet {...sending} onClose={() => setSending(null)} />}
     </Page>

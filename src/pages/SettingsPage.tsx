@@ -3,6 +3,7 @@ import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
 import { space, TWO_COLUMN_WIDTH, WIDE_WINDOW } from '@/config/theme';
 import { ConnectedAccounts } from '@/features/accounts/ConnectedAccounts';
+import { BackupSetting } from '@/features/backup/BackupSetting';
 import { catalogue } from '@/features/catalogue/catalogue';
 import { BufferSetting } from '@/features/settings/BufferSetting';
 import { Credits } from '@/features/settings/Credits';
@@ -10,6 +11,7 @@ import { MemoryUse } from '@/features/settings/MemoryUse';
 import { SensitivitySetting } from '@/features/settings/SensitivitySetting';
 import { SettingsGroup } from '@/features/settings/SettingsGroup';
 import { SharedLinks } from '@/features/sharing/SharedLinks';
+import { returnToTab } from './returnToTab';
 
 export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
@@ -19,6 +21,7 @@ export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {
         <View style={wide && styles.column}>
           <SensitivitySetting />
           <BufferSetting />
+          <BackupSetting onRemixOpened={() => returnToTab(navigation, 'Studio')} />
           <MemoryUse />
         </View>
         <View style={wide && styles.column}>

@@ -1,9 +1,12 @@
+import { createAddress } from './address/createAddress';
 import { createAudioSession } from './audio/output/createAudioSession';
 import { createOutput } from './audio/output/createOutput';
 import { createPlayer } from './audio/player/createPlayer';
 import { createDevice } from './device/createDevice';
 import { createExporter } from './export/createExporter';
+import { createFolder } from './files/createFolder';
 import { createTakeFiles } from './files/createTakeFiles';
+import { pickFile } from './files/pickFile';
 import { createInput } from './input/createInput';
 import { createOnline } from './online/createOnline';
 import { createPackSource } from './packSource/createPackSource';
@@ -21,6 +24,9 @@ export const createServices = () => ({
   storage: createStorage(),
   takeFiles: createTakeFiles(),
   exporter: createExporter(),
+  folder: createFolder(),
+  pickFile,
+  address: createAddress(),
   tilt: createTiltSensor(),
   device: createDevice(),
   input: createInput(),

@@ -59,7 +59,11 @@ test('acceptance check 8: a 3-minute recording is submitted, and Enter is then d
   await expect
     .poll(() => storedOfKind(page, 'entry'))
     .toMatchObject([
-      { status: 'submitted', acceptedTerms: true, durationMs: 180_000, remoteId: expect.any(String) },
+      {
+        consent: { termsVersion: expect.any(String) },
+        durationMs: 180_000,
+        upload: { receipt: { status: 'submitted', remoteId: expect.any(String) } },
+      },
     ]);
   expect(await site.storedFiles()).toHaveLength(1);
 });

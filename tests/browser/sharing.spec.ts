@@ -19,7 +19,7 @@ import { button } from './support/steps';
 const NIGHT_DRIVE = { title: 'Night drive', seconds: 1 };
 
 const terms = (page: Page) => page.getByRole('checkbox', { name: 'I accept the hosting terms' });
-const statuses = async (page: Page) => (await storedOfKind(page, 'share')).map(({ status }) => status);
+const statuses = async (page: Page) => (await storedOfKind(page, 'share')).map(({ upload }) => upload.status);
 
 /** From My Remixes, signed out, to the link. */
 async function upload(page: Page): Promise<string> {

@@ -1,8 +1,8 @@
 // Against a strict stand-in, through the real server's token broker.
 import { expect } from '@playwright/test';
 import { SHORT_TAKE } from '../../server/testing/takes';
-import { startSoundCloudStandIn } from '../../src/services/online/testing/soundCloudStandIn';
 import { sha256 } from '../../src/services/online/testing/sha256';
+import { startSoundCloudStandIn } from '../../src/services/online/testing/soundCloudStandIn';
 import {
   authorize,
   closeSheet,
@@ -45,7 +45,7 @@ test('Upload goes to SoundCloud when the server is set up for it', async ({ page
   ]);
   expect(await site.storedFiles()).toEqual([]);
 
-  await expect.poll(() => storedOfKind(page, 'share')).toMatchObject([{ status: 'done' }]);
+  await expect.poll(() => storedOfKind(page, 'share')).toMatchObject([{ upload: { status: 'done' } }]);
 
   // An hour later, and after a reload.
   soundCloud.accessTokens.clear();

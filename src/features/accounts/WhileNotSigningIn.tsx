@@ -12,7 +12,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Shows keys that may begin a sign-in, and in their place the wait for it, with Cancel. */
+/** Shows buttons that may begin a sign-in, and in their place the wait for it, with Cancel. */
 export function WhileNotSigningIn({ service, children }: Props) {
   const waiting = useSigningIn((signIn) => (signIn?.service === service ? signIn : null));
   if (!waiting) return children;
@@ -22,7 +22,7 @@ export function WhileNotSigningIn({ service, children }: Props) {
       <Text variant="small" aria-live="polite" style={styles.words}>
         Sign in through the window that opened.
       </Text>
-      <Button label="Cancel" aria-label="Cancel sign-in" onPress={waiting.cancel} />
+      <Button destructive label="Cancel" aria-label="Cancel sign-in" onPress={waiting.cancel} />
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { perLaunch } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { accounts, sessionOf, signedInUserId } from './accounts';
 import { signInToServer } from './signIn';
-import { cancelTransfers } from './transfers';
 
 const deletionListeners = perLaunch(() => new Set<(userId: string) => void>());
 
@@ -12,7 +11,6 @@ export const onAccountDeleted = (listener: (userId: string) => void): void =>
   void deletionListeners().add(listener);
 
 export async function disconnect(service: SignInService, serviceName: string): Promise<void> {
-  cancelTransfers((transfer) => transfer.service === service);
   void accounts.remove(service);
   const revoked = await sessionOf(service).signOut();
   showNotice(
@@ -28,7 +26,6 @@ export async function deleteAccount(userId: string): Promise<void> {
   if (signedInUserId('contest') !== userId) {
     return showNotice('You signed in to another account, so nothing was deleted.');
   }
-  cancelTransfers((transfer) => transfer.service === 'contest');
   await services().online.server.deleteAccount();
   void accounts.remove('contest');
   deletionListeners().forEach((listener) => listener(userId));

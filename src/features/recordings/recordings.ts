@@ -25,11 +25,13 @@ const recordingSchema = z.object({
 
 export type Recording = z.output<typeof recordingSchema>;
 
-export const recordings = createRecordStore({
+export const recordingKind = {
   name: 'recording',
   noun: 'recording',
   schema: recordingSchema,
-});
+};
+
+export const recordings = createRecordStore(recordingKind);
 
 export const everyRecording = (): Recording[] => [...recordings.useRecords.getState().values()];
 

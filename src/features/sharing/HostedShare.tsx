@@ -5,15 +5,17 @@ import { useAbout } from '../accounts/about';
 import { Awaiting } from '../accounts/Awaiting';
 import { failureMessage } from '../accounts/failureMessage';
 import type { Recording } from '../recordings/recordings';
+import { failureOf } from '../uploads/uploadJob';
+import { NOT_SENT } from '../uploads/uploadState';
 import { ListenLinkForm } from './ListenLinkForm';
-import { keyOf, noteShare, shares, type ShareTarget, type Slot } from './shares';
+import { noteShare, shareOf, type ShareTarget, type Slot } from './shares';
 import { ShareSteps } from './ShareSteps';
 import { SoundCloudForm } from './SoundCloudForm';
 
 /** Sends a recording to wherever our server says: SoundCloud for an Upload if it is set up, else a listen page. */
 export function HostedShare({ recording, target }: { recording: Recording; target: ShareTarget }) {
   const query = useAbout();
-  const { about, error, isFetchedAfterMount, errorUpdatedAt } = query;
+  const { about, error, isFetchedAfterMount } = query;
   const soundCloud = target === 'audioService' && about?.accounts ? about.soundCloud : null;
   const destination = soundCloud ? 'soundCloud' : 'listenLink';
   const recordingId = recording.id;
@@ -25,10 +27,13 @@ export function HostedShare({ recording, target }: { recording: Recording; targe
   // Share only offers a choice, so nothing has failed until one is made.
   useEffect(() => {
     if (!unreachable || target !== 'audioService') return;
-    const status = shares.get(keyOf({ recordingId, destination }))?.status;
-    if (status === 'uploading' || status === 'done') return;
-    noteShare({ recordingId, target, destination }, { status: 'failed', error: unreachable });
-  }, [unreachable, errorUpdatedAt, recordingId, target, destination]);
+    const upload = shareOf({ recordingId, target, destination })?.upload ?? NOT_SENT;
+    if (upload.status !== 'pending' && upload.status !== 'failed') return;
+    noteShare(
+      { recordingId, target, destination },
+      { upload: { ...upload, status: 'failed', failure: failureOf(error) } },
+    );
+  }, [unreachable, error, recordingId, target, destination]);
 
   function form() {
     if (!about) return <Awaiting query={query} />;
@@ -47,7 +52,7 @@ export function HostedShare({ recording, target }: { recording: Recording; targe
   }
 
   return (
-    <ShareSteps slot={slot} title={recording.title}>
+    <ShareSteps slot={slot} recording={recording}>
       {form()}
     </ShareSteps>
   );

@@ -7,27 +7,20 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { publisher } from '@/config/publisher';
 import type { About } from '@/services/core/contract/service';
-import { orderedLoopIds } from '@/services/core/remix/extent';
 import { aboutQuery } from '../accounts/about';
 import { queryClient } from '../accounts/queryClient';
-import { SendButton } from '../accounts/SendButton';
 import { signInToServer } from '../accounts/signIn';
-import { TermsConsent } from '../accounts/TermsConsent';
-import { catalogue } from '../catalogue/catalogue';
 import type { Recording } from '../recordings/recordings';
-import { remixOf, savedRemixes } from '../remix/saved/savedRemixes';
+import { tracksOf } from '../recordings/sources';
+import { takeCredit } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
-import { acceptTerms, forgetAcceptedTerms, useHasAccepted } from './acceptedTerms';
+import { TermsConsent } from '../uploads/TermsConsent';
+import { acceptTerms, useHasAccepted } from './acceptedTerms';
 import { Credit } from './Credit';
+import { OfferRemix } from './OfferRemix';
 import { sendShare } from './sendShare';
+import { ShareButton } from './ShareButton';
 import { useShare, type Slot } from './shares';
-
-/** The listen page shows the cover of the track that the remix began with. */
-function coverTrackId({ remixId }: Recording): string | undefined {
-  const listed = remixId ? savedRemixes.get(remixId) : undefined;
-  const remix = listed && remixOf(listed);
-  return remix && catalogue().entries.get(orderedLoopIds(remix)[0])?.track.id;
-}
 
 interface Props {
   recording: Recording;
@@ -39,14 +32,20 @@ interface Props {
 
 export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion }, unreachable }: Props) {
   const share = useShare(slot);
-  const accepted = useHasAccepted(termsVersion);
+  const acceptedBefore = useHasAccepted(termsVersion);
+  const [tick, setTick] = useState<{ termsVersion: string; accepts: boolean } | null>(null);
+  const accepted = tick?.termsVersion === termsVersion ? tick.accepts : acceptedBefore;
   const [reading, setReading] = useState(false);
 
   async function send() {
     await sendShare(recording, slot, {
-      client: services().online.server,
-      options: { termsVersion, trackId: coverTrackId(recording) },
       signIn: signInToServer,
+      fields: { offersRemix: share?.offersRemix ?? false },
+      send(fileUri, attempt) {
+        acceptTerms(termsVersion);
+        const options = { ...attempt, termsVersion, trackId: tracksOf(recording)[0]?.id };
+        return services().online.server.upload(fileUri, recording.title, takeCredit().line, options);
+      },
     });
     // If the server refused because its terms have changed, this brings the new ones.
     await queryClient().invalidateQueries(aboutQuery);
@@ -61,17 +60,18 @@ export function ListenLinkForm({ recording, slot, hosting: { terms, termsVersion
         Anyone who has the link, until you take it down. They see your name.
       </Fact>
       <Credit />
+      <OfferRemix recording={recording} slot={slot} />
       <TermsConsent
         noun="hosting terms"
         accepted={accepted}
-        onChange={(accepts) => (accepts ? acceptTerms(termsVersion) : forgetAcceptedTerms())}
+        onChange={(accepts) => setTick({ termsVersion, accepts })}
         onRead={() => setReading(true)}
       />
-      <SendButton
-        service="contest"
+      <ShareButton
+        slot={slot}
         label={slot.target === 'social' ? 'Get link' : 'Upload'}
         icon={Upload}
-        failure={share?.error ?? unreachable}
+        unreachable={unreachable}
         disabled={!accepted}
         onPress={() => void send()}
       />

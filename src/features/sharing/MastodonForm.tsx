@@ -10,14 +10,16 @@ import { TextField } from '@/components/TextField';
 import { Offline, tooLargeMessage } from '@/services/online/failures';
 import { DEFAULT_LIMITS } from '@/services/online/mastodon/instance';
 import { composePost } from '@/services/online/mastodon/post';
+import type { MadeFile } from '@/services/online/Uploader';
 import type { Account } from '../accounts/accounts';
 import { queryClient } from '../accounts/queryClient';
-import { SendButton } from '../accounts/SendButton';
 import type { Recording } from '../recordings/recordings';
 import { takeCredit } from '../recordings/takeCredit';
+import { excerptOf, soundToSend } from '../recordings/trimmedSound';
 import { services } from '../runtime/services';
 import { AudienceChoice, type AudienceOption } from './AudienceChoice';
 import { sendShare } from './sendShare';
+import { ShareButton } from './ShareButton';
 import { noteShare, useShare, type Slot } from './shares';
 
 const AUDIENCES: AudienceOption[] = [
@@ -34,11 +36,13 @@ interface Props {
   recording: Recording;
   slot: Slot;
   account: Account;
-  /** Offered when the take is too large, if our server can host it. */
+  /** To post in place of the recording's sound. */
+  video?: MadeFile;
+  /** Offered when the recording is too large, if our server can host it. */
   onShareLink?: () => void;
 }
 
-export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
+export function MastodonForm({ recording, slot, account, video, onShareLink }: Props) {
   const { online, takeFiles } = services();
   const share = useShare(slot);
   const { data: limits, error: limitsError } = useQuery(
@@ -49,7 +53,10 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
     queryClient(),
   );
   const { data: sizeBytes = 0 } = useQuery(
-    { queryKey: ['takeSize', recording.fileUri], queryFn: () => takeFiles.size(recording.fileUri) },
+    {
+      queryKey: ['sizeToPost', video?.uri, excerptOf(recording)],
+      queryFn: async () => video?.sizeBytes ?? takeFiles.size((await soundToSend(recording)).fileUri),
+    },
     queryClient(),
   );
 
@@ -75,7 +82,7 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
   const offline = limitsError instanceof Offline ? limitsError.message : null;
   return (
     <>
-      <Fact icon={AtSign} label="Posts the audio as">
+      <Fact icon={AtSign} label={`Posts the ${video ? 'video' : 'audio'} as`}>
         {account.displayName}
       </Fact>
       <TextField
@@ -96,14 +103,23 @@ export function MastodonForm({ recording, slot, account, onShareLink }: Props) {
         value={audience}
         onChange={(next) => noteShare(slot, { audience: next })}
       />
-      <SendButton
-        service="social"
+      <ShareButton
+        slot={slot}
         label="Post"
         icon={Send}
-        failure={share?.error ?? offline}
+        unreachable={offline}
         disabled={room < 0}
         onPress={() =>
-          void sendShare(recording, slot, { client: online.mastodon, options: { words, audience } })
+          void sendShare(recording, slot, {
+            fileUri: video?.uri,
+            send: (fileUri, attempt) =>
+              online.mastodon.upload(fileUri, recording.title, takeCredit().line, {
+                ...attempt,
+                words,
+                audience,
+                video,
+              }),
+          })
         }
       />
     </>

@@ -1,5 +1,5 @@
+import type { ComponentProps } from 'react';
 import { useAccount } from '../accounts/accounts';
-import type { Recording } from '../recordings/recordings';
 import { MastodonForm } from './MastodonForm';
 import { MastodonSignIn } from './MastodonSignIn';
 import type { Slot } from './shares';
@@ -7,17 +7,14 @@ import { ShareSteps } from './ShareSteps';
 
 export function MastodonShare({
   recording,
-  onShareLink,
-}: {
-  recording: Recording;
-  onShareLink?: () => void;
-}) {
+  ...form
+}: Omit<ComponentProps<typeof MastodonForm>, 'slot' | 'account'>) {
   const { account, signedIn } = useAccount('social');
   const slot: Slot = { recordingId: recording.id, target: 'social', destination: 'mastodon' };
   return (
-    <ShareSteps slot={slot} title={recording.title}>
+    <ShareSteps slot={slot} recording={recording}>
       {account && signedIn ? (
-        <MastodonForm recording={recording} slot={slot} account={account} onShareLink={onShareLink} />
+        <MastodonForm recording={recording} slot={slot} account={account} {...form} />
       ) : (
         <MastodonSignIn />
       )}

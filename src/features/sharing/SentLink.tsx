@@ -3,20 +3,33 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/config/theme';
 import { noticeFailure } from '../accounts/failureMessage';
 import { WhileNotSigningIn } from '../accounts/WhileNotSigningIn';
+import { copyLink } from '../links/copyLink';
 import { takeCredit } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
-import { copyLink } from './copyLink';
-import { DESTINATION_FACTS, forgetShares, type ShareRecord } from './shares';
+import { DESTINATION_FACTS, forgetShares, type ShareReceipt, type ShareRecord } from './shares';
 import { TakeDownButton } from './TakeDownButton';
 
+const AS_FIRST_SENT_MESSAGE =
+  'Your earlier try had arrived, so its words and audience stand, and not your changes. Open it to edit or delete it.';
+
 /** What came of a share: its link, and what can be done with it. */
-export function SentLink({ share, url, title }: { share: ShareRecord; url: string; title: string }) {
+export function SentLink({
+  share,
+  receipt,
+  title,
+}: {
+  share: ShareRecord;
+  receipt: ShareReceipt;
+  title: string;
+}) {
+  const url = receipt.remoteUrl;
   const { links } = services().online;
   const { service, done } = DESTINATION_FACTS[share.destination];
   return (
@@ -32,6 +45,7 @@ export function SentLink({ share, url, title }: { share: ShareRecord; url: strin
           {url}
         </Text>
       </View>
+      {receipt.asFirstSent && <Banner message={AS_FIRST_SENT_MESSAGE} />}
       <Button kind="primary" icon={Copy} label="Copy link" onPress={() => copyLink(url)} />
       <WhileNotSigningIn service={service}>
         <ButtonRow>

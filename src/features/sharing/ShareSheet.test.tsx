@@ -41,7 +41,7 @@ test('Share posts to Mastodon, with no server of ours', async () => {
   const [post] = await world.posts();
   expect(post).toMatchObject({ text: expect.stringMatching(CREDIT), audio: { hash: sha256(SHORT_TAKE) } });
   expect(online.clipboard).toBe(post.url);
-  await until(() => expect(storedOfKind('share')).toMatchObject([{ status: 'done' }]));
+  await until(() => expect(storedOfKind('share')).toMatchObject([{ upload: { status: 'done' } }]));
 
   await open('Upload');
   await findText(/has no server to upload to/);
@@ -68,7 +68,7 @@ test('on a phone that has never been online, Upload fails, and works once it is'
   await open('Upload');
   await findText(/^You're offline/);
   await until(() =>
-    expect(storedOfKind('share')).toMatchObject([{ status: 'failed', target: 'audioService' }]),
+    expect(storedOfKind('share')).toMatchObject([{ upload: { status: 'failed' }, target: 'audioService' }]),
   );
 
   await world.mendLine();

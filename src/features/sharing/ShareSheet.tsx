@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Choices } from '@/components/Choices';
 import { Sheet } from '@/components/Sheet';
 import { useAbout } from '../accounts/about';
@@ -6,7 +6,6 @@ import { accounts } from '../accounts/accounts';
 import type { Recording } from '../recordings/recordings';
 import { HostedShare } from './HostedShare';
 import { MastodonShare } from './MastodonShare';
-import { failCutOffShares } from './sendShare';
 import type { ShareTarget } from './shares';
 
 const WAYS = [
@@ -41,8 +40,6 @@ interface Props {
 }
 
 export function ShareSheet({ recording, target, onClose }: Props) {
-  // The tab that was sending may have been closed since launch.
-  useEffect(() => void failCutOffShares(), []);
   return (
     <Sheet title={`${target === 'social' ? 'Share' : 'Upload'} “${recording.title}”`} onClose={onClose}>
       {target === 'social' ? (

@@ -1,21 +1,41 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useAccount } from '../accounts/accounts';
-import { queryClient } from '../accounts/queryClient';
-import { TransferProgress } from '../accounts/TransferProgress';
-import { hostedTakesQuery } from './hostedTakes';
+import { useEffect, type ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import type { Recording } from '../recordings/recordings';
+import { TransferProgress } from '../uploads/TransferProgress';
+import { OfferRemix } from './OfferRemix';
+import { settleShares } from './sendShare';
 import { SentLink } from './SentLink';
 import { useShare, type Slot } from './shares';
 
-/** A slot's form until it is sent, then its progress, then its link. */
-export function ShareSteps({ slot, title, children }: { slot: Slot; title: string; children: ReactNode }) {
-  const share = useShare(slot);
-  const { account, signedIn } = useAccount('contest');
-  const isLiveLink = slot.destination === 'listenLink' && share?.status === 'done';
-  // Checks that the link is still up before the user hands it round.
-  useQuery({ ...hostedTakesQuery(account?.userId), enabled: isLiveLink && signedIn }, queryClient());
+const REMOVED_MESSAGE = 'The organisers removed this link, so this recording cannot get another.';
 
-  if (share?.status === 'uploading') return <TransferProgress uploadId={share.id} />;
-  if (share?.remoteUrl) return <SentLink share={share} url={share.remoteUrl} title={title} />;
-  return children;
+/** A slot's form until it is sent, then its progress, then its link. */
+export function ShareSteps({
+  slot,
+  recording,
+  children,
+}: {
+  slot: Slot;
+  recording: Recording;
+  children: ReactNode;
+}) {
+  const share = useShare(slot);
+  // The tab that was sending may have been closed, and a link is checked before the user hands it round.
+  useEffect(() => void settleShares(), []);
+
+  switch (share?.upload.status) {
+    case 'uploading':
+      return <TransferProgress uploadId={share.id} />;
+    case 'done':
+      return (
+        <>
+          <SentLink share={share} receipt={share.upload.receipt} title={recording.title} />
+          {slot.destination === 'listenLink' && <OfferRemix recording={recording} slot={slot} />}
+        </>
+      );
+    case 'removed':
+      return <Banner message={REMOVED_MESSAGE} />;
+    default:
+      return children;
+  }
 }

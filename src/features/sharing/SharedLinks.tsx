@@ -12,8 +12,8 @@ import { useAccount } from '../accounts/accounts';
 import { Awaiting } from '../accounts/Awaiting';
 import { queryClient } from '../accounts/queryClient';
 import { RetryBanner } from '../accounts/RetryBanner';
+import { copyLink } from '../links/copyLink';
 import { SettingsGroup } from '../settings/SettingsGroup';
-import { copyLink } from './copyLink';
 import { hostedTakesQuery } from './hostedTakes';
 import { TakeDownButton } from './TakeDownButton';
 

@@ -3,13 +3,14 @@ import Upload from 'lucide-react-native/icons/upload';
 import { Fact } from '@/components/Fact';
 import type { SoundCloudApp } from '@/services/online/soundCloud/createSoundCloud';
 import { useAccount } from '../accounts/accounts';
-import { SendButton } from '../accounts/SendButton';
 import { signInToSoundCloud } from '../accounts/signIn';
 import type { Recording } from '../recordings/recordings';
+import { takeCredit } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
 import { AudienceChoice, type AudienceOption } from './AudienceChoice';
 import { Credit } from './Credit';
 import { sendShare } from './sendShare';
+import { ShareButton } from './ShareButton';
 import { noteShare, useShare, type Slot } from './shares';
 
 const AUDIENCES: AudienceOption[] = [
@@ -40,15 +41,18 @@ export function SoundCloudForm({
         value={audience}
         onChange={(next) => noteShare(slot, { audience: next })}
       />
-      <SendButton
-        service="audioService"
+      <ShareButton
+        slot={slot}
         label="Upload"
         icon={Upload}
-        failure={share?.error ?? null}
         onPress={() =>
           void sendShare(recording, slot, {
-            client: services().online.soundCloud,
-            options: { audience },
+            fields: { audience },
+            send: (fileUri, attempt) =>
+              services().online.soundCloud.upload(fileUri, recording.title, takeCredit().line, {
+                ...attempt,
+                audience,
+              }),
             signIn: () => signInToSoundCloud(app),
           })
         }

@@ -4,24 +4,12 @@ import { signedInUserId } from '../accounts/accounts';
 import { queryClient } from '../accounts/queryClient';
 import { signInToServer } from '../accounts/signIn';
 import { services } from '../runtime/services';
-import { allShares, forgetShares } from './shares';
+import { forgetShares } from './shares';
 
 const HOSTED_TAKES = 'hostedTakes';
 
-/** The server's list is the truth: a link that was removed elsewhere stops being shown as live here. */
-export const hostedTakesQuery = (userId: string | undefined) =>
-  queryOptions({
-    queryKey: [HOSTED_TAKES, userId],
-    async queryFn() {
-      const live = allShares().filter(
-        (share) => share.destination === 'listenLink' && share.status === 'done' && share.userId === userId,
-      );
-      const hosted = await services().online.server.getMyTakes();
-      const gone = live.filter(({ id }) => !hosted.takes.some(({ uploadId }) => uploadId === id));
-      forgetShares(({ id }) => gone.some((share) => share.id === id));
-      return hosted;
-    },
-  });
+export const hostedTakesQuery = (userId: string) =>
+  queryOptions({ queryKey: [HOSTED_TAKES, userId], queryFn: () => services().online.server.getMyTakes() });
 
 export async function takeDown(uploadId: string, ownerId: string | null): Promise<void> {
   if (!signedInUserId('contest')) await signInToServer();

@@ -1,88 +1,76 @@
-import { Cancelled } from '@/services/online/failures';
-import type { Uploader } from '@/services/online/Uploader';
-import { signedInUserId } from '../accounts/accounts';
-import { failureMessage } from '../accounts/failureMessage';
-import { CUT_OFF_MESSAGE, noticeUnlessWatched, runTransfer, unlessSending } from '../accounts/transfers';
-import type { Recording } from '../recordings/recordings';
-import { takeCredit } from '../recordings/takeCredit';
+import type { UploadAttempt } from '@/services/online/Uploader';
+import { recordings, type Recording } from '../recordings/recordings';
+import { soundToSend } from '../recordings/trimmedSound';
+import { services } from '../runtime/services';
+import { sendUpload, settle, type UploadJob } from '../uploads/uploadJob';
+import { checkListenLinks, updateListenPages } from './listenLinks';
 import {
   allShares,
+  changeShare,
   DESTINATION_FACTS,
   forgetShares,
-  keyOf,
   noteShare,
-  shares,
+  shareById,
+  type ShareReceipt,
   type ShareRecord,
   type Slot,
 } from './shares';
 
-interface Route<Options> {
-  client: Uploader<Options>;
-  options: Options;
-  /** For a form that can be sent while signed out. */
-  signIn?(): Promise<void>;
+function jobOf({ id, recordingId, destination, userId }: ShareRecord): UploadJob<ShareReceipt> {
+  const { mastodon, soundCloud, server } = services().online;
+  const { service, done, failed } = DESTINATION_FACTS[destination];
+  const title = recordings.get(recordingId)?.title;
+  return {
+    id,
+    service,
+    recordingId,
+    userId,
+    read: () => shareById(id)?.upload,
+    write: (upload) => changeShare(id, { upload }),
+    find: { mastodon, soundCloud, listenLink: server }[destination].findUpload,
+    notices: { done: `${done}: “${title}”.`, failed: `${failed}: “${title}”.` },
+  };
 }
 
-/** Cancelling is not a failure. The record keeps its id, as the service may have the upload all the same. */
-const outcomeOf = (failure: unknown): Partial<ShareRecord> =>
-  failure instanceof Cancelled
-    ? { status: 'pending', error: null }
-    : { status: 'failed', error: failureMessage(failure) };
+interface Route {
+  signIn?(): Promise<void>;
+  /** What the form holds, for the record of whoever turns out to be signed in. */
+  fields?: Partial<ShareRecord>;
+  /** In place of the recording's trimmed sound. */
+  fileUri?: string;
+  send(fileUri: string, attempt: UploadAttempt): Promise<ShareReceipt>;
+}
 
-/** Signs in if need be and sends the recording. The outcome goes to its ShareRecord, so this never rejects. */
-export async function sendShare<Options>(
+export async function sendShare(
   recording: Recording,
   slot: Slot,
-  route: Route<Options>,
+  { fields = {}, signIn, fileUri, send }: Route,
 ): Promise<void> {
-  const { service, done, failed } = DESTINATION_FACTS[slot.destination];
-  const { id, ...before } = noteShare(slot, {});
-  // One that failed before the server had said where uploads go has nothing left to retry.
-  forgetShares(
-    (other) =>
-      other.recordingId === recording.id &&
-      other.target === slot.target &&
-      other.id !== id &&
-      other.status === 'failed' &&
-      !other.userId,
-  );
-  const note = (fields: Partial<ShareRecord>) => void shares.change(keyOf(slot), fields);
-  try {
-    if (!signedInUserId(service)) await route.signIn?.();
-  } catch (failure) {
-    return note(outcomeOf(failure));
+  function openJob() {
+    const share = noteShare(slot, fields);
+    // One that failed before the server had said where uploads go has nothing left to retry.
+    forgetShares(
+      (other) =>
+        other.recordingId === recording.id &&
+        other.target === slot.target &&
+        other.id !== share.id &&
+        other.upload.status === 'failed' &&
+        !other.userId,
+    );
+    return jobOf(share);
   }
-
-  await runTransfer({ uploadId: id, service, recordingId: recording.id }, async (transfer) => {
-    const userId = signedInUserId(service);
-    const checkpoint = before.userId === userId ? before.checkpoint : null;
-    note({ status: 'uploading', error: null, userId, checkpoint });
-    try {
-      const { remoteUrl } = await route.client.upload(recording.fileUri, recording.title, takeCredit().line, {
-        ...route.options,
-        ...transfer,
-        checkpoint,
-        saveCheckpoint: (next) => note({ checkpoint: next }),
-      });
-      noticeUnlessWatched(id, `${done}: “${recording.title}”.`);
-      note({ status: 'done', remoteUrl, checkpoint: null });
-    } catch (failure) {
-      const outcome = outcomeOf(failure);
-      if (outcome.error) noticeUnlessWatched(id, `${failed}: “${recording.title}”. ${outcome.error}`);
-      note(outcome);
-    }
+  await sendUpload({
+    service: DESTINATION_FACTS[slot.destination].service,
+    openJob,
+    signIn,
+    send: async (attempt) => send(fileUri ?? (await soundToSend(recording)).fileUri, attempt),
   });
+  await updateListenPages();
 }
 
-/** Marks as failed each upload that nothing is sending any more. */
-export async function failCutOffShares(): Promise<void> {
-  const uploading = allShares().filter(({ status }) => status === 'uploading');
-  await Promise.all(
-    uploading.map((share) =>
-      unlessSending(
-        share.id,
-        async () => void shares.change(keyOf(share), { status: 'failed', error: CUT_OFF_MESSAGE }),
-      ),
-    ),
-  );
+/** Brings every share up to the truth, as far as the services can be asked. */
+export async function settleShares(): Promise<void> {
+  await Promise.all(allShares().map((share) => settle(jobOf(share))));
+  await checkListenLinks();
+  await updateListenPages();
 }

@@ -1,14 +1,16 @@
-import { onAccountChange } from '../accounts/accounts';
+import { onAccountChange, SERVICES } from '../accounts/accounts';
 import { onAccountDeleted } from '../accounts/disconnect';
-import { cancelTransfers } from '../accounts/transfers';
 import { recordings } from '../recordings/recordings';
-import { acceptedTerms, forgetAcceptedTerms } from './acceptedTerms';
-import { failCutOffShares } from './sendShare';
+import { cancelTransfers } from '../uploads/transfers';
+import { whenUploadsMayHaveChanged } from '../uploads/whenUploadsMayHaveChanged';
+import { acceptedTerms } from './acceptedTerms';
+import { updateListenPages } from './listenLinks';
+import { settleShares } from './sendShare';
 import { forgetShares, shares } from './shares';
 
 export async function startSharing(): Promise<void> {
   await Promise.all([shares.load(), acceptedTerms.load()]);
-  await failCutOffShares();
+  whenUploadsMayHaveChanged(settleShares);
 
   recordings.useRecords.subscribe((now, before) => {
     const isDeleted = ({ recordingId }: { recordingId: string }) =>
@@ -16,9 +18,11 @@ export async function startSharing(): Promise<void> {
     // Entries too: there is no file left to send.
     cancelTransfers(isDeleted);
     forgetShares(isDeleted);
+    void updateListenPages();
   });
-  // The next person to sign in has accepted nothing.
-  onAccountChange('contest', forgetAcceptedTerms);
+  // An upload must never go on under the next person's sign-in.
+  for (const service of SERVICES)
+    onAccountChange(service, () => cancelTransfers((transfer) => transfer.service === service));
   onAccountDeleted((userId) =>
     forgetShares((share) => share.destination === 'listenLink' && share.userId === userId),
   );

@@ -52,6 +52,9 @@ export class Refused extends OnlineFailure {
   }
 }
 
+/** The service's operator has removed it, and will not take it again. */
+export class TakenDown extends Refused {}
+
 export class TooLarge extends Refused {}
 
 export const megabytes = (bytes: number): string => `${Number((bytes / 1_000_000).toFixed(1))} MB`;

@@ -17,7 +17,7 @@ export interface Collection<Value> {
   watch(listener: (id: string) => void): () => void;
 }
 
-export interface Storage extends Pick<KeyValueStore, 'whileHolding'> {
+export interface Storage extends Pick<KeyValueStore, 'whileHolding' | 'isKeptForGood'> {
   collection<Value extends object>(kind: RecordKind<Value>): Collection<Value>;
 }
 
@@ -71,5 +71,5 @@ export function storageOn(keyValues: KeyValueStore): Storage {
     return records;
   }
 
-  return { collection, whileHolding: keyValues.whileHolding };
+  return { collection, whileHolding: keyValues.whileHolding, isKeptForGood: keyValues.isKeptForGood };
 }

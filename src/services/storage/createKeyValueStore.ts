@@ -21,6 +21,7 @@ export function createKeyValueStore(): KeyValueStore {
         if (after === before) return;
         await (after === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, after));
       }),
+    isKeptForGood: async () => true,
     onChangeElsewhere() {},
     async whileHolding(name, work) {
       if (held.has(name)) return;

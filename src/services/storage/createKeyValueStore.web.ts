@@ -48,6 +48,7 @@ export function createKeyValueStore(): KeyValueStore {
       const [changed] = await Promise.all([write(), done]);
       if (changed) otherTabs.postMessage(key);
     },
+    isKeptForGood: () => askedToPersist ?? navigator.storage.persisted(),
     onChangeElsewhere: (listener) => otherTabs.addEventListener('message', ({ data }) => listener(data)),
     async whileHolding(name, work) {
       await navigator.locks.request(name, { ifAvailable: true }, (lock) => lock && work());

@@ -10,11 +10,12 @@ import { colors, space, WIDE_WINDOW } from '@/config/theme';
 import type { Contest } from '@/services/core/contract/contest';
 import { useAccount } from '../../accounts/accounts';
 import { RetryBanner } from '../../accounts/RetryBanner';
+import { canRetry } from '../../uploads/uploadState';
 import { useContest } from '../contest';
 import { EnterButton } from '../entering/EnterButton';
 import { EnterContestSheet } from '../entering/EnterContestSheet';
 import { enterRefusal } from '../entering/enterRefusal';
-import { begunEntries, entries, useEntriesQuery } from '../entries';
+import { begunEntries, entries, receiptOf, useEntriesQuery } from '../entries';
 import { CurrentEntry } from '../results/CurrentEntry';
 import { PastEntries } from '../results/PastEntries';
 import { Win } from '../results/Win';
@@ -58,18 +59,18 @@ export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
   const { contest, clockOffsetMs = 0 } = query.data ?? {};
   const begun = begunEntries(entries.useRecords());
   const entry = begun.find(({ contestId }) => contestId === contest?.id);
-  const win = begun.find((each) => each.status === 'winner' && !each.winSeen);
+  const win = begun.find((each) => receiptOf(each)?.status === 'winner' && !each.winSeen);
   const past = <PastEntries past={begun.filter((each) => each !== entry)} />;
 
   // A saved copy cannot be entered, but an entry that has failed can always be tried again.
-  const readOnly = query.isError && entry?.status !== 'failed';
+  const readOnly = query.isError && !canRetry(entry?.upload);
   const refusal =
     (contest && status && enterRefusal(contest, status, entry)) ??
     (readOnly ? 'You can enter once the server answers.' : null);
   const enterButton = contest && (
     <EnterButton entry={entry} refusal={refusal} onPress={() => setEntering(true)} />
   );
-  // A key that cannot be pressed is not worth the room under the thumb.
+  // A button that cannot be pressed is not worth the room under the thumb.
   const docked = !wide && !refusal;
   const currentEntry = entry && entry !== win && <CurrentEntry entry={entry} open={status === 'open'} />;
 

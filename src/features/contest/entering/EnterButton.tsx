@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/config/theme';
+import { canRetry } from '../../uploads/uploadState';
 import type { ContestEntry } from '../entries';
 
 interface Props {
@@ -13,14 +14,20 @@ interface Props {
 }
 
 export function EnterButton({ entry, refusal, onPress }: Props) {
-  const key =
-    entry?.status === 'failed' ? { icon: RotateCw, label: 'Retry entry' } : { icon: Trophy, label: 'Enter' };
+  const button = canRetry(entry?.upload)
+    ? { icon: RotateCw, label: 'Retry entry' }
+    : { icon: Trophy, label: 'Enter' };
   return (
     <View style={styles.dock}>
-      {entry?.status === 'submitting' ? (
+      {entry?.upload.status === 'uploading' ? (
         <Button label="Show progress" onPress={onPress} />
       ) : (
-        <Button {...key} kind={refusal ? 'plain' : 'primary'} disabled={refusal !== null} onPress={onPress} />
+        <Button
+          {...button}
+          kind={refusal ? 'plain' : 'primary'}
+          disabled={refusal !== null}
+          onPress={onPress}
+        />
       )}
       {refusal && (
         <Text variant="small" color={colors.muted} style={styles.refusal}>

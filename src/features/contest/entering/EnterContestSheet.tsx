@@ -6,9 +6,10 @@ import { colors } from '@/config/theme';
 import { Awaiting } from '../../accounts/Awaiting';
 import { failureMessage } from '../../accounts/failureMessage';
 import { RetryBanner } from '../../accounts/RetryBanner';
-import { TransferProgress } from '../../accounts/TransferProgress';
 import { pausePlayback } from '../../recordings/playback';
 import { useRecording, type Recording } from '../../recordings/recordings';
+import { TransferProgress } from '../../uploads/TransferProgress';
+import { wasRefused } from '../../uploads/uploadState';
 import { useContest } from '../contest';
 import { useEntriesQuery, useEntry } from '../entries';
 import { CurrentEntry } from '../results/CurrentEntry';
@@ -16,7 +17,7 @@ import { useContestStatus } from '../useServerClock';
 import { enterRefusal } from './enterRefusal';
 import { EntryForm } from './EntryForm';
 import { RecordingPicker } from './RecordingPicker';
-import { failCutOffEntries } from './submitEntry';
+import { settleEntries } from './submitEntry';
 
 interface Props {
   /** Without one, the user picks. */
@@ -29,16 +30,21 @@ interface Props {
 export function EnterContestSheet({ recording: given, onOpenStudio, onClose }: Props) {
   const query = useContest();
   useEntriesQuery();
-  const contest = query.data?.contest;
-  const status = useContestStatus(query.data);
+  // The sheet stays with the contest that it was opened for, even when the next one takes its place.
+  const current = query.data?.contest;
+  const [opened, setOpened] = useState(current);
+  if (current && (!opened || (current.id === opened.id && current !== opened))) setOpened(current);
+  const contest = opened;
+  const currentStatus = useContestStatus(query.data);
+  const status = contest && current?.id !== contest.id ? 'closed' : currentStatus;
   const entry = useEntry(contest?.id);
-  const unfinished = entry?.status === 'failed' || entry?.status === 'submitting';
+  const unfinished = entry !== undefined && entry.upload.status !== 'pending' && !wasRefused(entry.upload);
   const [pickedId, setPickedId] = useState(given?.id ?? (unfinished ? entry.recordingId : null));
   const recording = useRecording(pickedId ?? '');
 
   useEffect(() => {
     // The tab that was sending may have been closed since launch.
-    void failCutOffEntries();
+    void settleEntries();
     return pausePlayback;
   }, []);
 
@@ -46,7 +52,7 @@ export function EnterContestSheet({ recording: given, onOpenStudio, onClose }: P
     contest && status
       ? enterRefusal(contest, status, entry)
       : 'No contest running. The Contest tab will show the next.';
-  const picking = !refusal && !recording && entry?.status !== 'submitting';
+  const picking = !refusal && !recording && entry?.upload.status !== 'uploading';
 
   function openStudio() {
     onClose();
@@ -55,12 +61,14 @@ export function EnterContestSheet({ recording: given, onOpenStudio, onClose }: P
 
   function step() {
     if (!query.data) return <Awaiting query={query} />;
-    if (entry?.status === 'submitting') return <TransferProgress uploadId={entry.id} />;
+    if (entry?.upload.status === 'uploading') return <TransferProgress uploadId={entry.id} />;
     if (!contest || refusal) {
       return (
         <>
           <RetryBanner query={query} />
-          {entry && entry.status !== 'draft' && <CurrentEntry entry={entry} open={status === 'open'} />}
+          {entry && entry.upload.status !== 'pending' && (
+            <CurrentEntry entry={entry} open={status === 'open'} />
+          )}
           <Text color={colors.muted}>{refusal}</Text>
           <Button kind="primary" label="Done" onPress={onClose} />
         </>

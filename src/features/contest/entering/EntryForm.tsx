@@ -8,13 +8,16 @@ import { Button } from '@/components/Button';
 import { Fact } from '@/components/Fact';
 import { colors, radius, space } from '@/config/theme';
 import type { Contest } from '@/services/core/contract/contest';
-import { SendButton } from '../../accounts/SendButton';
-import { TermsConsent } from '../../accounts/TermsConsent';
+import { signedInUserId } from '../../accounts/accounts';
 import type { Recording } from '../../recordings/recordings';
 import { RecordingSummary } from '../../recordings/RecordingSummary';
+import { trimmedMs } from '../../recordings/trimmedSound';
+import { SendButton } from '../../uploads/SendButton';
+import { TermsConsent } from '../../uploads/TermsConsent';
+import { NOT_SENT } from '../../uploads/uploadState';
 import { RulesSheet } from '../board/RulesSheet';
 import { SponsorNotice } from '../board/SponsorNotice';
-import type { ContestEntry } from '../entries';
+import { entries, type ContestEntry } from '../entries';
 import { lengthRefusal } from '../rules';
 import { submitEntry } from './submitEntry';
 
@@ -29,12 +32,13 @@ interface Props {
 }
 
 export function EntryForm({ contest, recording, entry, unreachable, onChangeRecording }: Props) {
-  // Consent is to one version of the rules, so the box clears itself if they change.
-  const [acceptedVersion, setAcceptedVersion] = useState(entry?.acceptedTerms ? entry.termsVersion : null);
+  // Consent is one person's, to one version of the rules, so the box clears itself if either changes.
+  const ownConsent = entry?.consent?.userId === signedInUserId('contest') ? entry?.consent : null;
+  const [acceptedVersion, setAcceptedVersion] = useState(ownConsent?.termsVersion ?? null);
   const [reading, setReading] = useState(false);
   const accepted = acceptedVersion === contest.termsVersion;
   const lastTry = entry?.recordingId === recording.id ? entry : undefined;
-  const tooLong = lengthRefusal(recording.durationMs);
+  const tooLong = lengthRefusal(trimmedMs(recording));
   return (
     <>
       <View style={styles.chosen}>
@@ -49,7 +53,7 @@ export function EntryForm({ contest, recording, entry, unreachable, onChangeReco
         />
       </View>
       {tooLong ? (
-        <Banner message={`${tooLong} Choose a shorter one.`} />
+        <Banner message={`${tooLong} Trim it, or choose a shorter one.`} />
       ) : (
         <>
           <Fact icon={Ticket} label="One entry each">
@@ -65,12 +69,13 @@ export function EntryForm({ contest, recording, entry, unreachable, onChangeReco
             onChange={(accepts) => setAcceptedVersion(accepts ? contest.termsVersion : null)}
             onRead={() => setReading(true)}
           />
-          {lastTry?.status === 'rejected' && <Banner message={`Rejected: ${lastTry.reason}`} />}
           <SendButton
             service="contest"
             label="Submit"
             icon={Send}
-            failure={lastTry?.status === 'failed' ? lastTry.reason : unreachable}
+            upload={lastTry?.upload}
+            unreachable={unreachable}
+            onDismiss={() => entries.change(contest.id, { upload: NOT_SENT })}
             disabled={!accepted}
             onPress={() => void submitEntry(contest, recording)}
           />

@@ -7,6 +7,7 @@ import { MAX_ENTRY_MS } from '@/config/limits';
 import { colors, space } from '@/config/theme';
 import { useRecordings } from '../../recordings/recordings';
 import { RecordingSummary } from '../../recordings/RecordingSummary';
+import { trimmedMs } from '../../recordings/trimmedSound';
 import { lengthRefusal } from '../rules';
 
 interface Props {
@@ -41,7 +42,7 @@ export function RecordingPicker({ onPick, onOpenStudio }: Props) {
           <View style={styles.summary}>
             <RecordingSummary recording={item} />
           </View>
-          {lengthRefusal(item.durationMs) ? (
+          {lengthRefusal(trimmedMs(item)) ? (
             <Text variant="legend" color={colors.record}>
               Too long
             </Text>

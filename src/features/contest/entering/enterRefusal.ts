@@ -1,6 +1,6 @@
 import type { Contest, ContestStatus } from '@/services/core/contract/contest';
 import { formatDeadline } from '../dates';
-import type { ContestEntry } from '../entries';
+import { receiptOf, type ContestEntry } from '../entries';
 
 /** Why the user cannot enter this contest now, if they cannot. */
 export function enterRefusal(
@@ -9,7 +9,8 @@ export function enterRefusal(
   entry: ContestEntry | undefined,
 ): string | null {
   if (status === 'upcoming') return `Entries open ${formatDeadline(contest.opensAt)}.`;
+  if (status === 'closed') return 'This contest no longer takes entries.';
   if (status !== 'open') return `Entries closed ${formatDeadline(contest.closesAt)}.`;
-  if (entry?.status === 'submitted') return 'Your one entry is in. Good luck!';
-  return entry?.remoteId ? 'You have used your one entry.' : null;
+  if (receiptOf(entry)?.status === 'submitted') return 'Your one entry is in. Good luck!';
+  return receiptOf(entry) ? 'You have used your one entry.' : null;
 }

@@ -1,91 +1,90 @@
 import { v4 as uuid } from 'uuid';
 import type { Contest } from '@/services/core/contract/contest';
-import { Cancelled, Refused } from '@/services/online/failures';
-import { signedInUserId } from '../../accounts/accounts';
-import { failureMessage } from '../../accounts/failureMessage';
+import { accounts, signedInUserId } from '../../accounts/accounts';
 import { queryClient } from '../../accounts/queryClient';
 import { signInToServer } from '../../accounts/signIn';
-import { CUT_OFF_MESSAGE, noticeUnlessWatched, runTransfer, unlessSending } from '../../accounts/transfers';
 import type { Recording } from '../../recordings/recordings';
+import { soundToSend, trimmedMs } from '../../recordings/trimmedSound';
 import { services } from '../../runtime/services';
+import { readStandings } from '../../uploads/standings';
+import { sendUpload, settle, type UploadJob } from '../../uploads/uploadJob';
+import { NOT_SENT } from '../../uploads/uploadState';
 import { contestQuery } from '../contest';
-import { adoptEntry, allEntries, entries, ENTRIES, type ContestEntry } from '../entries';
+import {
+  allEntries,
+  entries,
+  ENTRIES,
+  receiptFor,
+  receiptOf,
+  type ContestEntry,
+  type EntryReceipt,
+} from '../entries';
 
-type Outcome = Pick<ContestEntry, 'status' | 'reason'>;
-
-function outcomeOf(failure: unknown): Outcome {
-  if (failure instanceof Cancelled) return { status: 'draft', reason: null };
-  return { status: failure instanceof Refused ? 'rejected' : 'failed', reason: failureMessage(failure) };
+function jobOf({ id, contestId, contest, recordingId, title }: ContestEntry): UploadJob<EntryReceipt> {
+  return {
+    id,
+    service: 'contest',
+    recordingId: recordingId ?? '',
+    userId: accounts.get('contest')?.userId ?? null,
+    read: () => (entries.get(contestId)?.id === id ? entries.get(contestId)?.upload : undefined),
+    write: (upload) => void entries.change(contestId, { upload }),
+    find: (earlier) =>
+      services()
+        .online.server.findEntry(earlier)
+        .then((entry) => entry && receiptFor(entry)),
+    notices: { done: `“${title}” is entered in ${contest.title}.`, failed: `“${title}” was not entered.` },
+  };
 }
 
-function draftOf(contest: Contest, { id: recordingId, title, durationMs }: Recording): ContestEntry {
+/** The entry that the server holds or is being sent, or else one for this recording. */
+function openEntry(contest: Contest, recording: Recording): ContestEntry {
+  const { id: recordingId, title } = recording;
   const earlier = entries.get(contest.id);
-  return {
-    id: earlier?.recordingId === recordingId ? earlier.id : uuid(),
+  if (earlier?.upload.status === 'done' || earlier?.upload.status === 'uploading') return earlier;
+  const retried = earlier?.recordingId === recordingId ? earlier : undefined;
+  const userId = signedInUserId('contest');
+  const entry = {
+    id: retried?.id ?? uuid(),
     contestId: contest.id,
     contest,
     recordingId,
     title,
-    durationMs,
-    remoteId: null,
-    acceptedTerms: true,
-    termsVersion: contest.termsVersion,
-    status: 'draft',
-    reason: null,
-    submittedAt: null,
+    durationMs: trimmedMs(recording),
+    consent: userId ? { userId, termsVersion: contest.termsVersion } : null,
+    upload: retried?.upload ?? NOT_SENT,
     winSeen: false,
   };
+  void entries.put(contest.id, entry);
+  return entry;
 }
 
-/** For a user who has accepted this contest's terms. The outcome goes to the entry, so this never rejects. */
+/** For a user who has just accepted this contest's rules. The outcome goes to the entry, so this never rejects. */
 export async function submitEntry(contest: Contest, recording: Recording): Promise<void> {
-  const draft = draftOf(contest, recording);
-  // What the server has said it holds outranks anything that happens to this try.
-  const note = (outcome: Outcome) => {
-    if (!entries.get(contest.id)?.remoteId) void entries.put(contest.id, { ...draft, ...outcome });
-  };
-  try {
-    if (!signedInUserId('contest')) await signInToServer();
-  } catch (failure) {
-    return note(outcomeOf(failure));
-  }
-
-  await runTransfer(
-    { uploadId: draft.id, service: 'contest', recordingId: recording.id },
-    async (transfer) => {
-      note({ status: 'submitting', reason: null });
-      try {
-        const entry = await services().online.server.submitEntry(
-          contest.id,
-          recording,
-          contest.termsVersion,
-          transfer,
-        );
-        noticeUnlessWatched(draft.id, `“${entry.title}” is entered in ${contest.title}.`);
-        adoptEntry(entry);
-      } catch (failure) {
-        const outcome = outcomeOf(failure);
-        if (outcome.reason)
-          noticeUnlessWatched(draft.id, `“${draft.title}” was not entered. ${outcome.reason}`);
-        // Disconnecting has removed it, and the consent that it holds is not the next person's.
-        if (entries.get(contest.id)) note(outcome);
-        // The entry may have arrived all the same, and a refusal may mean that the contest has changed.
-        void queryClient().invalidateQueries({ queryKey: [ENTRIES] });
-        if (failure instanceof Refused) void queryClient().invalidateQueries(contestQuery);
-      }
+  await sendUpload({
+    service: 'contest',
+    signIn: signInToServer,
+    openJob: () => jobOf(openEntry(contest, recording)),
+    async send(attempt) {
+      const sound = { title: recording.title, fileUri: (await soundToSend(recording)).fileUri };
+      return receiptFor(
+        await services().online.server.submitEntry(contest.id, sound, contest.termsVersion, attempt),
+      );
     },
-  );
+  });
+  // A refusal may mean that the contest has changed, or that another device has entered.
+  if (receiptOf(entries.get(contest.id))) return;
+  await Promise.all([
+    queryClient().invalidateQueries({ queryKey: [ENTRIES] }),
+    queryClient().invalidateQueries(contestQuery),
+  ]);
 }
 
-/** Marks as failed each entry that nothing is sending any more. The server may yet say that it arrived. */
-export async function failCutOffEntries(): Promise<void> {
-  const submitting = allEntries().filter(({ status }) => status === 'submitting');
-  await Promise.all(
-    submitting.map(({ id, contestId }) =>
-      unlessSending(
-        id,
-        async () => void entries.change(contestId, { status: 'failed', reason: CUT_OFF_MESSAGE }),
-      ),
-    ),
-  );
+/** Brings every entry up to the truth, as far as the server can be asked. */
+export async function settleEntries(): Promise<void> {
+  await Promise.all(allEntries().map((entry) => settle(jobOf(entry))));
+  const held = allEntries().filter(receiptOf);
+  const standings = await readStandings(held.map(({ id }) => id));
+  for (const { id, contestId } of held) {
+    if (standings[id] === 'gone' && entries.get(contestId)?.id === id) void entries.remove(contestId);
+  }
 }

@@ -1,4 +1,4 @@
-import { LampLine } from '../../accounts/LampLine';
+import { LampLine } from '../../uploads/LampLine';
 import { begunEntries, entries } from '../entries';
 import { EntryLamp } from './EntryLamp';
 

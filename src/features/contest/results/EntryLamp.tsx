@@ -1,20 +1,23 @@
-import { Lamp } from '@/components/Lamp';
 import { colors } from '@/config/theme';
-import { useTransfers } from '../../accounts/transfers';
-import type { ContestEntry } from '../entries';
+import { UploadLamp } from '../../uploads/UploadLamp';
+import { wasRefused } from '../../uploads/uploadState';
+import { receiptOf, type ContestEntry } from '../entries';
 
-const LAMPS = {
-  draft: { color: colors.muted, label: 'Not sent' },
-  submitting: { color: colors.readout, label: 'Submitting' },
+/** Only the judges reject an entry. One that the server would not take was never entered. */
+const VERDICTS = {
   submitted: { color: colors.success, label: 'Submitted' },
   rejected: { color: colors.record, label: 'Rejected' },
   winner: { color: colors.readout, label: 'Winner' },
-  failed: { color: colors.record, label: 'Failed' },
-} satisfies Record<ContestEntry['status'], object>;
+};
 
-export function EntryLamp({ entry: { id, status }, prefix = '' }: { entry: ContestEntry; prefix?: string }) {
-  const fraction = useTransfers((all) => all[id]?.fraction);
-  const { color, label } = LAMPS[status];
-  const progress = status === 'submitting' && fraction ? ` ${Math.floor(fraction * 100)}%` : '';
-  return <Lamp color={color} label={prefix + label + progress} />;
+export function EntryLamp({ entry, prefix }: { entry: ContestEntry; prefix?: string }) {
+  const { color, label } = VERDICTS[receiptOf(entry)?.status ?? 'submitted'];
+  const words = {
+    uploading: 'Submitting',
+    failed: wasRefused(entry.upload) ? 'Not entered' : 'Failed',
+    done: label,
+  };
+  return (
+    <UploadLamp uploadId={entry.id} upload={entry.upload} words={words} doneColor={color} prefix={prefix} />
+  );
 }

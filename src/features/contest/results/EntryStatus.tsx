@@ -3,15 +3,19 @@ import { formatMoment } from '@/components/formatMoment';
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/config/formatDuration';
 import { colors, space } from '@/config/theme';
+import { wasRefused } from '../../uploads/uploadState';
+import { useFailureWords } from '../../uploads/useFailureWords';
 import { formatDay } from '../dates';
-import type { ContestEntry } from '../entries';
+import { receiptOf, type ContestEntry } from '../entries';
 import { EntryLamp } from './EntryLamp';
 
-function whatNext({ status, reason, contest, remoteId }: ContestEntry, open: boolean): string | null {
-  if (status === 'failed' && !open) return 'It did not reach the server while entries were open.';
-  if (status === 'rejected' && open && !remoteId) return `${reason}\nYou still have your one entry.`;
-  if (status === 'winner') return `Your prize: ${contest.prize}`;
-  if (status !== 'submitted') return reason;
+function useWhatNext({ upload, contest }: ContestEntry, open: boolean): string | null {
+  const failure = useFailureWords(upload);
+  if (wasRefused(upload)) return open ? `${failure}\nYou still have your one entry.` : failure;
+  if (upload.status === 'failed' && !open) return 'It did not reach the server while entries were open.';
+  if (upload.status !== 'done') return failure;
+  if (upload.receipt.status === 'winner') return `Your prize: ${contest.prize}`;
+  if (upload.receipt.status === 'rejected') return upload.receipt.reason;
   return contest.status === 'closed'
     ? 'It was not chosen this time. Thank you for entering.'
     : `It is with the judges. Winners are named by ${formatDay(contest.awardAt)}.`;
@@ -26,8 +30,9 @@ interface Props {
 }
 
 export function EntryStatus({ entry, heading, open }: Props) {
-  const facts = [formatDuration(entry.durationMs), entry.submittedAt && formatMoment(entry.submittedAt)];
-  const next = whatNext(entry, open);
+  const submittedAt = receiptOf(entry)?.submittedAt;
+  const facts = [formatDuration(entry.durationMs), submittedAt && formatMoment(submittedAt)];
+  const next = useWhatNext(entry, open);
   return (
     <View style={styles.entry}>
       <View style={styles.line}>

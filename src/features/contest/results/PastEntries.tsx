@@ -41,7 +41,7 @@ export function PastEntries({ past }: { past: ContestEntry[] }) {
           <SignInRow
             message={
               account
-                ? 'You are signed out. Sign in again for snapshot of your entries.'
+                ? 'You are signed out. Sign in again for news of your entries.'
                 : 'Entered before? Sign in to see how you did.'
             }
           />

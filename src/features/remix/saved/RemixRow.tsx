@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -12,6 +12,7 @@ import { UnfoldingRow } from '@/components/UnfoldingRow';
 import { formatDuration } from '@/config/formatDuration';
 import { colors } from '@/config/theme';
 import { songDurationMs } from '@/services/core/remix/extent';
+import type { Remix } from '@/services/core/remix/schema';
 import { UnreadableRow } from '../../runtime/UnreadableRow';
 import { useOpenRemix } from '../openRemix';
 import { openSavedRemix } from './autosave';
@@ -27,9 +28,10 @@ interface Props {
   onOpened: () => void;
   /** For what belongs to the remix but is kept by other features. */
   onDeleting: (remixId: string) => void;
+  renderButton: (remix: Remix) => ReactNode;
 }
 
-export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting }: Props) {
+export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting, renderButton }: Props) {
   const { id, title } = listed;
   const remix = useMemo(() => remixOf(listed), [listed]);
   const isOpen = useOpenRemix((state) => state.remix?.id === id);
@@ -71,6 +73,7 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting }: P
       }
     >
       <ButtonRow>
+        {renderButton(remix)}
         <RowButton
           icon={Pencil}
           label="Rename"

@@ -24,25 +24,30 @@ function strokesOf(remix: Remix, bars: number): Map<string, string> {
   return paths;
 }
 
-/** The arrangement in miniature, which tells remixes apart better than their titles do. */
-export const RemixThumbnail = memo(function RemixThumbnail({ remix }: { remix: Remix }) {
+/** The arrangement, drawn to fill its parent. */
+export const RemixPicture = memo(function RemixPicture({ remix }: { remix: Remix }) {
   const bars = Math.max(1, songBars(remix));
   return (
-    <View style={styles.well}>
-      <Svg
-        aria-hidden
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${bars} ${LANE_COUNT}`}
-        preserveAspectRatio="none"
-      >
-        {Array.from(strokesOf(remix, bars), ([color, path]) => (
-          <Path key={color} d={path} fill={color} />
-        ))}
-      </Svg>
-    </View>
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${bars} ${LANE_COUNT}`}
+      preserveAspectRatio="none"
+    >
+      {Array.from(strokesOf(remix, bars), ([color, path]) => (
+        <Path key={color} d={path} fill={color} />
+      ))}
+    </Svg>
   );
 });
+
+/** The arrangement in miniature, which tells remixes apart better than their titles do. */
+export const RemixThumbnail = ({ remix }: { remix: Remix }) => (
+  <View style={styles.well}>
+    <RemixPicture remix={remix} />
+  </View>
+);
 
 const styles = StyleSheet.create({
   well: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { Button } from '@/components/Button';
 import type { Section } from '@/components/Sections';
 import { RemixRow } from './RemixRow';
@@ -6,15 +6,13 @@ import { useSavedRemixes } from './savedRemixes';
 
 const BRIEF_COUNT = 3;
 
-interface Options {
+interface Options extends Pick<ComponentProps<typeof RemixRow>, 'onOpened' | 'onDeleting' | 'renderButton'> {
   live: boolean;
   /** Lists only the latest until asked for all, so that what follows is never buried. */
   brief: boolean;
-  onOpened: () => void;
-  onDeleting: (remixId: string) => void;
 }
 
-export function useRemixesSection({ live, brief, onOpened, onDeleting }: Options): Section {
+export function useRemixesSection({ live, brief, ...row }: Options): Section {
   const remixes = useSavedRemixes(live);
   const [unfoldedId, setUnfoldedId] = useState<string | null>(null);
   const [showAll, setShowAll] = useState(false);
@@ -33,8 +31,7 @@ export function useRemixesSection({ live, brief, onOpened, onDeleting }: Options
           listed={listed}
           unfolded={listed.id === unfoldedId}
           onToggle={() => setUnfoldedId(listed.id === unfoldedId ? null : listed.id)}
-          onOpened={onOpened}
-          onDeleting={onDeleting}
+          {...row}
         />
       ),
     })),

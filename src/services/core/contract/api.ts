@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { currentContestSchema, entryQuerySchema, entrySchema } from './contest';
 import { hostedTakeQuerySchema, hostedTakeSchema, hostedTakesSchema, takeChangesSchema } from './hosting';
 import { aboutSchema, accountSchema, soundCloudGrantSchema } from './service';
-import { uploadParamsSchema } from './uploads';
+import { standingsQuerySchema, standingsSchema, uploadParamsSchema } from './uploads';
 
 export interface Endpoint {
   summary: string;
@@ -96,6 +96,14 @@ export const api = {
     path: '/api/v1/takes/:uploadId',
     signedIn: true,
     params: uploadParamsSchema,
+  },
+  getStandings: {
+    summary: 'Whether uploads are still held; it needs no sign-in, so it answers for a deleted account too',
+    method: 'GET',
+    path: '/api/v1/uploads',
+    signedIn: false,
+    query: standingsQuerySchema,
+    response: standingsSchema,
   },
   getSoundCloudToken: {
     summary: 'Pass a token call on to SoundCloud, and give back its status and JSON',

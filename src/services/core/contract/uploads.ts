@@ -14,3 +14,16 @@ export const uploadQuerySchema = z.object({
     .min(1, 'Accept the terms first.')
     .describe('The version of the terms that the user accepted.'),
 });
+
+export const MAX_STANDINGS = 100;
+
+export const standingsQuerySchema = z.object({
+  ids: z
+    .string()
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(z.uuid()).max(MAX_STANDINGS))
+    .describe('Upload ids, with commas between. Only the app that chose one knows it.'),
+});
+
+export const standingsSchema = z.record(z.string(), z.enum(['held', 'removed', 'gone']));
+export type Standings = z.output<typeof standingsSchema>;

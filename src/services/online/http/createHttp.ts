@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { STALL_TIMEOUT_MS } from '@/config/limits';
 import { UPLOAD_CONTENT_TYPE } from '@/services/core/contract/uploads';
 import { Cancelled, Offline, Refused, Stalled } from '../failures';
-import type { TakeReader } from '../Uploader';
+import type { MadeFile, TakeReader } from '../Uploader';
 import type { Outgoing, OutgoingFile, Reply, SendFile } from './messages';
 import { readReply } from './readReply';
 import { sendData } from './sendData';
@@ -20,7 +20,8 @@ export interface Call<Body> {
   headers?: Record<string, string>;
   json?: object;
   form?: Record<string, string | undefined>;
-  take?: { fileUri: string; multipart?: OutgoingFile['multipart'] };
+  /** `made` is sent in place of the take, if it is given. */
+  take?: { fileUri: string; made?: MadeFile; multipart?: OutgoingFile['multipart'] };
   reply: z.ZodType<Body>;
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
@@ -43,12 +44,13 @@ function contentOf({ json, form, take }: Call<unknown>): { type?: string; text?:
 export function createHttp(takes: TakeReader, sendFile: SendFile): Http {
   return async (host, call) => {
     const { take, signal } = call;
-    if (take && (await takes.size(take.fileUri)) === 0) {
+    if (take && !take.made && (await takes.size(take.fileUri)) === 0) {
       throw new Refused('This recording’s file is no longer on this device.');
     }
     const file = take && {
-      body: await takes.body(take.fileUri),
-      contentType: UPLOAD_CONTENT_TYPE,
+      body: take.made?.body ?? (await takes.body(take.fileUri)),
+      name: take.made?.name ?? 'remix.flac',
+      contentType: take.made?.type ?? UPLOAD_CONTENT_TYPE,
       multipart: take.multipart,
     };
     if (signal?.aborted) throw new Cancelled();

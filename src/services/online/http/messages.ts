@@ -1,7 +1,7 @@
 import type { FileBody } from '../../files/Folder';
 
 export interface Outgoing {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'PATCH' | 'DELETE';
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
@@ -10,6 +10,7 @@ export interface Outgoing {
 
 export interface OutgoingFile {
   body: FileBody;
+  name: string;
   contentType: string;
   /** Without it, the file is the whole body. */
   multipart?: { fileField: string; fields: Record<string, string> };

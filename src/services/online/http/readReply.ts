@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { RateLimited, Refused, ServiceFault, SignInNeeded, Stalled, TooLarge } from '../failures';
+import { RateLimited, Refused, ServiceFault, SignInNeeded, Stalled, TakenDown, TooLarge } from '../failures';
 import type { Reply } from './messages';
 
 const MAX_REASON_LENGTH = 300;
@@ -31,6 +31,7 @@ function failureOf(reply: Reply, serviceName: string): Error {
 
   const { message, error_description, error } = errorBodySchema.parse(parseJson(reply.text));
   const reason = (message ?? error_description ?? error)?.slice(0, MAX_REASON_LENGTH);
+  if (status === 410 && reason) return new TakenDown(reason, status);
   if (status === 413)
     return new TooLarge(reason ?? `This recording is too large for ${serviceName}.`, status);
   return new Refused(reason ?? `It was refused by ${serviceName}, with no reason given (${status}).`, status);

@@ -3,10 +3,17 @@ import { publisher } from '@/config/publisher';
 import { checkSize, Offline, Refused, ServiceFault, SignInFailed, SignInNeeded } from '../failures';
 import { createSession, type SessionTools } from '../signIn/createSession';
 import { revokeGrant, type Issuer } from '../signIn/credentials';
-import { AUDIENCES, type Audience, type TakeReader, type Uploader } from '../Uploader';
+import {
+  AUDIENCES,
+  type Audience,
+  type EarlierTry,
+  type MadeFile,
+  type TakeReader,
+  type Uploader,
+} from '../Uploader';
 import { mastodonHost, readInstance, scopesFor } from './instance';
 import { composePost } from './post';
-import { postTake } from './postTake';
+import { findPost, postTake } from './postTake';
 
 const appSchema = z.object({ client_id: z.string(), client_secret: z.string() });
 
@@ -82,20 +89,33 @@ export function createMastodon(tools: SessionTools, takes: TakeReader) {
     return { ...(await readInstance(http, issuer.apiUrl, signal)), serverName: issuer.name };
   }
 
-  const upload: Uploader<{ words: string; audience: Audience }>['upload'] = async (
+  const upload: Uploader<{ words: string; audience: Audience; video?: MadeFile }>['upload'] = async (
     fileUri,
     title,
     creditText,
     options,
   ) => {
-    const [limits, sizeBytes] = await Promise.all([readLimits(options.signal), takes.size(fileUri)]);
+    const [limits, sizeBytes] = await Promise.all([
+      readLimits(options.signal),
+      options.video?.sizeBytes ?? takes.size(fileUri),
+    ]);
     checkSize(sizeBytes, limits.maxBytes, limits.serverName);
     const { text, room } = composePost(options.words, title, creditText, limits.maxCharacters);
     if (room < 0)
       throw new Refused(`The post is too long for ${limits.serverName}. Shorten your words by ${-room}.`);
-    const post = { fileUri, text, description: `${title}. ${creditText}`, audience: options.audience };
-    return { remoteUrl: await postTake(session.call, limits.serverName, post, options) };
+    const { video } = options;
+    const post = {
+      fileUri: video?.uri ?? fileUri,
+      video,
+      text,
+      description: `${title}. ${creditText}`,
+      audience: options.audience,
+    };
+    return postTake(session.call, limits.serverName, post, options);
   };
 
-  return { session, signIn, readLimits, upload };
+  const findUpload = (earlier: EarlierTry) =>
+    findPost(session.call, session.issuer()?.name ?? 'Mastodon', earlier);
+
+  return { session, signIn, readLimits, upload, findUpload };
 }

@@ -2,15 +2,16 @@ import { z } from 'zod';
 import { MAX_UPLOAD_BYTES } from '@/config/limits';
 import { publisher } from '@/config/publisher';
 import { api, uploadPath } from '@/services/core/contract/api';
-import { hostedTakeSchema, hostedTakesSchema } from '@/services/core/contract/hosting';
+import { hostedTakeSchema, hostedTakesSchema, type TakeChanges } from '@/services/core/contract/hosting';
 import { OAUTH } from '@/services/core/contract/oauth';
 import type { About } from '@/services/core/contract/service';
+import { MAX_STANDINGS, type Standings } from '@/services/core/contract/uploads';
 import { checkSize, megabytes, Refused, TooLarge } from '../failures';
 import type { Host } from '../http/createHttp';
 import { secureUrlSchema } from '../secureUrl';
 import { createSession, type SessionTools } from '../signIn/createSession';
 import { revokeGrant } from '../signIn/credentials';
-import type { TakeReader, Transfer, Uploader } from '../Uploader';
+import type { EarlierTry, TakeReader, Transfer, Uploader } from '../Uploader';
 
 const NAME = `the ${publisher.appName} server`;
 
@@ -73,6 +74,9 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
   const getMyEntries = (signal?: AbortSignal) =>
     session.call({ path: api.getMyEntries.path, reply: api.getMyEntries.response, signal });
 
+  const findEntry = async ({ uploadId, signal }: Pick<EarlierTry, 'uploadId' | 'signal'>) =>
+    (await getMyEntries(signal)).find((entry) => entry.uploadId === uploadId) ?? null;
+
   async function submitEntry(
     contestId: string,
     { fileUri, title }: { fileUri: string; title: string },
@@ -82,6 +86,9 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
     checkSize(await takes.size(fileUri), MAX_UPLOAD_BYTES, 'the contest');
     // An earlier try may have arrived though its reply did not, and then the file need not go again.
     const entered = (await getMyEntries(signal)).find(({ contest }) => contest.id === contestId);
+    if (entered && entered.uploadId !== uploadId) {
+      throw new Refused(`You have already entered “${entered.title}”, and there is one entry each.`);
+    }
     return (
       entered ??
       session.call({
@@ -98,6 +105,31 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
 
   const getMyTakes = (signal?: AbortSignal) =>
     session.call({ path: api.getMyTakes.path, reply: takesSchema, signal });
+
+  async function findUpload({ uploadId, signal }: EarlierTry) {
+    const take = (await getMyTakes(signal)).takes.find((each) => each.uploadId === uploadId);
+    return take ? { remoteUrl: take.url } : null;
+  }
+
+  const changeTake = (uploadId: string, changes: TakeChanges) =>
+    session.call({
+      method: api.changeTake.method,
+      path: uploadPath(api.changeTake, uploadId),
+      form: changes,
+      reply: takeSchema,
+    });
+
+  async function getStandings(uploadIds: string[]): Promise<Standings> {
+    const standings: Standings = {};
+    for (let from = 0; from < uploadIds.length; from += MAX_STANDINGS) {
+      const query = { ids: uploadIds.slice(from, from + MAX_STANDINGS).join() };
+      Object.assign(
+        standings,
+        await http(host(), { path: api.getStandings.path, query, reply: api.getStandings.response }),
+      );
+    }
+    return standings;
+  }
 
   const removeTake = (uploadId: string) =>
     session.call({
@@ -144,9 +176,13 @@ export function createOwnServer(url: string | null, tools: SessionTools, takes: 
     getAbout,
     getOpenContest,
     getMyEntries,
+    findEntry,
     submitEntry,
     getMyTakes,
+    changeTake,
+    getStandings,
     removeTake,
     upload,
+    findUpload,
   };
 }

@@ -4,7 +4,12 @@ import type { Issuer } from './credentials';
 /** Where the user meets a service's own sign-in page. */
 export interface SignInWindow {
   redirectUri: string;
-  askForCode(issuer: Issuer, signal: AbortSignal): Promise<{ code: string; codeVerifier: string }>;
+  /** With a `relayUri`, the service sends its answer there, and that page hands it on to `redirectUri`. */
+  askForCode(
+    issuer: Issuer,
+    signal: AbortSignal,
+    relayUri?: string,
+  ): Promise<{ code: string; codeVerifier: string }>;
   close(): void;
 }
 

@@ -30,6 +30,8 @@ interface Profile {
 }
 
 interface SignInSteps<Who extends Profile> {
+  /** For a service that allows one redirect, which phones and browsers must share. */
+  relayUri?: string;
   findIssuer(redirectUri: string): Promise<Issuer>;
   readProfile(call: SignedCall): Promise<Who>;
 }
@@ -101,7 +103,7 @@ export function createSession(
     try {
       const issuer = issuerSchema.safeParse(await steps.findIssuer(window.redirectUri)).data;
       if (!issuer) throw new SignInFailed(`Signing in to ${serviceName} needs a secure (https) address.`);
-      const { code, codeVerifier } = await window.askForCode(issuer, signal);
+      const { code, codeVerifier } = await window.askForCode(issuer, signal, steps.relayUri);
       const grant = await requestGrant(
         http,
         issuer,
@@ -109,7 +111,7 @@ export function createSession(
           grant_type: 'authorization_code',
           code,
           code_verifier: codeVerifier,
-          redirect_uri: window.redirectUri,
+          redirect_uri: steps.relayUri ?? window.redirectUri,
         },
         signal,
       );

@@ -10,8 +10,8 @@ export const openSignInWindow: OpenSignInWindow = (service) => {
   const redirectUri = phoneRedirectUri(service);
   return {
     redirectUri,
-    askForCode: (issuer, signal) =>
-      askForCode(issuer, redirectUri, async (url) => {
+    askForCode: (issuer, signal, relayUri) =>
+      askForCode(issuer, { redirectUri, relayUri, returnsTo: 'phone' }, async (url) => {
         const result = await untilCancelled(openAuthSessionAsync(url, redirectUri), signal);
         if (result.type !== 'success') throw new Cancelled();
         return result.url;

@@ -31,7 +31,8 @@ export const openSignInWindow: OpenSignInWindow = (service) => {
 
   return {
     redirectUri,
-    askForCode: (issuer, signal) => untilCancelled(askForCode(issuer, redirectUri, visit), signal),
+    askForCode: (issuer, signal, relayUri) =>
+      untilCancelled(askForCode(issuer, { redirectUri, relayUri, returnsTo: 'browser' }, visit), signal),
     close() {
       channel.close();
       popup.close();

@@ -1,20 +1,32 @@
 import { z } from 'zod';
 import { api } from '@/services/core/contract/api';
+import { SOUNDCLOUD_RETURN_PATH } from '@/services/core/contract/oauth';
 import type { About } from '@/services/core/contract/service';
+import { Refused } from '../failures';
 import { secureUrlSchema } from '../secureUrl';
 import { createSession, type SessionTools } from '../signIn/createSession';
 import { isExpiring, renewGrant, type Grant } from '../signIn/credentials';
-import type { Audience, Uploader } from '../Uploader';
+import type { Audience, EarlierTry, Uploader } from '../Uploader';
 
 const NAME = 'SoundCloud';
 
 export type SoundCloudApp = NonNullable<Extract<About, { accounts: true }>['soundCloud']>;
 
-const meSchema = z.object({ urn: z.string(), username: z.string().nullish() });
+const meSchema = z.object({
+  urn: z.string(),
+  username: z.string().nullish(),
+  primary_email_confirmed: z.boolean().nullish(),
+});
 const trackSchema = z.object({ permalink_url: secureUrlSchema });
 const myTracksSchema = z.object({
   collection: z.array(z.object({ tag_list: z.string().nullish(), permalink_url: z.string().nullish() })),
 });
+
+const UNCONFIRMED_MESSAGE =
+  'SoundCloud takes uploads only once your email address is confirmed. Open its email, then retry.';
+
+/** SoundCloud has no idempotency key. A machine tag, which its pages hide, lets a retry find the first try. */
+const tagOf = (uploadId: string) => `musicremix:upload=${uploadId}`;
 
 /** SoundCloud wants a secret with each token call, so those go through our server, which keeps it. */
 export function createSoundCloud(serverUrl: string | null, tools: SessionTools) {
@@ -30,6 +42,7 @@ export function createSoundCloud(serverUrl: string | null, tools: SessionTools) 
   const signIn = (app: SoundCloudApp, signal: AbortSignal) =>
     session.signIn(
       {
+        relayUri: serverUrl + SOUNDCLOUD_RETURN_PATH,
         findIssuer: async () => ({
           ...app,
           name: NAME,
@@ -46,31 +59,36 @@ export function createSoundCloud(serverUrl: string | null, tools: SessionTools) 
       signal,
     );
 
-  async function findTrack(tag: string, signal: AbortSignal) {
+  async function findUpload({ uploadId, checkpoint, signal }: EarlierTry) {
+    if (!checkpoint) return null;
     const { collection } = await session.call({
       path: '/me/tracks',
       query: { limit: '200', linked_partitioning: 'true' },
       reply: myTracksSchema,
       signal,
     });
-    return trackSchema.safeParse(collection.find((track) => track.tag_list?.includes(tag))).data;
+    const track = trackSchema.safeParse(
+      collection.find(({ tag_list }) => tag_list?.includes(tagOf(uploadId))),
+    ).data;
+    return track ? { remoteUrl: track.permalink_url } : null;
   }
 
   const upload: Uploader<{ audience: Audience }>['upload'] = async (fileUri, title, creditText, options) => {
-    const { signal, onProgress } = options;
-    // SoundCloud has no idempotency key. A machine tag, which its pages hide, lets a retry find the first try.
-    const tag = `musicremix:upload=${options.uploadId}`;
-    const earlier = options.checkpoint ? await findTrack(tag, signal) : undefined;
-    if (earlier) return { remoteUrl: earlier.permalink_url };
+    const { signal, onProgress, audience, checkpoint } = options;
+    const earlier = await findUpload(options);
+    if (earlier) return { ...earlier, asFirstSent: checkpoint !== audience };
+    // An upload is answered with 401 until the address is confirmed, which would pass for being signed out.
+    const me = await session.call({ path: '/me', reply: meSchema, signal });
+    if (me.primary_email_confirmed === false) throw new Refused(UNCONFIRMED_MESSAGE);
 
-    options.saveCheckpoint(tag);
+    options.saveCheckpoint(audience);
     const fields = {
       'track[title]': title,
       'track[description]': creditText,
-      'track[sharing]': options.audience === 'public' ? 'public' : 'private',
+      'track[sharing]': audience === 'public' ? 'public' : 'private',
       // Left out, it is true, and anyone could download the artist's sound.
       'track[downloadable]': 'false',
-      'track[tag_list]': tag,
+      'track[tag_list]': tagOf(options.uploadId),
     };
     const track = await session.call({
       method: 'POST',
@@ -83,5 +101,5 @@ export function createSoundCloud(serverUrl: string | null, tools: SessionTools) 
     return { remoteUrl: track.permalink_url };
   };
 
-  return { session, signIn, upload };
+  return { session, signIn, upload, findUpload };
 }

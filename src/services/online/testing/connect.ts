@@ -33,7 +33,11 @@ export async function connectSoundCloud(context: Cleanup, server: TestServer, st
   const [line, brokerLine] = await Promise.all([lineTo(standIn.url, context), lineTo(server.url, context)]);
   const device = testDevice(server.url);
   const { soundCloud } = await createOwnServer(server.url, device.tools, device.takes).getAbout();
-  const client = createSoundCloud(brokerLine.url, device.tools);
+  const client = createSoundCloud(server.url, {
+    ...device.tools,
+    http: (host, call) =>
+      device.tools.http({ ...host, url: host.url.replace(server.url, brokerLine.url) }, call),
+  });
   const profile = await client.signIn({ ...soundCloud, apiUrl: line.url }, never());
   return { ...device, client, profile, line, brokerLine };
 }

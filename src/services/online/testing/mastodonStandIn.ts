@@ -80,7 +80,11 @@ export async function startMastodonStandIn(overrides = {}) {
   );
   app.post('/api/v2/media', async (c) => {
     const { file, description } = await c.req.parseBody();
-    if (typeof file !== 'object' || file.type !== 'audio/flac' || file.size > settings.maxBytes) {
+    if (
+      typeof file !== 'object' ||
+      !['audio/flac', 'video/mp4'].includes(file.type) ||
+      file.size > settings.maxBytes
+    ) {
       return c.json({ error: 'Validation failed: File content type is invalid, File is invalid' }, 422);
     }
     const id = String(media.size + 1);

@@ -14,7 +14,7 @@ interface Track {
 }
 
 export async function startSoundCloudStandIn() {
-  const settings = { tokenLifeS: 3599 };
+  const settings = { tokenLifeS: 3599, emailConfirmed: true };
   const accessTokens = new Set<string>();
   const refreshTokens = new Set<string>();
   const grants: string[] = [];
@@ -56,12 +56,20 @@ export async function startSoundCloudStandIn() {
       return c.json({ code: 401, message: '', link: '' }, 401);
     await next();
   });
-  app.get('/me', (c) => c.json({ urn: 'soundcloud:users:1', username: 'fan', full_name: null }));
+  app.get('/me', (c) =>
+    c.json({
+      urn: 'soundcloud:users:1',
+      username: 'fan',
+      full_name: null,
+      primary_email_confirmed: settings.emailConfirmed,
+    }),
+  );
   app.get('/me/tracks', (c) =>
     c.json(c.req.query('linked_partitioning') ? { collection: tracks, next_href: null } : tracks),
   );
   app.post('/tracks', async (c) => {
     const form = await c.req.parseBody();
+    if (!settings.emailConfirmed) return c.json({ code: 401, message: '', link: '' }, 401);
     const field = (name: string) => form[`track[${name}]`] as string;
     const file = form['track[asset_data]'];
     if (!field('title') || typeof file !== 'object') {

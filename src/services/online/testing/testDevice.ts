@@ -29,12 +29,12 @@ export function testDevice(serverUrl = 'http://127.0.0.1') {
       const redirectUri = webRedirectUri(serverUrl, service);
       return {
         redirectUri,
-        async askForCode({ authorizeUrl, clientId, scopes }) {
+        async askForCode({ authorizeUrl, clientId, scopes }, _signal, relayUri) {
           const codeVerifier = randomUUID() + randomUUID();
           const query = new URLSearchParams({
             response_type: 'code',
             client_id: clientId,
-            redirect_uri: redirectUri,
+            redirect_uri: relayUri ?? redirectUri,
             scope: scopes.join(' '),
             state: randomUUID(),
             code_challenge: sha256(codeVerifier),

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../KeyValueStore';
 
-/** A keyValues whose texts the test can see and change, and whose writes it can make fail. */
+/** A store whose texts the test can see and change, and whose writes it can make fail. */
 export function memoryStore(initial: Record<string, string> = {}) {
   const texts = new Map(Object.entries(initial));
   const listeners: ((key: string) => void)[] = [];

@@ -4,8 +4,6 @@ import type { Transfer } from '@/services/online/Uploader';
 import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';
 
-export const CUT_OFF_MESSAGE = 'The app closed before this was sent. Retry to send it.';
-
 interface Subject {
   uploadId: string;
   service: SignInService;

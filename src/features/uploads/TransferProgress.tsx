@@ -31,7 +31,8 @@ export function TransferProgress({ uploadId }: { uploadId: string }) {
       <Text variant="small" color={colors.muted}>
         You can close this and go on playing. Keep the app open until it is sent.
       </Text>
-      <Button label="Cancel" onPress={cancel} />
+      {/* Once the service has all of it, cancelling could only hide what happens next. */}
+      {fraction < 1 && <Button destructive label="Cancel" onPress={cancel} />}
     </>
   );
 }

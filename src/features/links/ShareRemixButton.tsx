@@ -1,0 +1,20 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { RowButton } from '@/components/ButtonRow';
+import type { Remix } from '@/services/core/remix/schema';
+import { ShareRemixSheet } from './ShareRemixSheet';
+
+export function ShareRemixButton({ remix }: { remix: Remix }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <RowButton
+        iconOnly
+        icon={Share2}
+        label={`Send ${remix.title} as a link`}
+        onPress={() => setOpen(true)}
+      />
+      {open && <ShareRemixSheet remix={remix} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { File, FileMode } from 'expo-file-system';
+import { withHandle } from './createFolder';
+import type { PickFile } from './PickedFile';
+
+export const pickFile: PickFile = async () => {
+  const picked = await File.pickFileAsync();
+  if (picked.canceled) return null;
+  const file = picked.result;
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    read: (start, end) =>
+      withHandle(file, FileMode.ReadOnly, (handle) => {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      }),
+  };
+};
