@@ -75,7 +75,7 @@ export const resizeMove = (moveId: string, wantedBars: number): Rule =>
 
 export const duplicateMove = (moveId: string, copyId: string): Rule =>
   moveRule(moveId, (move, others) => {
-    const startBar = nextFreeBar(others, clipEndBar(move), move.bars);
+    const startBar = nextFreeBar([...others, move], clipEndBar(move), move.bars);
     return startBar === null ? 'noRoom' : [move, { ...move, id: copyId, startBar }];
   });
 
