@@ -68,3 +68,7 @@ export const TALL_WINDOW = 760;
 /** A phone on its side, where rows stacked on each other would leave no height. */
 export const isSideways = ({ width, height }: { width: number; height: number }): boolean =>
   height < 500 && width > height;
+
+/** The Studio has room to spell things out. Sideways it has not, since the deck takes a share of the width. */
+export const isRoomy = (window: { width: number; height: number }): boolean =>
+  window.width >= WIDE_WINDOW && !isSideways(window);

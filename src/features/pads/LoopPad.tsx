@@ -14,7 +14,8 @@ import { catalogue } from '../catalogue/catalogue';
 import { PARTS } from '../catalogue/parts';
 import { useLivePads } from './followPads';
 import { openPadSheet, playPad, usePadEditing } from './padActions';
-import { PadFace, type PadSize } from './PadFace';
+import { PadFace } from './PadFace';
+import type { PadSize } from './padSizes';
 import type { PadState } from './padStates';
 
 const ACTIONS = [{ name: 'activate' }];

@@ -23,16 +23,9 @@ import { PARTS } from '../catalogue/parts';
 import { laneLevels } from '../transport/liveValues';
 import { Blink } from './Blink';
 import { laneProgress, useLivePads } from './followPads';
+import { PAD_SIZES, type PadSize } from './padSizes';
 import type { PadState } from './padStates';
 
-/** How much a pad has room to show. */
-export type PadSize = 'small' | 'medium' | 'large';
-
-const SIZES = {
-  small: { disc: 28, fontSize: 13, padding: space.xs, waveBars: 0 },
-  medium: { disc: 36, fontSize: 14, padding: 6, waveBars: 20 },
-  large: { disc: 44, fontSize: 18, padding: 10, waveBars: 48 },
-} as const;
 const RING = 3;
 const GLOW_STEPS = 4;
 const BRIGHTEST_GLOW = 0.32;
@@ -59,51 +52,90 @@ interface Props {
 export function PadFace({ loopId, state, size, silenced, editing, shortcut }: Props) {
   const entry = catalogue().entries.get(loopId);
   const { color, icon } = lookOf(loopId);
-  const { disc, fontSize, padding, waveBars } = SIZES[size];
+  const { long, disc, fontSize, padding, waveHeight } = PAD_SIZES[size];
   const sounding = state === 'playing' || state === 'stopping';
   const lit = sounding && !silenced;
   const ink = lit ? colors.ink : color;
   const waiting = state === 'queued' ? Play : state === 'stopping' ? Square : null;
   const Glyph = editing ? Pencil : (waiting ?? (silenced ? VolumeOff : icon));
+  const roomy = fontSize > 16;
+  const mark = (
+    <View style={styles.mark}>
+      {shortcut && roomy && (
+        <Text variant="readout" color={ink}>
+          {shortcut.toUpperCase()}
+        </Text>
+      )}
+      <Glyph size={roomy ? 18 : 14} color={ink} fill={Glyph === waiting ? ink : 'none'} />
+    </View>
+  );
+  const cover = (
+    <View style={styles.cover}>
+      <View style={styles.disc}>{entry && <Cover track={entry.track} size={disc - 2 * (RING + 1)} />}</View>
+      {sounding && <Ring loopId={loopId} size={disc} color={ink} />}
+    </View>
+  );
+  const wave = entry && waveHeight > 0 && (
+    <Wave
+      loop={entry.loop}
+      color={lit ? `${colors.ink}99` : `${color}80`}
+      height={waveHeight}
+      bars={roomy ? 40 : 20}
+    />
+  );
+  const name = (
+    <Text
+      variant="item"
+      color={lit ? colors.ink : colors.text}
+      numberOfLines={size === 'long' ? 2 : 1}
+      maxFontSizeMultiplier={1.15}
+      style={[long && styles.fill, { fontSize, lineHeight: fontSize + 3 }]}
+    >
+      {(!roomy && entry?.loop.label) || (entry?.loop.name ?? 'Missing')}
+    </Text>
+  );
+
   return (
-    <View aria-hidden style={[styles.face, { padding, backgroundColor: lit ? color : `${color}24` }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.face,
+        long && styles.long,
+        { padding, gap: long ? padding : 0, backgroundColor: lit ? color : `${color}24` },
+      ]}
+    >
       {lit && <Glow loopId={loopId} />}
       {state === 'queued' && <Blink style={{ backgroundColor: `${color}59` }} />}
       {state === 'stopping' && <Blink style={styles.fading} />}
-      <View style={styles.top}>
-        <View style={{ padding: RING + 1 }}>
-          <View style={styles.disc}>
-            {entry && <Cover track={entry.track} size={disc - 2 * (RING + 1)} />}
+      {long ? (
+        <>
+          {cover}
+          <View style={styles.words}>
+            <View style={styles.top}>
+              {name}
+              {mark}
+            </View>
+            {wave}
           </View>
-          {sounding && <Ring loopId={loopId} size={disc} color={ink} />}
-        </View>
-        {shortcut && (
-          <Text variant="readout" color={ink} style={styles.shortcut}>
-            {shortcut.toUpperCase()}
-          </Text>
-        )}
-        <Glyph size={size === 'large' ? 20 : 15} color={ink} fill={Glyph === waiting ? ink : 'none'} />
-      </View>
-      {entry && waveBars > 0 && (
-        <Wave loop={entry.loop} color={lit ? `${colors.ink}99` : `${color}80`} bars={waveBars} />
+        </>
+      ) : (
+        <>
+          <View style={styles.top}>
+            {cover}
+            {mark}
+          </View>
+          {wave}
+          {name}
+        </>
       )}
-      <Text
-        variant="item"
-        color={lit ? colors.ink : colors.text}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-        style={{ fontSize, lineHeight: fontSize + 3 }}
-      >
-        {entry ? (size === 'large' ? entry.loop.name : (entry.loop.label ?? entry.loop.name)) : 'Missing'}
-      </Text>
       {state === 'queued' && <View style={[styles.outline, { borderColor: color }]} />}
     </View>
   );
 }
 
-function Wave({ loop, color, bars }: { loop: Loop; color: string; bars: number }) {
+function Wave({ loop, ...look }: { loop: Loop; color: string; height: number; bars: number }) {
   const peaks = useMemo(() => waveformOf(loop), [loop]);
-  return <Waveform peaks={peaks} color={color} height={20} bars={bars} />;
+  return <Waveform peaks={peaks} {...look} />;
 }
 
 const useSoundingLane = (loopId: string) => useLivePads((live) => live.lanes[loopId] ?? 0);
@@ -152,8 +184,12 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', inset: 0, backgroundColor: colors.text },
   fading: { backgroundColor: `${colors.ink}4D` },
   outline: { position: 'absolute', inset: 0, borderRadius: radius.button, borderWidth: 2 },
-  top: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  top: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
   disc: { borderRadius: 99, overflow: 'hidden' },
   ring: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
-  shortcut: { marginLeft: 'auto' },
+  long: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: space.xs },
+  fill: { flex: 1 },
+  cover: { padding: RING + 1 },
+  mark: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

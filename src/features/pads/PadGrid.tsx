@@ -7,8 +7,9 @@ import { padsOf } from '@/services/core/remix/pads';
 import { useRemix } from '../arrangement/studio';
 import { LoopPad } from './LoopPad';
 import { openPadSheet } from './padActions';
-import { lookOf, type PadSize } from './PadFace';
+import { lookOf } from './PadFace';
 import { layOutPads, PAD_COLUMNS, type PadCell } from './padLayout';
+import { padSizeFor, type PadSize } from './padSizes';
 import { PAD_SHORTCUTS } from './usePadShortcuts';
 
 const ROWS = Array.from({ length: PAD_COLUMNS }, (_, row) => row);
@@ -16,19 +17,16 @@ const ROWS = Array.from({ length: PAD_COLUMNS }, (_, row) => row);
 const GAP = 3;
 const RIM = 2;
 
-const sizeFor = (width: number, height: number): PadSize =>
-  width >= 150 && height >= 124 ? 'large' : height >= 102 ? 'medium' : 'small';
-
 export function PadGrid() {
   const window = useWindowDimensions();
   const remix = useRemix((open) => open);
   const cells = useMemo(() => layOutPads(padsOf(remix)), [remix]);
   // A guess that spares most phones a second render.
-  const [size, setSize] = useState<PadSize>(window.height >= TALL_WINDOW ? 'medium' : 'small');
-  const hasKeyboardRoom = window.width >= WIDE_WINDOW && size !== 'small';
+  const [size, setSize] = useState<PadSize>(window.height >= TALL_WINDOW ? 'large' : 'small');
+  const hasKeyboardRoom = window.width >= WIDE_WINDOW;
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.width > 0) setSize(sizeFor(layout.width / PAD_COLUMNS, layout.height / PAD_COLUMNS));
+    if (layout.width > 0) setSize(padSizeFor(layout.width / PAD_COLUMNS, layout.height / PAD_COLUMNS));
   }
 
   return (

@@ -30,6 +30,7 @@ export function PadStrip() {
     if (editing) return 'Choose a pad to swap, move or remove.';
     if (loopIdsOf(remix).size === 0) return 'Tap an empty pad to add a loop.';
     if (keepable) return 'Liked it?';
+    if (returnable) return 'You are playing live.';
     return stopped ? 'Tap a pad to start the music.' : 'Tap a pad. It joins on the next bar.';
   }
 

@@ -10,7 +10,7 @@ import type { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { counted } from '@/config/counted';
 import { formatDuration } from '@/config/formatDuration';
-import { colors, radius, space, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
+import { colors, isRoomy, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { loopIdsOf, songBars, songDurationMs } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
 import { ClipActionButton } from '../arrangement/ClipActionButton';
@@ -23,7 +23,7 @@ import { ViewSwitch, type StudioView } from './ViewSwitch';
 
 /** On a phone, the selected clip and its keys take the place of the title and the mixer's key, so that the grid loses no height. */
 export function StudioHeader({ view, onView }: { view: StudioView; onView: (view: StudioView) => void }) {
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const wide = isRoomy(useWindowDimensions());
   const clip = useSelectedClip()?.clip;
   const canUndo = useOpenRemix((state) => state.past.length > 0);
   const canRedo = useOpenRemix((state) => state.future.length > 0);
@@ -62,14 +62,14 @@ export function StudioHeader({ view, onView }: { view: StudioView; onView: (view
 const BARS_FIT_WIDTH = 380;
 
 function RemixTitle() {
-  const { width } = useWindowDimensions();
+  const window = useWindowDimensions();
   const title = useRemix((remix) => remix.title);
   const bars = useRemix(songBars);
   const duration = formatDuration(useRemix(songDurationMs));
   const loops = useRemix((remix) => loopIdsOf(remix).size);
   // A jam has no length, only loops.
   const detail = bars === 0 && loops > 0 ? counted(loops, 'loop') : `${barCount(bars)} · ${duration}`;
-  const narrow = width < WIDE_WINDOW;
+  const narrow = !isRoomy(window);
   return (
     <View role="heading" aria-label={title} style={styles.fill}>
       <Pressable
@@ -90,7 +90,7 @@ function RemixTitle() {
           {!narrow && <Pencil size={13} color={colors.muted} style={styles.glyph} aria-hidden />}
         </View>
         <Text variant="readout" color={colors.readout} numberOfLines={1} style={styles.detail}>
-          {bars > 0 && width < BARS_FIT_WIDTH ? duration : detail}
+          {bars > 0 && window.width < BARS_FIT_WIDTH ? duration : detail}
         </Text>
       </Pressable>
     </View>
@@ -150,7 +150,7 @@ function Caption({ name, detail, verb, icon: Glyph, color, onPress }: CaptionPro
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   fill: { flex: 1 },
   clipButtons: { flexDirection: 'row', alignItems: 'center' },
   clipCaption: { maxWidth: 240 },
