@@ -1,4 +1,4 @@
-import type { Command, EffectParams, LoopAudio, Score, ScoreClip } from '../engine/protocol';
+import type { Command, EffectParams, LoopAudio, Score, ScoreClip, ScorePad } from '../engine/protocol';
 import { EMPTY_SCORE } from '../engine/score';
 
 export const clipOf = (loop: LoopAudio, changes: Partial<ScoreClip> = {}): ScoreClip => ({
@@ -7,6 +7,15 @@ export const clipOf = (loop: LoopAudio, changes: Partial<ScoreClip> = {}): Score
   bars: loop.bars,
   offsetBars: 0,
   semitones: 0,
+  ...changes,
+});
+
+export const padOf = (loop: LoopAudio, lane: number, changes: Partial<ScorePad> = {}): ScorePad => ({
+  loopId: loop.id,
+  lane,
+  loopBars: loop.bars,
+  semitones: 0,
+  once: false,
   ...changes,
 });
 
