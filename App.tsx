@@ -6,7 +6,7 @@ import { NoticeBar } from '@/components/NoticeBar';
 import { SecondTapGuard } from '@/components/overlays/SecondTapGuard';
 import { paperTheme } from '@/components/paperTheme';
 import { startAccounts } from '@/features/accounts/startAccounts';
-import { loadCatalogue } from '@/features/catalogue/catalogue';
+import { catalogue, loadCatalogue } from '@/features/catalogue/catalogue';
 import { startContest } from '@/features/contest/startContest';
 import { startEffects } from '@/features/effects/liveEffects';
 import { ExporterHost } from '@/features/export/ExporterHost';
@@ -15,11 +15,13 @@ import { startMotion } from '@/features/motion/startMotion';
 import { startRecordings } from '@/features/recordings/startRecordings';
 import { startSavedRemixes } from '@/features/remix/saved/startSavedRemixes';
 import { Launch } from '@/features/runtime/Launch';
+import { keepPackAfterPlay } from '@/features/settings/keepPackAfterPlay';
 import { startSettings } from '@/features/settings/settings';
 import { startSharing } from '@/features/sharing/startSharing';
 import { startDeviceGuards } from '@/features/transport/startDeviceGuards';
 import { startTransport } from '@/features/transport/startTransport';
 import { openReview, RootNavigator } from '@/navigation/RootNavigator';
+import { pageAddresses } from '@/services/address/pageAddresses';
 import { createServices } from '@/services/createServices';
 
 /** Each feature reads what it stored and begins to listen, in the order in which they depend on each other. */
@@ -29,6 +31,7 @@ async function start(): Promise<void> {
   await Promise.all([startSavedRemixes(), startRecordings(openReview)]);
   startTransport();
   startDeviceGuards();
+  keepPackAfterPlay(catalogue());
   startEffects();
   startMotion();
   await Promise.all([startSharing(), startContest(), startLinks()]);
@@ -41,7 +44,7 @@ export function App() {
         <PaperProvider theme={paperTheme}>
           <StatusBar style="light" />
           <Launch createServices={createServices} start={start}>
-            <RootNavigator />
+            <RootNavigator addresses={pageAddresses()} />
             <ExporterHost />
           </Launch>
           <NoticeBar belowHeader />

@@ -8,7 +8,7 @@ const forbid = (group, message) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results']),
+  globalIgnores(['dist', 'public', '.cache', '.expo', 'android', 'ios', 'test-results']),
   expo,
   {
     settings: {

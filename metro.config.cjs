@@ -1,6 +1,10 @@
 /* global __dirname */
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Expo would copy all of `public`, demo pack included, into a phone app that has a DOM component.
+if (process.argv.some((word) => /^(export:embed|run:)/.test(word)))
+  process.env.EXPO_PUBLIC_FOLDER = 'public/none';
+
 const config = getDefaultConfig(__dirname);
 // The pack's loops are bundled with the phone app.
 config.resolver.assetExts.push('flac');

@@ -14,6 +14,13 @@ program
   .action(async (options) => (await import('./commands/serve')).serve(options));
 
 program
+  .command('site')
+  .description('write the app and a pack as files for any static host')
+  .option('--pack <dir>', 'the pack to include (default: the demo)')
+  .requiredOption('--out <dir>', 'the folder to write them in')
+  .action(async (options) => (await import('./commands/site')).site(options));
+
+program
   .command('pack <manifest>')
   .description('build a pack of loops from a manifest')
   .requiredOption('--out <dir>', 'the folder to build it in')

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
@@ -8,3 +9,8 @@ const packageRoot = dirname(require.resolve('music-remix/package.json'));
 
 export const WEB_APP_DIR = join(packageRoot, 'dist', 'web');
 export const DEMO_PACK_DIR = join(packageRoot, 'dist', 'demo-pack');
+
+export function requireWebApp(): void {
+  if (!existsSync(join(WEB_APP_DIR, 'index.html')))
+    throw new Error('The browser app is not built. Run `npm run build` first.');
+}

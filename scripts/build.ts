@@ -3,6 +3,7 @@ import { build } from 'esbuild';
 import { WEB_APP_DIR } from '../cli/packagePaths';
 import { buildCommand, COMMAND_ENTRY } from './build/command';
 import { buildDemoPackIfStale } from './build/demoPack';
+import { buildWorkersIfStale, copyDemoPackIfStale } from './build/publicFiles';
 import { importedFiles, runIfStale, sourceFiles } from './build/stale';
 
 const COMMAND_DIR = 'dist/cli';
@@ -23,15 +24,18 @@ const siteScript = runIfStale({
     build({ entryPoints: [SITE_SCRIPT.entry], outfile: SITE_SCRIPT.file, bundle: true, minify: true }),
 });
 
-const webApp = runIfStale({
-  name: 'browser app',
-  output: WEB_APP_DIR,
-  inputs: () =>
-    sourceFiles([
-      '{src,public,assets,scripts/build}/**',
-      '{index.ts,App.tsx,app.config.ts,*.config.cjs,publisher.json,package-lock.json}',
-    ]),
-  run: async () => (await import('./build/web')).buildWeb(WEB_APP_DIR),
-});
+const buildWebApp = () =>
+  runIfStale({
+    name: 'browser app',
+    output: WEB_APP_DIR,
+    inputs: () =>
+      sourceFiles([
+        '{src,assets,scripts/build}/**',
+        'public/index.html',
+        '{index.ts,App.tsx,app.config.ts,*.config.cjs,publisher.json,package-lock.json}',
+      ]),
+    run: async () => (await import('./build/web')).buildWeb(WEB_APP_DIR),
+  });
 
-await Promise.all([command, siteScript, buildDemoPackIfStale(), webApp]);
+await Promise.all([command, siteScript, buildDemoPackIfStale(), buildWorkersIfStale().then(buildWebApp)]);
+await copyDemoPackIfStale();

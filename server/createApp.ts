@@ -25,6 +25,8 @@ const pageHeaders = secureHeaders({
   referrerPolicy: 'same-origin',
   strictTransportSecurity: false,
   xFrameOptions: 'DENY',
+  // An app in a frame hears of a sign-in only through its popup's opener.
+  crossOriginOpenerPolicy: false,
   contentSecurityPolicy: {
     defaultSrc: ["'self'"],
     baseUri: ["'none'"],

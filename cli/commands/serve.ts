@@ -1,12 +1,11 @@
-import { existsSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { renderUnicodeCompact } from 'uqr';
 import { publisher } from '@/config/publisher';
 import { readPack } from '../../packs/readPack';
 import { readSettings, servesApp, type Settings } from '../../server/settings';
 import type { AppFolders } from '../../server/site/appFiles';
 import type { RunningServer } from '../../server/startServer';
-import { DEMO_PACK_DIR, WEB_APP_DIR } from '../packagePaths';
+import { DEMO_PACK_DIR, requireWebApp, WEB_APP_DIR } from '../packagePaths';
 
 async function servePhone(settings: Settings, folders: AppFolders): Promise<RunningServer> {
   const { startPhoneTrial } = await import('../../server/startPhoneTrial');
@@ -25,9 +24,7 @@ async function servePhone(settings: Settings, folders: AppFolders): Promise<Runn
 export async function serve(options: { pack?: string; phone?: boolean }): Promise<void> {
   const settings = readSettings(process.env);
   const folders = { webDir: WEB_APP_DIR, packDir: resolve(options.pack ?? DEMO_PACK_DIR) };
-  if ((options.phone || servesApp(settings)) && !existsSync(join(WEB_APP_DIR, 'index.html'))) {
-    throw new Error('The browser app is not built. Run `npm run build` first.');
-  }
+  if (options.phone || servesApp(settings)) requireWebApp();
   const pack = await readPack(folders.packDir);
 
   let server: RunningServer;

@@ -76,6 +76,7 @@ function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Loop {
   const [left, right = left] = draft.sound.map(toSixteenBits);
   // Many stereo files hold mono sound, and storing it once halves what it takes of the memory cap.
   const channels = Buffer.from(left.buffer).equals(Buffer.from(right.buffer)) ? [left] : [left, right];
+  const file = encodeFlac(channels);
   return {
     id: `${trackId}/${loopSlugOf(draft)}`,
     trackId,
@@ -83,7 +84,8 @@ function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Loop {
     name: draft.name,
     label: draft.label,
     bars: draft.bars,
-    audioAsset: save('loops', 'flac', encodeFlac(channels)),
+    audioAsset: save('loops', 'flac', file),
+    fileBytes: file.length,
     frames: left.length,
     channels: channels.length === 1 ? 1 : 2,
     sizeBytes: left.byteLength * channels.length,

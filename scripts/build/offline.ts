@@ -7,19 +7,20 @@ import { buildServiceWorker, bundleOfflineScript } from './serviceWorker';
 const ICON_FILE = 'assets/icon.png';
 const ICON_SIZES = [192, 512];
 
-const iconPath = (size: number) => `/icon-${size}.png`;
+const iconPath = (size: number) => `icon-${size}.png`;
 
+// The base tells the app that our server is behind it. `music-remix site` takes it out.
 const HEAD = [
-  '<link rel="manifest" href="/manifest.webmanifest">',
+  '<base href="/">',
+  '<link rel="manifest" href="manifest.webmanifest">',
   `<link rel="apple-touch-icon" href="${iconPath(ICON_SIZES[0])}">`,
   `<meta name="theme-color" content="${colors.ground}">`,
-  '<script src="/register.js" defer></script>',
+  '<script src="register.js" defer></script>',
 ].join('');
 
 const manifest = {
-  id: '/',
   name: publisher.appName,
-  start_url: '/',
+  start_url: '.',
   display: 'standalone',
   orientation: 'portrait',
   background_color: colors.ground,
@@ -43,7 +44,7 @@ export async function addOfflineSupport(outDir: string): Promise<void> {
       sharp(ICON_FILE)
         .resize(size)
         .png({ palette: true })
-        .toFile(outDir + iconPath(size)),
+        .toFile(`${outDir}/${iconPath(size)}`),
     ),
   ]);
   await buildServiceWorker(outDir);

@@ -1,15 +1,12 @@
 import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
+import { assetsOf } from '@/services/core/pack/packFiles';
 import { readPack } from '../../packs/readPack';
 
 /** Writes `#phone/pack`. A bundler takes only files that are named in an import, so each gets one. */
 export async function bundlePack(packDir: string, outDir: string): Promise<void> {
   const index = await readPack(packDir);
-  const assets = [
-    ...new Set(
-      index.tracks.flatMap((track) => [track.coverAsset, ...track.loops.map((loop) => loop.audioAsset)]),
-    ),
-  ];
+  const assets = [...new Set(assetsOf(index))];
   // Numbered, because Android folds case and drops hyphens from names, which could make two files one.
   const copies = assets.map((asset, number) => `assets/${number}${extname(asset)}`);
 

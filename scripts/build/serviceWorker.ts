@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
@@ -11,16 +12,24 @@ export const bundleOfflineScript = (name: string, outfile: string, define = {}) 
     target: 'es2020',
   });
 
+/** Such a name changes with the content, so the browser's own cache may supply the file, and it is sent once. */
+const HASHED_NAME = /[.-][0-9a-f]{32}/;
+
 /** Lists every file in `outDir` with its hash, so any change to the build makes a new service worker. */
 export async function buildServiceWorker(outDir: string): Promise<void> {
   const { manifestEntries } = await getManifest({
     globDirectory: outDir,
     globPatterns: ['**/*'],
     // Workbox's own default would leave out the fonts, which Expo puts under a node_modules folder.
-    globIgnores: ['**/*.br', 'service-worker.js'],
+    globIgnores: ['**/*.br', 'service-worker.js', 'licences.txt'],
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+    dontCacheBustURLsMatching: HASHED_NAME,
   });
+  const page = await readFile(`${outDir}/index.html`, 'utf8');
+  const loadsOnDemand = ({ url }: { url: string }) =>
+    HASHED_NAME.test(url) && !url.endsWith('.ttf') && !page.includes(url);
   await bundleOfflineScript('serviceWorker', `${outDir}/service-worker.js`, {
-    APP_FILES: JSON.stringify(manifestEntries),
+    FIRST_FILES: JSON.stringify(manifestEntries.filter((entry) => !loadsOnDemand(entry))),
+    LATER_FILES: JSON.stringify(manifestEntries.filter(loadsOnDemand).map(({ url }) => url)),
   });
 }

@@ -1,14 +1,10 @@
 import { execFile } from 'node:child_process';
-import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
-import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
-import { buildEngine, ENGINE_FILE } from './engine';
 import { licencesOf } from './licences';
 import { addOfflineSupport } from './offline';
-import { sourceFiles } from './stale';
 
 /** The top level is much slower for little gain. */
 const BROTLI_QUALITY = 10;
@@ -31,6 +27,8 @@ async function exportApp(outDir: string): Promise<void> {
     },
   );
   await rm(`${outDir}/metadata.json`);
+  // One build serves any artist's pack.
+  await rm(`${outDir}/pack`, { recursive: true, force: true });
 }
 
 /** The source maps say exactly which packages were bundled, and are needed for nothing else. */
@@ -46,21 +44,6 @@ async function writeLicences(outDir: string): Promise<void> {
   await writeFile(`${outDir}/licences.txt`, await licencesOf(sources));
 }
 
-async function bundleWorkers(outDir: string): Promise<void> {
-  const workers = await sourceFiles(['src/**/*.worker.ts']);
-  await build({
-    entryPoints: workers.map((file) => ({ in: file, out: basename(file, '.worker.ts') })),
-    outdir: `${outDir}/workers`,
-    bundle: true,
-    minify: true,
-    target: 'es2020',
-    // The app's own setting would keep imports that only bring types.
-    tsconfigRaw: { compilerOptions: { baseUrl: '.', paths: { '@/*': ['./src/*'] } } },
-  });
-  await buildEngine();
-  await copyFile(ENGINE_FILE, `${outDir}/workers/engine.js`);
-}
-
 async function precompress(outDir: string): Promise<void> {
   const compress = async (file: string) => {
     const params = { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY };
@@ -72,7 +55,6 @@ async function precompress(outDir: string): Promise<void> {
 export async function buildWeb(outDir: string): Promise<void> {
   await exportApp(outDir);
   await writeLicences(outDir);
-  await bundleWorkers(outDir);
   await addOfflineSupport(outDir);
   await precompress(outDir);
 }

@@ -9,8 +9,12 @@ export const BPM = { min: 70, max: 180, default: 128 } as const;
 export const MAX_LOOPS_PER_REMIX = 16;
 export const MAX_LOADED_BYTES = 120 * MB;
 
+/** A browser fetches a larger pack for offline use only when asked. */
+export const MAX_UNASKED_PACK_BYTES = 50 * MB;
+
 /** Of a remix document, from a file or unpacked from a link. */
 export const MAX_REMIX_BYTES = 2 * MB;
+
 export const MAX_SECTION_PLAYS = 4;
 /** In all of a remix's moves together. */
 export const MAX_CURVE_POINTS = 8192;

@@ -23,3 +23,9 @@ export type TabPageProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   NativeStackScreenProps<StackRoutes>
 >;
+
+/** Where a page's path, such as `/studio`, cannot be its address in the browser. */
+export interface PageAddresses {
+  pathAt(address: string): string;
+  addressOf(path: string): string;
+}

@@ -6,8 +6,9 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { publisher } from '@/config/publisher';
-import type { StackRoutes } from '@/config/routes';
+import type { PageAddresses, StackRoutes } from '@/config/routes';
 import { colors, fonts } from '@/config/theme';
 import { PageLayout } from '@/pages/PageLayout';
 import { RecordingReviewPage } from '@/pages/RecordingReviewPage';
@@ -15,6 +16,7 @@ import { RemixLinkPage } from '@/pages/RemixLinkPage';
 import { SettingsPage } from '@/pages/SettingsPage';
 import { TrackDetailPage } from '@/pages/TrackDetailPage';
 import { links } from './links';
+import { relocate } from './relocate';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -56,10 +58,11 @@ const documentTitle: DocumentTitleOptions = {
   formatter: (options, route) => `${options?.title ?? route?.name} · ${publisher.appName}`,
 };
 
-export function RootNavigator() {
+export function RootNavigator({ addresses }: { addresses: PageAddresses | null }) {
+  const [linking] = useState(() => relocate(links, addresses));
   return (
     <RemixLinkPage onRemixed={openStudio}>
-      <NavigationContainer ref={navigation} theme={theme} linking={links} documentTitle={documentTitle}>
+      <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={documentTitle}>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) =>

@@ -8,6 +8,7 @@ import { catalogue } from '@/features/catalogue/catalogue';
 import { BufferSetting } from '@/features/settings/BufferSetting';
 import { Credits } from '@/features/settings/Credits';
 import { MemoryUse } from '@/features/settings/MemoryUse';
+import { OfflineSetting } from '@/features/settings/OfflineSetting';
 import { SensitivitySetting } from '@/features/settings/SensitivitySetting';
 import { SettingsGroup } from '@/features/settings/SettingsGroup';
 import { SharedLinks } from '@/features/sharing/SharedLinks';
@@ -21,6 +22,7 @@ export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {
         <View style={wide && styles.column}>
           <SensitivitySetting />
           <BufferSetting />
+          <OfflineSetting pack={catalogue()} />
           <BackupSetting onRemixOpened={() => returnToTab(navigation, 'Studio')} />
           <MemoryUse />
         </View>

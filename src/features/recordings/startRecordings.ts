@@ -4,10 +4,12 @@ import { recoverTakes } from './recovery';
 import { keepSources } from './sources';
 import { useEndedTake } from './take';
 import { removeStaleCopies } from './trimmedSound';
+import { warnOfPrivateWindow } from './warnOfPrivateWindow';
 
 export async function startRecordings(openReview: (recordingId: string) => void): Promise<void> {
   await recordings.load();
   startPlayback();
+  warnOfPrivateWindow();
   useEndedTake.subscribe(({ recordingId }) => {
     const ended = recordingId && recordings.get(recordingId);
     if (!ended) return;

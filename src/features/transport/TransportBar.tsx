@@ -8,6 +8,7 @@ import { colors, space } from '@/config/theme';
 import { setLooping } from '@/services/core/remix/settingRules';
 import { editRemix, useOpenRemix } from '../remix/openRemix';
 import { useSound } from '../runtime/useSound';
+import { LoadingStrip } from './LoadingStrip';
 import { togglePlay } from './togglePlay';
 import { TransportDisplay } from './TransportDisplay';
 
@@ -44,6 +45,7 @@ export function TransportBar({ recordButton, foldButton }: Record<'recordButton'
         onPress={() => editRemix(setLooping(!looping))}
       />
       {foldButton}
+      <LoadingStrip />
     </View>
   );
 }

@@ -1,1 +1,3 @@
-export const serverUrl = (): string | null => window.location.origin;
+import { hasOwnServer } from '../address/appUrl.web';
+
+export const serverUrl = (): string | null => (hasOwnServer() ? window.location.origin : null);

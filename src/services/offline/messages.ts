@@ -1,8 +1,8 @@
-export const SERVICE_WORKER_URL = '/service-worker.js';
+/** The page keeps the index and the loops here, and the service worker the covers. */
+export const PACK_CACHE = 'pack';
 
-/** What a page says to a service worker as it starts. */
-export type OfflineRequest =
-  /** To the one in charge: make the stored pack equal the server's. */
-  | 'keepPack'
-  /** To a newer one that waits: take charge, unless another tab still runs the old build. */
-  | 'takeOver';
+/** In the service worker's address, on a host that is not our server. */
+export const STATIC_HOST = '?static';
+
+/** What a page says to a newer service worker that waits: take charge, unless another tab still runs the old build. */
+export const TAKE_OVER = 'takeOver';

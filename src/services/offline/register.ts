@@ -1,10 +1,10 @@
 // A script of its own in index.html, so that even a build which fails to start is replaced by the next one.
-import { SERVICE_WORKER_URL, type OfflineRequest } from './messages';
-
-const ask = (worker: ServiceWorker | null | undefined, request: OfflineRequest) =>
-  worker?.postMessage(request);
+import { appUrl, hasOwnServer } from '../address/appUrl.web';
+import { STATIC_HOST, TAKE_OVER } from './messages';
 
 const TAKE_OVER_MS = 5000;
+/** Covers, and the app's code that loads on demand. */
+const KEPT_ON_USE = /\/(pack\/covers|_expo|assets)\//;
 
 /** Reloads into the new build if it takes charge before the first touch, and so never in the middle of a take. */
 async function offerTakeOver(waiting: ServiceWorker): Promise<void> {
@@ -13,23 +13,30 @@ async function offerTakeOver(waiting: ServiceWorker): Promise<void> {
   navigator.serviceWorker.addEventListener('controllerchange', () => location.reload(), {
     signal: untouched.signal,
   });
-  ask(waiting, 'takeOver');
+  waiting.postMessage(TAKE_OVER);
   // The old worker gives way only while it is idle, so it gets no work for now.
   await new Promise((resolve) => setTimeout(resolve, TAKE_OVER_MS));
 }
 
+/** Lets a first service worker see, and so keep, what the page fetched before it was there. */
+function showWhatWasUsed(): void {
+  for (const { name } of performance.getEntriesByType('resource')) {
+    if (KEPT_ON_USE.test(name)) fetch(name, { cache: 'force-cache' }).catch(() => {});
+  }
+}
+
 async function register(): Promise<void> {
   const { serviceWorker } = navigator;
+  if (!serviceWorker.controller) serviceWorker.oncontrollerchange = showWhatWasUsed;
   const waiting = (await serviceWorker.getRegistration())?.waiting;
   if (waiting) await offerTakeOver(waiting);
-
-  await serviceWorker.register(SERVICE_WORKER_URL);
-  const registration = await serviceWorker.ready;
-  const keepPack = () => ask(registration.active, 'keepPack');
-  keepPack();
-  window.addEventListener('online', keepPack);
+  const registration = await serviceWorker.register(
+    appUrl(`service-worker.js${hasOwnServer() ? '' : STATIC_HOST}`),
+  );
   await registration.update();
 }
 
 // It fails with no network, on a certificate that is not trusted, and in some private windows. The app runs anyway.
-register().catch(() => {});
+const tryToRegister = () => register().catch(() => {});
+void tryToRegister();
+addEventListener('online', () => navigator.serviceWorker?.controller || tryToRegister());

@@ -1,60 +1,70 @@
+// Keeps the app itself, and the covers. The page keeps the loops, as it can tell a good one from a bad.
 import { clientsClaim } from 'workbox-core';
-import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import {
+  addPlugins,
+  createHandlerBoundToURL,
+  precacheAndRoute,
+  type PrecacheEntry,
+} from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { CacheFirst, NetworkFirst } from 'workbox-strategies';
+import { CacheFirst } from 'workbox-strategies';
 import { SERVER_PATH_PREFIXES } from '../core/contract/paths';
-import { PACK_INDEX_FILE } from '../core/pack/format';
-import { packFileUrl } from '../packSource/packFiles.web';
-import { keepPack, PACK_CACHE } from './keepPack';
-import type { OfflineRequest } from './messages';
+import { PACK_CACHE, STATIC_HOST, TAKE_OVER } from './messages';
 
-/** Filled in by the build. */
-declare const APP_FILES: PrecacheEntry[];
+/** Filled in by the build: what every visit needs, and what is kept only once it has been used. */
+declare const FIRST_FILES: PrecacheEntry[];
+declare const LATER_FILES: string[];
 declare const self: {
-  onmessage(event: { data: OfflineRequest; waitUntil(work: Promise<unknown>): void }): void;
-  clients: { matchAll(options: { includeUncontrolled: true }): Promise<unknown[]> };
+  location: URL;
+  onmessage(event: { data: unknown; waitUntil(work: Promise<unknown>): void }): void;
+  onactivate(event: { waitUntil(work: Promise<unknown>): void }): void;
+  clients: { matchAll(options: { includeUncontrolled: true }): Promise<{ url: string }[]> };
   skipWaiting(): Promise<void>;
 };
 
-/** On a network that never answers, the app starts with the stored pack after this long. */
-const INDEX_TIMEOUT_S = 3;
 const FILE_PATH = /^[^?]*\.\w+(\?|$)/;
 
-precacheAndRoute(APP_FILES);
+const folder = new URL('.', self.location.href).href;
+const laterCache = `later ${folder}`;
+const laterUrls = new Set(LATER_FILES.map((file) => new URL(file, folder).href));
+
+/** A maintenance page may come with any status, and must never be kept in a file's place. */
+const onlyTheRealFile = {
+  async cacheWillUpdate({ request, response }: { request: Request; response: Response }) {
+    if (response.status !== 200) return null;
+    if (!response.headers.get('Content-Type')?.startsWith('text/html')) return response;
+    const isApp =
+      request.url.includes('index.html') && (await response.clone().text()).includes('register.js');
+    return isApp ? response : null;
+  },
+};
+
+addPlugins([onlyTheRealFile]);
+precacheAndRoute(FIRST_FILES, { ignoreURLParametersMatching: [/./] });
 clientsClaim();
 
-const serverPaths = SERVER_PATH_PREFIXES.map((prefix) => new RegExp(`^${prefix}`));
-registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [...serverPaths, FILE_PATH] }),
-);
+// On a static host the app is one page, and its neighbours are somebody's own.
+if (self.location.search !== STATIC_HOST) {
+  const serverPaths = SERVER_PATH_PREFIXES.map((prefix) => new RegExp(`^${prefix}`));
+  registerRoute(
+    new NavigationRoute(createHandlerBoundToURL('index.html'), { denylist: [...serverPaths, FILE_PATH] }),
+  );
+}
 
-// Only keepPack stores the pack's files.
-const readOnly = { cacheWillUpdate: async () => null };
-const failOnError = {
-  async fetchDidSucceed({ response }: { response: Response }) {
-    if (!response.ok) throw new Error(`The server answered ${response.status}.`);
-    return response;
-  },
-};
-registerRoute(
-  packFileUrl(PACK_INDEX_FILE),
-  new NetworkFirst({
-    cacheName: PACK_CACHE,
-    networkTimeoutSeconds: INDEX_TIMEOUT_S,
-    plugins: [readOnly, failOnError],
-  }),
-);
-registerRoute(
-  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith(packFileUrl('')),
-  new CacheFirst({ cacheName: PACK_CACHE, plugins: [readOnly] }),
-);
+const keptIn = (cacheName: string) =>
+  new CacheFirst({ cacheName, matchOptions: { ignoreVary: true }, plugins: [onlyTheRealFile] });
+registerRoute(({ url }) => laterUrls.has(url.href), keptIn(laterCache));
+registerRoute(({ url }) => url.href.startsWith(`${folder}pack/covers/`), keptIn(PACK_CACHE));
 
-const WORK: Record<OfflineRequest, () => Promise<void>> = {
-  // With no network this fails, and the next visit asks again.
-  keepPack: () => navigator.locks.request(PACK_CACHE, keepPack).catch(() => {}),
-  async takeOver() {
-    const tabs = await self.clients.matchAll({ includeUncontrolled: true });
-    if (tabs.length <= 1) await self.skipWaiting();
-  },
-};
-self.onmessage = (event) => event.waitUntil(WORK[event.data]());
+async function forgetOtherBuilds(): Promise<void> {
+  const cache = await caches.open(laterCache);
+  for (const request of await cache.keys()) if (!laterUrls.has(request.url)) await cache.delete(request);
+}
+
+async function takeOver(): Promise<void> {
+  const tabs = await self.clients.matchAll({ includeUncontrolled: true });
+  if (tabs.filter(({ url }) => url.startsWith(folder)).length <= 1) await self.skipWaiting();
+}
+
+self.onactivate = (event) => event.waitUntil(forgetOtherBuilds());
+self.onmessage = (event) => event.data === TAKE_OVER && event.waitUntil(takeOver());

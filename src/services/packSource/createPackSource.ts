@@ -4,4 +4,5 @@ import type { PackSource } from './PackSource';
 export const createPackSource = (): PackSource => ({
   readPack: async () => index,
   coverSource: (coverAsset) => assets[coverAsset],
+  offline: null,
 });

@@ -10,6 +10,7 @@ import { colors, space, WIDE_WINDOW } from '@/config/theme';
 import type { Contest } from '@/services/core/contract/contest';
 import { useAccount } from '../../accounts/accounts';
 import { RetryBanner } from '../../accounts/RetryBanner';
+import { services } from '../../runtime/services';
 import { canRetry } from '../../uploads/uploadState';
 import { useContest } from '../contest';
 import { EnterButton } from '../entering/EnterButton';
@@ -27,6 +28,16 @@ import { JudgingFacts } from './JudgingFacts';
 import { Prize } from './Prize';
 import { RulesSheet } from './RulesSheet';
 import { SponsorNotice } from './SponsorNotice';
+
+const NO_CONTEST = {
+  title: 'No contest running',
+  message: 'The next one will show here. Until then, keep a good recording ready.',
+};
+const NO_SERVER = {
+  title: 'No contests here',
+  message:
+    'This copy of the app has no server, so it holds no contests. You can still remix, record and share.',
+};
 
 function ContestDetails({ contest }: { contest: Contest }) {
   const [reading, setReading] = useState(false);
@@ -109,11 +120,7 @@ export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
           <>
             {query.isPending && <ActivityIndicator size="large" aria-label="Loading" style={styles.wait} />}
             {query.data && !win && (
-              <EmptyState
-                icon={Trophy}
-                title="No contest running"
-                message="The next one will show here. Until then, keep a good recording ready."
-              />
+              <EmptyState icon={Trophy} {...(services().online.server.url ? NO_CONTEST : NO_SERVER)} />
             )}
             {past}
           </>

@@ -10,6 +10,14 @@ export type OutputEvent =
   /** A new, empty engine runs, and the session must tell it everything again. */
   | { type: 'newEngine' };
 
+/** An output whose loops are all at hand may ignore both. */
+export interface LoadWatch {
+  /** Aborted when the loop is no longer wanted. */
+  signal?: AbortSignal;
+  /** Called as a download begins, and whenever more of it has come. */
+  onBytes?(bytes: number): void;
+}
+
 /** A platform's sound card, with the engine, the splice planner and the take encoder on their threads. */
 export interface AudioOutput {
   /** The engine's live status; see `Status`. */
@@ -24,7 +32,7 @@ export interface AudioOutput {
   suspend(): void;
   setBufferMs(bufferMs: number): void;
   /** Hands the loop to the engine and the planner, decoding it if need be. Rejects when the file is damaged. */
-  loadLoop(loop: Loop): Promise<void>;
+  loadLoop(loop: Loop, watch?: LoadWatch): Promise<void>;
   unloadLoop(loopId: string): void;
   /** Bytes of decoded audio really held. */
   heldBytes(): number;

@@ -14,12 +14,25 @@ export type RunState =
   | { transport: 'stopped'; run: null; take: 'none' | 'finishing' }
   | { transport: 'starting' | 'playing'; run: RunId; take: 'none' | 'recording' | 'finishing' };
 
+export interface LoadingProgress {
+  doneLoops: number;
+  totalLoops: number;
+  /** Of their files' bytes, from 0 to 1. */
+  fraction: number;
+  /** Nothing is coming down the line. */
+  stalled: boolean;
+}
+
 export type SessionState = RunState & {
   /** Where Play begins and Stop returns to: the last seek, kept inside the loop region. */
   cueBar: number;
   /** Pads were played in the last run, so `playedBars` is a jam worth keeping. */
   jammed: boolean;
   previewLoopId: string | null;
+  /** Any loop is on its way, a preview's included. */
+  isLoading: boolean;
+  /** Null unless some of the score's loops are still to come. */
+  loading: LoadingProgress | null;
   loadedLoops: number;
   loadedBytes: number;
   sharesMainThread: boolean;

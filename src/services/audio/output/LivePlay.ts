@@ -24,6 +24,7 @@ export class LivePlay {
   }
 
   tapPad(loopId: string): void {
+    this.contents.hurry(loopId);
     if (this.session.store.getState().transport === 'playing') return this.send({ type: 'tapPad', loopId });
     const others = this.waitingLoopIds.filter((other) => this.laneOf(other) !== this.laneOf(loopId));
     this.waitingLoopIds = this.waitingLoopIds.includes(loopId) ? others : [...others, loopId];

@@ -18,8 +18,8 @@ export class OutputPower {
     return transport !== 'stopped' || take !== 'none' || previewLoopId !== null;
   }
 
-  /** Opens the device and loads what is wanted. False if the device refused. */
-  async start(): Promise<boolean> {
+  /** Opens the device, and waits for the loops. False if the device refused, or there is nothing to hear. */
+  async start(untilLoaded: () => Promise<boolean>): Promise<boolean> {
     this.contents.retryFailed();
     try {
       await this.session.output.resume();
@@ -27,9 +27,9 @@ export class OutputPower {
       this.session.events.emit('problem', `The sound could not start. ${(error as Error).message}`);
       return false;
     }
-    await this.contents.settled();
+    const hasSound = await untilLoaded();
     this.stopIfSilent();
-    return true;
+    return hasSound;
   }
 
   stopIfSilent(): void {

@@ -16,9 +16,9 @@ export class Previews {
   async start(loop: Loop, semitones: number): Promise<void> {
     const preview = { loop, semitones, sounds: false };
     this.replaceWith(preview);
-    const ready = await this.power.start();
+    const ready = await this.power.start(() => this.contents.untilPreview(loop));
     if (this.current !== preview) return;
-    if (!ready || !this.contents.has(loop.id)) return this.stop();
+    if (!ready) return this.stop();
     preview.sounds = true;
     this.power.onSounding();
     this.session.output.send({ type: 'startPreview', loopId: loop.id, semitones });

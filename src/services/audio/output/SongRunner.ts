@@ -59,7 +59,9 @@ export class SongRunner {
     const run = before.transport === 'playing' ? before.run : this.beginFromRest();
     store.setState({ take: 'recording' });
     try {
-      await Promise.all([fromRest && this.getReady(run), output.openTake(fileUri)]);
+      // A loop that joined late would be missing from the recording for good.
+      const loaded = () => this.contents.untilEveryLoop(run);
+      await Promise.all([fromRest ? this.getReady(run, loaded) : loaded(), output.openTake(fileUri)]);
       // A new id, in case the song has just ended by itself and word of that is on its way.
       const takeRun = ++this.newestRun;
       this.take = new RunningTake(output, takeRun, onBar);
@@ -110,7 +112,7 @@ export class SongRunner {
 
   /** The bar is asked for late, since it may be sought while the loops load. */
   private async playFrom(bar: () => number, run: RunId): Promise<void> {
-    await this.getReady(run);
+    await this.getReady(run, () => this.contents.untilFirstBars(run));
     if (this.state.run !== run) return;
     this.session.output.send({ type: 'seek', bar: bar() });
     this.start('play', run);
@@ -128,9 +130,9 @@ export class SongRunner {
     return run;
   }
 
-  private async getReady(run: RunId): Promise<void> {
+  private async getReady(run: RunId, untilLoaded: () => Promise<boolean>): Promise<void> {
     this.contents.spareMemory(false);
-    if (!(await this.power.start()) && this.state.run === run) this.stop();
+    if (!(await this.power.start(untilLoaded)) && this.state.run === run) this.stop();
   }
 
   private start(type: 'play' | 'startTake', run: RunId): void {

@@ -18,6 +18,8 @@ const AT_REST: SessionState = {
   cueBar: 0,
   jammed: false,
   previewLoopId: null,
+  isLoading: false,
+  loading: null,
   loadedLoops: 0,
   loadedBytes: 0,
   sharesMainThread: false,

@@ -85,11 +85,13 @@ export const createOutput: CreateOutput = (onEvent) => {
       bufferMs = next;
     },
 
-    async loadLoop(loop) {
-      const audio = waiting.get(loop.id) ?? (await decodeLoop(loop));
+    async loadLoop(loop, watch) {
+      const receiver = engine;
+      const audio = waiting.get(loop.id) ?? (await decodeLoop(loop, watch));
       const buffers = buffersOf(audio);
       loopBytes.set(loop.id, buffers.length * audio.left.byteLength);
-      if (!engine) return void waiting.set(loop.id, audio);
+      // The session asks again for a loop that was on its way when a new engine came.
+      if (!engine || engine !== receiver) return void waiting.set(loop.id, audio);
       waiting.delete(loop.id);
       engine.send({ type: 'loadLoop', loop: audio }, buffers);
     },

@@ -11,7 +11,7 @@ export interface Playhead {
 export type PreviewedLoop = Pick<Rendition, 'loopId' | 'semitones'>;
 
 /** Bars of play until the clip is heard. Clips that play will not reach come after all that it will. */
-function barsUntil({ startBar, bars }: ScoreClip, bar: number, score: Score): number {
+export function barsUntil({ startBar, bars }: ScoreClip, bar: number, score: Score): number {
   const endBar = startBar + bars;
   const repeat = repeatAt(score, bar);
   if (repeat && endBar <= bar && endBar > repeat.startBar) {

@@ -28,6 +28,8 @@ const loopSchema = z.object({
   bars: z.literal(LOOP_BARS),
   /** 16-bit FLAC at the engine's rate. The name changes with the content, so it can be cached for good. */
   audioAsset: assetSchema,
+  /** The file's size. Packs of release 1 do not say. */
+  fileBytes: z.int().positive().optional(),
   frames: z.int().positive(),
   channels: z.literal([1, 2]),
   /** Bytes held once decoded. */

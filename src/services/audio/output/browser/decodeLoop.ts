@@ -2,7 +2,9 @@ import { SAMPLE_RATE } from '@/config/limits';
 import type { LoopAudio } from '../../../core/engine/protocol';
 import type { Loop } from '../../../core/pack/format';
 import { shapeOf } from '../../../core/pack/loopDetails';
-import { fetchPackFile } from '../../../packSource/packFiles.web';
+import { forgetFile, keepIfRoom, keptFile } from '../../../offline/packCache';
+import { downloadPackFile } from '../../../packSource/packFiles.web';
+import type { LoadWatch } from '../AudioOutput';
 
 let decoder: OfflineAudioContext | undefined;
 
@@ -15,12 +17,17 @@ function toIntegers(floats: Float32Array): Int16Array {
   return samples;
 }
 
-/** A loop's exact samples. */
-export async function decodeLoop(loop: Loop): Promise<LoopAudio> {
-  const file = await (await fetchPackFile(loop.audioAsset)).arrayBuffer();
+/** A loop's exact samples. A file that proves whole is kept, so that it plays offline from then on. */
+export async function decodeLoop(loop: Loop, watch?: LoadWatch): Promise<LoopAudio> {
+  const kept = await keptFile(loop.audioAsset);
+  const file = kept ?? (await downloadPackFile(loop.audioAsset, watch));
   decoder ??= new OfflineAudioContext(1, 1, SAMPLE_RATE);
-  const decoded = await decoder.decodeAudioData(file).catch(() => null);
-  if (decoded?.length !== loop.frames) throw new Error('Its file is damaged.');
+  const decoded = await decoder.decodeAudioData(await file.arrayBuffer()).catch(() => null);
+  if (decoded?.length !== loop.frames) {
+    await forgetFile(loop.audioAsset);
+    throw new Error('Its file is damaged.');
+  }
+  if (!kept) await keepIfRoom(loop.audioAsset, file);
   const left = toIntegers(decoded.getChannelData(0));
   const right = decoded.numberOfChannels > 1 ? toIntegers(decoded.getChannelData(1)) : left;
   return { ...shapeOf(loop), left, right };
