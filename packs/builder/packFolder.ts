@@ -4,15 +4,13 @@ import { readdir } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { onExit } from 'signal-exit';
 import { PACK_INDEX_FILE, type Pack } from '@/services/core/pack/format';
+import { assetsOf } from '@/services/core/pack/packFiles';
 import { readPack } from '../readPack';
 
 const STAGING = '.building';
 
 /** Stores a file of the pack under a name made from its content, and returns its path in the pack. */
 export type SaveAsset = (kind: 'loops' | 'covers', extension: string, bytes: Uint8Array) => string;
-
-const assetsOf = (pack: Pack) =>
-  new Set(pack.tracks.flatMap((track) => [track.coverAsset, ...track.loops.map((loop) => loop.audioAsset)]));
 
 /** The pack that a build in `dir` would replace. Refuses a folder that holds something else. */
 export async function packToReplace(dir: string): Promise<Pack | null> {
@@ -53,7 +51,7 @@ export async function replacePack(dir: string, build: (save: SaveAsset) => Promi
     });
     writeFileSync(join(staging, PACK_INDEX_FILE), JSON.stringify(pack));
 
-    const assets = assetsOf(pack);
+    const assets = new Set(assetsOf(pack));
     for (const file of [...assets, PACK_INDEX_FILE]) {
       mkdirSync(dirname(join(dir, file)), { recursive: true });
       renameSync(join(staging, file), join(dir, file));

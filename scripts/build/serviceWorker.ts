@@ -15,6 +15,8 @@ export const bundleOfflineScript = (name: string, outfile: string, define = {}) 
 /** Such a name changes with the content, so the browser's own cache may supply the file, and it is sent once. */
 const HASHED_NAME = /[.-][0-9a-f]{32}/;
 
+const LARGE_WORKERS = ['workers/export.js'];
+
 /** Lists every file in `outDir` with its hash, so any change to the build makes a new service worker. */
 export async function buildServiceWorker(outDir: string): Promise<void> {
   const { manifestEntries } = await getManifest({
@@ -27,9 +29,9 @@ export async function buildServiceWorker(outDir: string): Promise<void> {
   });
   const page = await readFile(`${outDir}/index.html`, 'utf8');
   const loadsOnDemand = ({ url }: { url: string }) =>
-    HASHED_NAME.test(url) && !url.endsWith('.ttf') && !page.includes(url);
+    LARGE_WORKERS.includes(url) || (HASHED_NAME.test(url) && !url.endsWith('.ttf') && !page.includes(url));
   await bundleOfflineScript('serviceWorker', `${outDir}/service-worker.js`, {
     FIRST_FILES: JSON.stringify(manifestEntries.filter((entry) => !loadsOnDemand(entry))),
-    LATER_FILES: JSON.stringify(manifestEntries.filter(loadsOnDemand).map(({ url }) => url)),
+    LATER_FILES: JSON.stringify(manifestEntries.filter(loadsOnDemand)),
   });
 }

@@ -1,4 +1,5 @@
 import { proxy, wrap } from 'comlink';
+import { appUrl } from '../address/appUrl.web';
 import { createFolder } from '../files/createFolder';
 import type { runJob } from './encoder/runJob';
 import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
@@ -6,7 +7,7 @@ import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
 const NOT_LOADED = 'A part of the app could not be loaded. Check your connection and try again.';
 
 const start: ExportPlatform['start'] = (job, port) => {
-  const worker = new Worker('/workers/export.js');
+  const worker = new Worker(appUrl('workers/export.js'));
   const done = new Promise<void>((resolve, reject) => {
     worker.onerror = () => reject(new Error(NOT_LOADED));
     wrap<typeof runJob>(worker)(job, proxy(port)).then(resolve, reject);

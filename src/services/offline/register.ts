@@ -4,7 +4,7 @@ import { STATIC_HOST, TAKE_OVER } from './messages';
 
 const TAKE_OVER_MS = 5000;
 /** Covers, and the app's code that loads on demand. */
-const KEPT_ON_USE = /\/(pack\/covers|_expo|assets)\//;
+const KEPT_ON_USE = /\/(pack\/covers|_expo|assets|workers)\//;
 
 /** Reloads into the new build if it takes charge before the first touch, and so never in the middle of a take. */
 async function offerTakeOver(waiting: ServiceWorker): Promise<void> {

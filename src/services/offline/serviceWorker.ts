@@ -13,7 +13,7 @@ import { PACK_CACHE, STATIC_HOST, TAKE_OVER } from './messages';
 
 /** Filled in by the build: what every visit needs, and what is kept only once it has been used. */
 declare const FIRST_FILES: PrecacheEntry[];
-declare const LATER_FILES: string[];
+declare const LATER_FILES: PrecacheEntry[];
 declare const self: {
   location: URL;
   onmessage(event: { data: unknown; waitUntil(work: Promise<unknown>): void }): void;
@@ -26,7 +26,13 @@ const FILE_PATH = /^[^?]*\.\w+(\?|$)/;
 
 const folder = new URL('.', self.location.href).href;
 const laterCache = `later ${folder}`;
-const laterUrls = new Set(LATER_FILES.map((file) => new URL(file, folder).href));
+/** A file whose name stays the same from build to build is kept under its revision. */
+const laterKeys = new Map(
+  LATER_FILES.map(({ url, revision }) => [folder + url, `${folder}${url}?${revision}`]),
+);
+const byRevision = {
+  cacheKeyWillBeUsed: async ({ request }: { request: Request }) => laterKeys.get(request.url) ?? request,
+};
 
 /** A maintenance page may come with any status, and must never be kept in a file's place. */
 const onlyTheRealFile = {
@@ -52,13 +58,14 @@ if (self.location.search !== STATIC_HOST) {
 }
 
 const keptIn = (cacheName: string) =>
-  new CacheFirst({ cacheName, matchOptions: { ignoreVary: true }, plugins: [onlyTheRealFile] });
-registerRoute(({ url }) => laterUrls.has(url.href), keptIn(laterCache));
+  new CacheFirst({ cacheName, matchOptions: { ignoreVary: true }, plugins: [onlyTheRealFile, byRevision] });
+registerRoute(({ url }) => laterKeys.has(url.href), keptIn(laterCache));
 registerRoute(({ url }) => url.href.startsWith(`${folder}pack/covers/`), keptIn(PACK_CACHE));
 
 async function forgetOtherBuilds(): Promise<void> {
   const cache = await caches.open(laterCache);
-  for (const request of await cache.keys()) if (!laterUrls.has(request.url)) await cache.delete(request);
+  const current = new Set(laterKeys.values());
+  for (const request of await cache.keys()) if (!current.has(request.url)) await cache.delete(request);
 }
 
 async function takeOver(): Promise<void> {
