@@ -10,5 +10,5 @@ export const createAddress = (): Address => ({
     addEventListener('hashchange', ({ newURL }) => listener(newURL), listening);
     return () => listening.abort();
   },
-  forgetLink: () => history.replaceState(null, '', location.pathname),
+  forgetLink: () => history.replaceState(null, '', location.pathname + location.search),
 });
