@@ -149,7 +149,7 @@ export function Slider({
 
   return (
     <View style={[styles.slider, style]}>
-      {legend && <Caption legend={legend} value={shown} format={format} />}
+      {legend !== undefined && <Caption legend={legend} value={shown} format={format} />}
       {renderTrack?.(travel, width) ?? (
         <SliderTrack travel={travel} width={width} color={color} stops={scale.stops} />
       )}

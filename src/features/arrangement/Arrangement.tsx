@@ -5,9 +5,9 @@ import { setTitle } from '@/services/core/remix/settingRules';
 import { editRemix } from '../remix/openRemix';
 import { RenameSheet } from '../remix/saved/RenameSheet';
 import { Grid } from './grid/Grid';
-import { ClipSheet } from './sheets/ClipSheet';
+import { EditSheet } from './sheets/EditSheet';
 import { LoopPicker } from './sheets/LoopPicker';
-import { MixerSheet } from './sheets/MixerSheet';
+import { PlaceSheet } from './sheets/PlaceSheet';
 import { closeSheet, useRemix, useStudio, type SheetName } from './studio';
 import { useShortcuts } from './useShortcuts';
 
@@ -25,8 +25,10 @@ function RenameRemixSheet() {
 
 const SHEETS: Record<SheetName, ReactNode> = {
   addLoops: <LoopPicker title="Add loops" onClose={closeSheet} />,
-  clip: <ClipSheet />,
-  mixer: <MixerSheet />,
+  place: <PlaceSheet />,
+  edit: <EditSheet />,
+  // The Studio shows it in the view's place.
+  mixer: null,
   rename: <RenameRemixSheet />,
 };
 

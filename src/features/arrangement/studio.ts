@@ -1,27 +1,40 @@
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
-import { findClip, type PlacedClip } from '@/services/core/remix/clipRules';
 import { createRemix, type Clip, type Remix } from '@/services/core/remix/schema';
 import { useOpenRemix } from '../remix/openRemix';
 import { launchStore } from '../runtime/launchState';
 
 export const LANE_INDEXES = Array.from({ length: LANE_COUNT }, (_, laneIndex) => laneIndex);
 
-export type SheetName = 'addLoops' | 'clip' | 'mixer' | 'rename';
+export type SheetName = 'addLoops' | 'place' | 'edit' | 'mixer' | 'rename';
+
+/** `bar` is where it was tapped. The gaps are free bars of a lane, of the row of moves and of the ruler. */
+export type Selection =
+  | { kind: 'clip' | 'move' | 'section'; id: string; bar?: number }
+  | { kind: 'gap'; laneIndex: number; bar: number }
+  | { kind: 'moveGap' | 'sectionGap'; bar: number };
 
 interface StudioState {
-  selectedId: string | null;
-  /** The selected clip has been held for so long that letting go deletes it. */
+  selection: Selection | null;
+  /** The panel would take room from the grid, so it does not open under a finger that is still down. */
+  panelWaits: boolean;
+  /** The selected clip or move has been held for so long that letting go deletes it. */
   armed: boolean;
   sheet: SheetName | null;
 }
 
 /** What the user is working on. None of it is saved or undone. */
-export const useStudio = launchStore<StudioState>(() => ({ selectedId: null, armed: false, sheet: null }));
+export const useStudio = launchStore<StudioState>(() => ({
+  selection: null,
+  panelWaits: false,
+  armed: false,
+  sheet: null,
+}));
 
-export const select = (selectedId: string | null): void => useStudio.setState({ selectedId });
 export const openSheet = (sheet: SheetName): void => useStudio.setState({ sheet });
 export const closeSheet = (): void => useStudio.setState({ sheet: null });
+export const toggleMixer = (): void =>
+  useStudio.setState(({ sheet }) => ({ sheet: sheet === 'mixer' ? null : 'mixer' }));
 
 // A remix closes a moment before the Studio's parts are unmounted.
 const CLOSED = createRemix();
@@ -33,14 +46,3 @@ export const useRemix = <Fact>(select: (remix: Remix) => Fact): Fact =>
 
 export const useClipsByLane = (): Clip[][] =>
   useRemix(useShallow(({ lanes }) => lanes.map(({ clips }) => clips)));
-
-export function selectedClip(): PlacedClip | null {
-  const { selectedId } = useStudio.getState();
-  return selectedId === null ? null : findClip(currentRemix(), selectedId);
-}
-
-/** Null also when the selected clip has been deleted or undone. */
-export function useSelectedClip(): PlacedClip | null {
-  const selectedId = useStudio((state) => state.selectedId);
-  return useRemix(useShallow((remix) => (selectedId === null ? null : findClip(remix, selectedId))));
-}

@@ -1,10 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { KeyPress } from '@/services/input/Input';
 import { services } from '../runtime/services';
-import { CLIP_ACTIONS } from './clipActions';
+import type { Action } from './actions/action';
+import { CLIP_ACTIONS } from './actions/clipActions';
+import { MOVE_ACTIONS } from './actions/moveActions';
+import { SECTION_ACTIONS } from './actions/sectionActions';
 import { stepPlayhead } from './grid/ruler/rulerActions';
 import { viewport } from './grid/viewport/viewport';
-import { select, selectedClip } from './studio';
+import { select, selected } from './selection';
+import { useStudio } from './studio';
 
 const SHORTCUTS: Record<string, (() => void) | undefined> = {
   '+': () => viewport().zoomIn(),
@@ -18,14 +22,20 @@ const SHORTCUTS: Record<string, (() => void) | undefined> = {
 /** One object for as long as a key is held, so that holding it is one undo step. */
 let gesture = {};
 
+function runOn<Item>(item: Item, actions: Record<string, Action<Item>>, combo: string): boolean {
+  const action = Object.values(actions).find(({ keys }) => keys.includes(combo));
+  action?.run(item, gesture);
+  return action !== undefined;
+}
+
 function obey({ combo, repeated }: KeyPress): boolean {
   if (!repeated) gesture = {};
-  const selected = selectedClip();
-  const action = Object.values(CLIP_ACTIONS).find(({ keys }) => keys.includes(combo));
-  if (selected && action) {
-    action.run(selected.clip, gesture);
-    return true;
-  }
+  // The Mixer hides the grid.
+  if (useStudio.getState().sheet) return false;
+  const it = selected();
+  if (it?.kind === 'clip' && runOn(it.clip, CLIP_ACTIONS, combo)) return true;
+  if (it?.kind === 'move' && runOn(it.move, MOVE_ACTIONS, combo)) return true;
+  if (it?.kind === 'section' && runOn(it.section, SECTION_ACTIONS, combo)) return true;
   const shortcut = SHORTCUTS[combo];
   shortcut?.();
   return shortcut !== undefined;

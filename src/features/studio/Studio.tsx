@@ -5,7 +5,10 @@ import { colors, isSideways } from '@/config/theme';
 import { clipsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { Arrangement, OpenSheet } from '../arrangement/Arrangement';
-import { currentRemix } from '../arrangement/studio';
+import { Mixer } from '../arrangement/Mixer';
+import { SelectionPanel } from '../arrangement/panel/SelectionPanel';
+import { useShowsPanel } from '../arrangement/selection';
+import { closeSheet, currentRemix, useStudio } from '../arrangement/studio';
 import { Pads } from '../pads/Pads';
 import { useSettings } from '../settings/settings';
 import { Deck } from './Deck';
@@ -25,7 +28,13 @@ export function Studio() {
   const drawnView = useDeferredValue(view);
   const folded = useSettings((settings) => settings.deckFolded ?? false);
   const beside = isSideways(useWindowDimensions()) && !folded;
+  const mixing = useStudio((state) => state.sheet === 'mixer');
   useSharedShortcuts();
+
+  function showView(next: StudioView) {
+    closeSheet();
+    setView(next);
+  }
 
   return (
     <View
@@ -33,13 +42,22 @@ export function Studio() {
       style={[styles.page, beside && styles.row, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={styles.fill}>
-        <StudioHeader view={view} onView={setView} />
-        {drawnView === 'pads' ? <Pads /> : <Arrangement />}
+        <StudioHeader view={view} onView={showView} />
+        <View style={mixing ? styles.hidden : styles.fill}>
+          {drawnView === 'pads' ? <Pads /> : <Arrangement />}
+        </View>
+        {mixing && <Mixer />}
       </View>
-      <Deck folded={folded} beside={beside} panel={null} />
+      <SelectionDeck folded={folded} beside={beside} />
       <OpenSheet />
     </View>
   );
+}
+
+/** Apart from the Studio, so that selecting something does not render the view again. */
+function SelectionDeck(props: { folded: boolean; beside: boolean }) {
+  const showsPanel = useShowsPanel();
+  return <Deck {...props} panel={showsPanel && <SelectionPanel />} />;
 }
 
 const styles = StyleSheet.create({
@@ -47,4 +65,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.ground, touchAction: 'pan-x pan-y' },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
 });

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo from 'lucide-react-native/icons/redo-2';
@@ -6,41 +5,34 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import type { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { counted } from '@/config/counted';
 import { formatDuration } from '@/config/formatDuration';
 import { colors, isRoomy, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { loopIdsOf, songBars, songDurationMs } from '@/services/core/remix/extent';
-import type { Clip } from '@/services/core/remix/schema';
-import { ClipActionButton } from '../arrangement/ClipActionButton';
-import { openSheet, useRemix, useSelectedClip, useStudio } from '../arrangement/studio';
-import { barCount, barsInWords, clipName, entryOf, rangeOf } from '../arrangement/words';
-import { PARTS } from '../catalogue/parts';
+import { openSheet, toggleMixer, useRemix, useStudio } from '../arrangement/studio';
+import { barCount } from '../arrangement/words';
 import { EditPadsButton } from '../pads/EditPadsButton';
 import { redo, undo, useOpenRemix } from '../remix/openRemix';
 import { ViewSwitch, type StudioView } from './ViewSwitch';
 
-/** On a phone, the selected clip and its keys take the place of the title and the mixer's key, so that the grid loses no height. */
 export function StudioHeader({ view, onView }: { view: StudioView; onView: (view: StudioView) => void }) {
   const wide = isRoomy(useWindowDimensions());
-  const clip = useSelectedClip()?.clip;
+  const mixing = useStudio((state) => state.sheet === 'mixer');
   const canUndo = useOpenRemix((state) => state.past.length > 0);
   const canRedo = useOpenRemix((state) => state.future.length > 0);
   return (
     <View style={styles.header}>
-      {(wide || !clip) && <ViewSwitch shown={view} onChange={onView} wide={wide} />}
-      {(wide || !clip) && <RemixTitle />}
-      {clip && <ClipButtons clip={clip} wide={wide} />}
-      {(wide || !clip) && (
-        <Button
-          kind="flat"
-          iconOnly={!wide}
-          icon={SlidersHorizontal}
-          label="Mixer"
-          onPress={() => openSheet('mixer')}
-        />
-      )}
+      <ViewSwitch shown={view} onChange={onView} wide={wide} />
+      <RemixTitle />
+      <Button
+        kind={mixing ? 'plain' : 'flat'}
+        iconOnly={!wide}
+        icon={SlidersHorizontal}
+        label="Mixer"
+        aria-expanded={mixing}
+        onPress={toggleMixer}
+      />
       <Button kind="flat" iconOnly icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />
       <Button kind="flat" iconOnly icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
       {view === 'pads' ? (
@@ -97,63 +89,9 @@ function RemixTitle() {
   );
 }
 
-function ClipButtons({ clip, wide }: { clip: Clip; wide: boolean }) {
-  const armed = useStudio((state) => state.armed);
-  const partType = entryOf(clip)?.loop.partType;
-  return (
-    <View style={[styles.clipButtons, !wide && styles.fill]}>
-      <View aria-live="polite" style={wide ? styles.clipCaption : styles.fill}>
-        <Caption
-          name={clipName(clip)}
-          color={armed ? colors.record : partType && PARTS[partType].color}
-          icon={ChevronDown}
-          detail={armed ? 'Lift to delete' : barsInWords(rangeOf(clip), '-')}
-          verb="Edit"
-          onPress={() => openSheet('clip')}
-        />
-      </View>
-      <ClipActionButton action="duplicate" clip={clip} kind="flat" iconOnly={!wide} />
-      <ClipActionButton action="delete" clip={clip} kind="flat" iconOnly={!wide} />
-    </View>
-  );
-}
-
-interface CaptionProps {
-  name: string;
-  detail: string;
-  /** What a press does, for screen readers. */
-  verb: string;
-  icon: Icon;
-  color?: string;
-  onPress: () => void;
-}
-
-function Caption({ name, detail, verb, icon: Glyph, color, onPress }: CaptionProps) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={`${verb} ${name}, ${detail}`}
-      onPress={onPress}
-      style={({ pressed }) => [styles.caption, pressed && styles.pressed]}
-    >
-      <View style={styles.nameRow}>
-        <Text variant="item" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
-          {name}
-        </Text>
-        <Glyph size={13} color={colors.muted} style={styles.glyph} aria-hidden />
-      </View>
-      <Text variant="readout" color={colors.readout} numberOfLines={1} style={styles.detail}>
-        {detail}
-      </Text>
-    </Pressable>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   fill: { flex: 1 },
-  clipButtons: { flexDirection: 'row', alignItems: 'center' },
-  clipCaption: { maxWidth: 240 },
   caption: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

@@ -1,53 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { Button } from '@/components/Button';
+import { NoticeBar } from '@/components/NoticeBar';
 import { LANE_COUNT } from '@/config/limits';
 import { colors, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
 import { songBars } from '@/services/core/remix/extent';
-import { currentRemix } from '../studio';
+import { services } from '../../runtime/services';
+import { selected, showsPanel } from '../selection';
+import { currentRemix, useStudio } from '../studio';
 import { Canvas } from './canvas/Canvas';
 import { FirstLoopPrompt } from './canvas/FirstLoopPrompt';
+import { SilenceNote } from './canvas/SilenceNote';
 import { LaneHeaders } from './lanes/LaneHeaders';
-import { Ruler } from './ruler/Ruler';
+import { MOVES_HEIGHT, MovesRow } from './moves/MovesRow';
+import { Ruler, RULER_HEIGHT } from './ruler/Ruler';
+import { currentBar } from './ruler/rulerActions';
 import { useWheel } from './viewport/useWheel';
-import { viewport } from './viewport/viewport';
+import { openingBarWidth, viewport } from './viewport/viewport';
 
-/** A bar's width rounded down to a power of two: enough to choose how much detail to draw, and seldom changing. */
-function useZoomLevel(): number {
-  const { barWidth } = viewport();
-  const [level, setLevel] = useState(16);
-  useAnimatedReaction(
-    () => 2 ** Math.floor(Math.log2(barWidth.get())),
-    (next, previous) => {
-      if (next !== previous) scheduleOnRN(setLevel, next);
-    },
-  );
-  return level;
+const HEADER_WIDTH = { narrow: TOUCH_TARGET, wide: 200 };
+/** From this zoom level a bar is nearly as wide as a thumb. */
+const CLOSE_UP = 32;
+
+/** A bar's width rounded down to one of two steps an octave: enough to choose how much detail to draw, and seldom changing. */
+function levelOf(barWidth: number): number {
+  'worklet';
+  const octave = 2 ** Math.floor(Math.log2(barWidth));
+  return barWidth < 1.5 * octave ? octave : 1.5 * octave;
 }
 
-function ZoomButtons({ style }: { style: ViewStyle }) {
-  const { zoomIn, zoomOut } = viewport();
+const playedBar = () =>
+  services().audio.state.transport === 'playing' ? currentBar() : services().audio.startBar;
+
+/** A phone has room for one button, which goes closer in steps and then back to the whole song. */
+function ZoomButtons({ wide, zoomLevel }: { wide: boolean; zoomLevel: number }) {
+  const { zoomIn, zoomCloser, zoomOut, fitSong } = viewport();
+  const showWhole = () => scheduleOnUI(fitSong, songBars(currentRemix()), playedBar());
   return (
-    <View style={[styles.zoomButtons, style]}>
-      <Button kind="flat" iconOnly icon={ZoomOut} label="Zoom out" onPress={zoomOut} />
-      <Button kind="flat" iconOnly icon={ZoomIn} label="Zoom in" onPress={zoomIn} />
+    <View style={[styles.zoomButtons, { width: wide ? HEADER_WIDTH.wide : HEADER_WIDTH.narrow }]}>
+      {wide && <Button kind="flat" iconOnly icon={ZoomOut} label="Zoom out" onPress={zoomOut} />}
+      {wide || zoomLevel < CLOSE_UP ? (
+        <Button kind="flat" iconOnly icon={ZoomIn} label="Zoom in" onPress={wide ? zoomIn : zoomCloser} />
+      ) : (
+        <Button kind="flat" iconOnly icon={ZoomOut} label="Zoom out" onPress={showWhole} />
+      )}
     </View>
   );
 }
 
-const HEADER_WIDTH = { narrow: 2 * TOUCH_TARGET, wide: 200 };
+/** The usual place for notices is where the ruler lies. */
+function Notices() {
+  const focused = useIsFocused();
+  const mixing = useStudio((state) => state.sheet === 'mixer');
+  return focused && !mixing && <NoticeBar atFoot />;
+}
 
 export function Grid() {
-  const { viewSize, scrollBy, zoomBy, fitSong } = viewport();
+  const { viewSize, barWidth, scrollBy, zoomBy, fitSong, revealLane } = viewport();
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const headers = { width: wide ? HEADER_WIDTH.wide : HEADER_WIDTH.narrow };
   const wheelRef = useWheel(headers.width);
-  const zoomLevel = useZoomLevel();
+  const [zoomLevel, setZoomLevel] = useState(16);
   const [laneHeight, setLaneHeight] = useState<number | null>(null);
+
+  useAnimatedReaction(
+    () => levelOf(barWidth.get()),
+    (next, previous) => {
+      if (previous !== null && next !== previous) scheduleOnRN(setZoomLevel, next);
+    },
+  );
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A page that is out of sight has no size in a browser.
@@ -55,41 +81,52 @@ export function Grid() {
     const size = {
       width: layout.width,
       height: layout.height,
-      laneHeight: Math.max(TOUCH_TARGET, layout.height / LANE_COUNT),
+      // The panel covers lanes and does not squeeze them, so that a tapped clip stays under the finger.
+      laneHeight: Math.max(TOUCH_TARGET, layout.height / LANE_COUNT, (showsPanel() && laneHeight) || 0),
     };
     const opening = laneHeight === null;
-    const bars = songBars(currentRemix());
+    const [bars, bar, it] = [songBars(currentRemix()), playedBar(), selected()];
+    const keptLane = it?.kind === 'clip' || it?.kind === 'gap' ? it.laneIndex : null;
     scheduleOnUI(() => {
       viewSize.set(size);
-      if (opening) fitSong(bars);
+      if (opening) fitSong(bars, bar);
       // Neither moves anything, but each keeps within the new size's limits.
       zoomBy(1, 0);
-      scrollBy(0, 0);
+      scrollBy(0, opening ? -Infinity : 0);
+      if (keptLane !== null) revealLane(keptLane);
     });
+    if (opening) setZoomLevel(levelOf(openingBarWidth(size.width, bars)));
     setLaneHeight(size.laneHeight);
   }
 
+  const measured = laneHeight !== null;
   return (
     <View ref={wheelRef} role="group" aria-label="Arrangement" style={styles.grid}>
-      <View style={styles.rulerRow}>
-        <ZoomButtons style={headers} />
-        <Ruler zoomLevel={zoomLevel} />
+      <View style={styles.top}>
+        <ZoomButtons wide={wide} zoomLevel={zoomLevel} />
+        <View style={styles.fill}>
+          {measured && <Ruler zoomLevel={zoomLevel} />}
+          {measured && <MovesRow zoomLevel={zoomLevel} />}
+        </View>
       </View>
       <View style={styles.lanes}>
         <LaneHeaders laneHeight={laneHeight ?? TOUCH_TARGET} wide={wide} style={headers} />
         <View testID="grid" onLayout={measure} style={styles.canvas}>
-          {laneHeight !== null && <Canvas laneHeight={laneHeight} zoomLevel={zoomLevel} />}
+          {measured && <Canvas laneHeight={laneHeight} zoomLevel={zoomLevel} />}
           <FirstLoopPrompt />
+          <SilenceNote />
         </View>
       </View>
+      <Notices />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flex: 1, userSelect: 'none' },
+  fill: { flex: 1 },
   zoomButtons: { flexDirection: 'row', justifyContent: 'flex-end' },
-  rulerRow: { flexDirection: 'row', height: TOUCH_TARGET, backgroundColor: colors.panel },
+  top: { flexDirection: 'row', height: RULER_HEIGHT + MOVES_HEIGHT, backgroundColor: colors.panel },
   lanes: { flex: 1, flexDirection: 'row' },
   canvas: { flex: 1, backgroundColor: colors.well },
 });

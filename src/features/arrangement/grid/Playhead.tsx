@@ -1,12 +1,16 @@
+import { useEffect } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 import { colors } from '@/config/theme';
+import { PHRASE_BARS } from '@/services/core/remix/addLoop';
+import { services } from '../../runtime/services';
 import { playheadBar } from '../../transport/liveValues';
 import { fingerTracker } from './viewport/finger';
 import { movingStyle } from './viewport/Scrolled';
 import { viewport } from './viewport/viewport';
 
-const CAP_SIZE = 6;
+const CAP_SIZE = 5;
 const PIXELS_PER_POINT = PixelRatio.get();
 
 /** In whole pixels, so that the line stays sharp and a frame in which it moves less draws nothing. */
@@ -21,7 +25,18 @@ function useAtPlayhead() {
 /** The line across the lanes. It turns the page as it leaves the view, but never pulls back a user who looks elsewhere. */
 export function Playhead() {
   const { finger } = fingerTracker();
-  const { barWidth, viewSize, barAt, glideX } = viewport();
+  const { barWidth, viewSize, barAt, glideX, revealBars } = viewport();
+  // Play never begins out of view.
+  useEffect(
+    () =>
+      services().audio.subscribe(({ transport }, before) => {
+        if (transport === 'stopped' || before.transport !== 'stopped') return;
+        const { startBar } = services().audio;
+        if (startBar < barAt(0) || startBar + 1 > barAt(viewSize.get().width))
+          scheduleOnUI(revealBars, startBar, startBar + PHRASE_BARS);
+      }),
+    [barAt, viewSize, revealBars],
+  );
   useAnimatedReaction(
     () => playheadBar.get(),
     (bar, lastBar) => {

@@ -42,3 +42,10 @@ export const setLane =
   (laneIndex: number, changes: Partial<Pick<Lane, 'name' | 'muted' | 'solo' | 'dry' | 'volume'>>): Rule =>
   (remix) =>
     produce(remix, (draft) => void Object.assign(draft.lanes[laneIndex], changes));
+
+/** Ends every solo and mute, and brings up a lane that is turned right down. */
+export const hearEveryLane: Rule = (remix) =>
+  produce(remix, (draft) => {
+    for (const lane of draft.lanes)
+      Object.assign(lane, { muted: false, solo: false, volume: lane.volume || 1 });
+  });

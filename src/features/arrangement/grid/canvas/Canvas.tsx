@@ -1,25 +1,30 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
 import { findClip } from '@/services/core/remix/clipRules';
+import type { Clip } from '@/services/core/remix/schema';
 import { isAudible } from '@/services/core/remix/score';
 import { useAddedClipId } from '../../../remix/addToRemix';
-import { currentRemix, useClipsByLane, useRemix } from '../../studio';
+import { currentRemix, LANE_INDEXES, useClipsByLane, useRemix } from '../../studio';
 import { preventClick } from '../clicks';
 import { ClipDrag } from '../clips/ClipDrag';
 import { captionFor } from '../clips/ClipFace';
 import { ClipView } from '../clips/ClipView';
 import { useDrag } from '../clips/drag';
 import { LaneWaves } from '../clips/LaneWaves';
-import { Selection } from '../clips/Selection';
+import { Lights } from '../clips/Lights';
+import { DeleteWarning, Selection } from '../clips/Selection';
+import { GapKey } from '../GridItem';
 import { Playhead } from '../Playhead';
-import { LaneStack, Timeline, windowStyle } from '../viewport/Scrolled';
+import { inLane, LaneStack, Timeline, windowStyle } from '../viewport/Scrolled';
 import { viewport, type GridScale } from '../viewport/viewport';
 import { Backdrop } from './Backdrop';
-import { useCanvasGesture } from './useCanvasGesture';
+import { addAtPlayhead } from './taps';
+import { useBlockGesture } from './useBlockGesture';
 
 /** A loop may be added from another page, so it waits to be shown until the Studio is. */
 function useRevealAddedClip(): void {
@@ -27,7 +32,7 @@ function useRevealAddedClip(): void {
   useFocusEffect(
     useCallback(() => {
       const placed = clipId && findClip(currentRemix(), clipId);
-      if (placed) viewport().revealClip(placed, 'start');
+      if (placed) viewport().revealClip(placed);
       useAddedClipId.setState(null);
     }, [clipId]),
   );
@@ -35,7 +40,8 @@ function useRevealAddedClip(): void {
 
 /** The lanes and their clips. One gesture serves them all, however many there are. */
 export function Canvas(scale: GridScale) {
-  const gesture = useCanvasGesture();
+  const lanes = useClipsByLane();
+  const gesture = useBlockGesture('grid', lanes);
   // Another remix can be opened under a finger, from another tab.
   useEffect(() => () => useDrag.setState(null, true), []);
   useRevealAddedClip();
@@ -43,33 +49,63 @@ export function Canvas(scale: GridScale) {
     <GestureDetector gesture={gesture} enableContextMenu={false}>
       <View collapsable={false} onTouchEnd={preventClick} style={[StyleSheet.absoluteFill, windowStyle]}>
         <LaneStack height={LANE_COUNT * scale.laneHeight}>
+          <GapKeys />
           <Timeline>
             <Backdrop zoomLevel={scale.zoomLevel} />
-            <Clips {...scale} />
-            <Selection laneHeight={scale.laneHeight} />
+            <Clips lanes={lanes} {...scale} />
+            <Selection />
           </Timeline>
         </LaneStack>
         <Playhead />
         <ClipDrag {...scale} />
+        <DeleteWarning />
       </View>
     </GestureDetector>
   );
 }
 
-/** One flat list, so that a clip keeps a keyboard's or screen reader's focus when it changes lanes. */
-function Clips({ laneHeight, zoomLevel }: GridScale) {
-  const lanes = useClipsByLane();
+const GapKeys = memo(function GapKeys() {
+  return LANE_INDEXES.map((laneIndex) => (
+    <GapKey
+      key={laneIndex}
+      label={`Place a loop in lane ${laneIndex + 1}`}
+      onPress={() => addAtPlayhead(laneIndex)}
+      onFocus={() => scheduleOnUI(viewport().revealLane, laneIndex)}
+      style={inLane(laneIndex)}
+    />
+  ));
+});
+
+const NO_LANES: Clip[][] = [];
+/** Of each lane. That is all of most songs. */
+const FIRST_CLIPS = 8;
+
+/**
+ * One flat list, so that a clip keeps a keyboard's or screen reader's focus when it changes lanes. The waveforms,
+ * and most clips of a crowded grid, follow once the first frame has been shown.
+ */
+function Clips({ lanes, laneHeight, zoomLevel }: GridScale & { lanes: Clip[][] }) {
   const audible = useRemix(useShallow((remix) => remix.lanes.map((lane) => isAudible(lane, remix))));
-  const laneProps = (laneIndex: number) => ({ laneIndex, audible: audible[laneIndex], laneHeight });
+  const waved = useDeferredValue(lanes, NO_LANES);
+  const waveZoom = useDeferredValue(zoomLevel);
+  const opening = waved === NO_LANES;
+  const laneProps = (laneIndex: number) => ({ laneIndex, audible: audible[laneIndex] });
   return (
     <>
+      <Lights lanes={lanes} audible={audible} />
       {lanes.flatMap((clips, index) =>
-        clips.map((clip) => (
+        (opening ? clips.slice(0, FIRST_CLIPS) : clips).map((clip) => (
           <ClipView key={clip.id} clip={clip} caption={captionFor(clip, zoomLevel)} {...laneProps(index)} />
         )),
       )}
-      {lanes.map((clips, index) => (
-        <LaneWaves key={index} clips={clips} zoomLevel={zoomLevel} {...laneProps(index)} />
+      {waved.map((clips, index) => (
+        <LaneWaves
+          key={index}
+          clips={clips}
+          laneHeight={laneHeight}
+          zoomLevel={waveZoom}
+          {...laneProps(index)}
+        />
       ))}
     </>
   );

@@ -3,32 +3,35 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 import { SONG_BARS } from '@/config/limits';
 import { colors } from '@/config/theme';
-import { PARTS } from '../../../catalogue/parts';
-import { entryOf, rangeOf } from '../../words';
+import { findClip } from '@/services/core/remix/clipRules';
+import type { Clip } from '@/services/core/remix/schema';
+import { currentRemix } from '../../studio';
+import { clipColor, rangeOf } from '../../words';
 import { fingerTracker, useEdgeScroll } from '../viewport/finger';
 import { movingStyle, overBars } from '../viewport/Scrolled';
 import { viewport, type GridScale } from '../viewport/viewport';
-import { captionFor, CLIP_RADIUS, ClipFace } from './ClipFace';
+import { captionFor, CLIP_RADIUS, ClipLabel, faceOf } from './ClipFace';
 import { aimDrag, ghost, useDrag } from './drag';
-import { aimOf, type Grip } from './grip';
+import { aimOf, MOVES_ROW, type Grip } from './grip';
 import { LaneWaves } from './LaneWaves';
 
 type Props = GridScale & { grip: Grip };
 
 /** Drawn over the grid during a drag: the clip under the finger, and its ghost where it will land. */
-export function ClipDrag(scale: GridScale) {
+export function ClipDrag({ ofMoves = false, ...scale }: GridScale & { ofMoves?: boolean }) {
   const grip = useDrag();
-  if (!grip) return null;
+  if (!grip || ofMoves !== (grip.laneIndex === MOVES_ROW)) return null;
+  const clip = ofMoves ? undefined : findClip(currentRemix(), grip.block.id)?.clip;
   return (
     <View aria-hidden style={styles.overlay}>
-      {grip.by === 'body' && <Carried grip={grip} {...scale} />}
-      <Ghost grip={grip} {...scale} />
+      {clip && grip.by === 'body' && <Carried grip={grip} clip={clip} {...scale} />}
+      <Ghost grip={grip} color={clip ? clipColor(clip) : colors.muted} {...scale} />
     </View>
   );
 }
 
 /** A lane that holds this clip alone, moved so that the bar which was taken hold of stays under the finger. */
-function Carried({ grip: { clip, bar }, laneHeight, zoomLevel }: Props) {
+function Carried({ grip: { bar }, clip, laneHeight, zoomLevel }: Props & { clip: Clip }) {
   const { finger } = fingerTracker();
   const { barWidth } = viewport();
   const sized = useAnimatedStyle(() => ({
@@ -43,30 +46,29 @@ function Carried({ grip: { clip, bar }, laneHeight, zoomLevel }: Props) {
   }));
   return (
     <Animated.View style={[styles.carried, { height: laneHeight }, movingStyle, sized, carried]}>
-      <View style={[overBars(rangeOf(clip)), { height: laneHeight }]}>
-        <ClipFace clip={clip} audible caption={captionFor(clip, zoomLevel)} />
+      <View style={[overBars(rangeOf(clip)), faceOf(clip, true), { height: laneHeight }]}>
+        <ClipLabel clip={clip} audible caption={captionFor(clip, zoomLevel)} />
       </View>
       <LaneWaves clips={[clip]} laneIndex={0} audible laneHeight={laneHeight} zoomLevel={zoomLevel} />
     </Animated.View>
   );
 }
 
-function Ghost({ grip, laneHeight }: Props) {
+function Ghost({ grip, color, laneHeight }: Props & { color: string }) {
   const { finger } = fingerTracker();
   const { scrollX, scrollY, barWidth, barAt, laneAt } = viewport();
-  const partType = entryOf(grip.clip)?.loop.partType;
+  const inLanes = grip.laneIndex !== MOVES_ROW;
   const byEnd = grip.by === 'end';
-  const tint = `${partType ? PARTS[partType].color : colors.muted}${byEnd ? '88' : '22'}`;
+  const tint = `${color}${grip.by === 'body' ? '22' : '66'}`;
 
-  useEdgeScroll(!byEnd);
+  useEdgeScroll(inLanes && grip.by === 'body');
   useAnimatedReaction(
     () => {
       const { x, y } = finger.get();
       return aimOf(grip, laneAt(y, scrollY.get()), barAt(x, scrollX.get()));
     },
     (aim, last) => {
-      const same =
-        last?.laneIndex === aim.laneIndex && last.startBar === aim.startBar && last.repeats === aim.repeats;
+      const same = last?.laneIndex === aim.laneIndex && last.movedBars === aim.movedBars;
       if (!same) scheduleOnRN(aimDrag, grip, aim);
     },
   );
@@ -78,7 +80,7 @@ function Ghost({ grip, laneHeight }: Props) {
   const placed = useAnimatedStyle(() => ({
     transform: [
       { translateX: ghost.get().startBar * barWidth.get() - scrollX.get() },
-      { translateY: ghost.get().laneIndex * laneHeight - scrollY.get() },
+      { translateY: inLanes ? ghost.get().laneIndex * laneHeight - scrollY.get() : 0 },
     ],
   }));
   const guided = useAnimatedStyle(() => {

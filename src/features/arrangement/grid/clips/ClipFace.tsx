@@ -1,101 +1,91 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/Text';
 import { clamp } from '@/config/clamp';
 import { colors, space } from '@/config/theme';
-import { repeatsOf } from '@/services/core/remix/extent';
+import type { Block } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
-import { PARTS } from '../../../catalogue/parts';
-import { clipName, entryOf } from '../../words';
+import { Cover } from '../../../catalogue/Cover';
+import { clipColor, clipName, entryOf } from '../../words';
 import { viewport } from '../viewport/viewport';
 
 export const CLIP_RADIUS = 4;
-export const NAME_HEIGHT = 17;
+export const NAME_HEIGHT = 20;
 
-const NARROWEST = { named: 24, withIcon: 96 };
-const STICKY_FROM_BARS = 8;
+const COVER_SIZE = 14;
+const NARROWEST = { cover: 20, name: 44 };
+/** A narrower clip is soon scrolled past. */
+const STICKY_FROM_WIDTH = 160;
 
-export type Caption = 'none' | 'name' | 'iconAndName';
+export type Caption = 'none' | 'cover' | 'name' | 'stickyName';
 
 /** What fits on a clip. Clips are given this and not the zoom, so that zooming renders only those that change. */
-export function captionFor(clip: Clip, zoomLevel: number): Caption {
-  const leastWidth = clip.bars * zoomLevel;
-  if (leastWidth < NARROWEST.named) return 'none';
-  return leastWidth < NARROWEST.withIcon ? 'name' : 'iconAndName';
+export function captionFor({ bars }: Block, zoomLevel: number): Caption {
+  const leastWidth = bars * zoomLevel;
+  if (leastWidth < NARROWEST.name) return leastWidth < NARROWEST.cover ? 'none' : 'cover';
+  return leastWidth < STICKY_FROM_WIDTH ? 'name' : 'stickyName';
 }
 
-interface Props {
-  clip: Clip;
-  audible: boolean;
-  caption: Caption;
-}
+/** A clip is a tint of its part's colour, through which its light shows. */
+export const faceOf = (clip: Clip, audible: boolean): StyleProp<ViewStyle> => [
+  styles.face,
+  entryOf(clip)
+    ? { backgroundColor: audible ? `${clipColor(clip)}3C` : `${colors.outline}28` }
+    : styles.missing,
+];
 
-/** A clip's colour and name, with a notch where each repeat begins. It fills its parent. */
-export function ClipFace({ clip, audible, caption }: Props) {
-  const loop = entryOf(clip)?.loop;
-  const part = loop && PARTS[loop.partType];
-  const ink = part && audible ? colors.ink : colors.muted;
-  const Glyph = part?.icon ?? TriangleAlert;
-  const sticky = clip.bars >= STICKY_FROM_BARS;
-  const label = caption !== 'none' && (
-    <View style={styles.label}>
-      {(!part || caption === 'iconAndName') && <Glyph size={12} color={part ? ink : colors.record} />}
-      <Text variant="item" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-        {part ? clipName(clip) : `Missing: ${clipName(clip)}`}
-      </Text>
+/** A clip's cover and name. */
+export function ClipLabel({ clip, audible, caption }: { clip: Clip; audible: boolean; caption: Caption }) {
+  if (caption === 'none') return null;
+  const entry = entryOf(clip);
+  const label = (
+    <View aria-hidden style={styles.label}>
+      {entry ? (
+        <Cover track={entry.track} size={COVER_SIZE} />
+      ) : (
+        <TriangleAlert size={12} color={colors.record} />
+      )}
+      {caption !== 'cover' && (
+        <Text
+          variant="item"
+          color={entry && audible ? colors.text : colors.muted}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.name}
+        >
+          {entry ? (entry.loop.label ?? entry.loop.name) : `Missing: ${clipName(clip)}`}
+        </Text>
+      )}
     </View>
   );
-  return (
-    <View
-      aria-hidden
-      style={[
-        styles.face,
-        part ? { backgroundColor: audible ? part.color : colors.button } : styles.missing,
-        sticky && styles.cropped,
-      ]}
-    >
-      {sticky ? <Sticky clip={clip}>{label}</Sticky> : label}
-      {Array.from({ length: repeatsOf(clip) - 1 }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.notch,
-            { left: `${(100 * ((index + 1) * clip.loopBars - clip.offsetBars)) / clip.bars}%` },
-          ]}
-        />
-      ))}
-    </View>
-  );
+  return caption === 'stickyName' ? <Sticky block={clip}>{label}</Sticky> : label;
 }
 
-/** Keeps what it holds at the view's left edge once the clip's start has passed it. */
-export function Sticky({ clip, children }: { clip: Clip; children: ReactNode }) {
+/** Keeps what it holds at the view's left edge once the block's start has passed it. */
+export function Sticky({ block: { startBar, bars }, children }: { block: Block; children: ReactNode }) {
   const { scrollX, barWidth } = viewport();
-  const { startBar, bars } = clip;
   const kept = useAnimatedStyle(() => ({
     transform: [{ translateX: clamp(scrollX.get() - startBar * barWidth.get(), 0, bars * barWidth.get()) }],
   }));
-  return <Animated.View style={kept}>{children}</Animated.View>;
+  return (
+    <View style={styles.cropped}>
+      <Animated.View style={kept}>{children}</Animated.View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  face: { position: 'absolute', top: 1, bottom: 2, left: 0, right: 1, borderRadius: CLIP_RADIUS },
+  face: { borderRadius: CLIP_RADIUS + 1, borderWidth: 1, borderColor: colors.well },
   cropped: { overflow: 'hidden' },
-  missing: {
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.record,
-    backgroundColor: colors.panel,
-  },
+  missing: { borderStyle: 'dashed', borderColor: colors.record, backgroundColor: colors.panel },
   label: {
     height: NAME_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingLeft: space.xs,
+    gap: space.xs - 1,
+    paddingLeft: space.xs - 1,
   },
   name: { flexShrink: 1, fontSize: 12, lineHeight: 14 },
-  notch: { position: 'absolute', bottom: 0, width: 1, height: 3, backgroundColor: colors.well },
 });

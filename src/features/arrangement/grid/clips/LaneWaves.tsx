@@ -8,17 +8,16 @@ import { WAVEFORM_PEAKS_PER_BAR, waveformOf } from '@/services/core/pack/loopDet
 import { PHRASE_BARS } from '@/services/core/remix/addLoop';
 import { byStartBar } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
-import { entryOf } from '../../words';
+import { clipColor, entryOf } from '../../words';
 import { overBars } from '../viewport/Scrolled';
 import type { GridScale } from '../viewport/viewport';
 import { NAME_HEIGHT } from './ClipFace';
 
 /** With fewer, each peak would hold a whole beat, and drums would be drawn as a solid block. */
 const FEWEST_PEAKS_PER_BAR = 8;
-const BOTTOM_MARGIN = 7;
-const INK = `${colors.ink}90`;
+const BOTTOM_MARGIN = 6;
 
-type Stretch = BarRange & { peaks: number[] };
+type Stretch = BarRange & { peaks: number[]; color: string };
 
 /**
  * A lane's sound in unbroken stretches of a phrase at most. A drawing for each clip makes a full grid drop frames,
@@ -30,10 +29,11 @@ function stretchesOf(clips: Clip[]): Stretch[] {
     const loop = entryOf(clip)?.loop;
     if (!loop) continue;
     const peaks = waveformOf(loop);
+    const color = clipColor(clip);
     for (let barsIn = 0; barsIn < clip.bars; barsIn++) {
       const bar = clip.startBar + barsIn;
-      if (stretches.at(-1)?.endBar !== bar || bar % PHRASE_BARS === 0) {
-        stretches.push({ startBar: bar, endBar: bar, peaks: [] });
+      if (stretches.at(-1)?.endBar !== bar || stretches.at(-1)?.color !== color || bar % PHRASE_BARS === 0) {
+        stretches.push({ startBar: bar, endBar: bar, peaks: [], color });
       }
       const stretch = stretches[stretches.length - 1];
       const firstPeak = ((clip.offsetBars + barsIn) % loop.bars) * WAVEFORM_PEAKS_PER_BAR;
@@ -66,7 +66,7 @@ export const LaneWaves = memo(function LaneWaves({
         <View key={stretch.startBar} style={overBars(stretch)}>
           <Waveform
             peaks={stretch.peaks}
-            color={audible ? INK : colors.outline}
+            color={audible ? `${stretch.color}C0` : colors.outline}
             height={laneHeight - NAME_HEIGHT - BOTTOM_MARGIN}
             bars={Math.min(stretch.peaks.length, (stretch.endBar - stretch.startBar) * peaksPerBar)}
           />

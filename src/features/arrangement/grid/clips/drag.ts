@@ -3,13 +3,15 @@ import { shallow } from 'zustand/shallow';
 import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
 import { findClip } from '@/services/core/remix/clipRules';
+import { findMove } from '@/services/core/remix/moveRules';
 import { isRefusal } from '@/services/core/remix/refusal';
 import { editRemix } from '../../../remix/openRemix';
 import { launchStore } from '../../../runtime/launchState';
 import { services } from '../../../runtime/services';
+import { takeHold } from '../../selection';
 import { currentRemix, useStudio } from '../../studio';
 import { viewport } from '../viewport/viewport';
-import { ruleFor, type Aim, type Grip } from './grip';
+import { MOVES_ROW, ruleFor, type Aim, type Grip } from './grip';
 
 interface Landing {
   laneIndex: number;
@@ -18,29 +20,42 @@ interface Landing {
   refused: boolean;
 }
 
-/** The clip being dragged. React hears of a drag twice: as it begins and as it ends. */
+/** The clip or move being dragged. React hears of a drag twice: as it begins and as it ends. */
 export const useDrag = launchStore<Grip | null>(() => null);
 
 let landing: Landing = { laneIndex: 0, startBar: 0, bars: 0, refused: false };
 
-/** Where the dragged clip would land if it were let go now. */
+/** Where it would land if it were let go now. */
 export const ghost = makeMutable(landing);
 
 /** Tries the very rule that the drop will apply, so the ghost cannot promise anything else. */
 function landingOf(grip: Grip, aim: Aim): Landing {
   const outcome = ruleFor(grip, aim)(currentRemix());
-  const placed = isRefusal(outcome) ? null : findClip(outcome, grip.clip.id);
-  const bars = (placed?.clip ?? grip.clip).bars;
-  return placed
-    ? { laneIndex: placed.laneIndex, startBar: placed.clip.startBar, bars, refused: false }
-    : { laneIndex: aim.laneIndex, startBar: clamp(aim.startBar, 0, SONG_BARS - bars), bars, refused: true };
+  const { block } = grip;
+  const { laneIndex } = aim;
+  if (isRefusal(outcome)) {
+    const wantedBar = block.startBar + (grip.by === 'body' ? aim.movedBars : 0);
+    return {
+      laneIndex,
+      startBar: clamp(wantedBar, 0, SONG_BARS - block.bars),
+      bars: block.bars,
+      refused: true,
+    };
+  }
+  const { startBar, bars } =
+    (laneIndex === MOVES_ROW ? findMove(outcome, block.id) : findClip(outcome, block.id)?.clip) ?? block;
+  return { laneIndex, startBar, bars, refused: false };
 }
 
+export const pickUp = ({ block, laneIndex, bar }: Grip): void =>
+  takeHold({ kind: laneIndex === MOVES_ROW ? 'move' : 'clip', id: block.id, bar: Math.floor(bar) });
+
 export function beginDrag(grip: Grip): void {
-  const { clip, laneIndex } = grip;
-  landing = { laneIndex, startBar: clip.startBar, bars: clip.bars, refused: false };
+  const { block, laneIndex } = grip;
+  landing = { laneIndex, startBar: block.startBar, bars: block.bars, refused: false };
   ghost.set(landing);
-  useStudio.setState({ selectedId: clip.id, armed: false });
+  pickUp(grip);
+  useStudio.setState({ armed: false });
   useDrag.setState(grip, true);
 }
 
@@ -57,6 +72,6 @@ export function endDrag(grip: Grip, aim: Aim | null): void {
   const { revealClip, isInView } = viewport();
   if (aim) editRemix(ruleFor(grip, aim));
   useDrag.setState(null, true);
-  const placed = findClip(currentRemix(), grip.clip.id);
-  if (placed && !isInView(placed)) revealClip(placed, 'start');
+  const placed = findClip(currentRemix(), grip.block.id);
+  if (placed && !isInView(placed)) revealClip(placed);
 }

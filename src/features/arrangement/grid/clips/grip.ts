@@ -1,14 +1,20 @@
 import { TOUCH_TARGET } from '@/config/theme';
-import { moveClip, resizeClip } from '@/services/core/remix/clipRules';
-import { clipEndBar, repeatsOf } from '@/services/core/remix/extent';
+import { findClip, moveClip, resizeClip } from '@/services/core/remix/clipRules';
+import { trimClip } from '@/services/core/remix/cutRules';
+import { clipEndBar, type Block } from '@/services/core/remix/extent';
+import { dropMove, resizeMove } from '@/services/core/remix/moveRules';
 import type { Rule } from '@/services/core/remix/refusal';
-import type { Clip } from '@/services/core/remix/schema';
 
-/** A clip as a finger holds it. */
+/** The row of moves, where a lane's index would stand. */
+export const MOVES_ROW = -1;
+
+export type Held = Block & { id: string };
+
+/** A clip or a move as a finger holds it. */
 export interface Grip {
-  clip: Clip;
+  block: Held;
   laneIndex: number;
-  by: 'body' | 'end';
+  by: 'body' | 'start' | 'end';
   /** Where the finger came down, with its fraction. */
   bar: number;
 }
@@ -16,51 +22,69 @@ export interface Grip {
 /** Where a drag points, before the rules have their say. */
 export interface Aim {
   laneIndex: number;
-  startBar: number;
-  repeats: number;
+  movedBars: number;
 }
 
-/** How far the end of a clip reaches into it, in points, and past it once it is selected. */
-const END_REACH = { mouse: 10, finger: TOUCH_TARGET / 2 };
+/** How far a handle reaches into its block, in points, and once that is selected into free bars beside it. */
+const HANDLE_REACH = { mouse: 10, finger: TOUCH_TARGET / 2 };
 
-export function clipAt(clips: readonly Clip[], bar: number): Clip | undefined {
+export function blockAt<Item extends Block>(row: readonly Item[], bar: number): Item | undefined {
   'worklet';
-  return clips.find((clip) => bar >= clip.startBar && bar < clipEndBar(clip));
+  return row.find((block) => bar >= block.startBar && bar < clipEndBar(block));
 }
 
 interface Touch {
   laneIndex: number;
   bar: number;
   barWidth: number;
-  pointer: keyof typeof END_REACH;
+  pointer: keyof typeof HANDLE_REACH;
   selectedId: string | null;
 }
 
 export function gripAt(
-  clips: readonly Clip[],
+  row: readonly Held[],
   { laneIndex, bar, barWidth, pointer, selectedId }: Touch,
 ): Grip | null {
   'worklet';
-  const reachBars = END_REACH[pointer] / barWidth;
-  const handled = clips.find(
-    (clip) => clip.id === selectedId && bar >= clipEndBar(clip) && bar < clipEndBar(clip) + reachBars,
-  );
-  const clip = handled ?? clipAt(clips, bar);
-  if (!clip) return null;
-  // However narrow a clip is, most of it moves it.
-  const innerBars = Math.min(reachBars, clip.bars / 4);
-  return { clip, laneIndex, bar, by: bar >= clipEndBar(clip) - innerBars ? 'end' : 'body' };
+  const reachBars = HANDLE_REACH[pointer] / barWidth;
+  // What is under the finger comes first, so that no handle reaches over a neighbour.
+  const block =
+    blockAt(row, bar) ??
+    row.find(
+      (near) =>
+        near.id === selectedId && bar >= near.startBar - reachBars && bar < clipEndBar(near) + reachBars,
+    );
+  if (!block) return null;
+  // However narrow a block is, most of it moves it.
+  const innerBars = Math.min(reachBars, block.bars / 4);
+  const trims = block.id === selectedId && laneIndex !== MOVES_ROW && bar < block.startBar + innerBars;
+  return {
+    block,
+    laneIndex,
+    bar,
+    by: bar >= clipEndBar(block) - innerBars ? 'end' : trims ? 'start' : 'body',
+  };
 }
 
 export function aimOf(grip: Grip, laneIndex: number, bar: number): Aim {
   'worklet';
-  const { startBar, loopBars } = grip.clip;
-  const repeats = repeatsOf(grip.clip);
-  const movedBars = bar - grip.bar;
-  return grip.by === 'body'
-    ? { laneIndex, startBar: Math.round(startBar + movedBars), repeats }
-    : { laneIndex: grip.laneIndex, startBar, repeats: Math.round(repeats + movedBars / loopBars) };
+  const changesLane = grip.by === 'body' && grip.laneIndex !== MOVES_ROW;
+  return { laneIndex: changesLane ? laneIndex : grip.laneIndex, movedBars: Math.round(bar - grip.bar) };
 }
 
-export const ruleFor = ({ clip, by }: Grip, aim: Aim): Rule =>
-  by === 'body' ? moveClip(clip.id, aim.laneIndex, aim.startBar) : resizeClip(clip.id, aim.repeats);
+export const ruleFor =
+  ({ block: { id, startBar, bars }, by }: Grip, { laneIndex, movedBars }: Aim): Rule =>
+  (remix) => {
+    if (laneIndex === MOVES_ROW) {
+      return (by === 'end' ? resizeMove(id, bars + movedBars) : dropMove(id, startBar + movedBars))(remix);
+    }
+    if (by === 'body') return moveClip(id, laneIndex, startBar + movedBars)(remix);
+    if (by === 'start') return trimClip(id, startBar + movedBars)(remix);
+    const clip = findClip(remix, id)?.clip;
+    if (!clip || movedBars === 0) return remix;
+    const repeats = Math.round((clip.offsetBars + bars + movedBars) / clip.loopBars);
+    const resized = resizeClip(id, repeats)(remix);
+    return resized === remix && repeats * clip.loopBars > clip.offsetBars + bars && movedBars > 0
+      ? 'cannotGrow'
+      : resized;
+  };

@@ -8,12 +8,11 @@ import { colors, space } from '@/config/theme';
 import { isAudible } from '@/services/core/remix/score';
 import { laneSwitches } from '../../laneSwitches';
 import { LANE_INDEXES, useRemix } from '../../studio';
-import { laneName } from '../../words';
+import { laneName, partOf } from '../../words';
 import { SLOP } from '../viewport/finger';
 import { LaneStack, windowStyle } from '../viewport/Scrolled';
 import { viewport } from '../viewport/viewport';
 import { LaneButton } from './LaneButton';
-import { LaneMeters } from './LaneMeters';
 
 interface Props {
   laneHeight: number;
@@ -35,39 +34,62 @@ export function LaneHeaders({ laneHeight, wide, style }: Props) {
           {LANE_INDEXES.map((laneIndex) => (
             <LaneHeader key={laneIndex} laneIndex={laneIndex} wide={wide} />
           ))}
-          <LaneMeters />
         </LaneStack>
       </View>
     </GestureDetector>
   );
 }
 
-/** On a phone the name lies over the two keys, so that each is still as large as a thumb. */
+/** On a phone it is one button, which leaves the width to the clips: a tap mutes, and holding it solos. */
 const LaneHeader = memo(function LaneHeader({ laneIndex, wide }: { laneIndex: number; wide: boolean }) {
   const lane = useRemix((remix) => remix.lanes[laneIndex]);
   const audible = useRemix((remix) => isAudible(remix.lanes[laneIndex], remix));
   const name = useRemix((remix) => laneName(remix, laneIndex));
   const onFocus = () => scheduleOnUI(viewport().revealLane, laneIndex);
   const { solo, mute } = laneSwitches(lane, laneIndex);
+  const part = partOf(lane);
+  const nameColor = part && audible ? colors.text : colors.muted;
+
+  if (wide) {
+    return (
+      <View style={styles.header}>
+        <Text variant="legend" numberOfLines={1} color={nameColor} style={styles.nameBeside}>
+          {name}
+        </Text>
+        {[solo, mute].map(({ icon: Glyph, ...button }) => (
+          <LaneButton key={button.label} {...button} onFocus={onFocus}>
+            <Glyph size={16} color={button.lit ? colors.ink : colors.muted} />
+          </LaneButton>
+        ))}
+      </View>
+    );
+  }
+  // A tap switches off whichever is lit.
+  const { icon, ...button } = lane.solo && !lane.muted ? solo : mute;
+  const Glyph = button.lit ? icon : part?.icon;
   return (
     <View style={styles.header}>
-      <Text
-        variant="legend"
-        numberOfLines={1}
-        color={lane.clips.length > 0 && audible ? colors.text : colors.muted}
-        style={wide ? styles.nameBeside : styles.nameAbove}
-      >
-        {name}
-      </Text>
-      <LaneButton {...solo} low={!wide} onFocus={onFocus} />
-      <LaneButton {...mute} low={!wide} onFocus={onFocus} />
+      <LaneButton {...button} held={solo} onFocus={onFocus}>
+        {Glyph && (
+          <Glyph size={18} color={button.lit ? colors.ink : part && audible ? part.color : colors.muted} />
+        )}
+        <Text
+          variant="item"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          color={button.lit ? colors.ink : colors.muted}
+          style={styles.nameBelow}
+        >
+          {name}
+        </Text>
+      </LaneButton>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   column: { backgroundColor: colors.panel },
-  header: { flex: 1, flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.ground },
+  header: { flex: 1, flexDirection: 'row' },
   nameBeside: { flex: 1, alignSelf: 'center', paddingLeft: space.sm },
-  nameAbove: { position: 'absolute', left: 6, right: 6, top: '50%', marginTop: -19, fontSize: 12 },
+  nameBelow: { maxWidth: '100%', fontSize: 11, lineHeight: 13 },
 });

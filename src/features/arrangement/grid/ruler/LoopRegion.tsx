@@ -13,7 +13,7 @@ import { regionBetween } from './useRulerGesture';
 
 const snap = () => services().device.haptic('snap');
 
-/** A bracket over the bars that repeat. It is lit for a region of the user's own, while looping is on. */
+/** A bracket under the bars that repeat. It is lit for a region of the user's own, while looping is on. */
 export function LoopRegion() {
   const range = useRemix(useShallow((remix) => remix.region ?? loopRegionOf(remix)));
   const lit = useRemix((remix) => remix.looping && remix.region !== null);
@@ -40,20 +40,12 @@ export function DrawnRegion({ anchorBar }: { anchorBar: number }) {
 }
 
 const styles = StyleSheet.create({
-  bracket: {
-    position: 'absolute',
-    top: 6,
-    height: 10,
-    borderWidth: 2,
-    borderBottomWidth: 0,
-    borderColor: colors.outline,
-    borderTopLeftRadius: 3,
-    borderTopRightRadius: 3,
-  },
+  bracket: { position: 'absolute', bottom: 0, height: 16, borderBottomWidth: 1, borderColor: colors.outline },
   lit: {
-    height: 38,
     borderColor: colors.accent,
-    borderTopWidth: 6,
-    backgroundColor: `${colors.accent}22`,
+    borderBottomWidth: 2,
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+    backgroundColor: `${colors.accent}30`,
   },
 });

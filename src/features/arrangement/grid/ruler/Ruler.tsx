@@ -9,16 +9,21 @@ import { useSpokenValue } from '@/components/useSpokenValue';
 import { SONG_BARS } from '@/config/limits';
 import { colors, space } from '@/config/theme';
 import { playheadBar } from '../../../transport/liveValues';
+import { startSectionAt } from '../../actions/sectionActions';
 import { useRemix } from '../../studio';
 import { barsInWords } from '../../words';
 import { barsEvery } from '../canvas/Backdrop';
+import { GapKey } from '../GridItem';
 import { PlayheadCap } from '../Playhead';
 import { overBars, Timeline, windowStyle } from '../viewport/Scrolled';
 import { DrawnRegion, LoopRegion } from './LoopRegion';
-import { clearRegion, RULER_ACTIONS } from './rulerActions';
+import { clearRegion, currentBar, RULER_ACTIONS } from './rulerActions';
+import { Sections } from './Sections';
 import { useRulerGesture } from './useRulerGesture';
 
-const CLOSEST_NUMBERS = 32;
+export const RULER_HEIGHT = 36;
+
+const CLOSEST_NUMBERS = 28;
 const ACTIONS = RULER_ACTIONS.map(({ name, label }) => ({ name, label }));
 
 function onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -40,8 +45,10 @@ export function Ruler({ zoomLevel }: { zoomLevel: number }) {
     <View style={[styles.ruler, windowStyle]}>
       <Timeline>
         {anchorBar === null ? <LoopRegion /> : <DrawnRegion anchorBar={anchorBar} />}
-        <Numbers step={Math.max(1, CLOSEST_NUMBERS / zoomLevel)} />
+        <Numbers step={2 ** Math.max(0, Math.ceil(Math.log2(CLOSEST_NUMBERS / zoomLevel)))} />
+        <Sections />
       </Timeline>
+      <GapKey label="Start a section at the playhead" onPress={() => startSectionAt(currentBar())} />
       <PlayheadCap />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.touch}>
@@ -56,6 +63,8 @@ export function Ruler({ zoomLevel }: { zoomLevel: number }) {
             icon={X}
             label={`Clear the loop region, ${barsInWords(region)}`}
             onPress={clearRegion}
+            hitSlop={space.xs}
+            style={styles.clearButton}
           />
         </View>
       )}
@@ -91,7 +100,7 @@ function Position() {
 const Numbers = memo(function Numbers({ step }: { step: number }) {
   return barsEvery(step).map((startBar) => (
     <View key={startBar} aria-hidden style={[overBars({ startBar, endBar: startBar + step }), styles.mark]}>
-      <Text variant="readout" color={startBar % 4 === 0 ? colors.text : colors.muted} style={styles.number}>
+      <Text variant="readout" color={colors.muted} maxFontSizeMultiplier={1.1} style={styles.number}>
         {startBar + 1}
       </Text>
     </View>
@@ -99,17 +108,18 @@ const Numbers = memo(function Numbers({ step }: { step: number }) {
 });
 
 const styles = StyleSheet.create({
-  ruler: { flex: 1, flexDirection: 'row' },
+  ruler: { height: RULER_HEIGHT, flexDirection: 'row' },
   touch: { flex: 1 },
   position: { flex: 1, cursor: 'pointer', outlineOffset: -2 },
   clear: { borderLeftWidth: 1, borderLeftColor: colors.line, backgroundColor: colors.panel },
+  clearButton: { minHeight: RULER_HEIGHT },
   mark: {
     bottom: 0,
-    height: 24,
+    height: 15,
     paddingLeft: space.xs,
     borderLeftWidth: 1,
     borderLeftColor: colors.line,
     marginLeft: -1,
   },
-  number: { fontSize: 12, lineHeight: 16 },
+  number: { fontSize: 11, lineHeight: 13 },
 });

@@ -6,11 +6,12 @@ import { setRegion } from '@/services/core/remix/settingRules';
 import { editRemix } from '../../../remix/openRemix';
 import { services } from '../../../runtime/services';
 import { playheadBar } from '../../../transport/liveValues';
-import { currentRemix, select } from '../../studio';
+import { select } from '../../selection';
+import { currentRemix } from '../../studio';
 import { viewport } from '../viewport/viewport';
 
 /** The drawn playhead follows a seek only on the next frame, and a quick second key comes before that. */
-function currentBar(): number {
+export function currentBar(): number {
   const { transport, cueBar } = services().audio.state;
   return Math.floor(transport === 'playing' ? playheadBar.get() : cueBar);
 }

@@ -14,7 +14,8 @@ import { setRegion } from '@/services/core/remix/settingRules';
 import { editRemix } from '../../../remix/openRemix';
 import { fingerTracker, SLOP } from '../viewport/finger';
 import { viewport } from '../viewport/viewport';
-import { seek } from './rulerActions';
+import { SECTIONS_HEIGHT } from './Sections';
+import { tapRuler } from './tapRuler';
 
 /** How near a finger must come down to an end of the region to take hold of it, in points. */
 const END_REACH = 16;
@@ -72,8 +73,8 @@ export function useRulerGesture(region: BarRange | null) {
   const tap = useTapGesture({
     testID: 'ruler tap',
     maxDistance: SLOP,
-    onActivate: ({ x, pointerType }) => {
-      if (pointerType !== PointerType.KEY) scheduleOnRN(seek, Math.floor(barAt(x)));
+    onActivate: ({ x, y, pointerType }) => {
+      if (pointerType !== PointerType.KEY) scheduleOnRN(tapRuler, barAt(x), y <= SECTIONS_HEIGHT);
     },
   });
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { SONG_BARS } from '@/config/limits';
+import { LANE_COUNT, SONG_BARS } from '@/config/limits';
 import type { BarRange } from '@/services/core/engine/protocol';
 import { END_MARGIN, viewport } from './viewport';
 
@@ -18,6 +18,12 @@ export const overBars = ({ startBar, endBar }: BarRange): ViewStyle => ({
   position: 'absolute',
   left: share(startBar),
   width: share(endBar - startBar),
+});
+
+/** Places a child of `LaneStack` in a lane. This too needs no render when the lanes' height changes. */
+export const inLane = (laneIndex: number): ViewStyle => ({
+  top: `${(100 * laneIndex) / LANE_COUNT}%`,
+  height: `${100 / LANE_COUNT}%`,
 });
 
 interface Props {

@@ -3,6 +3,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { clamp } from '@/config/clamp';
 import { LANE_COUNT, SONG_BARS } from '@/config/limits';
 import { TOUCH_TARGET } from '@/config/theme';
+import type { BarRange } from '@/services/core/engine/protocol';
 import type { PlacedClip } from '@/services/core/remix/clipRules';
 import { clipEndBar } from '@/services/core/remix/extent';
 import { perLaunch } from '../../../runtime/launchState';
@@ -10,18 +11,26 @@ import { perLaunch } from '../../../runtime/launchState';
 /** The little of the viewport that rendering depends on. */
 export interface GridScale {
   laneHeight: number;
-  /** See `useZoomLevel`. */
+  /** See `levelOf`, in the grid. */
   zoomLevel: number;
 }
 
 /** Room after the last bar, for the handle of a clip that ends there. */
 export const END_MARGIN = 24;
 const WIDEST_BAR = 96;
-/** A remix opens no smaller than this, at which four bars are as wide as a thumb. */
+/** A song opens whole if its bars can be this wide, at which a phrase is as wide as a thumb. */
+const SMALLEST_WHOLE_BAR = TOUCH_TARGET / 8;
+/** A longer one opens with four bars as wide as a thumb. */
 const OPENING_BAR_WIDTH = TOUCH_TARGET / 4;
 const FEWEST_OPENING_BARS = 16;
 const ZOOM_STEP = 1.6;
 const GLIDE = { duration: 220 };
+
+export function openingBarWidth(viewWidth: number, songBars: number): number {
+  'worklet';
+  const fitting = viewWidth / Math.max(FEWEST_OPENING_BARS, songBars + 2);
+  return Math.min(fitting < SMALLEST_WHOLE_BAR ? OPENING_BAR_WIDTH : fitting, WIDEST_BAR);
+}
 
 function createViewport() {
   // What the grid shows, in points. These are shared values, so that scrolling and zooming render nothing.
@@ -80,16 +89,16 @@ function createViewport() {
 
   const zoomAnchorX = () => (scrollX.get() === 0 ? 0 : viewSize.get().width / 2);
   const zoomIn = (): void => scheduleOnUI(zoomBy, ZOOM_STEP, zoomAnchorX());
+  const zoomCloser = (): void => scheduleOnUI(zoomBy, ZOOM_STEP ** 2, zoomAnchorX());
   const zoomOut = (): void => scheduleOnUI(zoomBy, 1 / ZOOM_STEP, zoomAnchorX());
 
-  /** Shows a song from its start, and whole if it can. */
-  function fitSong(songBars: number): void {
+  /** Shows a song whole if it can, and else the part of it that has `bar`. */
+  function fitSong(songBars: number, bar: number): void {
     'worklet';
     const { width } = viewSize.get();
-    const fitting = width / Math.max(FEWEST_OPENING_BARS, songBars + 2);
-    barWidth.set(clamp(fitting, Math.max(OPENING_BAR_WIDTH, narrowestBar(width)), WIDEST_BAR));
-    scrollX.set(0);
-    scrollY.set(0);
+    barWidth.set(Math.max(openingBarWidth(width, songBars), narrowestBar(width)));
+    const inView = (bar + 1) * barWidth.get() <= width && (bar === 0 || songBars * barWidth.get() <= width);
+    scrollX.set(inView ? 0 : clamp((bar - 1) * barWidth.get(), 0, furthestX()));
   }
 
   function glideX(x: number): void {
@@ -129,9 +138,12 @@ function createViewport() {
     glideX(scrollShowing(scrollX.get(), viewSize.get().width, kept, other));
   }
 
-  function revealClip({ clip, laneIndex }: PlacedClip, edge: 'start' | 'end'): void {
-    const [startBar, endBar] = [clip.startBar, clipEndBar(clip)];
+  function revealRange({ startBar, endBar }: BarRange, edge: 'start' | 'end'): void {
     scheduleOnUI(revealBars, edge === 'start' ? startBar : endBar, edge === 'start' ? endBar : startBar);
+  }
+
+  function revealClip({ clip, laneIndex }: PlacedClip): void {
+    revealRange({ startBar: clip.startBar, endBar: clipEndBar(clip) }, 'start');
     scheduleOnUI(revealLane, laneIndex);
   }
 
@@ -154,12 +166,14 @@ function createViewport() {
     fling,
     zoomBy,
     zoomIn,
+    zoomCloser,
     zoomOut,
     fitSong,
     glideX,
     turnPage,
     revealLane,
     revealBars,
+    revealRange,
     revealClip,
     isInView,
   };

@@ -10,45 +10,47 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clipEndBar } from '@/services/core/remix/extent';
-import type { Clip } from '@/services/core/remix/schema';
 import { services } from '../../../runtime/services';
-import { CLIP_ACTIONS } from '../../clipActions';
-import { currentRemix, openSheet, select, selectedClip, useClipsByLane, useStudio } from '../../studio';
-import { beginDrag, endDrag } from '../clips/drag';
-import { aimOf, clipAt, gripAt, type Grip } from '../clips/grip';
+import { CLIP_ACTIONS } from '../../actions/clipActions';
+import { MOVE_ACTIONS } from '../../actions/moveActions';
+import { letGo, selected } from '../../selection';
+import { useStudio } from '../../studio';
+import { beginDrag, endDrag, pickUp } from '../clips/drag';
+import { aimOf, blockAt, gripAt, MOVES_ROW, type Grip, type Held } from '../clips/grip';
 import { fingerTracker, SLOP } from '../viewport/finger';
 import { viewport, type Viewport } from '../viewport/viewport';
+import { tapAt } from './taps';
 
 /** A finger that rests on a clip for this long has picked it up. One that leaves sooner scrolls. */
 const PICK_UP_MS = 180;
 const DELETE_MS = 600;
+/** A finger that strays further than this is nudging, and deletes nothing. */
+const STILL = SLOP / 2;
 
 /** What the touch has turned out to be. It is `resting` until it moves. */
 type Phase = 'resting' | 'armed' | 'dragging' | 'scrolling';
 
-function tapAt(laneIndex: number, bar: number): void {
-  const { clips } = currentRemix().lanes[laneIndex];
-  if (clips.length === 0 && !selectedClip()) openSheet('addLoops');
-  select(clipAt(clips, bar)?.id ?? null);
-}
-
-function arm(clipId: string): void {
-  useStudio.setState({ selectedId: clipId, armed: true });
+function arm(grip: Grip): void {
+  pickUp(grip);
+  useStudio.setState({ armed: true });
   services().device.haptic('snap');
 }
 
 const disarm = () => useStudio.setState({ armed: false });
-const remove = (clip: Clip) => CLIP_ACTIONS.delete.run(clip);
 
-/** Then there is nothing to scroll to along that axis, so a swipe on a clip can only mean to drag it. */
-function showsEveryClip(view: Viewport, lanes: Clip[][], axis: 'lanes' | 'bars'): boolean {
+function removeSelected(): void {
+  const it = selected();
+  if (it?.kind === 'clip') CLIP_ACTIONS.delete.run(it.clip);
+  if (it?.kind === 'move') MOVE_ACTIONS.delete.run(it.move);
+}
+
+/** Then there is nothing to scroll to in time, so a sideways swipe on a block can only mean to drag it. */
+function showsEveryBlock(view: Viewport, rows: Held[][]): boolean {
   'worklet';
-  const { width, height } = view.viewSize.get();
-  return axis === 'lanes'
-    ? lanes.every(
-        (clips, index) => clips.length === 0 || (index >= view.laneAt(0) && index <= view.laneAt(height - 1)),
-      )
-    : lanes.flat().every((clip) => clip.startBar >= view.barAt(0) && clipEndBar(clip) <= view.barAt(width));
+  const { width } = view.viewSize.get();
+  return rows
+    .flat()
+    .every((block) => block.startBar >= view.barAt(0) && clipEndBar(block) <= view.barAt(width));
 }
 
 /** A copy of React's state for the UI thread, which decides what a touch has hit. */
@@ -59,15 +61,22 @@ function useMirror<Value>(value: Value) {
 }
 
 /** Tap selects, a swipe scrolls, a drag moves or resizes, a long hold deletes, and a pinch zooms. */
-export function useCanvasGesture() {
+export function useBlockGesture(name: 'grid' | 'moves', blocks: Held[][]) {
   const { finger, putFinger, moveFinger, liftFinger } = fingerTracker();
   const { barWidth, barAt, laneAt, scrollBy, fling, zoomBy } = viewport();
   const view = viewport();
-  const lanes = useMirror(useClipsByLane());
-  const selectedId = useMirror(useStudio((state) => state.selectedId));
+  const rows = useMirror(blocks);
+  const selectedId = useMirror(
+    useStudio(({ selection }) => (selection && 'id' in selection ? selection.id : null)),
+  );
   const grip = useSharedValue<Grip | null>(null);
   const pickedUp = useSharedValue(false);
   const phase = useSharedValue<Phase>('resting');
+
+  function rowAt(y: number): number {
+    'worklet';
+    return name === 'moves' ? MOVES_ROW : laneAt(y);
+  }
 
   function stopHolding(next: Phase) {
     'worklet';
@@ -78,7 +87,7 @@ export function useCanvasGesture() {
   }
 
   const pan = usePanGesture({
-    testID: 'grid pan',
+    testID: `${name} pan`,
     minDistance: SLOP,
     averageTouches: true,
     onBegin: ({ x, y, pointerType }) => {
@@ -86,23 +95,26 @@ export function useCanvasGesture() {
       phase.set('resting');
       const pointer = pointerType === PointerType.MOUSE ? 'mouse' : 'finger';
       const touch = {
-        laneIndex: laneAt(y),
+        laneIndex: rowAt(y),
         bar: barAt(x),
         barWidth: barWidth.get(),
         selectedId: selectedId.get(),
       };
       // In browsers, Enter and Space arrive as a touch too.
       const held =
-        pointerType === PointerType.KEY ? null : gripAt(lanes.get()[touch.laneIndex], { ...touch, pointer });
+        pointerType === PointerType.KEY
+          ? null
+          : gripAt(rows.get()[Math.max(0, touch.laneIndex)], { ...touch, pointer });
       grip.set(held);
-      pickedUp.set(pointer === 'mouse' || held?.clip.id === touch.selectedId);
+      pickedUp.set(pointer === 'mouse');
     },
     onActivate: ({ x, y, numberOfPointers }) => {
       const held = grip.get();
       const { fromX, fromY } = finger.get();
-      const axis = Math.abs(y - fromY) > Math.abs(x - fromX) ? 'lanes' : 'bars';
-      const drags =
-        held && numberOfPointers === 1 && (pickedUp.get() || showsEveryClip(view, lanes.get(), axis));
+      // A quick swipe up or down always scrolls.
+      const sideways = Math.abs(x - fromX) >= Math.abs(y - fromY);
+      const atOnce = sideways && (held?.block.id === selectedId.get() || showsEveryBlock(view, rows.get()));
+      const drags = held && numberOfPointers === 1 && (pickedUp.get() || atOnce);
       stopHolding(drags ? 'dragging' : 'scrolling');
       moveFinger(x, y);
       if (drags) scheduleOnRN(beginDrag, held);
@@ -119,55 +131,57 @@ export function useCanvasGesture() {
       scheduleOnRN(endDrag, held, canceled ? null : aimOf(held, laneAt(y), barAt(x)));
       phase.set('scrolling');
     },
-    onFinalize: () => liftFinger(),
+    onFinalize: () => {
+      liftFinger();
+      scheduleOnRN(letGo);
+    },
   });
 
   const tap = useTapGesture({
-    testID: 'grid tap',
+    testID: `${name} tap`,
     maxDistance: SLOP,
     maxDuration: DELETE_MS,
     onActivate: ({ x, y, pointerType }) => {
       if (pointerType !== PointerType.KEY && phase.get() === 'resting')
-        scheduleOnRN(tapAt, laneAt(y), barAt(x));
+        scheduleOnRN(tapAt, rowAt(y), barAt(x));
     },
   });
 
-  const pickUp = useLongPressGesture({
-    testID: 'grid pick up',
+  const rest = useLongPressGesture({
+    testID: `${name} pick up`,
     minDuration: PICK_UP_MS,
     maxDistance: SLOP,
     onActivate: () => {
       const held = grip.get();
       if (!held || phase.get() !== 'resting') return;
       pickedUp.set(true);
-      scheduleOnRN(select, held.clip.id);
+      scheduleOnRN(pickUp, held);
     },
   });
 
   const hold = useLongPressGesture({
-    testID: 'grid hold',
+    testID: `${name} hold`,
     minDuration: DELETE_MS,
-    maxDistance: SLOP,
+    maxDistance: STILL,
     onActivate: () => {
       const held = grip.get();
-      // The selected clip's handle lies outside it, maybe over a neighbour. Holding there deletes neither.
-      if (!held || phase.get() !== 'resting' || !clipAt([held.clip], held.bar)) return;
+      if (held?.by !== 'body' || phase.get() !== 'resting' || !blockAt([held.block], held.bar)) return;
       phase.set('armed');
-      scheduleOnRN(arm, held.clip.id);
+      scheduleOnRN(arm, held);
     },
     onDeactivate: ({ canceled }) => {
       const held = grip.get();
       if (phase.get() !== 'armed' || !held) return;
       stopHolding('scrolling');
-      if (!canceled) scheduleOnRN(remove, held.clip);
+      if (!canceled) scheduleOnRN(removeSelected);
     },
   });
 
   const pinch = usePinchGesture({
-    testID: 'grid pinch',
+    testID: `${name} pinch`,
     onActivate: () => stopHolding('scrolling'),
     onUpdate: ({ scaleChange, focalX }) => zoomBy(scaleChange, focalX),
   });
 
-  return useSimultaneousGestures(pan, tap, pickUp, hold, pinch);
+  return useSimultaneousGestures(pan, tap, rest, hold, pinch);
 }

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/config/theme';
+import type { Rule } from '@/services/core/remix/refusal';
+import { hearEveryLane, setRegion } from '@/services/core/remix/settingRules';
+import { silenceOf, type Silence } from '@/services/core/remix/silence';
+import { editRemix } from '../../../remix/openRemix';
+import { useRemix } from '../../studio';
+
+const SILENCES: Record<Silence, { cause: string; cure: string; rule: Rule }> = {
+  emptyRegion: {
+    cause: 'The loop region has no clips, so nothing sounds.',
+    cure: 'Play all',
+    rule: setRegion(null),
+  },
+  solo: { cause: 'Only a silent lane is solo, so nothing sounds.', cure: 'Hear all', rule: hearEveryLane },
+  muted: { cause: 'Every lane that plays is muted or turned down.', cure: 'Hear all', rule: hearEveryLane },
+};
+
+/** Lies at the foot of the grid for as long as Play would give silence. */
+export function SilenceNote() {
+  const silence = useRemix(silenceOf);
+  if (!silence) return null;
+  const { cause, cure, rule } = SILENCES[silence];
+  return (
+    <View style={styles.note}>
+      <Text
+        variant="small"
+        role="status"
+        color={colors.readout}
+        maxFontSizeMultiplier={1.3}
+        style={styles.cause}
+      >
+        {cause}
+      </Text>
+      <Button once label={cure} onPress={() => editRemix(rule)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
+    maxWidth: 420,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: radius.panel,
+    backgroundColor: colors.panel,
+  },
+  cause: { flex: 1 },
+});
