@@ -8,7 +8,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { Button } from '@/components/Button';
 import { NoticeBar } from '@/components/NoticeBar';
 import { LANE_COUNT } from '@/config/limits';
-import { colors, TOUCH_TARGET, WIDE_WINDOW } from '@/config/theme';
+import { colors, isRoomy, TOUCH_TARGET } from '@/config/theme';
 import { songBars } from '@/services/core/remix/extent';
 import { services } from '../../runtime/services';
 import { selected, showsPanel } from '../selection';
@@ -62,7 +62,7 @@ function Notices() {
 
 export function Grid() {
   const { viewSize, barWidth, scrollBy, zoomBy, fitSong, revealLane } = viewport();
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const wide = isRoomy(useWindowDimensions());
   const headers = { width: wide ? HEADER_WIDTH.wide : HEADER_WIDTH.narrow };
   const wheelRef = useWheel(headers.width);
   const [zoomLevel, setZoomLevel] = useState(16);

@@ -91,11 +91,10 @@ export function Cut({ clip, nearBar = clip.startBar }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 1, height: TOUCH_TARGET, alignItems: 'center' },
+  strip: { flexGrow: 1, minHeight: TOUCH_TARGET },
   bar: {
     width: TOUCH_TARGET,
     flexGrow: 1,
-    height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,

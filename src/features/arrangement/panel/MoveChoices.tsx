@@ -21,7 +21,7 @@ export function MoveChoices({ at }: { at: Move | number }) {
   return (
     <View style={styles.rows}>
       {ROWS.map((names) => (
-        <View key={names[0]} style={styles.row}>
+        <View key={names[0]} style={[styles.row, styles.tall]}>
           {names.map((name) => (
             <Button
               key={name}

@@ -40,7 +40,7 @@ export function SectionControls({ section }: { section: SectionBlock }) {
           style={styles.fill}
         />
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.tall]}>
         <ActionButton action={SECTION_ACTIONS.earlier} label="Earlier" {...button} />
         <ActionButton action={SECTION_ACTIONS.later} label="Later" {...button} />
         <ActionButton action={SECTION_ACTIONS.insert} label="Insert" {...button} />

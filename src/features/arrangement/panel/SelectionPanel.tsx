@@ -98,5 +98,5 @@ function CopyAndDelete<Item>({
 }
 
 const styles = StyleSheet.create({
-  panel: { width: '100%', maxWidth: 720, alignSelf: 'center', gap: space.xs },
+  panel: { flexGrow: 1, width: '100%', maxWidth: 720, alignSelf: 'center', gap: space.xs },
 });

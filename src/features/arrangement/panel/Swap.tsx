@@ -74,8 +74,20 @@ export function Swap({ clip }: { clip: Clip }) {
               : 'Tap a loop to swap it in.'}
           </Text>
         )}
-        <ActionButton action={CLIP_ACTIONS.shuffleLane} item={clip} label="Lane" style={styles.snug} />
-        <ActionButton action={CLIP_ACTIONS.shuffleAll} item={clip} label="All" style={styles.snug} />
+        <ActionButton
+          action={CLIP_ACTIONS.shuffleLane}
+          item={clip}
+          icon={undefined}
+          label={'Shuffle\nlane'}
+          style={styles.snug}
+        />
+        <ActionButton
+          action={CLIP_ACTIONS.shuffleAll}
+          item={clip}
+          icon={undefined}
+          label={'Shuffle\nall'}
+          style={styles.snug}
+        />
       </View>
     </View>
   );

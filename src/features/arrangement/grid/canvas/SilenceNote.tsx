@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { counted } from '@/config/counted';
 import { colors, radius, space } from '@/config/theme';
+import { songBars } from '@/services/core/remix/extent';
 import type { Rule } from '@/services/core/remix/refusal';
 import { hearEveryLane, setRegion } from '@/services/core/remix/settingRules';
 import { silenceOf, type Silence } from '@/services/core/remix/silence';
 import { editRemix } from '../../../remix/openRemix';
+import { services } from '../../../runtime/services';
 import { useRemix } from '../../studio';
+import { useLiveFacts } from '../liveFacts';
 
 const SILENCES: Record<Silence, { cause: string; cure: string; rule: Rule }> = {
   emptyRegion: {
@@ -18,11 +22,26 @@ const SILENCES: Record<Silence, { cause: string; cure: string; rule: Rule }> = {
   muted: { cause: 'Every lane that plays is muted or turned down.', cure: 'Hear all', rule: hearEveryLane },
 };
 
-/** Lies at the foot of the grid for as long as Play would give silence. */
+/** Lies at the foot of the grid for as long as its clips are not what is heard. */
 export function SilenceNote() {
   const silence = useRemix(silenceOf);
+  const takenOver = useLiveFacts((facts) => facts.takenOver.length);
+  const hasClips = useRemix((remix) => songBars(remix) > 0);
+  if (takenOver > 0 && hasClips) {
+    return (
+      <Note
+        cause={`Pads have taken over ${counted(takenOver, 'lane')}.`}
+        cure="Back to song"
+        onCure={() => services().audio.backToSong()}
+      />
+    );
+  }
   if (!silence) return null;
-  const { cause, cure, rule } = SILENCES[silence];
+  const { rule, ...words } = SILENCES[silence];
+  return <Note {...words} onCure={() => editRemix(rule)} />;
+}
+
+function Note({ cause, cure, onCure }: { cause: string; cure: string; onCure: () => void }) {
   return (
     <View style={styles.note}>
       <Text
@@ -34,7 +53,7 @@ export function SilenceNote() {
       >
         {cause}
       </Text>
-      <Button once label={cure} onPress={() => editRemix(rule)} />
+      <Button once label={cure} onPress={onCure} />
     </View>
   );
 }

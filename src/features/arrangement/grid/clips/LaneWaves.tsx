@@ -15,6 +15,7 @@ import { NAME_HEIGHT } from './ClipFace';
 
 /** With fewer, each peak would hold a whole beat, and drums would be drawn as a solid block. */
 const FEWEST_PEAKS_PER_BAR = 8;
+const TALLEST = 36;
 const BOTTOM_MARGIN = 6;
 
 type Stretch = BarRange & { peaks: number[]; color: string };
@@ -59,15 +60,17 @@ export const LaneWaves = memo(function LaneWaves({
   zoomLevel,
 }: Props) {
   const stretches = useMemo(() => stretchesOf(clips), [clips]);
+  const room = laneHeight - NAME_HEIGHT - BOTTOM_MARGIN;
+  const height = Math.min(room, TALLEST);
   const peaksPerBar = clamp(FEWEST_PEAKS_PER_BAR, zoomLevel / 2, zoomLevel);
   return (
-    <View style={[styles.lane, { top: laneIndex * laneHeight + NAME_HEIGHT + 1 }]}>
+    <View style={[styles.lane, { top: laneIndex * laneHeight + NAME_HEIGHT + 1 + (room - height) / 2 }]}>
       {stretches.map((stretch) => (
         <View key={stretch.startBar} style={overBars(stretch)}>
           <Waveform
             peaks={stretch.peaks}
-            color={audible ? `${stretch.color}C0` : colors.outline}
-            height={laneHeight - NAME_HEIGHT - BOTTOM_MARGIN}
+            color={audible ? `${stretch.color}A8` : colors.outline}
+            height={height}
             bars={Math.min(stretch.peaks.length, (stretch.endBar - stretch.startBar) * peaksPerBar)}
           />
         </View>

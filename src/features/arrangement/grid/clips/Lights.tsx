@@ -6,16 +6,21 @@ import type { Clip } from '@/services/core/remix/schema';
 import { useSound } from '../../../runtime/useSound';
 import { laneLevels, playheadBar } from '../../../transport/liveValues';
 import { clipColor, entryOf } from '../../words';
+import { useFollowLiveFacts, useLiveFacts } from '../liveFacts';
 import { inLane, movingStyle } from '../viewport/Scrolled';
 import { CLIP_RADIUS } from './ClipFace';
 
 /** Under each clip that sounds, a light that beats with its lane. There is one for a lane, however many clips it has. */
 export function Lights({ lanes, audible }: { lanes: Clip[][]; audible: boolean[] }) {
   const playing = useSound((sound) => sound.transport === 'playing');
+  const takenOver = useLiveFacts((facts) => facts.takenOver);
+  useFollowLiveFacts();
   if (!playing) return null;
   return lanes.map(
     (clips, index) =>
-      audible[index] && clips.length > 0 && <Light key={index} clips={clips} laneIndex={index} />,
+      audible[index] &&
+      !takenOver.includes(index) &&
+      clips.length > 0 && <Light key={index} clips={clips} laneIndex={index} />,
   );
 }
 

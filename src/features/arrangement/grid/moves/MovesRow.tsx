@@ -20,7 +20,7 @@ import { Timeline, windowStyle } from '../viewport/Scrolled';
 
 export const MOVES_HEIGHT = 24;
 
-const NARROWEST = { icon: 14, name: 48 };
+const NARROWEST = { icon: 12, name: 48 };
 const ACTIONS = spoken(MOVE_ACTIONS);
 
 /** The thin row under the ruler. Its blocks are handled as clips are. */
@@ -69,7 +69,7 @@ const MoveView = memo(function MoveView({ move, leastWidth }: { move: Move; leas
       style={styles.move}
     >
       {leastWidth >= NARROWEST.icon && (
-        <glyph.Icon size={13} color={colors.text} style={styles.glyph} aria-hidden />
+        <glyph.Icon size={11} color={colors.text} style={styles.glyph} aria-hidden />
       )}
       {leastWidth >= NARROWEST.name && (
         <Text aria-hidden variant="item" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>

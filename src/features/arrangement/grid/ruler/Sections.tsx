@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { colors, space } from '@/config/theme';
+import { colors } from '@/config/theme';
 import { sectionBlocks } from '@/services/core/remix/sectionRules';
 import { SECTION_ACTIONS } from '../../actions/sectionActions';
 import { useSelected } from '../../selection';
@@ -10,6 +10,7 @@ import { describeSection, sectionName } from '../../words';
 import { CLIP_RADIUS } from '../clips/ClipFace';
 import { PlusMark } from '../clips/Selection';
 import { GridItem, spoken } from '../GridItem';
+import { useLiveFacts } from '../liveFacts';
 
 export const SECTIONS_HEIGHT = 20;
 const ACTIONS = spoken(SECTION_ACTIONS);
@@ -19,19 +20,21 @@ export function Sections() {
   const remix = useRemix((open) => open);
   const sections = useMemo(() => sectionBlocks(remix), [remix]);
   const it = useSelected();
+  const jumpBar = useLiveFacts((facts) => facts.jumpBar);
   return (
     <View style={styles.row}>
       {sections.map((section) => {
-        const chosen = it?.kind === 'section' && it.section.id === section.id;
+        const queued = section.startBar === jumpBar;
+        const chosen = queued || (it?.kind === 'section' && it.section.id === section.id);
         return (
           <GridItem
             key={section.id}
             kind="section"
             item={section}
             actions={ACTIONS}
-            label={describeSection(section)}
+            label={`${describeSection(section)}${queued ? ', on the next bar' : ''}`}
             bars={section}
-            style={[styles.section, chosen && styles.chosen]}
+            style={[styles.section, chosen && styles.chosen, queued && styles.queued]}
           >
             <Text
               aria-hidden
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingLeft: space.xs - 1,
+    paddingLeft: 2,
     overflow: 'hidden',
     borderRadius: CLIP_RADIUS,
     borderWidth: 1,
@@ -78,6 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.button,
   },
   chosen: { backgroundColor: colors.text },
-  name: { flexShrink: 1, fontSize: 12, lineHeight: 14 },
-  plays: { fontSize: 12, lineHeight: 14, paddingRight: 2 },
+  queued: { backgroundColor: colors.readout },
+  name: { flexShrink: 1, fontSize: 11, lineHeight: 14 },
+  plays: { fontSize: 11, lineHeight: 14, paddingRight: 2 },
 });
