@@ -20,6 +20,7 @@ export const platformPackages = [
   'expo-*',
   '!expo-font',
   '!expo-status-bar',
+  '!expo-video',
   'axios',
   'idb',
   'react-native-audio-api',

@@ -58,6 +58,8 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
   });
   const [sending, setSending] = useState<Sending | null>(null);
   const recordings = useRecordingsSection({
+    onTrim: (recordingId) => navigation.navigate('RecordingReview', { recordingId }),
+    onOpenedAsRemix: toStudio,
     renderStatus: (recordingId) => (
       <>
         <ShareStatus recordingId={recordingId} />

@@ -1,27 +1,32 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
 import { useRecording } from '@/features/recordings/recordings';
-import { TakeReview } from '@/features/recordings/TakeReview';
+import { Review } from '@/features/recordings/review/Review';
+import { ShareSheet } from '@/features/sharing/ShareSheet';
 
 export function RecordingReviewPage({ navigation, route }: StackPageProps<'RecordingReview'>) {
   const recording = useRecording(route.params.recordingId);
+  const [sharing, setSharing] = useState(false);
   const toMyRemixes = () => navigation.popTo('Tabs', { screen: 'MyRemixes' });
   return (
-    <Page title="Review your take" onBack={navigation.goBack}>
+    <Page title="Review your recording" onBack={navigation.goBack}>
       {recording && recording.status !== 'writing' ? (
-        <TakeReview
+        <Review
           key={recording.id}
           recording={recording}
           onSaved={toMyRemixes}
+          onShare={() => setSharing(true)}
+          onOpenedAsRemix={() => navigation.popTo('Tabs', { screen: 'Studio' })}
           onDiscarded={navigation.goBack}
         />
       ) : (
         <EmptyState
           icon={AudioLines}
-          title={recording ? 'This take is still being written' : 'This take is not here'}
+          title={recording ? 'This recording is still being written' : 'This recording is not here'}
           message={
             recording
               ? 'It will show here as soon as it is finished.'
@@ -30,6 +35,9 @@ export function RecordingReviewPage({ navigation, route }: StackPageProps<'Recor
         >
           <Button label="Go to My Remixes" onPress={toMyRemixes} />
         </EmptyState>
+      )}
+      {recording && sharing && (
+        <ShareSheet recording={recording} target="social" onClose={() => setSharing(false)} />
       )}
     </Page>
   );

@@ -55,7 +55,7 @@ test('axe finds nothing serious from the Library to Recording Review', async ({ 
   await makeTake(page);
   await expectAccessible(page, 'Recording Review');
   await button(page, 'Discard').click();
-  await expect(button(page, 'Discard take')).toBeVisible();
+  await expect(button(page, 'Discard recording')).toBeVisible();
   await expectAccessible(page, 'Discarding a take');
   await button(page, 'Cancel').click();
   await button(page, 'Save').click();

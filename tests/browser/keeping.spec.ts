@@ -191,7 +191,7 @@ test('only Discard drops a take', async ({ page }) => {
   await button(page, 'Cancel').click();
   expect(await storedFileNames(page)).toHaveLength(6);
   await button(page, 'Discard').click();
-  await button(page, 'Discard take').click();
+  await button(page, 'Discard recording').click();
   await expect.poll(statuses).toEqual({ 'By Back': 'saved', 'Tune take': 'saved' });
   expect(await storedFileNames(page)).toHaveLength(4);
 });

@@ -30,7 +30,7 @@ async function openStudio(): Promise<void> {
 
 /** Checks that the only take is sealed, whole and of the length that it states, and gives that in seconds. */
 async function wholeSeconds(): Promise<number> {
-  await findText('Review your take');
+  await findText('Review your recording');
   const file = storedFile(storedOfKind('recording')[0].fileUri);
   expect(decodeTake(file).length).toBe(statedFrames(file));
   return statedFrames(file) / RATE;
@@ -104,10 +104,10 @@ test('a take outlives a disk that fills in mid-frame, and is cut clean once ther
   phone.disk.freeBytes = 777;
   phone.storageFails = true;
   await phone.listen(1);
-  await findText('Review your take');
+  await findText('Review your recording');
 
   await launchApp();
-  await findText('Review your take');
+  await findText('Review your recording');
   const [{ fileUri }] = storedOfKind('recording');
   expect(statedFrames(storedFile(fileUri))).toBeGreaterThan((3 - MOST_LOST_S) * RATE);
 
@@ -138,7 +138,7 @@ test('a 10-minute take is mended, drawn and sent without being read whole', asyn
   seedPhone({ ...recordingRecord('Long', { status: 'writing' }), files });
   const [pieces, wholes] = [jest.spyOn(fs, 'readSync'), jest.spyOn(fs, 'readFileSync')];
   await launchApp();
-  await findText('Review your take');
+  await findText('Review your recording');
   await fireEvent.changeText(screen.getByLabelText('Title'), 'Marathon');
   await press('Save', 'Save or send file');
   await until(() => expect(phone.sharedUris).toHaveLength(1));

@@ -113,3 +113,8 @@ jest.requireActual('react-native').View.prototype.getBoundingClientRect = () => 
   right: 0,
   bottom: 0,
 });
+
+jest.doMock('expo-video', () => ({
+  useVideoPlayer: () => ({ play() {}, pause() {} }),
+  VideoView: () => null,
+}));

@@ -30,7 +30,7 @@ test('the ringer switch cannot mute the app, and only playback keeps the phone b
   await press('Record');
   await until(() => expect(audio().status[Status.takeFrames]).toBeGreaterThan(10_000));
   await press('Stop');
-  await findText('Review your take');
+  await findText('Review your recording');
   await expectRest();
 });
 

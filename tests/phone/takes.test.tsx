@@ -12,7 +12,7 @@ test('a call at 12 s keeps the take, which plays after a relaunch', async () => 
   await recordUntil(12);
 
   phone.ring();
-  await findText('Review your take');
+  await findText('Review your recording');
   await fireEvent.changeText(screen.getByLabelText('Title'), 'Before the call');
   await press('Save');
   await findButton('Play Before the call');
@@ -42,7 +42,7 @@ test.each([
   await recordUntil(2);
 
   happen();
-  await findText('Review your take');
+  await findText('Review your recording');
   expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({ text: /of 0:02/ });
   await until(() => expect(phone.sound.running.length).toBe(0));
 

@@ -7,6 +7,7 @@ import { sha256 } from '../../src/services/online/testing/sha256';
 import { expectAccessible } from '../browser/support/axe';
 import {
   authorize,
+  chooseMore,
   closeSheet,
   CREDIT,
   finishSignIn,
@@ -25,7 +26,7 @@ const test = onlineTest.extend<{ mastodon: Awaited<ReturnType<typeof startMastod
     const mastodon = await startMastodonStandIn();
     await launchWith(page, [{ title: 'Night drive', seconds: 1, flac: SHORT_TAKE }]);
     await button(page, 'Share').click();
-    await page.getByRole('radio', { name: 'Post on Mastodon' }).click();
+    await chooseMore(page, 'Mastodon');
     await page.getByRole('textbox', { name: 'Your server or handle' }).fill(`${mastodon.url}/@fan`);
     await provide(mastodon);
     await mastodon.stop();
@@ -50,6 +51,7 @@ test('signs in with PKCE after a refusal, and posts what was shown to whom was c
   await expectAccessible(page, 'A post');
   await closeSheet(page);
   await button(page, 'Share').click();
+  await chooseMore(page, 'Mastodon');
   await button(page, 'Post').click();
 
   const url = await shownLink(page);
@@ -83,6 +85,7 @@ test('a take that is too large is not sent, and its link goes to the share sheet
   await expect.poll(() => storedOfKind(page, 'account')).toHaveLength(1);
   await page.reload();
   await button(page, 'Share').click();
+  await chooseMore(page, 'Mastodon');
   await button(page, 'Send a link instead').click();
   await page.getByRole('checkbox').click();
   await signUp(button(page, 'Sign in and get link'));

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { noiseTake } from '../../server/testing/takes';
 import {
+  chooseMore,
   closeSheet,
   CREDIT,
   finishSignIn,
@@ -29,7 +30,7 @@ test('a take shared to a real server is posted with the same bytes and the credi
   const flac = noiseTake(5);
   await launchWith(page, [{ title: 'Night <b>drive</b>', seconds: 5, flac }]);
   await button(page, 'Share').click();
-  await page.getByRole('radio', { name: 'Post on Mastodon' }).click();
+  await chooseMore(page, 'Mastodon');
   await page.getByRole('textbox', { name: 'Your server or handle' }).fill(snac.handle);
   const popup = await popupOf(button(page, 'Sign in'));
   await popup.locator('[name=login]').fill('fan');

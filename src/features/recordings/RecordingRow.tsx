@@ -1,20 +1,31 @@
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { UnfoldingRow } from '@/components/UnfoldingRow';
+import { colors, radius, space } from '@/config/theme';
 import { RenameSheet } from '../remix/saved/RenameSheet';
+import { OpenAsRemixButton } from './OpenAsRemixButton';
 import { deleteRecording, handOverRecording } from './recordingActions';
 import { recordings, type Recording } from './recordings';
 import { RecordingSummary } from './RecordingSummary';
-import { TakeScrubber } from './TakeScrubber';
+import { PlayTime } from './shape/PlayTime';
+import { RecordingScrubber } from './shape/RecordingScrubber';
+import { useShape } from './shape/useShape';
+import { excerptOf } from './trimmedSound';
 
 const WAVEFORM_HEIGHT = 48;
 
-interface Props {
+export interface RowRoutes {
+  onTrim: (recordingId: string) => void;
+  onOpenedAsRemix: () => void;
+}
+
+interface Props extends RowRoutes {
   recording: Recording;
   unfolded: boolean;
   onToggle: () => void;
@@ -24,7 +35,39 @@ interface Props {
   children: ReactNode;
 }
 
-export function RecordingRow({ recording, unfolded, onToggle, status, children }: Props) {
+/** Only an unfolded row has this, so a long list reads one performance and not all. */
+function Unfolded({
+  recording,
+  onTrim,
+  onOpenedAsRemix,
+  children,
+}: Pick<Props, 'recording' | 'children' | keyof RowRoutes>) {
+  const shape = useShape(recording);
+  const kept = excerptOf(recording);
+  return (
+    <>
+      <View style={styles.well}>
+        <RecordingScrubber
+          recording={recording}
+          shape={shape}
+          span={kept}
+          kept={kept}
+          height={WAVEFORM_HEIGHT}
+        />
+        <View style={styles.time}>
+          <PlayTime recording={recording} />
+        </View>
+      </View>
+      {children}
+      <ButtonRow>
+        <RowButton icon={Scissors} label="Trim" onPress={() => onTrim(recording.id)} />
+        {shape?.performance && <OpenAsRemixButton recording={recording} onOpened={onOpenedAsRemix} />}
+      </ButtonRow>
+    </>
+  );
+}
+
+export function RecordingRow({ recording, unfolded, onToggle, status, children, ...routes }: Props) {
   const { id, title } = recording;
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const [copying, setCopying] = useState(false);
@@ -49,8 +92,9 @@ export function RecordingRow({ recording, unfolded, onToggle, status, children }
         </Pressable>
       }
     >
-      <TakeScrubber recording={recording} height={WAVEFORM_HEIGHT} />
-      {children}
+      <Unfolded recording={recording} {...routes}>
+        {children}
+      </Unfolded>
       <ButtonRow>
         <RowButton
           icon={Download}
@@ -85,3 +129,13 @@ export function RecordingRow({ recording, unfolded, onToggle, status, children }
     </UnfoldingRow>
   );
 }
+
+const styles = StyleSheet.create({
+  well: {
+    backgroundColor: colors.well,
+    borderRadius: radius.panel,
+    paddingVertical: space.sm,
+    gap: space.xs,
+  },
+  time: { paddingHorizontal: space.md },
+});

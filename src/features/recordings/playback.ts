@@ -69,12 +69,18 @@ export function rewindPlayback(): void {
   usePlayback.setState(AT_REST);
 }
 
-function play({ id, fileUri, title }: Recording, fromMs: number): void {
-  const { audio, device, player } = services();
-  if (useTakeUnderWay.getState()) return showNotice('Finish the recording that is under way first.');
+/** Stops whatever else the app is sounding, unless it is being recorded. */
+export function silenceOthers(): void {
+  const { audio } = services();
   pausePlayback();
-  if (audio.state.transport !== 'stopped') audio.stop();
+  if (audio.state.transport !== 'stopped' && !useTakeUnderWay.getState()) audio.stop();
   if (audio.state.previewLoopId !== null) audio.stopPreview();
+}
+
+function play({ id, fileUri, title }: Recording, fromMs: number): void {
+  const { device, player } = services();
+  if (useTakeUnderWay.getState()) return showNotice('Finish the recording that is under way first.');
+  silenceOthers();
   player.play(fileUri, fromMs, (end: PlayerEnd) => {
     if (end === 'interrupted') return pausePlayback();
     rewindPlayback();

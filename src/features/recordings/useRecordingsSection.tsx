@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Lamp } from '@/components/Lamp';
 import type { Section } from '@/components/Sections';
 import { colors, space } from '@/config/theme';
-import { RecordingRow } from './RecordingRow';
+import { RecordingRow, type RowRoutes } from './RecordingRow';
 import { useRecordings } from './recordings';
 import { useTakeUnderWay } from './take';
 
-interface Options {
+interface Options extends RowRoutes {
   renderStatus: (recordingId: string) => ReactNode;
   renderButtons: (recordingId: string) => ReactNode;
 }
 
-export function useRecordingsSection({ renderStatus, renderButtons }: Options): Section {
+export function useRecordingsSection({ renderStatus, renderButtons, ...routes }: Options): Section {
   const recordings = useRecordings();
   const recordingNow = useTakeUnderWay();
   // The newest lies open, ready to be shared, until the user opens another.
@@ -28,12 +28,13 @@ export function useRecordingsSection({ renderStatus, renderButtons }: Options): 
       </View>
     ),
     emptyMessage: recordingNow
-      ? 'Your take will be here once you finish it in the Studio.'
+      ? 'Your recording will be here once you finish it in the Studio.'
       : 'To send a remix to a friend or enter it in the contest, record it first: press Rec in the Studio.',
     data: recordings.map((recording) => ({
       id: recording.id,
       render: () => (
         <RecordingRow
+          {...routes}
           recording={recording}
           unfolded={recording.id === unfoldedId}
           onToggle={() =>

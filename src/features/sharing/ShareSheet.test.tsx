@@ -24,11 +24,16 @@ async function open(key: 'Share' | 'Upload'): Promise<void> {
   await press('My Remixes', key);
 }
 
+async function chooseMore(way: string): Promise<void> {
+  for (const name of ['More', way]) await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
 beforeEach(() => addTake('Night drive'));
 
 test('Share posts to Mastodon, with no server of ours', async () => {
   online.serverUrl = null;
   await open('Share');
+  await chooseMore('Mastodon');
   await type('Your server or handle', 'mastodon');
   await press('Sign in');
   await findText(/such as mastodon.social/);
@@ -53,6 +58,7 @@ test('Share posts to Mastodon, with no server of ours', async () => {
 
 test('another app gets the listen link and the credit, until the link is taken down', async () => {
   await open('Share');
+  await chooseMore('Listen link');
   expect(await findButton('Sign in and get link')).toBeDisabled();
   await acceptTerms();
   await press('Sign in and get link', 'Send to another app');
@@ -83,6 +89,7 @@ test('offline, Share says so, and has not failed before anything is sent', async
   await until(() => expect(storedOfKind('about')).toHaveLength(1));
   await world.breakLine('unreachable');
   await press('My Remixes', 'Share');
+  await chooseMore('Listen link');
   await findText(/^You're offline/);
   expect(screen.queryByText('Upload failed')).toBeNull();
 });
@@ -111,4 +118,10 @@ test('nothing is sent when a sign-in comes back with another state or issuer, or
     await findButton('Sign in and upload');
   }
   expect([phone.keychain.size, await filesSent()]).toEqual([0, 0]);
+});
+
+test('a phone that cannot encode video says so, and offers the M4A', async () => {
+  await open('Share');
+  await findText(/^This device cannot make videos/);
+  await findButton('Make M4A');
 });

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { ComponentType } from 'react';
 import { findWholeEnd } from '../core/flac/wholeFrames';
+import { createScreenLock } from '../device/createScreenLock';
 import type { FileBody, Folder } from '../files/Folder';
 import type { TakeCredit } from '../files/TakeFiles';
 import { frameCountOf, type Excerpt } from './excerpt';
@@ -22,16 +23,16 @@ export interface Draft {
   discard(): void;
 }
 
-/** `saved` is a download, where there is no share sheet for files. */
-export type Delivery = 'shared' | 'saved' | 'cancelled';
-
 /** What each platform gives. */
 export interface ExportPlatform extends Pick<Port, 'readAsset'> {
   /** Starts the encoder, away from the UI's thread. `stop` ends it and frees its memory. */
   start(job: Job, port: Port): { done: Promise<void>; stop(): void };
   draft(name: string, type: string): Draft;
-  /** Must be called straight from a press. `text` goes with the file where the system allows it. */
-  send(file: ExportedFile, text: string): Promise<Delivery>;
+  canShare(file: ExportedFile): boolean;
+  /** Must be called straight from a press. Where `text` cannot go with the file, it goes to the clipboard. */
+  share(file: ExportedFile, text: string): Promise<'shared' | 'textCopied' | 'cancelled'>;
+  /** Null on phones, whose share sheet saves files too. */
+  download: ((file: ExportedFile) => void) | null;
   /** Must be mounted for `start` to work. */
   Host: ComponentType;
 }
@@ -50,6 +51,7 @@ const cutUri = ({ fileUri, startMs, endMs, fadeMs }: Excerpt) =>
 
 export function exporterOn(platform: ExportPlatform, folder: Folder) {
   const serially = pLimit(1);
+  let started = 0;
 
   function run(job: Job, write: Port['write'], { signal, onProgress }: Watch = {}): Promise<void> {
     const { fileUri } = job.excerpt;
@@ -57,6 +59,9 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
     return new Promise<void>((resolve, reject) => {
       const cancel = () => reject(new Error('The export was cancelled.'));
       if (signal?.aborted) return cancel();
+      // A phone that locks its screen stops the encoder.
+      const keepAwake = createScreenLock(`export ${++started}`);
+      keepAwake(true);
       let [running, active] = [true, false];
       const watchdog = setInterval(() => {
         if (!active) reject(new Error('The encoder stopped answering.'));
@@ -80,6 +85,7 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
       encoder.done.then(resolve, reject);
       end = () => {
         running = false;
+        keepAwake(false);
         clearInterval(watchdog);
         signal?.removeEventListener('abort', cancel);
         encoder.stop();
@@ -94,7 +100,18 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
 
   return {
     Host: platform.Host,
-    send: platform.send,
+    canShare: platform.canShare,
+    download: platform.download,
+
+    /** To the share sheet, or where that will not take the file, to the downloads. */
+    async send(file: ExportedFile, text: string) {
+      const { download } = platform;
+      if (!download) return platform.share(file, text);
+      const outcome =
+        platform.canShare(file) && (await platform.share(file, text).catch(() => false as const));
+      if (!outcome) download(file);
+      return outcome || 'saved';
+    },
 
     /** The excerpt as a FLAC file in the app's folder. It is made once, so an upload that resumes reads the same bytes. */
     cut: (excerpt: Excerpt, { artist, line }: TakeCredit, watch?: Watch): Promise<string> =>

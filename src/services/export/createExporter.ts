@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
@@ -30,14 +31,15 @@ function draft(name: string, type: string): Draft {
   };
 }
 
-const send: ExportPlatform['send'] = async ({ uri, name, type }, text) => {
+const share: ExportPlatform['share'] = async ({ uri, name, type }, text) => {
   if (Platform.OS === 'ios') {
     const { action } = await Share.share({ url: uri, message: text });
     return action === Share.sharedAction ? 'shared' : 'cancelled';
   }
   // Neither Expo nor React Native can give Android's sheet a file and a text together.
+  const copied = text !== '' && (await setStringAsync(text));
   await shareAsync(uri, { mimeType: type, dialogTitle: name });
-  return 'shared';
+  return copied ? 'textCopied' : 'shared';
 };
 
 const readAsset: ExportPlatform['readAsset'] = async (source) => {
@@ -48,5 +50,8 @@ const readAsset: ExportPlatform['readAsset'] = async (source) => {
 export function createExporter() {
   const leftOver = draftsFolder();
   if (leftOver.exists) leftOver.delete();
-  return exporterOn({ ...createWebViews(), draft, send, readAsset }, createFolder());
+  return exporterOn(
+    { ...createWebViews(), draft, canShare: () => true, share, download: null, readAsset },
+    createFolder(),
+  );
 }

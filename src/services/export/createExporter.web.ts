@@ -4,6 +4,9 @@ import { createFolder } from '../files/createFolder';
 import type { runJob } from './encoder/runJob';
 import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
 
+/** Long enough for a download or an upload that was just asked for to have begun. */
+const URL_LIFE_MS = 60_000;
+
 const NOT_LOADED = 'A part of the app could not be loaded. Check your connection and try again.';
 
 const start: ExportPlatform['start'] = (job, port) => {
@@ -29,21 +32,26 @@ function draft(name: string, type: string): Draft {
       uri = URL.createObjectURL(body);
       return { name, type, sizeBytes: body.size, body, uri };
     },
-    discard: () => URL.revokeObjectURL(uri),
+    discard: () => void setTimeout(() => URL.revokeObjectURL(uri), URL_LIFE_MS),
   };
 }
 
-const send: ExportPlatform['send'] = async ({ body, name, uri }, text) => {
-  const files = [body as File];
-  if (navigator.canShare?.({ files })) {
-    const refusal = await navigator.share({ files, text }).catch((error: Error) => error);
-    if (!refusal) return 'shared';
+const canShare: ExportPlatform['canShare'] = ({ body }) =>
+  navigator.canShare?.({ files: [body as File] }) ?? false;
+
+const share: ExportPlatform['share'] = async ({ body }, text) => {
+  try {
+    await navigator.share({ files: [body as File], text });
+    return 'shared';
+  } catch (error) {
     // The second is a press while the sheet is open already.
-    if (['AbortError', 'InvalidStateError'].includes(refusal.name)) return 'cancelled';
+    if (['AbortError', 'InvalidStateError'].includes((error as Error).name)) return 'cancelled';
+    throw error;
   }
-  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-  return 'saved';
 };
+
+const download: ExportPlatform['download'] = ({ uri, name }) =>
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 
 const readAsset: ExportPlatform['readAsset'] = async (source) => {
   const response = await fetch(typeof source === 'object' ? source.uri : String(source)).catch(() => null);
@@ -52,4 +60,4 @@ const readAsset: ExportPlatform['readAsset'] = async (source) => {
 };
 
 export const createExporter = () =>
-  exporterOn({ start, draft, send, readAsset, Host: () => null }, createFolder());
+  exporterOn({ start, draft, canShare, share, download, readAsset, Host: () => null }, createFolder());

@@ -119,3 +119,8 @@ export const uploadUnderWay = (page: Page) =>
   expect(page.getByRole('progressbar', { name: 'Upload' })).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
 
 export const shownLink = (page: Page) => sheet(page).getByText(/^http/).innerText({ timeout: 0 });
+
+/** In the share sheet, goes to one of the ways under More. */
+export async function chooseMore(page: Page, way: 'Audio file' | 'Listen link' | 'Mastodon'): Promise<void> {
+  for (const name of ['More', way]) await page.getByRole('radio', { name, exact: true }).click();
+}

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { button } from './steps';
 
-export const review = (page: Page) => page.getByRole('heading', { name: 'Review your take' });
+export const review = (page: Page) => page.getByRole('heading', { name: 'Review your recording' });
 export const titleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
 export const notice = (page: Page, words: string | RegExp) => page.getByText(words).last();
 
