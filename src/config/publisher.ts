@@ -1,6 +1,6 @@
 // What differs from one publisher's app to the next. The values stand in publisher.json.
 import { z } from 'zod';
-import publisherJson from '../../publisher.json';
+import publisherJson from '../../publisher.json' with { type: 'json' };
 
 /** The scheme of the app's links. Sign-in servers know it, so it is the same for every publisher. */
 export const APP_SCHEME = 'musicremix';
