@@ -28,7 +28,6 @@ export function KeepingWarning() {
 const styles = StyleSheet.create({
   well: {
     margin: space.lg,
-    marginTop: 0,
     padding: space.md,
     gap: space.sm,
     borderRadius: radius.panel,

@@ -13,7 +13,7 @@ import { services } from '../runtime/services';
 import { copyLink } from './copyLink';
 import { useRecordingLink, type useRemixLink } from './remixLinks';
 
-const QR_SIZE = 224;
+const QR_SIZE = 264;
 
 /** Dark on light, whatever the theme: not every camera reads it the other way round. */
 function QrCode({ modules }: { modules: boolean[][] }) {

@@ -9,9 +9,9 @@ export function ShareRemixButton({ remix }: { remix: Remix }) {
   return (
     <>
       <RowButton
-        iconOnly
         icon={Share2}
-        label={`Send ${remix.title} as a link`}
+        label="Link"
+        aria-label={`Send ${remix.title} as a link`}
         onPress={() => setOpen(true)}
       />
       {open && <ShareRemixSheet remix={remix} onClose={() => setOpen(false)} />}

@@ -79,8 +79,11 @@ test('on a phone that has never been online, Upload fails, and works once it is'
 
   await world.mendLine();
   await press('Retry');
+  await findText(/^There was no connection at the time/);
+  await press('Dismiss');
+  await until(() => expect(screen.queryByText('Upload failed')).toBeNull());
   await acceptTerms();
-  await press('Sign in and retry');
+  await press('Sign in and upload');
   await findButton('Copy link');
 });
 

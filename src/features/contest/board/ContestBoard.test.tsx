@@ -106,6 +106,8 @@ test('429 and 408 can be retried, and a 401 clears the token and asks for a sign
   expect(phone.keychain.size).toBe(0);
 
   await world.mendLine();
+  // Whoever signs in next may be someone else.
+  await acceptRules();
   await press('Sign in and retry');
   await entryStatus('submitted');
 });

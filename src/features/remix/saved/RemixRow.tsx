@@ -87,12 +87,7 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting, ren
           once
           onPress={() => duplicateRemix(remix)}
         />
-        <RowButton
-          icon={Trash2}
-          label="Delete"
-          aria-label={`Delete ${title}`}
-          onPress={() => setDialog('delete')}
-        />
+        <RowButton iconOnly icon={Trash2} label={`Delete ${title}`} onPress={() => setDialog('delete')} />
       </ButtonRow>
       {dialog === 'rename' && (
         <RenameSheet

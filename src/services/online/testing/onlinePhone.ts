@@ -50,7 +50,9 @@ jest.doMock('axios', () => ({ request: (config) => whileRunning(axios.request(co
 jest.doMock('expo-file-system', () => {
   const fileSystem = fileSystemOn(phone.disk);
   fileSystem.File.prototype.upload = function (url, options) {
-    return whileRunning(nativeUpload(this.path, url, options));
+    const { events } = phone;
+    const onProgress = (progress) => phone.events === events && options.onProgress(progress);
+    return whileRunning(nativeUpload(this.path, url, { ...options, onProgress }));
   };
   return { ...fileSystem, UploadType };
 });
