@@ -75,6 +75,6 @@ test('a take begins and ends with a tap for the finger, and shows here while it 
   expect(phone.haptics).toEqual([tap, tap]);
   await phone.listen(3);
   await press('Save');
-  await findButton('Play Tune take');
+  await findButton('Play Tune recording');
   expect(screen.queryByText('Recording now')).toBeNull();
 });

@@ -183,17 +183,17 @@ test('only Discard drops a take', async ({ page }) => {
 
   await makeTake(page);
   await titleField(page).fill('By closing');
-  await expect.poll(statuses).toEqual({ 'By Back': 'saved', 'Tune take': 'saved', 'By closing': 'unsaved' });
+  await expect.poll(statuses).toEqual({ 'By Back': 'saved', 'Tune recording': 'saved', 'By closing': 'unsaved' });
   await page.goto('/studio');
   await expect(titleField(page)).toHaveValue('By closing');
 
   await button(page, 'Discard').click();
   await button(page, 'Cancel').click();
-  expect(await storedFileNames(page)).toHaveLength(6);
+  expect(await storedFileNames(page)).toHaveLength(9);
   await button(page, 'Discard').click();
   await button(page, 'Discard recording').click();
-  await expect.poll(statuses).toEqual({ 'By Back': 'saved', 'Tune take': 'saved' });
-  expect(await storedFileNames(page)).toHaveLength(4);
+  await expect.poll(statuses).toEqual({ 'By Back': 'saved', 'Tune recording': 'saved' });
+  expect(await storedFileNames(page)).toHaveLength(6);
 });
 
 test('Record, pressed again, ends the take after a bar line', async ({ page }) => {

@@ -63,7 +63,7 @@ test('the fixtures hold every kind of record that the app stores', async () => {
 test('damaged and newer records are reported and kept byte for byte, while all else opens', async () => {
   seedPhone(together(flawedData(), lastOpen('Torn')));
   await launchApp();
-  await until(() => screen.getByDisplayValue('Recovered take'));
+  await until(() => screen.getByDisplayValue('Recovered recording'));
   await press('Save', 'Play Sound');
   await until(() => expect(phone.sound.playingFile).toBeDefined());
   expect(screen.getAllByLabelText('Delete damaged remix')).toHaveLength(2);

@@ -48,7 +48,7 @@ test('damaged and newer records are reported and kept byte for byte, while all e
   await watchPlayer(page);
   await seedBrowser(page, together(flawedData(), lastOpen('Torn')));
   await page.goto('/remixes');
-  await expect(titleField(page)).toHaveValue('Recovered take');
+  await expect(titleField(page)).toHaveValue('Recovered recording');
   await button(page, 'Play').click();
   await hearTake(page);
   await button(page, 'Save').click();
@@ -61,7 +61,7 @@ test('damaged and newer records are reported and kept byte for byte, while all e
   await expect(list.getByText('One remix is damaged')).toHaveCount(2);
   await expect(list.getByText('One recording is damaged')).toHaveCount(1);
   await expect(list.getByText('saved by a newer version')).toHaveCount(2);
-  await expect(button(page, 'Play Recovered take')).toHaveCount(1);
+  await expect(button(page, 'Play Recovered recording')).toHaveCount(1);
   await button(page, 'Open Orphan').click();
   await expect(page.getByText(/^Missing: /)).toBeVisible();
   expect(await storedTexts(page)).toMatchObject(FLAWED_RECORDS);

@@ -80,13 +80,13 @@ test('a new tab leaves alone the take that another is still writing', async ({ p
   const other = await secondTab(context, '/remixes');
   await expect(button(other, 'Play Take')).toBeVisible();
   await expect(button(page, 'Finish recording')).not.toHaveText(/0:0[0-2]/);
-  await expect(button(other, 'Play Tune take')).toBeHidden();
+  await expect(button(other, 'Play Tune recording')).toBeHidden();
 
   await button(page, 'Stop').click();
   await expect(review(page)).toBeVisible();
-  await expect(button(other, 'Play Tune take')).toBeVisible();
+  await expect(button(other, 'Play Tune recording')).toBeVisible();
   await expect(review(other)).toBeHidden();
   await expect(other.getByText('could not be saved')).toBeHidden();
-  const { fileUri } = (await storedOfKind(page, 'recording')).find(({ title }) => title === 'Tune take');
+  const { fileUri } = (await storedOfKind(page, 'recording')).find(({ title }) => title === 'Tune recording');
   expect(decodeTake(await storedFile(page, fileUri)).length).toBeGreaterThanOrEqual(3 * RATE);
 });

@@ -198,7 +198,7 @@ test('a take stops itself at 10 minutes, having needed within 10 MB of its first
   expect(await memoryBytes()).toBeLessThan(atOneMinute + 10e6);
 
   await fastForward(page, fileUri, 599);
-  await expect(notice(page, 'A take lasts 10 minutes at most')).toBeVisible();
+  await expect(notice(page, 'A recording lasts 10 minutes at most')).toBeVisible();
   const { durationMs } = await theTake(page, 'unsaved');
   expect(durationMs).toBeGreaterThan(599_900);
   expect(durationMs).toBeLessThanOrEqual(600_000);

@@ -14,7 +14,7 @@ const adopt = (takeId: string) =>
     const id = reading ? `${takeId}-recovered` : takeId;
     void recordings.put(
       id,
-      unsealedRecording({ id, fileUri: takeUri(takeId), remixId: null, title: 'Recovered take' }),
+      unsealedRecording({ id, fileUri: takeUri(takeId), remixId: null, title: 'Recovered recording' }),
     );
   });
 
@@ -43,5 +43,5 @@ export async function recoverTakes(): Promise<void> {
   const latest = unfinished.sort(newestFirst).find(({ id }) => recordings.get(id)?.status === 'unsaved');
   if (!latest) return;
   useEndedTake.setState({ recordingId: latest.id });
-  showNotice('This take was not saved last time. Here it is.');
+  showNotice('This recording was not saved last time. Here it is.');
 }

@@ -21,9 +21,9 @@ const NO_SPACE_MESSAGE = `Recording needs ${MIN_FREE_BYTES / 1e6} MB of free sto
 
 const END_MESSAGES: Record<TakeEnd, string | null> = {
   memory:
-    'Memory is low, so recording stopped. Everything up to then is here. Remove some loops before the next take.',
+    'Memory is low, so recording stopped. Everything up to then is here. Remove some loops before you record again.',
   asked: null,
-  longest: `A take lasts ${MAX_TAKE_MS / 60_000} minutes at most, so recording stopped. All of it is here.`,
+  longest: `A recording lasts ${MAX_TAKE_MS / 60_000} minutes at most, so recording stopped. All of it is here.`,
   interrupted: 'The sound was interrupted, so recording stopped. Everything up to then is here.',
   storage: 'Storage is nearly full, so recording stopped. Everything up to then is here.',
 };
@@ -36,7 +36,7 @@ export const useEndedTake = launchStore<{ recordingId: string | null }>(() => ({
 
 function newRecording(remix: Remix): Recording {
   const id = uuid();
-  const title = distinctTitle(remix.title, ' take', new Set(everyRecording().map((each) => each.title)));
+  const title = distinctTitle(remix.title, ' recording', new Set(everyRecording().map((each) => each.title)));
   return unsealedRecording({ id, remixId: remix.id, title, fileUri: takeUri(id) });
 }
 

@@ -54,7 +54,7 @@ export class SongRunner {
   async record(fileUri: string, onBar?: (bar: BarReport) => void): Promise<TakeEnd> {
     const { output, store } = this.session;
     const before = this.state;
-    if (before.take !== 'none') throw new Error('A take is already being recorded.');
+    if (before.take !== 'none') throw new Error('Another recording is under way.');
     const fromRest = before.transport !== 'playing';
     const run = before.transport === 'playing' ? before.run : this.beginFromRest();
     store.setState({ take: 'recording' });

@@ -4,6 +4,7 @@ import { SAMPLE_RATE } from '@/config/limits';
 import { LOOK_AHEAD_FRAMES } from '../dsp/Limiter';
 import { renderScore } from '../engine/renderScore';
 import type { PartType } from '../pack/format';
+import { bareDocument } from '../remix/bareDocument';
 import { clipsOf, loopIdsOf, songBars } from '../remix/extent';
 import { layoutProblems } from '../remix/layout';
 import { presetMove } from '../remix/movePresets';
@@ -125,15 +126,7 @@ describe('a jam opened as a remix', () => {
     });
     const { remix, losses } = opened(performance);
     const share = shareOfLikeBeats(sound, renderRemix(remix, catalogue, loops), barsToFrames(0.25, 100));
-    const link = deflateRawSync(
-      JSON.stringify(remix, (name, value) => (name === 'id' ? undefined : value)),
-    ).toString('base64url');
-    console.log(
-      share,
-      link.length,
-      JSON.stringify(remix.moves).length,
-      encodePerformance(performance).length,
-    );
+    const link = deflateRawSync(JSON.stringify(bareDocument(remix))).toString('base64url');
     expect(losses).toEqual([]);
     expect(share).toBeGreaterThanOrEqual(0.9);
     expect(link.length).toBeLessThan(7500);
