@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { screen } from '@testing-library/react-native';
+import { decodePerformance } from '@/services/core/performance/performanceFile';
 import { setBpm } from '@/services/core/remix/settingRules';
 import { killApp, launchApp } from '../jest/launchApp';
 import { phone } from '../jest/phone';
@@ -44,6 +45,14 @@ test.each(releases)('everything that release $name stored opens', async ({ store
     delete clip.repeats;
   }
   expect(openRemix()).toMatchObject({ ...remix, title: 'Nuit d’été 夜 🎧' });
+});
+
+test('every performance that a release stored can be read whole', () => {
+  const texts = releases
+    .flatMap(({ stored }) => Object.entries(stored.files))
+    .flatMap(([path, bytes]) => (path.endsWith('.performance') ? String(bytes) : []));
+  expect(texts).not.toEqual([]);
+  for (const text of texts) expect(decodePerformance(text)?.bars).toHaveLength(text.split('\n').length - 1);
 });
 
 test('the fixtures hold every kind of record that the app stores', async () => {

@@ -66,6 +66,25 @@ test('killed while it records, the app loses at most 2 s', async () => {
   expect(await wholeSeconds()).toBeGreaterThan(5 - MOST_LOST_S);
 });
 
+test('a performance outlives a kill, opens as a remix, and goes with its recording', async () => {
+  await openStudio();
+  const openRemix = () => jest.requireActual('@/features/remix/openRemix').useOpenRemix.getState().remix;
+  appServices().audio.seek(1);
+  await recordUntil(5);
+  await findText('From bar 2');
+  await launchApp();
+  await press('Open as remix');
+  await until(() => expect(openRemix().title).toBe('Tune recording remix'));
+  expect(openRemix().lanes[0].clips).toMatchObject([
+    { loopId: 'noon/chords', startBar: 0, bars: 2, offsetBars: 1 },
+  ]);
+
+  await until(() => expect(storedOfKind('recording')).toMatchObject([{ status: 'saved' }]));
+  const [recording] = storedOfKind('recording');
+  void jest.requireActual('@/features/recordings/recordingActions').deleteRecording(recording);
+  await until(() => expect(storedFileNames()).toEqual([]));
+});
+
 test('a take whose record could never be stored is found by its file', async () => {
   await openStudio();
   phone.storageFails = true;

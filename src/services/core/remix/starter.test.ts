@@ -1,7 +1,9 @@
+import { deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { LOOP_BARS, PART_TYPES, type PartType } from '../pack/format';
 import { packLevels } from '../pack/loopDetails';
+import { bareDocument } from './bareDocument';
 import { clipEndBar, clipsOf, loopIdsOf, sectionSpans, songBars, songDurationMs } from './extent';
 import { layoutProblems } from './layout';
 import { createRemix } from './schema';
@@ -50,6 +52,7 @@ it.each([70, 112, 124, 140, 174])('at %d BPM opens on the hook, has two unlike p
   expect(remix.moves.at(-1)!.name).toMatch(/Echo out|Fade out/);
   expect(clipEndBar(remix.moves.at(-1)!)).toBe(songBars(remix));
   expect(songDurationMs(remix)).toBeGreaterThan(65_000);
+  expect(deflateRawSync(JSON.stringify(bareDocument(remix))).toString('base64url').length).toBeLessThan(800);
 });
 
 it('has a letter for each step of each section', () => {
