@@ -184,7 +184,7 @@ test('the Looper is held while a slider moves, is never saved held, and lets go 
 test('the XY pad muffles under a thumb and by a screen reader’s actions, and like Hold is no edit', async () => {
   await playHats();
   await fireEvent.press(toggle('Effects'));
-  await press('Tempo, 120 BPM', 'Faster', 'Close', 'Undo');
+  await press(/^Tempo,/, 'Faster', 'Close', 'Undo');
   const pad = await screen.findByLabelText('XY pad');
   await fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 240, height: 140 } } });
   const thumb = createGestureController('XY pad');
