@@ -1,6 +1,6 @@
 import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackRoutes } from '@/config/routes';
@@ -20,7 +20,8 @@ export function PageLayout({ overTabs = false, children }: { overTabs?: boolean;
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   const insets = useSafeAreaInsets();
   const [{ name }, focused, sounding] = [useRoute(), useIsFocused(), useRemixSounding()];
-  const showsBar = focused && sounding && name !== 'Studio';
+  // Deferred, so that a page which is only passed on the way to the Studio never draws it.
+  const showsBar = useDeferredValue(focused && sounding && name !== 'Studio');
   useFocusEffect(silenceOnLeaving);
 
   const openStudio = () =>

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'r
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { clamp } from '@/config/clamp';
-import { colors, space } from '@/config/theme';
+import { colors, ownLayer, space } from '@/config/theme';
 import { AT_REST, type Bend } from './bends';
 import { heldBend } from './liveEffects';
 
@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   face: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   legend: { position: 'absolute' },
   word: { paddingHorizontal: space.xs, paddingVertical: 2, backgroundColor: colors.well },
-  carriage: { position: 'absolute' },
+  carriage: { ...ownLayer, position: 'absolute' },
   lights: { position: 'absolute' },
   puck: disc(PUCK),
   resting: { borderWidth: 3, borderColor: colors.text, backgroundColor: colors.button },

@@ -1,25 +1,19 @@
-import { memo } from 'react';
-import { Pressable, StyleSheet, View, type KeyDownEvent } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View, type KeyDownEvent } from 'react-native';
 import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors, radius } from '@/config/theme';
 import { activatedBy, preventClick } from '../arrangement/grid/clicks';
 import { useRemix } from '../arrangement/studio';
 import { catalogue } from '../catalogue/catalogue';
 import { PARTS } from '../catalogue/parts';
 import { useLivePads } from './followPads';
-import { openPadSheet, playPad, usePadEditing } from './padActions';
+import { pressPad, usePadEditing } from './padActions';
 import { PadFace } from './PadFace';
 import type { PadSize } from './padSizes';
 import type { PadState } from './padStates';
 
 const ACTIONS = [{ name: 'activate' }];
-const AFTERGLOW = { duration: 180 };
 
 const SPOKEN: Record<PadState, string> = {
   idle: 'off',
@@ -33,80 +27,91 @@ interface Props {
   lane: number;
   size: PadSize;
   shortcut?: string;
+  complete: boolean;
 }
 
-/** One loop's pad. It has a gesture of its own, so it answers on touch-down whatever other fingers do. */
-export const LoopPad = memo(function LoopPad({ loopId, lane, size, shortcut }: Props) {
+/** One loop's pad. Its name shows first, and the rest once `complete`. */
+export const LoopPad = memo(function LoopPad({ loopId, lane, size, shortcut, complete }: Props) {
   const state = useLivePads((live) => live.states[loopId] ?? 'idle');
-  const editing = usePadEditing((pads) => pads.editing);
   const silenced = useRemix(
     ({ lanes }) => lanes[lane].muted || (!lanes[lane].solo && lanes.some(({ solo }) => solo)),
   );
   const still = useReducedMotion();
-  const struck = useSharedValue(0);
-  const flash = useAnimatedStyle(() => ({ opacity: 0.55 * struck.get() }));
-  const sink = useAnimatedStyle(() => ({ transform: [{ scale: still ? 1 : 1 - 0.05 * struck.get() }] }));
+  const [struck, setStruck] = useState(false);
 
-  const play = () => playPad(loopId);
+  const loop = catalogue().entries.get(loopId)?.loop;
+  const name = loop ? `${loop.name}, ${PARTS[loop.partType].label}` : `${loopId}, missing from the pack`;
+  return (
+    <View style={styles.pad}>
+      <View style={[styles.body, struck && !still && styles.sunk]}>
+        <PadFace {...{ loopId, state, size, silenced, shortcut, complete }} />
+        {struck && <View testID="pad flash" style={[styles.cover, styles.flash]} />}
+      </View>
+      {complete && (
+        <Surface
+          loopId={loopId}
+          name={`${name}, lane ${lane + 1}`}
+          state={`${silenced ? 'muted, ' : ''}${SPOKEN[state]}`}
+          onStruck={setStruck}
+        />
+      )}
+    </View>
+  );
+});
+
+interface SurfaceProps {
+  loopId: string;
+  name: string;
+  state: string;
+  onStruck: (struck: boolean) => void;
+}
+
+/** It has a gesture of its own, so it answers on touch-down whatever other fingers do. */
+const Surface = memo(function Surface({ loopId, name, state, onStruck }: SurfaceProps) {
+  const editing = usePadEditing((pads) => pads.editing);
+  const press = () => pressPad(loopId);
   const touch = usePanGesture({
     testID: `Pad ${loopId}`,
     disableReanimated: true,
     minDistance: 0,
     onBegin: ({ pointerType }) => {
       if (pointerType === PointerType.KEY) return;
-      play();
-      struck.set(1);
+      press();
+      onStruck(true);
     },
-    onFinalize: () => struck.set(withTiming(0, AFTERGLOW)),
+    onFinalize: () => onStruck(false),
   });
 
   function onKeyDown(event: KeyDownEvent) {
     if (event.nativeEvent.key !== 'Enter' && event.nativeEvent.key !== ' ') return;
     event.preventDefault();
-    if (!event.nativeEvent.repeat) play();
+    if (!event.nativeEvent.repeat) press();
   }
 
-  const loop = catalogue().entries.get(loopId)?.loop;
-  const name = loop ? `${loop.name}, ${PARTS[loop.partType].label}` : `${loopId}, missing from the pack`;
   return (
-    <View style={styles.pad}>
-      <Animated.View style={[styles.body, sink]}>
-        <PadFace {...{ loopId, state, size, silenced, editing, shortcut }} />
-        <Animated.View testID="pad flash" style={[styles.cover, styles.flash, flash]} />
-      </Animated.View>
-      {editing ? (
-        <Pressable
-          role="button"
-          aria-label={`Edit the pad ${name}, lane ${lane + 1}`}
-          onPress={() => openPadSheet({ name: 'pad', loopId })}
-          style={({ pressed }) => [styles.cover, styles.editable, pressed && styles.chosen]}
-        />
-      ) : (
-        <GestureDetector gesture={touch}>
-          <View
-            accessible
-            role="button"
-            tabIndex={0}
-            testID="pad"
-            aria-label={`${name}, lane ${lane + 1}${silenced ? ', muted' : ''}, ${SPOKEN[state]}`}
-            accessibilityActions={ACTIONS}
-            onAccessibilityAction={play}
-            {...activatedBy(play)}
-            onTouchEnd={preventClick}
-            onKeyDown={onKeyDown}
-            style={styles.cover}
-          />
-        </GestureDetector>
-      )}
-    </View>
+    <GestureDetector gesture={touch}>
+      <View
+        accessible
+        role="button"
+        tabIndex={0}
+        testID="pad"
+        aria-label={editing ? `Edit the pad ${name}` : `${name}, ${state}`}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={press}
+        {...activatedBy(press)}
+        onTouchEnd={preventClick}
+        onKeyDown={onKeyDown}
+        style={[styles.cover, editing && styles.editable]}
+      />
+    </GestureDetector>
   );
 });
 
 const styles = StyleSheet.create({
   pad: { flex: 1, userSelect: 'none' },
   body: { flex: 1, borderRadius: radius.button, backgroundColor: colors.ground, pointerEvents: 'none' },
+  sunk: { transform: [{ scale: 0.95 }] },
   cover: { position: 'absolute', inset: 0, borderRadius: radius.button, cursor: 'pointer' },
-  flash: { backgroundColor: colors.text },
-  editable: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.text },
-  chosen: { backgroundColor: `${colors.text}33` },
+  flash: { backgroundColor: colors.text, opacity: 0.55 },
+  editable: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.text },
 });

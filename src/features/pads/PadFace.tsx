@@ -1,9 +1,8 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
@@ -14,7 +13,7 @@ import Animated, {
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { Waveform } from '@/components/Waveform';
-import { colors, radius, space } from '@/config/theme';
+import { colors, ownLayer, radius, space } from '@/config/theme';
 import type { Loop } from '@/services/core/pack/format';
 import { waveformOf } from '@/services/core/pack/loopDetails';
 import { catalogue } from '../catalogue/catalogue';
@@ -44,12 +43,13 @@ interface Props {
   state: PadState;
   size: PadSize;
   silenced: boolean;
-  editing: boolean;
+  /** False for a first, quick drawing with no pictures. */
+  complete: boolean;
   shortcut?: string;
 }
 
 /** Dark in its part's colour at rest, and lit from within while it sounds. */
-export function PadFace({ loopId, state, size, silenced, editing, shortcut }: Props) {
+export const PadFace = memo(function PadFace({ loopId, state, size, silenced, complete, shortcut }: Props) {
   const entry = catalogue().entries.get(loopId);
   const { color, icon } = lookOf(loopId);
   const { long, disc, fontSize, padding, waveHeight } = PAD_SIZES[size];
@@ -57,9 +57,9 @@ export function PadFace({ loopId, state, size, silenced, editing, shortcut }: Pr
   const lit = sounding && !silenced;
   const ink = lit ? colors.ink : color;
   const waiting = state === 'queued' ? Play : state === 'stopping' ? Square : null;
-  const Glyph = editing ? Pencil : (waiting ?? (silenced ? VolumeOff : icon));
+  const Glyph = waiting ?? (silenced ? VolumeOff : icon);
   const roomy = fontSize > 16;
-  const mark = (
+  const mark = complete && (
     <View style={styles.mark}>
       {shortcut && roomy && (
         <Text variant="readout" color={ink}>
@@ -69,13 +69,13 @@ export function PadFace({ loopId, state, size, silenced, editing, shortcut }: Pr
       <Glyph size={roomy ? 18 : 14} color={ink} fill={Glyph === waiting ? ink : 'none'} />
     </View>
   );
-  const cover = (
+  const cover = complete && (
     <View style={styles.cover}>
       <View style={styles.disc}>{entry && <Cover track={entry.track} size={disc - 2 * (RING + 1)} />}</View>
       {sounding && <Ring loopId={loopId} size={disc} color={ink} />}
     </View>
   );
-  const wave = entry && waveHeight > 0 && (
+  const wave = complete && entry && waveHeight > 0 && (
     <Wave
       loop={entry.loop}
       color={lit ? `${colors.ink}99` : `${color}80`}
@@ -131,7 +131,7 @@ export function PadFace({ loopId, state, size, silenced, editing, shortcut }: Pr
       {state === 'queued' && <View style={[styles.outline, { borderColor: color }]} />}
     </View>
   );
-}
+});
 
 function Wave({ loop, ...look }: { loop: Loop; color: string; height: number; bars: number }) {
   const peaks = useMemo(() => waveformOf(loop), [loop]);
@@ -181,7 +181,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.lip,
     overflow: 'hidden',
   },
-  glow: { position: 'absolute', inset: 0, backgroundColor: colors.text },
+  glow: { ...ownLayer, position: 'absolute', inset: 0, backgroundColor: colors.text },
   fading: { backgroundColor: `${colors.ink}4D` },
   outline: { position: 'absolute', inset: 0, borderRadius: radius.button, borderWidth: 2 },
   top: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Unguarded } from '@/components/Unguarded';
 import { colors, radius, TALL_WINDOW, WIDE_WINDOW } from '@/config/theme';
@@ -23,6 +23,8 @@ export function PadGrid() {
   const cells = useMemo(() => layOutPads(padsOf(remix)), [remix]);
   // A guess that spares most phones a second render.
   const [size, setSize] = useState<PadSize>(window.height >= TALL_WINDOW ? 'large' : 'small');
+  // Opening shows the pads at once, and their pictures a moment later.
+  const complete = useDeferredValue(true, false);
   const hasKeyboardRoom = window.width >= WIDE_WINDOW;
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -40,6 +42,7 @@ export function PadGrid() {
                   <LoopPad
                     {...pad}
                     size={size}
+                    complete={complete}
                     shortcut={hasKeyboardRoom ? PAD_SHORTCUTS[row * PAD_COLUMNS + column] : undefined}
                   />
                 </Tray>

@@ -8,7 +8,7 @@ import { playheadBar } from '../transport/liveValues';
 import { padStatesOf, type PadState } from './padStates';
 
 /** Finer than the eye can tell on so small a ring, and coarse enough that most frames draw none. */
-const RING_STEPS = 64;
+const RING_STEPS = 32;
 
 interface LivePads {
   states: Record<string, PadState>;

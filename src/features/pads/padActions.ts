@@ -19,7 +19,9 @@ export const usePadEditing = launchStore<PadEditing>(() => ({ editing: false, sh
 export const openPadSheet = (sheet: PadEditing['sheet']): void => usePadEditing.setState({ sheet });
 export const closePadSheet = (): void => openPadSheet(null);
 
-export function playPad(loopId: string): void {
+/** Plays the pad, or under Edit chooses it. */
+export function pressPad(loopId: string): void {
+  if (usePadEditing.getState().editing) return openPadSheet({ name: 'pad', loopId });
   const { audio, device } = services();
   if (!catalogue().entries.has(loopId))
     return showNotice('That loop is missing from the pack. Swap or remove it with Edit.');

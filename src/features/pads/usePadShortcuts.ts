@@ -3,7 +3,7 @@ import { padsOf } from '@/services/core/remix/pads';
 import type { KeyPress } from '@/services/input/Input';
 import { currentRemix } from '../arrangement/studio';
 import { services } from '../runtime/services';
-import { openPadSheet, playPad, usePadEditing } from './padActions';
+import { pressPad } from './padActions';
 import { layOutPads } from './padLayout';
 
 /** A block of the keyboard that lies as the pads do. */
@@ -13,9 +13,7 @@ function obey({ combo, repeated }: KeyPress): boolean {
   const cell = PAD_SHORTCUTS.indexOf(combo);
   if (cell < 0) return false;
   const { pad } = layOutPads(padsOf(currentRemix()))[cell];
-  if (!pad || repeated) return true;
-  if (usePadEditing.getState().editing) openPadSheet({ name: 'pad', loopId: pad.loopId });
-  else playPad(pad.loopId);
+  if (pad && !repeated) pressPad(pad.loopId);
   return true;
 }
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import PanelBottomClose from 'lucide-react-native/icons/panel-bottom-close';
 import PanelBottomOpen from 'lucide-react-native/icons/panel-bottom-open';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { colors, space, TALL_WINDOW, TOUCH_TARGET } from '@/config/theme';
@@ -26,20 +26,23 @@ interface Props {
 export function Deck({ folded, beside, panel }: Props) {
   const tall = useWindowDimensions().height >= TALL_WINDOW;
   const motion = useDockMotion(useIsFocused());
+  // The Studio opens on its header and transport, and the rest follows.
+  const opened = useDeferredValue(true, false);
   const showsEffects = useSettings((settings) => settings.deckShowsEffects ?? false);
   return (
     <View style={[styles.deck, beside ? styles.beside : styles.below]}>
       {(panel || !folded) && (
         <View style={[styles.controls, beside && styles.fill]}>
           <View style={[styles.fill, { minHeight: rows(tall || showsEffects ? 4 : 3) }]}>
-            {panel || (
-              <EffectsDock
-                motion={motion}
-                narrow={beside}
-                showsEffects={showsEffects}
-                onShowEffects={(deckShowsEffects) => void changeSettings({ deckShowsEffects })}
-              />
-            )}
+            {panel ||
+              (opened && (
+                <EffectsDock
+                  motion={motion}
+                  narrow={beside}
+                  showsEffects={showsEffects}
+                  onShowEffects={(deckShowsEffects) => void changeSettings({ deckShowsEffects })}
+                />
+              ))}
           </View>
         </View>
       )}
