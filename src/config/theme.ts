@@ -72,6 +72,3 @@ export const isSideways = ({ width, height }: { width: number; height: number })
 /** The Studio has room to spell things out. Sideways it has not, since the deck takes a share of the width. */
 export const isRoomy = (window: { width: number; height: number }): boolean =>
   window.width >= WIDE_WINDOW && !isSideways(window);
-
-/** Has a browser composite a view that keeps moving, so that nothing under it is painted again. */
-export const ownLayer = { backfaceVisibility: 'hidden' } as const;

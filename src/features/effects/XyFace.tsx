@@ -2,9 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { movingStyle } from '@/components/movingStyle';
 import { Text } from '@/components/Text';
 import { clamp } from '@/config/clamp';
-import { colors, ownLayer, space } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import { AT_REST, type Bend } from './bends';
 import { heldBend } from './liveEffects';
 
@@ -116,7 +117,7 @@ const styles = StyleSheet.create({
   face: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   legend: { position: 'absolute' },
   word: { paddingHorizontal: space.xs, paddingVertical: 2, backgroundColor: colors.well },
-  carriage: { ...ownLayer, position: 'absolute' },
+  carriage: { ...movingStyle, position: 'absolute' },
   lights: { position: 'absolute' },
   puck: disc(PUCK),
   resting: { borderWidth: 3, borderColor: colors.text, backgroundColor: colors.button },

@@ -11,9 +11,10 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
+import { movingStyle } from '@/components/movingStyle';
 import { Text } from '@/components/Text';
 import { Waveform } from '@/components/Waveform';
-import { colors, ownLayer, radius, space } from '@/config/theme';
+import { colors, radius, space } from '@/config/theme';
 import type { Loop } from '@/services/core/pack/format';
 import { waveformOf } from '@/services/core/pack/loopDetails';
 import { catalogue } from '../catalogue/catalogue';
@@ -181,7 +182,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.lip,
     overflow: 'hidden',
   },
-  glow: { ...ownLayer, position: 'absolute', inset: 0, backgroundColor: colors.text },
+  glow: { ...movingStyle, position: 'absolute', inset: 0, backgroundColor: colors.text },
   fading: { backgroundColor: `${colors.ink}4D` },
   outline: { position: 'absolute', inset: 0, borderRadius: radius.button, borderWidth: 2 },
   top: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },

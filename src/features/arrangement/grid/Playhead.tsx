@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { movingStyle } from '@/components/movingStyle';
 import { colors } from '@/config/theme';
 import { PHRASE_BARS } from '@/services/core/remix/addLoop';
 import { services } from '../../runtime/services';
 import { playheadBar } from '../../transport/liveValues';
 import { fingerTracker } from './viewport/finger';
-import { movingStyle } from './viewport/Scrolled';
 import { viewport } from './viewport/viewport';
 
 const CAP_SIZE = 5;

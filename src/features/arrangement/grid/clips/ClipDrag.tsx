@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { movingStyle } from '@/components/movingStyle';
 import { SONG_BARS } from '@/config/limits';
 import { colors } from '@/config/theme';
 import { findClip } from '@/services/core/remix/clipRules';
@@ -8,7 +9,7 @@ import type { Clip } from '@/services/core/remix/schema';
 import { currentRemix } from '../../studio';
 import { clipColor, rangeOf } from '../../words';
 import { fingerTracker, useEdgeScroll } from '../viewport/finger';
-import { movingStyle, overBars } from '../viewport/Scrolled';
+import { overBars } from '../viewport/Scrolled';
 import { viewport, type GridScale } from '../viewport/viewport';
 import { captionFor, CLIP_RADIUS, ClipLabel, faceOf } from './ClipFace';
 import { aimDrag, ghost, useDrag } from './drag';

@@ -1,13 +1,14 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { movingStyle } from '@/components/movingStyle';
 import { SONG_BARS } from '@/config/limits';
 import type { Clip } from '@/services/core/remix/schema';
 import { useSound } from '../../../runtime/useSound';
 import { laneLevels, playheadBar } from '../../../transport/liveValues';
 import { clipColor, entryOf } from '../../words';
 import { useFollowLiveFacts, useLiveFacts } from '../liveFacts';
-import { inLane, movingStyle } from '../viewport/Scrolled';
+import { inLane } from '../viewport/Scrolled';
 import { CLIP_RADIUS } from './ClipFace';
 
 /** Under each clip that sounds, a light that beats with its lane. There is one for a lane, however many clips it has. */

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { movingStyle } from '@/components/movingStyle';
 import { LANE_COUNT, SONG_BARS } from '@/config/limits';
 import type { BarRange } from '@/services/core/engine/protocol';
 import { END_MARGIN, viewport } from './viewport';
 
 /** For the frame around what scrolls. A browser would itself scroll a `hidden` frame to whatever takes the focus. */
 export const windowStyle = { overflow: Platform.select({ web: 'clip', default: 'hidden' }) } as ViewStyle;
-
-/** For what moves on every frame: a browser then moves it without painting it again. */
-export const movingStyle = Platform.select({ web: { willChange: 'transform' }, default: {} }) as ViewStyle;
 
 const share = (bars: number) => `${(100 * bars) / SONG_BARS}%` as const;
 
