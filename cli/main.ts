@@ -33,12 +33,19 @@ program
   .requiredOption('--out <file>', 'the file to write')
   .action(async (remix, options) => (await import('./commands/render')).render(remix, options));
 
-program
-  .command('operator')
-  .description('manage the contest’s operators')
+const operator = program.command('operator').description('manage the contest’s operators');
+operator
   .command('add <email>')
   .description('make an operator, and print a one-time link to set their password')
-  .action(async (email) => (await import('./commands/operator')).addOperator(email));
+  .action(async (email) => (await import('./commands/operator')).add(email));
+operator
+  .command('list')
+  .description('print every operator’s address')
+  .action(async () => (await import('./commands/operator')).list());
+operator
+  .command('remove <email>')
+  .description('shut an operator out of the desk, and leave them a fan’s account')
+  .action(async (email) => (await import('./commands/operator')).remove(email));
 
 // npm runs our own scripts in the checkout's root, but people type paths from where they stand.
 if (process.env.npm_lifecycle_script?.includes('cli/main.ts')) process.chdir(process.env.INIT_CWD ?? '.');
@@ -46,6 +53,7 @@ if (process.env.npm_lifecycle_script?.includes('cli/main.ts')) process.chdir(pro
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  // Not by the console, which `serve` turns into JSON.
+  process.stderr.write(`${error instanceof Error ? error.message : error}\n`);
   process.exitCode = 1;
 }

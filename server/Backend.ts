@@ -1,12 +1,12 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import type { Logger } from 'pino';
-import type { Pack } from '@/services/core/pack/format';
 import type { Auth } from './accounts/createAuth';
 import type { Mailer } from './accounts/mail';
 import type { AudioStore } from './audio/AudioStore';
 import type { Database } from './database/tables';
 import type { Settings } from './settings';
+import type { ReadPack } from './site/packFiles';
 
 /** What every route works with. Nothing in it holds state, so any replica can answer any request. */
 export interface Backend {
@@ -17,7 +17,7 @@ export interface Backend {
   store: AudioStore;
   auth: Auth;
   mailer: Mailer | null;
-  pack: Pack;
+  readPack: ReadPack;
   packDir: string;
   log: Logger;
   now(): Date;

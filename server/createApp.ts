@@ -1,7 +1,7 @@
 import { Hono, type MiddlewareHandler } from 'hono';
+import { except } from 'hono/combine';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
-import { sql } from 'kysely';
 import { APP_SCHEME, publisher } from '@/config/publisher';
 import { oauthRoutes } from './accounts/appSignIn';
 import { selfServiceRoutes } from './accounts/selfServiceRoutes';
@@ -9,16 +9,21 @@ import { signInRoutes } from './accounts/signInRoutes';
 import { apiRoutes } from './api/apiRoutes';
 import { soundCloudReturn } from './api/soundCloud';
 import type { Backend, NodeEnv } from './Backend';
+import { prizePictureRoutes } from './contests/prizePicture';
 import { deskRoutes } from './desk/deskRoutes';
+import { PICTURE_FORM_PATH } from './desk/paths';
+import { healthRoutes } from './health';
 import { appUrlOf, listenRoutes } from './hosting/listenRoutes';
 import { answerError } from './http/answerError';
 import { formSizeLimit, logRequests, noNulInAddress, ownFormsOnly, thisMachineOnly } from './http/guards';
+import { warnOfUnseenVisitors } from './http/network';
 import { notFound } from './RequestError';
 import { servesApp } from './settings';
 import { appFiles, SERVER_ROUTES } from './site/appFiles';
 import { assetRoutes } from './site/assets';
 import { messagePage } from './site/layout';
 import { legalRoutes } from './site/legalRoutes';
+import { listedFilesOnly } from './site/packFiles';
 
 const pageHeaders = secureHeaders({
   // With no-referrer, browsers would send our own forms with `Origin: null`.
@@ -47,22 +52,15 @@ const httpsOnly: MiddlewareHandler = async (c, next) => {
   c.header('Strict-Transport-Security', 'max-age=15552000');
 };
 
-async function checkHealth({ db, store, log }: Backend) {
-  const passes = (check: Promise<unknown>) =>
-    check.then(
-      () => true,
-      (err) => (log.error({ err }, 'health check failed'), false),
-    );
-  const [database, storage] = await Promise.all([passes(sql`select 1`.execute(db)), passes(store.check())]);
-  return { database, storage };
-}
-
 export function createApp(backend: Backend, webDir: string) {
-  const { settings, origins, packDir } = backend;
+  const { settings, origins, packDir, readPack } = backend;
+  const modeGuards = settings.PUBLIC_URL
+    ? [httpsOnly, warnOfUnseenVisitors(backend)]
+    : [thisMachineOnly(origins)];
 
   const app = new Hono<NodeEnv>()
     .onError(answerError(backend.log))
-    .use(logRequests(backend), settings.PUBLIC_URL ? httpsOnly : thisMachineOnly(origins), noNulInAddress)
+    .use(logRequests(backend), ...modeGuards, noNulInAddress)
     .on('ALL', SERVER_ROUTES, pageHeaders, privateByDefault)
     // Not the API: its answers are small, and would queue for the threads that write uploads.
     .on('GET', ['/site/*', '/desk/*', '/listen/*'], compress())
@@ -70,26 +68,34 @@ export function createApp(backend: Backend, webDir: string) {
     .route('/', oauthRoutes(backend))
     .route('/', soundCloudReturn)
     // Every other post is a form on one of our pages.
-    .on('POST', ['/account/*', '/desk/*', '/listen/*'], ownFormsOnly(origins), formSizeLimit)
+    .on(
+      'POST',
+      ['/account/*', '/desk/*', '/listen/*'],
+      ownFormsOnly(origins),
+      except(PICTURE_FORM_PATH, formSizeLimit),
+    )
     .route('/', signInRoutes(backend))
     .route('/', selfServiceRoutes(backend))
     .route('/', deskRoutes(backend))
     .route('/', listenRoutes(backend))
     .route('/', legalRoutes(settings))
+    .route('/', prizePictureRoutes(backend))
     .route('/', assetRoutes)
-    .get('/health', async (c) => {
-      const health = await checkHealth(backend);
-      return c.json(health, health.database && health.storage ? 200 : 503);
-    })
+    .route('/', healthRoutes(backend))
     .on('ALL', SERVER_ROUTES, () => {
       throw notFound('page');
     });
 
-  if (servesApp(settings)) return app.route('/', appFiles({ webDir, packDir }));
+  if (servesApp(settings))
+    return app.use('/pack/*', listedFilesOnly(readPack)).route('/', appFiles({ webDir, packDir }));
   const getTheApp = { label: 'Open the app', href: appUrlOf(settings) };
-  return app.get('/', pageHeaders, (c) =>
+  return app.get('/', pageHeaders, async (c) =>
     c.html(
-      messagePage(publisher.appName, `Remix the music of ${backend.pack.artist} on your phone.`, getTheApp),
+      messagePage(
+        publisher.appName,
+        `Remix the music of ${(await readPack()).artist} on your phone.`,
+        getTheApp,
+      ),
     ),
   );
 }

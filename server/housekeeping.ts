@@ -1,5 +1,6 @@
 import { sweepAudio } from './audio/releaseAudio';
 import type { Backend } from './Backend';
+import { eraseDeleted } from './database/openDatabase';
 import { MINUTE_MS } from './time';
 
 const INTERVAL_MS = 15 * MINUTE_MS;
@@ -12,6 +13,7 @@ async function tidy(backend: Backend): Promise<void> {
     await db.deleteFrom(table).where('expiresAt', '<', new Date().toISOString()).execute();
   }
   await sweepAudio(backend);
+  await eraseDeleted(backend);
 }
 
 /** Clears what has expired, now and every so often. Replicas may all do so at once. Gives a way to stop. */

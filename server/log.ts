@@ -10,3 +10,18 @@ export function createLog(settings: Settings, stream: DestinationStream = destin
   const level = settings.LOG_LEVEL ?? (settings.PUBLIC_URL ? 'info' : 'warn');
   return pino({ level, serializers: { err: describeError } }, stream);
 }
+
+/** Node and libraries write to the console, and in plain text. This makes log lines of all that, for good. */
+export function logStrayOutput(log: Logger): void {
+  for (const level of ['info', 'warn', 'error'] as const) {
+    console[level] = (...parts: unknown[]) => {
+      const words = parts.filter((part) => typeof part === 'string').join(' ');
+      log[level]({ err: parts.find((part) => part instanceof Error) }, words || 'a library failed');
+    };
+  }
+  process.removeAllListeners('warning').on('warning', ({ message }) => log.warn(message));
+  process.on('uncaughtException', (err) => {
+    log.fatal({ err }, 'the server crashed');
+    process.exit(1);
+  });
+}

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFile, rm } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { get } from 'node:https';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -28,9 +28,11 @@ describe('trying the app on a phone', () => {
 
     expect(await open('/studio')).toMatchObject({
       body: 'the app',
-      headers: { 'cross-origin-embedder-policy': 'require-corp' },
+      headers: { 'content-security-policy': expect.stringContaining("default-src 'self'") },
     });
     expect((await open('/pack/pack.json')).status).toBe(200);
+    await writeFile(join(folders.packDir, '.env'), 'not for fans');
+    expect((await open('/pack/.env')).status).toBe(404);
     expect(JSON.parse((await open(api.getAbout.path)).body)).toEqual({ accounts: false });
     expect(JSON.parse((await open(api.getContest.path)).body).contest).toBeNull();
     for (const path of [ACCOUNT_PATHS.signIn, DESK_PATH, api.getMyEntries.path]) {

@@ -10,6 +10,7 @@ import type { NodeEnv } from './Backend';
 import { listen } from './http/listen';
 import { DEFAULT_PORT, type Settings } from './settings';
 import { appFiles, SERVER_ROUTES, type AppFolders } from './site/appFiles';
+import { followPack, listedFilesOnly } from './site/packFiles';
 import type { RunningServer } from './startServer';
 
 const PRIVATE_ADDRESS = /^(192\.168|10|172\.(1[6-9]|2\d|3[01]))\./;
@@ -67,6 +68,7 @@ export async function startPhoneTrial(settings: Settings, folders: AppFolders): 
     .on('ALL', SERVER_ROUTES, (c) =>
       c.json({ code: 'notFound', message: 'This server shows the app alone, with no accounts.' }, 404),
     )
+    .use('/pack/*', listedFilesOnly(await followPack(folders.packDir)))
     .route('/', appFiles(folders));
 
   const pem = await certificateFor(host, settings.DATA_DIR);

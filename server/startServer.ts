@@ -1,6 +1,5 @@
 import { join } from 'node:path';
-import type { DestinationStream } from 'pino';
-import type { Pack } from '@/services/core/pack/format';
+import type { DestinationStream, Logger } from 'pino';
 import { createAuth } from './accounts/createAuth';
 import { createMailer } from './accounts/mail';
 import { readSecret } from './accounts/secret';
@@ -16,10 +15,10 @@ import { createLog } from './log';
 import { originsOf, rememberPort } from './origins';
 import { DEFAULT_PORT, type Settings } from './settings';
 import type { AppFolders } from './site/appFiles';
+import { followPack } from './site/packFiles';
 
 interface ServerOptions extends AppFolders {
   settings: Settings;
-  pack: Pack;
   now?: () => Date;
   logStream?: DestinationStream;
 }
@@ -31,12 +30,14 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-async function openStore(settings: Settings): Promise<AudioStore> {
+async function openStore(settings: Settings, log: Logger): Promise<AudioStore> {
   // The S3 library is slow to load, and most runs do not need it.
   const store = settings.S3_BUCKET
     ? (await import('./audio/bucketStore')).openBucketStore(settings)
     : await openFolderStore(join(settings.DATA_DIR, 'audio'));
   await store.check().catch((cause) => {
+    // What is stored can still be heard, and deleted to make room.
+    if (cause.code === 'ENOSPC') return log.error('the disk is full, so uploads fail');
     const remedy = settings.S3_BUCKET
       ? 'Check the S3 settings, and that the bucket exists'
       : 'Check DATA_DIR';
@@ -46,7 +47,7 @@ async function openStore(settings: Settings): Promise<AudioStore> {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings, pack, packDir, webDir, now = () => new Date() } = options;
+  const { settings, packDir, webDir, now = () => new Date() } = options;
   const { PUBLIC_URL, HOST: host = '127.0.0.1', PORT: port = DEFAULT_PORT } = settings;
   if (!PUBLIC_URL && host !== '127.0.0.1') {
     throw new Error(
@@ -55,7 +56,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   const log = createLog(settings, options.logStream);
-  const store = await openStore(settings);
+  const readPack = await followPack(packDir);
+  const store = await openStore(settings, log);
   const db = await openDatabase(settings, log);
   try {
     const secret = await readSecret(settings);
@@ -65,12 +67,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await mailer?.check();
     const listener = await listen({ host, port });
     const origins = originsOf(settings, listener.port);
-    const auth = createAuth({ settings, origins, db, secret, log, sendLink: mailer?.sendLink });
-    const backend: Backend = { settings, origins, db, store, auth, mailer, pack, packDir, log, now };
+    const auth = createAuth({ settings, origins, db, secret, log });
+    const backend: Backend = { settings, origins, db, store, auth, mailer, readPack, packDir, log, now };
     listener.serve(createApp(backend, webDir));
     const stopHousekeeping = startHousekeeping(backend);
     await rememberPort(settings, listener.port);
-    log.info({ host, port: listener.port }, 'listening');
+    log.info({ url: origins[0], host, port: listener.port }, 'listening');
 
     return {
       url: origins[0],

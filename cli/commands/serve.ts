@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { renderUnicodeCompact } from 'uqr';
 import { publisher } from '@/config/publisher';
 import { readPack } from '../../packs/readPack';
+import { createLog, logStrayOutput } from '../../server/log';
 import { readSettings, servesApp, type Settings } from '../../server/settings';
 import type { AppFolders } from '../../server/site/appFiles';
 import type { RunningServer } from '../../server/startServer';
@@ -32,11 +33,13 @@ export async function serve(options: { pack?: string; phone?: boolean }): Promis
     server = await servePhone(settings, folders);
   } else {
     const { startServer } = await import('../../server/startServer');
-    server = await startServer({ settings, pack, ...folders });
-    console.log(`${publisher.appName} is at ${server.url}`);
-    if (settings.PUBLIC_URL && !options.pack) {
-      console.log(`Uploads are credited to ${pack.artist}. For your own artist, pass --pack.`);
-    }
+    const log = createLog(settings);
+    logStrayOutput(log);
+    server = await startServer({ settings, ...folders });
+    // A public server's output is all log, which a service manager reads as one stream.
+    if (!settings.PUBLIC_URL) console.log(`${publisher.appName} is at ${server.url}`);
+    else if (!options.pack)
+      log.warn(`uploads are credited to ${pack.artist}: for your own artist, pass --pack`);
   }
 
   // npm and tsx pass on a signal that the terminal has already sent, so a second one must do no harm.

@@ -1,19 +1,18 @@
 import { getOAuthProviderApi } from '@better-auth/oauth-provider';
 import { betterAuth } from 'better-auth';
 import { createAuthEndpoint } from 'better-auth/api';
+import { setSessionCookie } from 'better-auth/cookies';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { OAUTH } from '@/services/core/contract/oauth';
 import { databaseType } from '../database/openDatabase';
 import type { Database } from '../database/tables';
 import type { Settings } from '../settings';
-import { DAY_MS, HOUR_MS } from '../time';
-import type { SendLink } from './mail';
+import { HOUR_MS } from '../time';
 import { createOAuthProvider } from './oauthProvider';
 import { ACCOUNT_PATHS } from './paths';
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
-export const PASSWORD_LINK_MS = HOUR_MS;
 
 interface Options {
   settings: Settings;
@@ -21,7 +20,6 @@ interface Options {
   db: Database;
   secret: string;
   log: Logger;
-  sendLink?: SendLink;
 }
 
 /** Signs a user out everywhere: the app, the desk, and any link that would set their password. */
@@ -32,9 +30,8 @@ export async function endSignIns(db: Database, userId: string): Promise<void> {
   await db.deleteFrom('verification').where('value', '=', userId).execute();
 }
 
-export function createAuth({ settings, origins, db, secret, log, sendLink }: Options) {
+export function createAuth({ settings, origins, db, secret, log }: Options) {
   const provider = createOAuthProvider(origins);
-  const link = (path: string, token: string) => `${origins[0]}${path}?${new URLSearchParams({ token })}`;
 
   // The provider checks a token only from inside an endpoint. This one has no address.
   const checkAccessToken = createAuthEndpoint(
@@ -44,33 +41,34 @@ export function createAuth({ settings, origins, db, secret, log, sendLink }: Opt
       getOAuthProviderApi(context, provider.options).requireActiveAccessToken(context.body.token),
   );
 
+  // For a user whose password credentials.ts has checked. Nor has this one an address.
+  const startSession = createAuthEndpoint(
+    '/start-session',
+    { method: 'POST', body: z.object({ userId: z.string() }), metadata: { SERVER_ONLY: true } },
+    async (context) => {
+      const { internalAdapter } = context.context;
+      const user = await internalAdapter.findUserById(context.body.userId);
+      if (!user) throw context.error('UNAUTHORIZED');
+      await setSessionCookie(context, { user, session: await internalAdapter.createSession(user.id) });
+    },
+  );
+
   const auth = betterAuth({
     baseURL: origins[0],
     basePath: OAUTH.issuerPath,
     trustedOrigins: origins,
     secret,
     database: { db, type: databaseType(settings) },
-    plugins: [provider, { id: 'bearer', endpoints: { checkAccessToken } }],
+    plugins: [provider, { id: 'music-remix', endpoints: { checkAccessToken, startSession } }],
     emailAndPassword: {
       enabled: true,
       minPasswordLength: PASSWORD_LENGTH.min,
       maxPasswordLength: PASSWORD_LENGTH.max,
-      requireEmailVerification: settings.PUBLIC_URL !== undefined,
-      resetPasswordTokenExpiresIn: PASSWORD_LINK_MS / 1000,
-      sendResetPassword: async ({ user, token }) =>
-        sendLink?.('password', user.email, link(ACCOUNT_PATHS.password, token)),
-      onExistingUserSignUp: async ({ user }) =>
-        sendLink?.('alreadyRegistered', user.email, origins[0] + ACCOUNT_PATHS.forgot),
       async onPasswordReset({ user }): Promise<void> {
         await endSignIns(db, user.id);
         // Having the link proves the address.
         await (await auth.$context).internalAdapter.updateUser(user.id, { emailVerified: true });
       },
-    },
-    emailVerification: {
-      expiresIn: DAY_MS / 1000,
-      sendVerificationEmail: async ({ user, token }) =>
-        sendLink?.('verify', user.email, link(ACCOUNT_PATHS.verify, token)),
     },
     // Only the desk keeps its cookie. The app has tokens.
     session: { expiresIn: (12 * HOUR_MS) / 1000, disableSessionRefresh: true },

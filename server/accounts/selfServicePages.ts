@@ -1,28 +1,40 @@
 import { html } from 'hono/html';
+import { DELETE_ACCOUNT_PATH } from '@/services/core/contract/paths';
 import { formError, type Form } from '../site/forms';
 import { messagePage, narrowPage } from '../site/layout';
-import { emailInput, newPasswordInput, passwordInput } from './fields';
+import { emailInput, nameInput, newPasswordInput, passwordInput } from './fields';
 import { ACCOUNT_PATHS } from './paths';
-import { withRequest } from './signInPages';
 
-export const forgotPage = (appRequest: URLSearchParams, form: Form) =>
+/** Marks the way from the deletion page through a new password and back. */
+export const FOR_DELETION = 'forDeletion';
+
+/** The page that asked for the password. */
+interface WayBack {
+  label: string;
+  href: string;
+}
+
+export const BACK_TO_DELETION: WayBack = {
+  label: 'Back to deleting your account',
+  href: DELETE_ACCOUNT_PATH,
+};
+
+export const forgotPage = ({ label, href }: WayBack, form: Form) =>
   narrowPage(
     'Forgot your password?',
     html`<p class="muted">We will send you a link to choose a new one.</p>
       <form method="post" class="panel stack">
         ${formError(form)} ${emailInput(form)}
-        <button class="key primary">Send the link</button>
+        <button class="button primary">Send the link</button>
       </form>
-      <p class="links"><a href="${withRequest(ACCOUNT_PATHS.signIn, appRequest)}">Back to sign in</a></p>`,
+      <p class="links"><a href="${href}">${label}</a></p>`,
   );
 
-export const noMailPage = (appRequest: URLSearchParams) =>
+export const noMailPage = (back: WayBack, remedy: string) =>
   messagePage(
     'Forgot your password?',
-    `This server sends no mail, so it cannot send you a link. ${
-      appRequest.size > 0 ? 'Create another account.' : 'Operators get one from the command “operator add”.'
-    }`,
-    { label: 'Back to sign in', href: withRequest(ACCOUNT_PATHS.signIn, appRequest) },
+    `This server sends no mail, so it cannot send you a link. ${remedy}`,
+    back,
   );
 
 export const passwordPage = (form: Form) =>
@@ -31,20 +43,33 @@ export const passwordPage = (form: Form) =>
     html`<p class="muted">Saving it signs you out everywhere else.</p>
       <form method="post" class="panel stack">
         ${formError(form)} ${newPasswordInput(form)}
-        <button class="key primary">Save password</button>
+        <button class="button primary">Save password</button>
       </form>`,
   );
 
-export const deletePage = (form: Form) =>
+export const finishAccountPage = (form: Form) =>
+  narrowPage(
+    'Finish your account',
+    html`<p class="muted">
+        Anyone could have typed your address before now, so only what you choose here counts.
+      </p>
+      <form method="post" class="panel stack">
+        ${formError(form)} ${nameInput(form)} ${newPasswordInput(form)}
+        <button class="button primary">Save account</button>
+      </form>`,
+  );
+
+export const deletePage = (form: Form, notice?: string) =>
   narrowPage(
     'Delete your account',
-    html`<p class="muted">
+    html`${notice && html`<p class="notice" role="status">${notice}</p>`}
+      <p class="muted">
         This deletes your name and address, your contest entries and every recording that you uploaded, and
         their links stop working. It cannot be undone. What is on your phone stays there.
       </p>
-      <form method="post" class="panel stack">
+      <form method="post" action="${DELETE_ACCOUNT_PATH}" class="panel stack">
         ${formError(form)} ${emailInput(form)} ${passwordInput(form)}
-        <button class="key danger">Delete my account</button>
+        <button class="button danger">Delete my account</button>
       </form>
-      <p class="links"><a href="${ACCOUNT_PATHS.forgot}">Forgot password</a></p>`,
+      <p class="links"><a href="${ACCOUNT_PATHS.forgot}?${FOR_DELETION}">Forgot password</a></p>`,
   );

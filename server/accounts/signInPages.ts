@@ -1,9 +1,9 @@
 import { html } from 'hono/html';
 import { publisher } from '@/config/publisher';
 import { PRIVACY_PATH } from '@/services/core/contract/paths';
-import { field, formError, type Form } from '../site/forms';
+import { formError, type Form } from '../site/forms';
 import { narrowPage } from '../site/layout';
-import { emailInput, newPasswordInput, passwordInput } from './fields';
+import { emailInput, nameInput, newPasswordInput, passwordInput } from './fields';
 import { ACCOUNT_PATHS } from './paths';
 
 /** Another account page, still carrying the app's request. */
@@ -18,13 +18,13 @@ export function signInPage(appRequest: URLSearchParams, form: Form, notice?: str
     html`${notice ? html`<p class="notice" role="status">${notice}</p>` : html`<p class="muted">${purpose}</p>`}
       <form method="post" action="${withRequest(ACCOUNT_PATHS.signIn, appRequest)}" class="panel stack">
         ${formError(form)} ${emailInput(form)} ${passwordInput(form)}
-        <button class="key primary">Sign in</button>
+        <button class="button primary">Sign in</button>
       </form>
       ${
         fromApp &&
         html`<div class="stack tight">
           <p class="muted">New here?</p>
-          <a class="key" href="${withRequest(ACCOUNT_PATHS.signUp, appRequest)}">Create an account</a>
+          <a class="button" href="${withRequest(ACCOUNT_PATHS.signUp, appRequest)}">Create an account</a>
         </div>`
       }
       <p class="links"><a href="${withRequest(ACCOUNT_PATHS.forgot, appRequest)}">Forgot password</a></p>`,
@@ -35,16 +35,10 @@ export const signUpPage = (appRequest: URLSearchParams, form: Form) =>
   narrowPage(
     'Create an account',
     html`<form method="post" class="panel stack">
-        ${formError(form)}
-        ${field(form, {
-          name: 'name',
-          label: 'Name',
-          autocomplete: 'nickname',
-          hint: 'Shown on the recordings that you upload.',
-        })}
+        ${formError(form)} ${nameInput(form)}
         ${emailInput(form, 'So that we can reach you if you win. It is never shown.')}
         ${newPasswordInput(form)}
-        <button class="key primary">Create account</button>
+        <button class="button primary">Create account</button>
       </form>
       <p class="links">
         <a href="${withRequest(ACCOUNT_PATHS.signIn, appRequest)}">I have an account</a>
@@ -61,7 +55,7 @@ export const consentPage = (email: string) =>
         account of <strong>${email}</strong>.
       </p>
       <p class="muted">Allow it only if you came here from ${publisher.appName} just now.</p>
-      <button class="key primary" name="answer" value="allow">Allow</button>
-      <button class="key" name="answer" value="cancel">Cancel</button>
+      <button class="button primary" name="answer" value="allow">Allow</button>
+      <button class="button" name="answer" value="cancel">Cancel</button>
     </form>`,
   );

@@ -1,19 +1,15 @@
 import { Hono } from 'hono';
-import { z } from 'zod';
 import type { Backend, NodeEnv, RequestContext } from '../Backend';
 import { DESK_PATH } from '../desk/paths';
-import { clientAddress } from '../http/guards';
-import { countAttempt } from '../rateLimit';
 import { RequestError } from '../RequestError';
-import { BLANK_FORM, FieldError, handleForm, readFields } from '../site/forms';
+import { BLANK_FORM, handleForm, readFields } from '../site/forms';
 import { appRequestOf, continueToApp, setCookies } from './appSignIn';
-import { checkPassword, credentialsSchema, prepareToMail } from './credentials';
-import { emailField, nameField, newPasswordField } from './fields';
+import { checkPassword, credentialsSchema, isAdmitted, startSession, type User } from './credentials';
+import { mailedNotice } from './letters';
 import { ACCOUNT_PATHS } from './paths';
 import { consentPage, signInPage, signUpPage } from './signInPages';
+import { askToConfirm, signUpAtOnce, signUpByMail, signUpSchema } from './signUp';
 import { authRefusal } from './users';
-
-const signUpSchema = z.object({ name: nameField, email: emailField, password: newPasswordField });
 
 const startAgain = () =>
   new RequestError(
@@ -24,13 +20,14 @@ const startAgain = () =>
 export function signInRoutes(backend: Backend) {
   const { auth, settings } = backend;
 
-  const proceed = (c: RequestContext, cookies: string[]) => {
+  const proceed = async (c: RequestContext, user: User) => {
+    const cookies = await startSession(backend, c, user);
     if (appRequestOf(c).size > 0) return continueToApp(backend, c, cookies);
     setCookies(c, cookies);
     return c.redirect(DESK_PATH, 303);
   };
-  const askToConfirm = (c: RequestContext, email: string) => {
-    const notice = `We have sent a link to ${email}. Open it, then come back here and sign in.`;
+  const awaitConfirming = (c: RequestContext, email: string, sent: boolean) => {
+    const notice = mailedNotice(sent, email, 'Open its link, then come back here and sign in.');
     return c.html(signInPage(appRequestOf(c), { values: { email }, errors: {} }, notice));
   };
 
@@ -42,11 +39,10 @@ export function signInRoutes(backend: Backend) {
         credentialsSchema,
         (form) => signInPage(appRequestOf(c), form),
         async (credentials) => {
-          const cookies = await checkPassword(backend, c, credentials);
-          if (cookies) return proceed(c, cookies);
-          await prepareToMail(backend, c, credentials.email);
-          await auth.api.sendVerificationEmail({ body: { email: credentials.email } });
-          return askToConfirm(c, credentials.email);
+          const user = await checkPassword(backend, c, credentials);
+          return isAdmitted(backend, user)
+            ? proceed(c, user)
+            : awaitConfirming(c, user.email, await askToConfirm(backend, c, user));
         },
       ),
     )
@@ -56,18 +52,10 @@ export function signInRoutes(backend: Backend) {
         c,
         signUpSchema,
         (form) => signUpPage(appRequestOf(c), form),
-        async (body) => {
-          await countAttempt(backend, 'passwordFormByAddress', clientAddress(backend, c));
-          if (settings.PUBLIC_URL) await prepareToMail(backend, c, body.email);
-          // A public server answers alike for a known address, and tells its owner by mail.
-          const { headers, response } = await auth.api
-            .signUpEmail({ body, returnHeaders: true })
-            .catch((error) => {
-              if (!authRefusal(error).startsWith('USER_ALREADY_EXISTS')) throw error;
-              throw new FieldError('email', 'This address already has an account. Sign in instead.');
-            });
-          return response.token ? proceed(c, headers.getSetCookie()) : askToConfirm(c, body.email);
-        },
+        async (signUp) =>
+          settings.PUBLIC_URL
+            ? awaitConfirming(c, signUp.email, await signUpByMail(backend, c, signUp))
+            : proceed(c, await signUpAtOnce(backend, signUp)),
       ),
     )
     .get(ACCOUNT_PATHS.consent, async (c) => {

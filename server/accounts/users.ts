@@ -1,8 +1,10 @@
 import { isAPIError } from 'better-auth/api';
 import { releaseAudio } from '../audio/releaseAudio';
 import type { Backend, RequestContext } from '../Backend';
+import { eraseDeleted } from '../database/openDatabase';
 import type { Database } from '../database/tables';
 import { signInRequired } from '../RequestError';
+import { ban } from './bans';
 
 /** The code with which better-auth turned a request down. Any other failure is thrown on. */
 export function authRefusal(error: unknown): string {
@@ -30,7 +32,7 @@ export async function getAccount({ db }: Backend, userId: string) {
 export const isOperator = async (db: Database, userId: string): Promise<boolean> =>
   (await db.selectFrom('operators').selectAll().where('userId', '=', userId).execute()).length > 0;
 
-/** Their entries, takes and tokens go with the user's row; then their audio goes. */
+/** Their entries, takes and tokens go with the user's row; then their audio goes. A rejection still stands. */
 export async function deleteAccount(backend: Backend, userId: string): Promise<void> {
   const { db, auth } = backend;
   const files = await db
@@ -39,9 +41,20 @@ export async function deleteAccount(backend: Backend, userId: string): Promise<v
     .where('userId', '=', userId)
     .unionAll(db.selectFrom('entries').select('audioId').where('userId', '=', userId))
     .execute();
+  const rejections = await db
+    .selectFrom('entries')
+    .innerJoin('contests', 'contests.id', 'entries.contestId')
+    .select('contestId')
+    .where('userId', '=', userId)
+    .where('state', '=', 'rejected')
+    .where('closedAt', 'is', null)
+    .execute();
+  for (const { contestId } of rejections) await ban(db, userId, { contestId });
+
   await (await auth.$context).internalAdapter.deleteUser(userId);
   await releaseAudio(
     backend,
     files.map(({ audioId }) => audioId),
   );
+  await eraseDeleted(backend);
 }

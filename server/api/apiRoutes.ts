@@ -5,7 +5,7 @@ import { findCurrentContest } from '../contests/contests';
 import { listEntries, submitEntry } from '../contests/entries';
 import { changeTake, hostTake, listTakes, removeOwnTake } from '../hosting/takes';
 import { hostingTerms, quotaBytes } from '../hosting/terms';
-import { clientAddress } from '../http/guards';
+import { clientNetwork } from '../http/network';
 import { implement } from './implement';
 import { OPENAPI_PATH, openApiDocument } from './openApi';
 import { brokerToken, describeSoundCloud } from './soundCloud';
@@ -33,6 +33,6 @@ export function apiRoutes(backend: Backend) {
     changeTake: ({ userId, uploadId, ...changes }) => changeTake(backend, userId, uploadId, changes),
     removeTake: ({ userId, uploadId }) => removeOwnTake(backend, userId, uploadId),
     getStandings: ({ ids }) => readStandings(db, ids),
-    getSoundCloudToken: (grant, c) => brokerToken(backend, grant, clientAddress(backend, c)),
+    getSoundCloudToken: (grant, c) => brokerToken(backend, grant, clientNetwork(backend, c)),
   }).get(OPENAPI_PATH, (c) => c.json(openApiDocument(origins[0])));
 }

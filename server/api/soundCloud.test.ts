@@ -3,7 +3,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { api } from '@/services/core/contract/api';
-import { phoneRedirectUri } from '@/services/core/contract/oauth';
+import { phoneRedirectUri, SOUNDCLOUD_RETURN_PATH, soundCloudState } from '@/services/core/contract/oauth';
 import { RATE_LIMITS } from '../rateLimit';
 import { postForm } from '../testing/fans';
 import { request } from '../testing/site';
@@ -38,7 +38,7 @@ describe('the SoundCloud token broker', () => {
   beforeEach(() => {
     calls = [];
     reply = (response) => response.end('{"access_token":"the-access-token"}');
-    server.clock.advance(RATE_LIMITS.soundCloudByAddress.windowMs);
+    server.clock.advance(RATE_LIMITS.soundCloudByNetwork.windowMs);
   });
   afterAll(async () => {
     standIn.close();
@@ -57,6 +57,26 @@ describe('the SoundCloud token broker', () => {
       expect(server.logLines.join('')).not.toMatch(/the-\w+/);
     },
   );
+
+  it('takes the one redirect, which hands the answer to a browser or a phone and nowhere else', async () => {
+    expect((await broker({ ...CODE_GRANT, redirect_uri: server.url + SOUNDCLOUD_RETURN_PATH })).status).toBe(
+      200,
+    );
+    const answer = (state: string) =>
+      request(
+        server,
+        `${SOUNDCLOUD_RETURN_PATH}?${new URLSearchParams({ code: 'the-code"', state, next: 'elsewhere' })}`,
+      );
+
+    expect((await answer(soundCloudState('browser', '1'))).headers.get('Location')).toBe(
+      '/oauth/audioService?code=the-code%22&state=browser.1',
+    );
+    expect(await (await answer(soundCloudState('phone', '1'))).text()).toContain(
+      'href="musicremix://oauth/audioService?code=the-code%22&amp;state=phone.1"',
+    );
+    expect((await answer('//elsewhere.example')).status).toBe(400);
+    expect(server.logLines.join('')).not.toContain('the-code');
+  });
 
   it('tells the app the client’s id, and never its secret', async () => {
     const about = await (await request(server, api.getAbout.path)).text();
@@ -88,7 +108,7 @@ describe('the SoundCloud token broker', () => {
   });
 
   it('is rate limited', async () => {
-    const { max } = RATE_LIMITS.soundCloudByAddress;
+    const { max } = RATE_LIMITS.soundCloudByNetwork;
     for (let sent = 0; sent < max; sent++) await broker(REFRESH_GRANT);
     await expectRefusal(broker(REFRESH_GRANT), 429, 'rateLimited');
     expect(calls).toHaveLength(max);

@@ -34,7 +34,7 @@ export const describeSoundCloud = (settings: Settings) =>
 export async function brokerToken(
   backend: Backend,
   grant: z.output<typeof soundCloudGrantSchema>,
-  address: string,
+  network: string,
 ): Promise<Response> {
   const { SOUNDCLOUD_CLIENT_ID, SOUNDCLOUD_CLIENT_SECRET, SOUNDCLOUD_AUTH_URL } = backend.settings;
   if (!SOUNDCLOUD_CLIENT_ID || !SOUNDCLOUD_CLIENT_SECRET) {
@@ -48,7 +48,7 @@ export async function brokerToken(
   if ('redirect_uri' in grant && !redirects.includes(grant.redirect_uri)) {
     throw new RequestError('badRequest', 'That is not one of this app’s redirects.');
   }
-  await countAttempt(backend, 'soundCloudByAddress', address);
+  await countAttempt(backend, [['soundCloudByNetwork', network]]);
 
   try {
     const answer = await fetch(new URL('/oauth/token', SOUNDCLOUD_AUTH_URL), {

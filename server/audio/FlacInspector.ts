@@ -10,6 +10,11 @@ const WAVEFORM_BARS = 96;
 /** Checksums cover every block, but decoding is dearer, so only this many are decoded, evenly spread. */
 const DECODED_BLOCKS = 3 * WAVEFORM_BARS;
 const MIN_DECODE_STEP_FRAMES = 1024;
+/** Anything shorter is a click, and no remix. */
+const MIN_DURATION_MS = 200;
+/** Room for tags, a cover and the block that is still arriving. All else must be paid for with sound. */
+const MAX_OTHER_BYTES = 1_000_000;
+const MAX_SAMPLE_BYTES = 4;
 
 let decoder: FLACDecoder | undefined;
 let lastTurn: Promise<unknown> = Promise.resolve();
@@ -56,19 +61,34 @@ export class FlacInspector {
   private readonly meanSquares: number[] = [];
   /** Of the blocks alone, so that new tags do not make it another sound. */
   private readonly soundHash = createHash('sha256');
+  private sizeBytes = 0;
   private totalFrames = 0;
   private nextDecodeFrame = 0;
 
   constructor(private readonly maxDurationMs: number) {}
 
   push(chunk: Buffer): Promise<void> {
-    return inTurn(() => this.measure(this.splitter.push(chunk)));
+    return inTurn(async () => {
+      await this.measure(this.splitter.push(chunk));
+      this.sizeBytes += chunk.length;
+      const samples = this.totalFrames * (this.splitter.stream?.channels ?? 0);
+      if (this.sizeBytes > MAX_OTHER_BYTES + samples * MAX_SAMPLE_BYTES) {
+        throw new RequestError(
+          'notAudio',
+          'This file holds far more than its sound. Send the recording alone.',
+        );
+      }
+    });
   }
 
   async end() {
     await inTurn(() => this.measure(this.splitter.end()));
+    const durationMs = Math.round((1000 * this.totalFrames) / this.stream.sampleRate);
+    if (durationMs < MIN_DURATION_MS) {
+      throw new RequestError('notAudio', 'This recording is too short to hear. Send a longer one.');
+    }
     return {
-      durationMs: Math.round((1000 * this.totalFrames) / this.stream.sampleRate),
+      durationMs,
       waveform: drawWaveform(this.meanSquares),
       soundHash: this.soundHash.digest('base64url'),
       totalBytes: this.stream.totalBytes(this.totalFrames),

@@ -11,7 +11,7 @@ import {
 } from '@aws-sdk/client-s3';
 import { UPLOAD_CONTENT_TYPE } from '@/services/core/contract/uploads';
 import type { Settings } from '../settings';
-import { fileNameOf, type AudioStore } from './AudioStore';
+import { checkRoom, fileNameOf, wrongSize, type AudioStore } from './AudioStore';
 
 /** A file with no name, which the system frees however the process ends. */
 async function openScratchFile(id: string): Promise<FileHandle> {
@@ -61,13 +61,17 @@ export function openBucketStore(settings: Settings): AudioStore {
         await file.close();
       }
     },
-    async read(id, { start, end }) {
-      const { Body } = await client.send(
-        new GetObjectCommand({ ...object(id), Range: `bytes=${start}-${end}` }),
+    async read(stored, { start, end } = { start: 0, end: stored.sizeBytes - 1 }) {
+      const { Body, ContentRange } = await client.send(
+        new GetObjectCommand({ ...object(stored.audioId), Range: `bytes=${start}-${end}` }),
       );
-      return Body as Readable;
+      const body = Body as Readable;
+      const foundBytes = Number(ContentRange?.split('/')[1] ?? stored.sizeBytes);
+      if (foundBytes === stored.sizeBytes) return body;
+      body.destroy();
+      throw wrongSize(stored, foundBytes);
     },
     remove: async (id) => void (await client.send(new DeleteObjectCommand(object(id)))),
-    check: async () => void (await client.send(new HeadBucketCommand({ Bucket }))),
+    check: () => client.send(new HeadBucketCommand({ Bucket })).then(() => checkRoom(tmpdir())),
   };
 }

@@ -1,6 +1,6 @@
-import { access, constants, mkdir, open, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileNameOf, type AudioStore } from './AudioStore';
+import { checkRoom, fileNameOf, wrongSize, type AudioStore } from './AudioStore';
 
 export async function openFolderStore(folder: string): Promise<AudioStore> {
   await mkdir(folder, { recursive: true, mode: 0o700 }).catch((cause) => {
@@ -22,8 +22,12 @@ export async function openFolderStore(folder: string): Promise<AudioStore> {
         await file.close();
       }
     },
-    read: async (id, range) => (await open(pathOf(id))).createReadStream(range),
+    async read(stored, range) {
+      const { size } = await stat(pathOf(stored.audioId));
+      if (size !== stored.sizeBytes) throw wrongSize(stored, size);
+      return (await open(pathOf(stored.audioId))).createReadStream(range);
+    },
     remove: (id) => rm(pathOf(id), { force: true }),
-    check: () => access(folder, constants.W_OK),
+    check: () => access(folder, constants.W_OK).then(() => checkRoom(folder)),
   };
 }

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { sql } from 'kysely';
 import { MAX_UPLOAD_BYTES } from '@/config/limits';
 import type { Backend } from '../Backend';
 import type { AudioFacts, Database } from '../database/tables';
 import { countAttempt } from '../rateLimit';
-import { RequestError, signInRequired } from '../RequestError';
+import { RequestError } from '../RequestError';
 import { TOTAL_OFFSET } from './flacHeaders';
 import { FlacInspector } from './FlacInspector';
 import { releaseAudio } from './releaseAudio';
+import { holdRoom, withUserLocked, type Room } from './uploadsInHand';
 
 export interface Upload {
   userId: string;
@@ -19,7 +19,7 @@ export interface Upload {
   body: IncomingMessage;
 }
 
-interface Rules<Kept> {
+interface Rules<Kept> extends Room {
   maxDurationMs: number;
   /** Asked with the declared size at first, and as the bytes arrive. It throws to stop the upload. */
   admit(sizeBytes: number): void;
@@ -30,14 +30,15 @@ interface Rules<Kept> {
 async function copyInspected(
   body: IncomingMessage,
   file: FileHandle,
-  { maxDurationMs, admit }: Omit<Rules<never>, 'keep'>,
+  maxDurationMs: number,
+  admit: (sizeBytes: number) => Promise<void>,
 ): Promise<AudioFacts & { soundHash: string }> {
   const inspector = new FlacInspector(maxDurationMs);
   let sizeBytes = 0;
   // The connection must outlive a refusal, to carry its reason.
   for await (const chunk of body.iterator({ destroyOnReturn: false })) {
     sizeBytes += chunk.length;
-    admit(sizeBytes);
+    await admit(sizeBytes);
     await inspector.push(chunk);
     await file.appendFile(chunk);
   }
@@ -63,23 +64,23 @@ export async function receiveAudio<Kept>(
     }
     rules.admit(sizeBytes);
   };
-  admit(Number(body.headers['content-length'] ?? 0));
-  await countAttempt(backend, 'uploadByUser', userId);
+  const declaredBytes = Number(body.headers['content-length'] ?? 0);
+  admit(declaredBytes);
+  await countAttempt(backend, [['uploadByUser', userId]]);
 
   const audioId = randomUUID();
   await db.insertInto('audioFiles').values({ id: audioId, createdAt: now().toISOString() }).execute();
+  const hold = holdRoom(db, userId, audioId, rules);
   try {
+    await hold(declaredBytes);
     const { soundHash, ...facts } = await store.write(audioId, (file) =>
-      copyInspected(body, file, { ...rules, admit }),
+      copyInspected(body, file, rules.maxDurationMs, (sizeBytes) => {
+        admit(sizeBytes);
+        return hold(sizeBytes);
+      }),
     );
-    return await db.transaction().execute(async (transaction) => {
-      // A write that changes nothing locks the user's row in both databases.
-      const user = await transaction
-        .updateTable('user')
-        .set({ name: sql.ref('name') })
-        .where('id', '=', userId)
-        .executeTakeFirst();
-      if (user.numUpdatedRows === 0n) throw signInRequired();
+    return await withUserLocked(db, userId, async (transaction) => {
+      await transaction.deleteFrom('uploadsInHand').where('audioId', '=', audioId).execute();
       return rules.keep(transaction, { ...facts, audioId }, soundHash);
     });
   } catch (error) {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Contest, ContestStatus } from '@/services/core/contract/contest';
 import type { Backend } from '../Backend';
 import type { ContestRow, Database } from '../database/tables';
-import { notFound } from '../RequestError';
+import { notFound, RequestError } from '../RequestError';
 import { versionOf } from '../versionOf';
 
 export type ContestDetails = Omit<ContestRow, 'id' | 'closedAt' | 'termsVersion' | 'demo' | 'pictureVersion'>;
@@ -44,6 +45,26 @@ export const getContest = (backend: Backend, id: string): Promise<ContestRow> =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('contest'));
 
+/** Operators take turns at a contest, on any replica, and each works on it as it now is. */
+export const withContestLocked = <Result>(
+  db: Database,
+  id: string,
+  work: (transaction: Database, contest: ContestRow) => Promise<Result>,
+) =>
+  db.transaction().execute(async (transaction) => {
+    const contest = await transaction
+      .updateTable('contests')
+      .set({ title: sql.ref('title') })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => notFound('contest'));
+    return work(transaction, contest);
+  });
+
+export function refuseIfClosed({ closedAt }: ContestRow): void {
+  if (closedAt) throw new RequestError('forbidden', 'This contest is closed, and its results are final.');
+}
+
 /** The one that the app shows: open before upcoming before judging. */
 export async function findCurrentContest(backend: Backend): Promise<Contest | null> {
   const rows = await selectContests(backend).where('closedAt', 'is', null).orderBy('closesAt').execute();
@@ -71,7 +92,7 @@ export async function saveContest(
 ): Promise<string> {
   const terms = termsOf(details);
   const changes = { ...details, termsVersion: terms.version };
-  await db.transaction().execute(async (transaction) => {
+  const write = async (transaction: Database) => {
     await transaction
       .insertInto('contests')
       .values({ ...changes, id, demo, closedAt: null })
@@ -82,7 +103,8 @@ export async function saveContest(
       .values({ contestId: id, ...terms })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-  });
+  };
+  await (db.isTransaction ? write(db) : db.transaction().execute(write));
   return id;
 }
 

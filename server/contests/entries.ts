@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_ENTRY_MS } from '@/config/limits';
+import { MAX_ENTRY_MS, MAX_UPLOAD_BYTES } from '@/config/limits';
 import type { ContestStatus, Entry } from '@/services/core/contract/contest';
+import { isBanned } from '../accounts/bans';
 import { receiveAudio, type Upload } from '../audio/receiveAudio';
 import type { Backend } from '../Backend';
 import type { Database } from '../database/tables';
@@ -77,11 +78,20 @@ export async function submitEntry(backend: Backend, upload: Upload, contestId: s
   const contest = await getContest(backend, contestId);
   const status = statusAt(beganAt, contest);
   if (status !== 'open') throw new RequestError('contestNotOpen', NOT_OPEN[status]);
+  if (await isBanned(backend.db, userId, { contestId })) {
+    throw new RequestError(
+      'alreadyEntered',
+      'An entry from this address was rejected. Each person has one entry.',
+    );
+  }
   if (termsVersion !== contest.termsVersion) {
     throw new RequestError('termsChanged', 'The rules have changed. Read them and accept them again.');
   }
 
   return receiveAudio(backend, upload, {
+    destination: contestId,
+    // A retry may run beside a try that has stalled.
+    freeBytes: async () => 2 * MAX_UPLOAD_BYTES,
     maxDurationMs: MAX_ENTRY_MS,
     admit() {
       if (backend.now().toISOString() <= uploadDeadline(contest)) return;

@@ -1,8 +1,9 @@
-import { sql } from 'kysely';
+import { selectUploadsInHand } from '../audio/uploadsInHand';
 import type { Backend } from '../Backend';
 import { ENTRY_STATES, type ContestRow, type Database, type EntryState } from '../database/tables';
 import { notFound, RequestError } from '../RequestError';
-import { statusAt } from './contests';
+import { refuseIfClosed, statusAt, withContestLocked } from './contests';
+import { uploadDeadline } from './entries';
 
 export type EntryCounts = Record<EntryState | 'all', number>;
 
@@ -60,34 +61,76 @@ export const getEntry = (db: Database, id: string) =>
 export const canNameWinners = (now: Date, contest: ContestRow): boolean =>
   contest.demo === 1 || ['judging', 'closed'].includes(statusAt(now, contest));
 
+/** An upload that began in time may still become an entry. */
+async function areEntriesArriving(db: Database, now: Date, contest: ContestRow): Promise<boolean> {
+  if (contest.closedAt || now.toISOString() > uploadDeadline(contest)) return false;
+  return (await selectUploadsInHand(db, contest.id).limit(1).execute()).length > 0;
+}
+
+async function checkWinnerCanBeNamed(db: Database, now: Date, contest: ContestRow): Promise<void> {
+  const refuse = (why: string) => new RequestError('forbidden', why);
+  if (!canNameWinners(now, contest)) throw refuse('Winners can be named once the deadline has passed.');
+  if (await areEntriesArriving(db, now, contest)) {
+    throw refuse('Entries that were sent in time are still arriving. Wait for them, then reload and listen.');
+  }
+  if ((await countEntries(db, contest.id)).winner >= contest.winnerCount) {
+    throw refuse(
+      `Every winner of this contest is named.${contest.closedAt ? '' : ' Undo one of them first.'}`,
+    );
+  }
+}
+
+export const isUndecided = (state: EntryState): boolean => state === 'submitted' || state === 'shortlisted';
+
 interface Decision {
+  /** The state that the operator's page showed. */
+  from: EntryState;
   state: EntryState;
   reason: string | null;
 }
 
-export async function decideEntry(
-  backend: Backend,
-  contest: ContestRow,
-  entryId: string,
-  decision: Decision,
-): Promise<void> {
-  if (decision.state === 'winner' && !canNameWinners(backend.now(), contest)) {
-    throw new RequestError('forbidden', 'Winners can be named once the deadline has passed.');
-  }
+const DECIDED: Record<EntryState, string> = {
+  submitted: 'undid the decision on this entry',
+  shortlisted: 'shortlisted this entry',
+  winner: 'named this entry a winner',
+  rejected: 'rejected this entry',
+};
 
-  await backend.db.transaction().execute(async (transaction) => {
-    // Locks the contest, so that two operators cannot both give away its last prize.
-    await transaction
-      .updateTable('contests')
-      .set({ title: sql.ref('title') })
-      .where('id', '=', contest.id)
-      .execute();
-    await transaction.updateTable('entries').set(decision).where('id', '=', entryId).execute();
-    if (
-      decision.state === 'winner' &&
-      (await countEntries(transaction, contest.id)).winner > contest.winnerCount
-    ) {
-      throw new RequestError('forbidden', 'Every winner of this contest is named. Undo one of them first.');
+export const decideEntry = (
+  { db, now }: Backend,
+  { id, contestId }: { id: string; contestId: string },
+  { from, state, reason }: Decision,
+): Promise<void> =>
+  withContestLocked(db, contestId, async (transaction, contest) => {
+    const entry = await getEntry(transaction, id);
+    if (entry.state === state && entry.reason === reason) return;
+    if (entry.state !== from) {
+      throw new RequestError(
+        'changedMeanwhile',
+        `Someone ${DECIDED[entry.state]} meanwhile, so nothing was changed.`,
+      );
     }
+    // A prize that was promised can still be given after Close. Nothing can be taken back.
+    if (state !== 'winner' || !isUndecided(from)) refuseIfClosed(contest);
+    if (state === 'winner') await checkWinnerCanBeNamed(transaction, now(), contest);
+    await transaction
+      .updateTable('entries')
+      .set({ state, reason, winnerMailedAt: null })
+      .where('id', '=', id)
+      .execute();
   });
-}
+
+export const deleteEmptyContest = ({ db, now }: Backend, id: string): Promise<void> =>
+  withContestLocked(db, id, async (transaction, contest) => {
+    // In this order, so that an upload which becomes an entry in between is seen as one or the other.
+    if (
+      (await areEntriesArriving(transaction, now(), contest)) ||
+      (await countEntries(transaction, id)).all > 0
+    ) {
+      throw new RequestError(
+        'changedMeanwhile',
+        'This contest has been entered, so it cannot be deleted. Close it instead.',
+      );
+    }
+    await transaction.deleteFrom('contests').where('id', '=', id).execute();
+  });

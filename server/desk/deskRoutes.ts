@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { html } from 'hono/html';
+import { DELETE_ACCOUNT_PATH } from '@/services/core/contract/paths';
 import { ACCOUNT_PATHS } from '../accounts/paths';
 import { isOperator } from '../accounts/users';
 import type { Backend } from '../Backend';
@@ -7,7 +8,7 @@ import { countReportedTakes } from '../hosting/reports';
 import { RequestError } from '../RequestError';
 import { narrowPage } from '../site/layout';
 import { contestRoutes } from './contestRoutes';
-import { deskLayout, signOutKey, type DeskEnv } from './deskLayout';
+import { deskLayout, signOutButton, type DeskEnv } from './deskLayout';
 import { entryRoutes } from './entryRoutes';
 import { DESK_PATH } from './paths';
 import { reportRoutes } from './reportRoutes';
@@ -15,7 +16,11 @@ import { reportRoutes } from './reportRoutes';
 const NOT_AN_OPERATOR = narrowPage(
   'For operators only',
   html`<p>This account is not an operator’s. Whoever runs the server can make one with “operator add”.</p>
-    ${signOutKey}`,
+    <p>
+      If you are a fan, sign in from the app. You can also
+      <a href="${DELETE_ACCOUNT_PATH}">delete your account</a>.
+    </p>
+    ${signOutButton}`,
 );
 
 /** The operator's desk. It takes a cookie only, so the app's token never opens it. */

@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import { placeOf, type EntryCounts, type JudgedEntry } from '../contests/judging';
+import { isUndecided, placeOf, type EntryCounts, type JudgedEntry } from '../contests/judging';
 import { ENTRY_STATES, type EntryState } from '../database/tables';
 import { timeOf } from '../site/format';
 import { player } from '../site/player';
@@ -17,6 +17,8 @@ export interface EntryView {
   /** Where the last page ended. It overrides `page`: deciding takes entries off a list, and moves the rest up. */
   after?: string;
   canNameWinners: boolean;
+  closed: boolean;
+  mailsWinners: boolean;
 }
 
 const TABS = {
@@ -32,7 +34,7 @@ const queryOf = ({ show, page, after }: EntryView) =>
 export const viewPath = (view: EntryView) => contestPath(view.contestId) + queryOf(view);
 const pagePath = (view: EntryView, page: number) => viewPath({ ...view, page, after: undefined });
 
-// The three parts that have an id are swapped in place after a decision.
+// The parts that have an id are swapped in place after a decision.
 
 export const entryTabs = (view: EntryView, counts: EntryCounts) =>
   html`<nav id="tabs" class="row filters" aria-label="Entries">
@@ -41,44 +43,92 @@ export const entryTabs = (view: EntryView, counts: EntryCounts) =>
     )}
   </nav>`;
 
-export const entryTitle = (entry: JudgedEntry) =>
+function winnerContact({ email, winnerMailedAt }: JudgedEntry, { mailsWinners }: EntryView) {
+  const unmailed = mailsWinners
+    ? html`<p class="small error">They have had no letter yet.</p>`
+    : html`<p class="small muted">No letter is sent from here, so write to them.</p>`;
+  return html`<a class="small" href="mailto:${encodeURIComponent(email).replace('%40', '@')}">${email}</a>
+    ${winnerMailedAt ? html`<p class="small muted">Mailed ${timeOf(winnerMailedAt)}</p>` : unmailed}`;
+}
+
+export const entryTitle = (entry: JudgedEntry, view: EntryView) =>
   html`<div id="title-${entry.id}" class="stack tight">
     <div class="row">
       <h2 class="item">${entry.title}</h2>
       ${entry.state !== 'submitted' && badge(entry.state)}
     </div>
     <p class="small muted">${entry.name} · ${timeOf(entry.createdAt)}</p>
-    ${entry.state === 'winner' && html`<a class="small" href="mailto:${entry.email}">${entry.email}</a>`}
+    ${entry.state === 'winner' && winnerContact(entry, view)}
     ${entry.reason && html`<p class="small typed">${entry.reason}</p>`}
   </div>`;
 
-export function entryKeys({ id, state }: JudgedEntry, view: EntryView) {
-  const action = entryPath(id) + queryOf(view);
-  const key = (label: string, next: EntryState) =>
+const UNDOING = {
+  winner: 'They have been told that they won. No letter says otherwise, so write to them.',
+  rejected: 'The entry goes back to undecided, and its reason is dropped.',
+};
+
+export function entryButtons({ id, state, winnerMailedAt }: JudgedEntry, view: EntryView, problem = '') {
+  // The server decides only if the entry is still as this page shows it.
+  const action = `${entryPath(id)}${queryOf(view)}&from=${state}`;
+  const button = (label: string, next: EntryState, shortcut?: string) =>
     html`<form method="post" action="${action}">
-      <button class="key" name="state" value="${next}">${label}</button>
+      <button
+        class="button"
+        name="state"
+        value="${next}"
+        ${shortcut && html`aria-keyshortcuts="${shortcut}"`}
+      >
+        ${label}
+      </button>
     </form>`;
   const rejection = html`<div class="field">
       <label class="legend" for="reason-${id}">Reason, shown to the entrant</label>
       <textarea id="reason-${id}" name="reason" rows="3" maxlength="${MAX_REASON_LENGTH}" required></textarea>
     </div>
-    <button class="key danger" name="state" value="rejected">Reject entry</button>`;
-  const award = html`<p>The entrant sees at once that they have won.</p>
-    <button class="key primary" name="state" value="winner">Name winner</button>`;
-  const undecided = state === 'submitted' || state === 'shortlisted';
+    <button class="button danger" name="state" value="rejected">Reject entry</button>`;
+  const award = html`<p>
+      The entrant sees at once that they have won${view.mailsWinners && ', and is sent a letter'}.
+      ${view.closed && 'The contest is closed, so this cannot be undone.'}
+    </p>
+    <button class="button primary" name="state" value="winner">Name winner</button>`;
+  const undoing = (decided: keyof typeof UNDOING) =>
+    html`<p>${UNDOING[decided]}</p>
+      <button
+        class="button danger"
+        name="state"
+        value="${decided === 'winner' ? 'shortlisted' : 'submitted'}"
+      >
+        ${decided === 'winner' ? 'Take the win back' : 'Undo the rejection'}
+      </button>`;
+  const first = () => {
+    if (state === 'submitted') return button('Shortlist', 'shortlisted', 'S');
+    if (state === 'shortlisted') return button('Undo', 'submitted', 'U');
+    return askFirst('Undo', action, undoing(state), { shortcut: 'U' });
+  };
 
-  return html`<div id="keys-${id}" class="row asks">
-    ${state === 'submitted' ? key('Shortlist', 'shortlisted') : key('Undo', state === 'winner' ? 'shortlisted' : 'submitted')}
-    ${undecided && view.canNameWinners && askFirst('Winner', action, award)}
-    ${undecided && askFirst('Reject', action, rejection)}
-    <p class="small error" role="alert"></p>
+  return html`<div id="buttons-${id}" class="row asks">
+    ${!view.closed && first()}
+    ${state === 'winner' && view.mailsWinners && !winnerMailedAt && button('Mail them', 'winner')}
+    ${isUndecided(state) && view.canNameWinners && askFirst('Winner', action, award, { shortcut: 'W' })}
+    ${isUndecided(state) && !view.closed && askFirst('Reject', action, rejection, { shortcut: 'R' })}
+    <p class="small error" role="alert">${problem}</p>
   </div>`;
 }
 
 const entryRow = (entry: JudgedEntry, view: EntryView) =>
-  html`<li id="entry-${entry.id}" data-decides>
-    ${entryTitle(entry)} ${player(entry, `${entryPath(entry.id)}/audio`)} ${entryKeys(entry, view)}
+  html`<li id="entry-${entry.id}" tabindex="-1" data-decides>
+    ${entryTitle(entry, view)} ${player(entry, `${entryPath(entry.id)}/audio`)} ${entryButtons(entry, view)}
   </li>`;
+
+const SHORTCUTS = html`<p class="shortcuts small muted">
+  <span><kbd>J</kbd> <kbd>K</kbd> next, previous</span>
+  <span><kbd>Space</kbd> play</span>
+  <span><kbd>←</kbd> <kbd>→</kbd> seek</span>
+  <span><kbd>S</kbd> shortlist</span>
+  <span><kbd>R</kbd> reject</span>
+  <span><kbd>W</kbd> winner</span>
+  <span><kbd>U</kbd> undo</span>
+</p>`;
 
 function pager(view: EntryView, entries: JudgedEntry[], skipped: number, total: number) {
   const end = skipped + entries.length;
@@ -87,8 +137,8 @@ function pager(view: EntryView, entries: JudgedEntry[], skipped: number, total: 
   return html`<nav class="row spread" aria-label="Pages">
     <span class="readout">${skipped + 1}–${end} of ${total}</span>
     <div class="row">
-      ${skipped > 0 && html`<a class="key" href="${previous}">Previous</a>`}
-      ${end < total && html`<a class="key" href="${next}">Next</a>`}
+      ${skipped > 0 && html`<a class="button" rel="prev" href="${previous}">Previous</a>`}
+      ${end < total && html`<a class="button" rel="next" href="${next}">Next</a>`}
     </div>
   </nav>`;
 }
@@ -100,12 +150,13 @@ export function entryList(view: EntryView, counts: EntryCounts, entries: JudgedE
       ? 'No entries here. Choose All to see the others.'
       : 'No entries yet. They appear here as fans send them.';
   return html`${entryTabs(view, counts)}
-  ${!view.canNameWinners && counts.all > 0 && html`<p class="small muted">Winners can be named after the deadline.</p>`}
+  ${!view.canNameWinners && !view.closed && counts.all > 0 && html`<p class="small muted">Winners can be named after the deadline.</p>`}
   ${
     entries.length > 0
-      ? html`<ul class="rows sounds">
-          ${entries.map((entry) => entryRow(entry, view))}
-        </ul>`
+      ? html`${SHORTCUTS}
+          <ul class="rows sounds">
+            ${entries.map((entry) => entryRow(entry, view))}
+          </ul>`
       : html`<p class="empty">${empty}</p>`
   }
   ${entries.length > 0 && entries.length < total && pager(view, entries, skipped, total)}`;

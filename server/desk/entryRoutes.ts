@@ -11,16 +11,18 @@ import {
   decideEntry,
   getEntry,
   selectEntries,
+  type EntryCounts,
 } from '../contests/judging';
+import { mailWinner } from '../contests/mailWinner';
 import { ENTRY_STATES, type ContestRow } from '../database/tables';
-import { parseOrRefuse } from '../RequestError';
+import { notFound, parseOrRefuse, RequestError } from '../RequestError';
 import { paragraphs, readFields } from '../site/forms';
-import { contestHeading } from './contestPages';
+import { contestHeading, winnersNamed } from './contestPages';
 import type { DeskEnv } from './deskLayout';
 import { entriesCsv } from './entriesCsv';
 import {
   ENTRIES_PER_PAGE,
-  entryKeys,
+  entryButtons,
   entryList,
   entryTabs,
   entryTitle,
@@ -36,6 +38,8 @@ const viewSchema = z.object({
   after: z.string().optional(),
 });
 
+const shownStateSchema = z.enum(ENTRY_STATES).catch('submitted');
+
 const decisionSchema = z.discriminatedUnion('state', [
   z.object({
     state: z.literal('rejected'),
@@ -47,17 +51,20 @@ const decisionSchema = z.discriminatedUnion('state', [
 export function entryRoutes(backend: Backend) {
   const { db, store, origins, now } = backend;
 
-  const viewOf = (c: RequestContext, contest: ContestRow): EntryView => ({
+  const viewOf = (c: RequestContext, contest: ContestRow, counts: EntryCounts): EntryView => ({
     ...viewSchema.parse(c.req.query()),
     contestId: contest.id,
-    canNameWinners: canNameWinners(now(), contest),
+    canNameWinners:
+      canNameWinners(now(), contest) && !(contest.closedAt && counts.winner >= contest.winnerCount),
+    closed: contest.closedAt !== null,
+    mailsWinners: backend.mailer !== null && !contest.demo,
   });
 
   return new Hono<DeskEnv>()
     .get(contestPath(':id'), async (c) => {
       const contest = await getContest(backend, c.req.param('id'));
       const counts = await countEntries(db, contest.id);
-      const view = viewOf(c, contest);
+      const view = viewOf(c, contest, counts);
 
       const all = selectEntries(db, contest.id);
       const shown = view.show === 'all' ? all : all.where('state', '=', view.show);
@@ -65,7 +72,7 @@ export function entryRoutes(backend: Backend) {
       const lastPage = Math.max(1, Math.ceil(counts[view.show] / ENTRIES_PER_PAGE));
       const skipped = asked < counts[view.show] ? asked : (lastPage - 1) * ENTRIES_PER_PAGE;
       const entries = await shown.limit(ENTRIES_PER_PAGE).offset(skipped).execute();
-      const heading = contestHeading(describeContest(now(), contest), now());
+      const heading = contestHeading(describeContest(now(), contest), counts, now());
       const body = html`${heading}${entryList(view, counts, entries, skipped)}`;
       return c.html(c.var.page(contest.title, body));
     })
@@ -81,12 +88,27 @@ export function entryRoutes(backend: Backend) {
       const { id, contestId } = await getEntry(db, c.req.param('id'));
       const contest = await getContest(backend, contestId);
       const decision = parseOrRefuse(decisionSchema, await readFields(c));
-      await decideEntry(backend, contest, id, { reason: null, ...decision });
+      const from = shownStateSchema.parse(c.req.query('from'));
+      const partial = c.req.header('X-Partial');
+      // A page that is refused may be out of date, so it too is given the entry as it now is.
+      const refusal = await decideEntry(backend, { id, contestId }, { from, reason: null, ...decision }).then(
+        () => null,
+        (error) => (partial && error instanceof RequestError ? error : Promise.reject(error)),
+      );
+      if (!refusal) await mailWinner(backend, contest, id);
 
-      const view = viewOf(c, contest);
-      if (!c.req.header('X-Partial')) return c.redirect(`${viewPath(view)}#entry-${id}`, 303);
-      const entry = await selectEntries(db, contestId).where('entries.id', '=', id).executeTakeFirstOrThrow();
       const counts = await countEntries(db, contestId);
-      return c.html(html`${entryTabs(view, counts)}${entryTitle(entry)}${entryKeys(entry, view)}`);
+      const view = viewOf(c, contest, counts);
+      if (!partial) return c.redirect(`${viewPath(view)}#entry-${id}`, 303);
+      const entry = await selectEntries(db, contestId)
+        .where('entries.id', '=', id)
+        .executeTakeFirstOrThrow(() => notFound('entry'));
+      const parts = [
+        entryTabs(view, counts),
+        winnersNamed(contest, counts),
+        entryTitle(entry, view),
+        entryButtons(entry, view, refusal?.message),
+      ];
+      return c.html(html`${parts}`, refusal?.status);
     });
 }

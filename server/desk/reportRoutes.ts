@@ -9,10 +9,12 @@ import { player } from '../site/player';
 import { askFirst, type DeskEnv } from './deskLayout';
 import { reportPath, REPORTS_PATH } from './paths';
 
-const REMOVAL = html`<p>Its audio is deleted and its link stops working. This cannot be undone.</p>
-  <button class="key danger">Remove this take</button>`;
+const REMOVAL = html`<p>
+    Its audio is deleted and its owner cannot put the same sound online again. This cannot be undone.
+  </p>
+  <button class="button danger">Remove this recording</button>`;
 
-const reportedRow = ({ take, reports, reportCount }: ReportedTake) =>
+const reportedRow = ({ take, reports, reportCount, latestAt }: ReportedTake) =>
   html`<li>
     <div class="stack tight">
       <h2 class="item"><a href="${listenPath(take.id)}">${take.title}</a></h2>
@@ -20,7 +22,9 @@ const reportedRow = ({ take, reports, reportCount }: ReportedTake) =>
     </div>
     ${player(take, `${listenPath(take.id)}/audio`)}
     <div class="row asks">
-      <form method="post" action="${reportPath(take.id)}/dismiss"><button class="key">Keep it</button></form>
+      <form method="post" action="${reportPath(take.id)}/dismiss?upTo=${latestAt}">
+        <button class="button">Keep it</button>
+      </form>
       ${askFirst('Remove', `${reportPath(take.id)}/remove`, REMOVAL)}
     </div>
     <div class="full panel stack">
@@ -43,7 +47,7 @@ const reportList = (reported: ReportedTake[]) =>
             ${reported.map(reportedRow)}
           </ul>`
         : html`<p class="empty">
-            Nothing is reported. To remove a take yourself, report it from its listen page.
+            Nothing is reported. To remove a recording yourself, report it from its listen page.
           </p>`
     }`;
 
@@ -53,7 +57,7 @@ export const reportRoutes = (backend: Backend) =>
       c.html(c.var.page('Reports', reportList(await listReportedTakes(backend.db)))),
     )
     .post(`${reportPath(':id')}/dismiss`, async (c) => {
-      await dismissReports(backend.db, c.req.param('id'));
+      await dismissReports(backend.db, c.req.param('id'), c.req.query('upTo'));
       return c.redirect(REPORTS_PATH, 303);
     })
     .post(`${reportPath(':id')}/remove`, async (c) => {

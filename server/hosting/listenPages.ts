@@ -40,8 +40,8 @@ export function listenPage(take: LiveTake, { origin, appUrl, remixUrl }: Address
         ${player(take, `${path}/audio`)}
         <p>${take.credit}</p>
         <div class="row spread">
-          <a class="key" href="${remixUrl ?? appUrl}">${remixUrl ? 'Remix it' : 'Make your own remix'}</a>
-          <a class="key flat" href="${path}/report">Report</a>
+          <a class="button" href="${remixUrl ?? appUrl}">${remixUrl ? 'Remix it' : 'Make your own remix'}</a>
+          <a class="button flat" href="${path}/report">Report</a>
         </div>
       </div>
     </article>`,
@@ -80,7 +80,7 @@ export const reportPage = (take: LiveTake, form: Form) =>
           optional: true,
           hint: 'Optional. Add your email address if you want an answer.',
         })}
-        <button class="key primary">Send report</button>
+        <button class="button primary">Send report</button>
       </form>
       <p class="links"><a href="${listenPath(take.id)}">Back to the remix</a></p>`,
   );

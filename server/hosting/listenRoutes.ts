@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { APP_SCHEME, publisher } from '@/config/publisher';
 import { sendAudio } from '../audio/sendAudio';
 import type { Backend, NodeEnv } from '../Backend';
-import { clientAddress } from '../http/guards';
+import { clientNetwork } from '../http/network';
 import { countAttempt } from '../rateLimit';
 import { servesApp, type Settings } from '../settings';
 import { BLANK_FORM, handleForm, paragraphs } from '../site/forms';
@@ -29,7 +29,7 @@ export const appUrlOf = (settings: Settings): string => settings.APP_URL ?? appB
 
 /** What a friend with the link sees. It needs no app and no account. */
 export function listenRoutes(backend: Backend) {
-  const { db, store, pack, packDir, origins, settings } = backend;
+  const { db, store, readPack, packDir, origins, settings } = backend;
 
   return new Hono<NodeEnv & { Variables: { take: LiveTake } }>()
     .basePath('/listen/:id')
@@ -43,8 +43,9 @@ export function listenRoutes(backend: Backend) {
       return c.html(listenPage(take, { origin: origins[0], appUrl: appUrlOf(settings), remixUrl }));
     })
     .get('/audio', (c) => sendAudio(c, store, c.var.take))
-    .get('/cover', (c, next) => {
-      const { coverAsset } = pack.tracks.find(({ id }) => id === c.var.take.trackId) ?? pack.tracks[0];
+    .get('/cover', async (c, next) => {
+      const { tracks } = await readPack();
+      const { coverAsset } = tracks.find(({ id }) => id === c.var.take.trackId) ?? tracks[0];
       return serveStatic({ root: packDir, path: coverAsset })(c, next);
     })
     .get('/report', (c) => c.html(reportPage(c.var.take, BLANK_FORM)))
@@ -55,7 +56,11 @@ export function listenRoutes(backend: Backend) {
         reportSchema,
         (form) => reportPage(take, form),
         async (report) => {
-          await countAttempt(backend, 'reportByAddress', clientAddress(backend, c));
+          const network = clientNetwork(backend, c);
+          await countAttempt(backend, [
+            ['reportByTakeAndNetwork', `${take.id} ${network}`],
+            ['reportByNetwork', network],
+          ]);
           await addReport(backend, { ...report, takeId: take.id });
           const back = { label: 'Back to the remix', href: listenPath(take.id) };
           return c.html(messagePage('Report sent', 'Thank you. An operator will listen to it.', back));

@@ -40,12 +40,12 @@ export async function countReportedTakes(db: Database): Promise<number> {
 export async function listReportedTakes(db: Database) {
   const waiting = await db
     .selectFrom('reports')
-    .select(['takeId', (eb) => eb.fn.countAll().as('count')])
+    .select(['takeId', (eb) => eb.fn.countAll().as('count'), (eb) => eb.fn.max('createdAt').as('latestAt')])
     .groupBy('takeId')
     .orderBy((eb) => eb.fn.min('createdAt'))
     .limit(SHOWN_TAKES)
     .execute();
-  const reported = waiting.map(async ({ takeId, count }) => {
+  const reported = waiting.map(async ({ takeId, count, latestAt }) => {
     const take = await selectLiveTakes(db).where('takes.id', '=', takeId).executeTakeFirst();
     const reports = await db
       .selectFrom('reports')
@@ -54,21 +54,22 @@ export async function listReportedTakes(db: Database) {
       .orderBy('createdAt')
       .limit(SHOWN_REPORTS)
       .execute();
-    return take ? [{ take, reports, reportCount: Number(count) }] : [];
+    return take ? [{ take, reports, reportCount: Number(count), latestAt }] : [];
   });
   return (await Promise.all(reported)).flat();
 }
 
 export type ReportedTake = Awaited<ReturnType<typeof listReportedTakes>>[number];
 
-export async function dismissReports(db: Database, takeId: string): Promise<void> {
-  await db.deleteFrom('reports').where('takeId', '=', takeId).execute();
+/** Reports that came after `seenUpTo` stay, as the operator has not read them. */
+export async function dismissReports(db: Database, takeId: string, seenUpTo?: string): Promise<void> {
+  const reports = db.deleteFrom('reports').where('takeId', '=', takeId);
+  await (seenUpTo ? reports.where('createdAt', '<=', seenUpTo) : reports).execute();
 }
 
-async function readSoundHash({ store }: Backend, { audioId, sizeBytes }: LiveTake): Promise<string> {
+async function readSoundHash({ store }: Backend, take: LiveTake): Promise<string> {
   const inspector = new FlacInspector(2 * MAX_TAKE_MS);
-  for await (const chunk of await store.read(audioId, { start: 0, end: sizeBytes - 1 }))
-    await inspector.push(chunk);
+  for await (const chunk of await store.read(take)) await inspector.push(chunk);
   return (await inspector.end()).soundHash;
 }
 

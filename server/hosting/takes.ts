@@ -48,16 +48,17 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
     if (take && !take.audioId) throw takenDown();
     return take && describeTake(backend, take);
   };
-  const readQuota = async (db: Database) => {
+  const freeBytes = async (db: Database) => {
     const { usedBytes, quotaBytes } = await listTakes({ ...backend, db }, userId);
-    return (sizeBytes: number) => {
-      if (usedBytes + sizeBytes <= quotaBytes) return;
-      const quotaMb = backend.settings.HOSTING_QUOTA_MB;
-      throw new RequestError(
-        'quotaExceeded',
-        `This would go over your ${quotaMb} MB. Take an older upload down first.`,
-      );
-    };
+    return quotaBytes - usedBytes;
+  };
+  const checkQuota = (sizeBytes: number, roomBytes: number) => {
+    if (sizeBytes <= roomBytes) return;
+    const quotaMb = backend.settings.HOSTING_QUOTA_MB;
+    throw new RequestError(
+      'quotaExceeded',
+      `This would go over your ${quotaMb} MB. Take an older upload down first.`,
+    );
   };
 
   const earlier = await findEarlier(backend.db);
@@ -66,22 +67,25 @@ export async function hostTake(backend: Backend, upload: Upload, trackId?: strin
     throw new RequestError('termsChanged', 'The terms have changed. Read them and accept them again.');
   }
 
+  const roomAtFirst = await freeBytes(backend.db);
+  const { artist } = await backend.readPack();
   return receiveAudio(backend, upload, {
+    destination: 'hosting',
+    freeBytes,
     // A take that stops by itself ends with a fade, just past the limit.
     maxDurationMs: MAX_TAKE_MS + 1000,
-    admit: await readQuota(backend.db),
+    admit: (sizeBytes) => checkQuota(sizeBytes, roomAtFirst),
     async keep(transaction, audio, soundHash) {
       const raced = await findEarlier(transaction);
       if (raced) return raced;
       if (await isBanned(transaction, userId, { soundHash })) throw takenDown();
       // Other uploads may have ended since this one began.
-      const admit = await readQuota(transaction);
-      admit(audio.sizeBytes);
+      checkQuota(audio.sizeBytes, await freeBytes(transaction));
 
       const take = {
         // The id is all that keeps the link private.
         id: randomBytes(16).toString('base64url'),
-        credit: creditLine(backend.pack.artist, publisher.appName),
+        credit: creditLine(artist, publisher.appName),
         trackId: trackId ?? null,
         remixLink: null,
         ...{ userId, uploadId, title, termsVersion, createdAt },

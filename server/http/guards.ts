@@ -1,8 +1,7 @@
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { routePath } from 'hono/route';
-import proxyAddress from 'proxy-addr';
-import type { Backend, RequestContext } from '../Backend';
+import type { Backend, NodeEnv } from '../Backend';
 import { RequestError } from '../RequestError';
 
 const FORWARDING_HEADER = /^(forwarded|via|x-real-ip|x-forwarded-.*)$/;
@@ -12,11 +11,15 @@ const FORWARDING_HEADER = /^(forwarded|via|x-real-ip|x-forwarded-.*)$/;
  * is made to point here, and no proxy.
  */
 export const thisMachineOnly =
-  (origins: string[]): MiddlewareHandler =>
+  (origins: string[]): MiddlewareHandler<NodeEnv> =>
   (c, next) => {
     const { origin, ...headers } = c.req.header();
     const foreign = [new URL(c.req.url).origin, origin ?? origins[0]].some((each) => !origins.includes(each));
-    if (foreign || Object.keys(headers).some((name) => FORWARDING_HEADER.test(name))) {
+    // A bare nginx adds no header and rewrites Host, but speaks HTTP/1.0, which no browser or phone does.
+    const proxied =
+      c.env.incoming.httpVersion === '1.0' ||
+      Object.keys(headers).some((name) => FORWARDING_HEADER.test(name));
+    if (foreign || proxied) {
       throw new RequestError(
         'forbidden',
         `This server answers only at ${origins[0]}, on its own machine. Set PUBLIC_URL to serve it to others.`,
@@ -47,10 +50,6 @@ export const logRequests =
     const durationMs = Math.round(performance.now() - startMs);
     log.info({ method: c.req.method, route: routePath(c), status: c.res.status, durationMs }, 'request');
   };
-
-/** Believes X-Forwarded-For only as far as the trusted proxy wrote it. */
-export const clientAddress = ({ settings }: Backend, c: RequestContext): string =>
-  proxyAddress(c.env.incoming, settings.TRUSTED_PROXY ?? []);
 
 /** Browsers name the page that posts a form, so one from another site is told apart. */
 export const ownFormsOnly =

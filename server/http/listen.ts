@@ -10,7 +10,7 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 
 /** Room for the largest upload on a slow connection. */
 export const MAX_REQUEST_MS = HOUR_MS;
-const MAX_SILENCE_MS = 2 * MINUTE_MS;
+export const MAX_SILENCE_MS = 2 * MINUTE_MS;
 /** Longer than proxies keep an idle connection, so that none sends a request down one that is closing. */
 const KEEP_ALIVE_MS = 75_000;
 /** Under the 30 s that service managers commonly allow. */

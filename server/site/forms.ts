@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 import { z } from 'zod';
+import { visibleLine } from '@/services/core/remix/title';
 import type { RequestContext } from '../Backend';
 import { RequestError } from '../RequestError';
 import type { Markup } from './layout';
@@ -16,6 +17,8 @@ export class FieldError extends Error {
   constructor(
     readonly field: string,
     message: string,
+    /** Values that the form takes when it is shown again. */
+    readonly values: Form['values'] = {},
   ) {
     super(message);
   }
@@ -34,7 +37,7 @@ const cleanText = (clean: (text: string) => string) => (maxLength: number, whenE
     );
 
 /** Text fields, required if there is a message for an empty one. Pasted control characters are dropped. */
-export const line = cleanText((text) => text.replace(/\p{Cc}+/gu, ' '));
+export const line = cleanText(visibleLine);
 export const paragraphs = cleanText((text) => text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, ''));
 
 export const readFields = async (c: RequestContext): Promise<Record<string, string>> =>
@@ -59,7 +62,10 @@ export async function handleForm<Schema extends z.ZodType>(
     return await act(parsed.data);
   } catch (error) {
     if (error instanceof FieldError)
-      return c.html(page({ values, errors: { [error.field]: error.message } }), 400);
+      return c.html(
+        page({ values: { ...values, ...error.values }, errors: { [error.field]: error.message } }),
+        400,
+      );
     if (!(error instanceof RequestError)) throw error;
     return c.html(page({ values, errors: { '': error.message } }), error.status, error.headers);
   }

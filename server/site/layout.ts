@@ -61,5 +61,5 @@ export const messagePage = (
   narrowPage(
     title,
     html`<p>${message}</p>
-      ${action && html`<a class="key primary" href="${action.href}">${action.label}</a>`}`,
+      ${action && html`<a class="button primary" href="${action.href}">${action.label}</a>`}`,
   );

@@ -15,12 +15,14 @@ const PRIVACY = html`<p>
     operators can hear it or see your address, which they use to reach winners.
   </p>
   <p>
-    If you put a take online: the recording and its title. Anyone with its link can hear it and see your name.
+    If you put a recording online: the recording and its title. Anyone with its link can hear it and see your
+    name.
   </p>
-  <p>If you report a take: what you wrote, until an operator has dealt with it.</p>
+  <p>If you report a recording: what you wrote, until an operator has dealt with it.</p>
   <p>
     To limit abuse, tries are counted for up to an hour under a hash of your network address. There are no
-    adverts or trackers, and the only cookie keeps you signed in on these pages.
+    adverts or trackers. One cookie keeps you signed in on these pages, and another lets this browser sign in
+    while someone else is guessing at your password.
   </p>
   <h2>Other services</h2>
   <p>
@@ -30,7 +32,8 @@ const PRIVACY = html`<p>
   <h2>Deleting it all</h2>
   <p>
     Delete your account in the app’s Settings, or <a href="${DELETE_ACCOUNT_PATH}">on this page</a>. Your
-    audio goes with it.
+    audio goes with it. If an entry of yours was rejected or a recording removed, a hash made from your
+    address stays, so that it cannot be sent again.
   </p>`;
 
 export function legalRoutes(settings: Settings) {
@@ -47,5 +50,5 @@ export function legalRoutes(settings: Settings) {
 
   return new Hono()
     .get(PRIVACY_PATH, (c) => c.html(legalPage('Privacy', PRIVACY)))
-    .get(HOSTING_TERMS_PATH, (c) => c.html(legalPage('Terms for hosted takes', terms)));
+    .get(HOSTING_TERMS_PATH, (c) => c.html(legalPage('Terms for hosted recordings', terms)));
 }

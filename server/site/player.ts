@@ -18,7 +18,7 @@ export function player({ title, durationMs, waveform }: AudioFacts & { title: st
 
   return html`<div class="player" data-title="${title}">
     <audio preload="none" src="${src}"></audio>
-    <button class="key" type="button" aria-label="Play ${title}">
+    <button class="button" type="button" aria-label="Play ${title}">
       <svg viewBox="0 0 20 20" aria-hidden="true">
         <path class="play" d="M4 2l14 8-14 8z" />
         <path class="pause" d="M3 2h5v16H3zM12 2h5v16h-5z" />

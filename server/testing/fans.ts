@@ -53,7 +53,7 @@ interface UploadChanges {
   [query: string]: unknown;
 }
 
-function fanWith(site: Site, email: string, tokens: { access_token: string; refresh_token: string }) {
+export function fanWith(site: Site, email: string, tokens: { access_token: string; refresh_token: string }) {
   const headers = { Authorization: `Bearer ${tokens.access_token}` };
   const call = ({ method, path }: { method: string; path: string }) =>
     request(site, path, { method, headers });
@@ -75,6 +75,12 @@ function fanWith(site: Site, email: string, tokens: { access_token: string; refr
       postForm(site, OAUTH.tokenPath, { grant_type: 'refresh_token', refresh_token }),
     enter: ({ id, termsVersion }: { id: string; termsVersion: string }, changes: UploadChanges = {}) =>
       upload(api.submitEntry, { contestId: id, termsVersion, ...changes }),
+    change: (uploadId: string, changes: Record<string, string>) =>
+      request(site, uploadPath(api.changeTake, uploadId), {
+        method: api.changeTake.method,
+        headers,
+        body: new URLSearchParams(changes),
+      }),
     async host(changes: UploadChanges = {}) {
       const { hosting } = await (await call(api.getAbout)).json();
       return upload(api.hostTake, { termsVersion: hosting.termsVersion, ...changes });

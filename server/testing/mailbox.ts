@@ -10,15 +10,19 @@ const unquote = (quotedPrintable: string) =>
 /** A real SMTP server on loopback that keeps what it is sent. It has no TLS. */
 export async function startMailbox({ refuses = false } = {}) {
   const letters: { to: string; body: string }[] = [];
+  const refused = new Set<string>();
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect: (_session, done) => done(refuses ? new Error('Closed for repairs') : undefined),
+    onRcptTo: ({ address }, _session, done) =>
+      done(refused.has(address) ? new Error(`<${address}> is full`) : undefined),
     async onData(stream, session, done) {
       const message = await text(stream);
+      const body = message.slice(message.indexOf('\r\n\r\n'));
       letters.push({
         to: session.envelope.rcptTo[0].address,
-        body: unquote(message.slice(message.indexOf('\r\n\r\n'))),
+        body: message.includes('Encoding: quoted-printable') ? unquote(body) : body,
       });
       done();
     },
@@ -30,6 +34,8 @@ export async function startMailbox({ refuses = false } = {}) {
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,
     lettersTo,
+    /** Addresses for which it takes no mail. */
+    refused,
     lastLinkTo: (email: string) =>
       lettersTo(email)
         .at(-1)!

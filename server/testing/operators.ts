@@ -1,4 +1,4 @@
-import { addOperator } from '../accounts/addOperator';
+import { addOperator } from '../accounts/operators';
 import { ACCOUNT_PATHS } from '../accounts/paths';
 import { entryPath, NEW_CONTEST_PATH } from '../desk/paths';
 import { readSettings, type Environment } from '../settings';
@@ -39,8 +39,9 @@ export async function signInOperator(
       );
       return { ...(await readCurrentContest(site)), path };
     },
-    decide: (entryId: string, state: string, reason = '') =>
-      visitor.post(entryPath(entryId), { state, reason }),
+    /** `from` is the state that the operator's page shows. */
+    decide: (entryId: string, state: string, reason = '', from = 'submitted') =>
+      visitor.post(`${entryPath(entryId)}?from=${from}`, { state, reason }),
   };
 }
 

@@ -15,8 +15,15 @@ export function addressOf({ url, replicas = [url] }: Site, link: string): string
   return replicas[turn++ % replicas.length] + pathname + search;
 }
 
+/** An address kept for examples, as the proxy in front of a public server would report it. */
+const FORWARDED = { 'X-Forwarded-For': '203.0.113.1' };
+
 export const request = (site: Site, link: string, init: RequestInit = {}) =>
-  fetch(addressOf(site, link), { redirect: 'manual', ...init });
+  fetch(addressOf(site, link), {
+    redirect: 'manual',
+    ...init,
+    headers: { ...(site.url.startsWith('https:') && FORWARDED), ...init.headers },
+  });
 
 /** Someone with a browser: it keeps cookies, and names the site when it posts a form. */
 export function createVisitor(site: Site, ownHeaders: Record<string, string> = {}) {

@@ -1,6 +1,5 @@
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readPack } from '../../packs/readPack';
 import { readSettings, type Environment } from '../settings';
 import { startServer } from '../startServer';
 import { startMailbox } from './mailbox';
@@ -42,12 +41,11 @@ export async function startTestServer({ isPublic, replicaCount = 1, ...options }
   let offsetMs = 0;
   const now = () => new Date(Date.now() + offsetMs);
 
-  const pack = await readPack(packDir);
   const logStream = { write: (line: string) => void logLines.push(line) };
   const start = () =>
     Promise.all(
       Array.from({ length: replicaCount }, () =>
-        startServer({ settings: readSettings(env), pack, packDir, webDir, now, logStream }),
+        startServer({ settings: readSettings(env), packDir, webDir, now, logStream }),
       ),
     );
   const cleanUp = async () => {

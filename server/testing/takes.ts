@@ -22,3 +22,10 @@ export function claiming(take: Buffer, seconds: number): Buffer<ArrayBuffer> {
 }
 
 export const SHORT_TAKE = noiseTake(1);
+
+/** The same sound with a block of padding among its tags. */
+export function padded(take: Buffer, bytes: number): Buffer<ArrayBuffer> {
+  const padding = Buffer.alloc(4 + bytes);
+  padding.writeUInt32BE(0x01000000 + bytes);
+  return Buffer.concat([take.subarray(0, 42), padding, take.subarray(42)]);
+}

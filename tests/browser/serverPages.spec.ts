@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { phoneRedirectUri } from '@/services/core/contract/oauth';
 import { DELETE_ACCOUNT_PATH, PRIVACY_PATH } from '@/services/core/contract/paths';
-import { DESK_PATH, NEW_CONTEST_PATH, REPORTS_PATH } from '../../server/desk/paths';
+import { contestPath, DESK_PATH, NEW_CONTEST_PATH, REPORTS_PATH } from '../../server/desk/paths';
 import { beginSignIn, PASSWORD, readCurrentContest, signUpFan } from '../../server/testing/fans';
 import { contestFields, signInOperator } from '../../server/testing/operators';
 import type { TestServer } from '../../server/testing/startTestServer';
@@ -28,10 +28,11 @@ async function signIn(page: Page, email: string) {
 }
 
 async function openDesk(page: Page, site: TestServer) {
-  const { email } = await signInOperator(site);
+  const operator = await signInOperator(site);
   await page.goto(DESK_PATH);
-  await signIn(page, email);
+  await signIn(page, operator.email);
   await page.waitForURL(DESK_PATH);
+  return operator;
 }
 
 async function expectUsable(page: Page, heading: string) {
@@ -70,9 +71,13 @@ test('a friend plays a link, seeks in it and reports it, and an operator removes
   await openDesk(page, site);
   await page.goto(REPORTS_PATH);
   await expectUsable(page, 'Reports');
+  const friend = await page.context().newPage();
+  await friend.goto(url);
   await page.getByText('Remove', { exact: true }).click();
-  await button(page, 'Remove this take').click();
+  await button(page, 'Remove this recording').click();
   await expect(page.getByText('Nothing is reported')).toBeVisible();
+  await button(friend, `Play ${WIDEST_TITLE}`).click();
+  await expect(friend.getByText('This remix has been removed.')).toBeVisible();
   await page.goto(url);
   await expect(page.getByText('This remix was removed')).toBeVisible();
 });
@@ -92,7 +97,14 @@ test('an operator listens through entries, and decides without stopping the musi
 
   await button(page, 'Play Short').click();
   await expect.poll(() => secondsPlayed(page, 1)).toBeGreaterThan(0);
-  await secondRow.getByRole('button', { name: 'Shortlist' }).click();
+  // A double click whose second half comes once Undo stands under the pointer.
+  await secondRow.getByRole('button', { name: 'Shortlist' }).hover();
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+    await expect(secondRow.getByRole('button', { name: 'Undo' })).toBeEnabled();
+  }
+  await expect(secondRow).not.toHaveAttribute('aria-busy');
   await expect(page.getByRole('link', { name: 'Shortlist 1' })).toBeVisible();
   await expect(secondRow.locator('time')).toContainText('GMT+9');
   expect(await secondsPlayed(page, 1)).toBeGreaterThan(0);
@@ -109,6 +121,77 @@ test('an operator listens through entries, and decides without stopping the musi
   await firstRow.getByRole('button', { name: 'Reject entry' }).click();
   await expect(page.getByRole('link', { name: 'Rejected 1' })).toBeVisible();
   expect(await first.entries()).toMatchObject([{ status: 'rejected', reason: 'Too short to judge.' }]);
+});
+
+test('a judge works by keyboard, and is shown what another judge decided meanwhile', async ({
+  page,
+  site,
+}) => {
+  const contest = await readCurrentContest(site);
+  const ids: string[] = [];
+  for (const title of ['One', 'Two', 'Three']) {
+    ids.push((await (await (await signUpFan(site)).enter(contest, { title, audio: TAKE })).json()).id);
+  }
+  const otherJudge = await openDesk(page, site);
+  await page.goto(contestPath(contest.id));
+  await otherJudge.decide(ids[2], 'winner');
+  const [one, two, three] = await page.getByRole('listitem').all();
+  const press = async (...keys: string[]) => {
+    for (const key of keys) await page.keyboard.press(key);
+  };
+
+  await press('j', 'ArrowRight', 'Space', 's');
+  await expect(one.locator('.badge')).toHaveText('shortlisted');
+  expect(await secondsPlayed(page)).toBeGreaterThanOrEqual(5);
+  await press('w', 'Escape', 'u');
+  await expect(one.locator('.badge')).toBeHidden();
+
+  await press('j', 'r');
+  await page.keyboard.type('just sparks');
+  await press('Control+Enter');
+  await expect(two.locator('.typed')).toHaveText('just sparks');
+  await expect(button(page, 'Pause Two')).toBeVisible();
+
+  await press('j', 's');
+  await expect(three.getByRole('alert')).toContainText('Someone named this entry a winner meanwhile');
+  await expect(three.locator('.badge')).toHaveText('winner');
+  await expect(page.getByText('1 of 1 named')).toBeVisible();
+});
+
+test('dates are typed in the operator’s zone, Back makes no second contest, and the app shows the prize', async ({
+  page,
+  site,
+}) => {
+  await openDesk(page, site);
+  await page.getByRole('link', { name: 'New contest' }).click();
+  for (const [name, value] of Object.entries(contestFields(site.now(), { awardAt: '2099-02-01T09:00' }))) {
+    await page.locator(`#${name}`).fill(value);
+  }
+  await page.getByLabel('Deadline (Tokyo time)').fill('2099-01-01T08:30');
+  await button(page, 'Save contest').click();
+  await expectUsable(page, 'Spring remix contest');
+  const saved = await readCurrentContest(site);
+  expect(saved.closesAt).toBe('2098-12-31T23:30:00.000Z');
+
+  await page.goBack();
+  await expect(page.getByLabel('Deadline (Tokyo time)')).toHaveValue('2099-01-01T08:30');
+  await page.getByLabel('Title').fill('Summer remix contest');
+  await button(page, 'Save contest').click();
+  await expectUsable(page, 'Summer remix contest');
+  expect(await readCurrentContest(site)).toEqual({ ...saved, title: 'Summer remix contest' });
+
+  const buffer = await page.screenshot();
+  await page.getByText('Picture', { exact: true }).click();
+  await page
+    .getByLabel('Picture of the prize')
+    .setInputFiles({ name: 'prize.png', mimeType: 'image/png', buffer });
+  await button(page, 'Save picture').click();
+  await expect(page.getByAltText('The prize')).toBeVisible();
+  await page.goto('/contest');
+  await expect(page.getByAltText('A picture of the prize')).toHaveJSProperty(
+    'naturalWidth',
+    buffer.readUInt32BE(16),
+  );
 });
 
 test('a typed contest is not left without a question, and a double tap sends it once', async ({

@@ -4,17 +4,20 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { listOperators } from '../../server/accounts/operators';
 import { entryPath } from '../../server/desk/paths';
 import { MAX_REQUEST_MS } from '../../server/http/listen';
-import type { Environment } from '../../server/settings';
+import { readSettings, type Environment } from '../../server/settings';
 import { signUpFan } from '../../server/testing/fans';
 import { signInOperator } from '../../server/testing/operators';
 import { request } from '../../server/testing/site';
 import { spawnServer } from '../../server/testing/spawnServer';
 import { startTestServer } from '../../server/testing/startTestServer';
-import { serverSuite } from '../../server/testing/suite/serverSuite';
+import { publicSuite, serverSuite } from '../../server/testing/suite/serverSuite';
+import { upgradeCases } from '../../server/testing/suite/upgradeCases';
 import { SHORT_TAKE } from '../../server/testing/takes';
 import { eventually, heldBody } from '../../server/testing/uploads';
+import { rushCases } from './rushCases';
 import { startPostgres, startSeaweed } from './services';
 
 let postgres: Awaited<ReturnType<typeof startPostgres>>;
@@ -34,6 +37,14 @@ async function deploy(env: Environment, replicaCount: number) {
 }
 
 describe('two replicas on PostgreSQL and S3', () => serverSuite((env) => deploy(env, 2)));
+
+describe('two public replicas', () => publicSuite((env) => deploy(env, 2)));
+
+describe('a database and audio written by 1.0.0', () =>
+  upgradeCases('postgres', async ({ dump, audio, AUTH_SECRET }) => {
+    for (const [name, bytes] of audio) await seaweed.put(name, bytes);
+    return deploy({ ...(await postgres.newDatabase(dump)), AUTH_SECRET }, 2);
+  }));
 
 describe('trouble', () => {
   /** A replica in this process, and a second in its own, with a fan whose upload to that one is half sent. */
@@ -119,5 +130,10 @@ describe('trouble', () => {
     await expect(deploy({ DATABASE_URL: `${DATABASE_URL}_x` }, 1)).rejects.toThrow(
       /could not be opened.*does not exist/,
     );
+    await expect(listOperators(readSettings(await postgres.newDatabase()))).rejects.toThrow(
+      'Set DATABASE_URL',
+    );
   });
 });
+
+describe('a rush', () => rushCases(() => deploy({}, 1)));

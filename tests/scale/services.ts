@@ -8,7 +8,7 @@ import { delimiter, join } from 'node:path';
 import {
   CreateBucketCommand,
   DeleteObjectCommand,
-  ListObjectsV2Command,
+  paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
@@ -72,8 +72,8 @@ export async function startPostgres() {
 
   const [port] = await freePorts(1);
   const urlOf = (database: string) => `postgres://remix@127.0.0.1:${port}/${database}`;
-  const query = async (text: string) => {
-    const client = new pg.Client(urlOf('postgres'));
+  const query = async (text: string, database = 'postgres') => {
+    const client = new pg.Client(urlOf(database));
     await client.connect();
     await client.query(text).finally(() => client.end());
   };
@@ -84,9 +84,10 @@ export async function startPostgres() {
     stop,
     dropConnections: () =>
       query(`select pg_terminate_backend(pid, 60000) from pg_stat_activity where datname like 'remix%'`),
-    async newDatabase() {
+    async newDatabase(dump = '') {
       const name = `remix_${randomBytes(4).toString('hex')}`;
       await query(`create database ${name}`);
+      await query(dump, name);
       return { DATABASE_URL: urlOf(name), AUTH_SECRET: randomBytes(32).toString('hex') };
     },
   };
@@ -133,7 +134,13 @@ export async function startSeaweed() {
       S3_ACCESS_KEY_ID: accessKeyId,
       S3_SECRET_ACCESS_KEY: secretAccessKey,
     },
-    storedFiles: async () =>
-      ((await client.send(new ListObjectsV2Command({ Bucket }))).Contents ?? []).map(({ Key }) => Key!),
+    put: (Key: string, Body: Buffer) => client.send(new PutObjectCommand({ Bucket, Key, Body })),
+    async storedFiles() {
+      const names: string[] = [];
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket })) {
+        names.push(...Contents.map(({ Key }) => Key!));
+      }
+      return names;
+    },
   };
 }

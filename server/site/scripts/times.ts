@@ -12,20 +12,26 @@ export function showLocalTimes(part: ParentNode): void {
     time.textContent = localTime.format(new Date(time.dateTime));
 }
 
-/** Shows times in the reader's own zone. */
+const toMinute = (time: Date) => time.toISOString().slice(0, 'yyyy-mm-ddThh:mm'.length);
+const isValid = (time: Date) => time.getUTCFullYear() <= 9999;
+
+/** The server writes and reads the field in UTC. In between, it is in the operator's own zone. */
+function typeInOwnZone(input: HTMLInputElement): void {
+  const given = new Date(`${input.defaultValue}Z`);
+  if (isValid(given))
+    input.defaultValue = toMinute(new Date(given.getTime() - given.getTimezoneOffset() * 60_000));
+  const zone = localTime.resolvedOptions().timeZone.split('/').at(-1)!.replaceAll('_', ' ');
+  for (const label of input.labels!) label.textContent = label.textContent.replace('(UTC)', `(${zone} time)`);
+
+  input.form!.addEventListener('formdata', ({ formData }) => {
+    // When clocks go back, an hour comes twice. A field that was left alone keeps the one that it had.
+    const time = input.value === input.defaultValue ? given : new Date(input.value);
+    if (isValid(time)) formData.set(input.name, toMinute(time));
+  });
+}
+
+/** Shows and takes times in the reader's own zone. */
 export function startTimes(): void {
   showLocalTimes(document);
-
-  for (const input of document.querySelectorAll<HTMLInputElement>(
-    '[type=datetime-local]:not([aria-invalid])',
-  )) {
-    const explain = () => {
-      const time = new Date(input.value + 'Z');
-      input.nextElementSibling!.textContent = isNaN(time.getTime())
-        ? ''
-        : 'For you: ' + localTime.format(time);
-    };
-    input.addEventListener('input', explain);
-    explain();
-  }
+  document.querySelectorAll<HTMLInputElement>('[type=datetime-local]').forEach(typeInOwnZone);
 }

@@ -110,7 +110,7 @@ export const BASE_STYLES = css`
     font: ${font('small')};
   }
   .legend,
-  .key,
+  .button,
   .badge {
     font: ${font('legend')};
     letter-spacing: ${typeScale.legend.letterSpacing}px;

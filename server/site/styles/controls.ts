@@ -2,7 +2,7 @@ import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { css, font } from './css';
 
 export const CONTROL_STYLES = css`
-  .key {
+  .button {
     display: inline-flex;
     align-items: center;
     justify-content: center;
@@ -20,11 +20,11 @@ export const CONTROL_STYLES = css`
     cursor: pointer;
     user-select: none;
   }
-  .key:hover {
+  .button:hover {
     filter: brightness(1.12);
   }
-  .key:active,
-  [open] > .key {
+  .button:active,
+  [open] > .button {
     border-bottom: 0;
     border-top: 3px solid ${colors.lip};
   }
@@ -32,26 +32,26 @@ export const CONTROL_STYLES = css`
     opacity: 0.6;
     cursor: progress;
   }
-  .key.primary {
+  .button.primary {
     background: ${colors.accent};
     color: ${colors.ink};
   }
-  .key.danger {
+  .button.danger {
     background: ${colors.record};
     color: ${colors.ink};
   }
-  .key.flat {
+  .button.flat {
     background: none;
     border-color: transparent;
     color: ${colors.muted};
     padding: 0 ${space.sm}px;
   }
-  .key.flat[aria-current] {
+  .button.flat[aria-current] {
     color: ${colors.text};
     border-bottom-color: ${colors.accent};
     border-radius: 0;
   }
-  summary.key::-webkit-details-marker {
+  summary.button::-webkit-details-marker {
     display: none;
   }
   .field {

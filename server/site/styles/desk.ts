@@ -35,6 +35,41 @@ export const DESK_STYLES = css`
     border-bottom: 1px solid ${colors.line};
     scroll-margin-top: 35vh;
   }
+  .rows > [data-decides] {
+    padding-inline: ${space.md}px;
+    margin-inline: -${space.md}px;
+    scroll-margin-block: 25vh;
+  }
+  [data-decides]:focus-within {
+    background: ${colors.panel};
+    box-shadow: inset 3px 0 ${colors.accent};
+    outline-color: transparent;
+  }
+  [data-decides] .asks > :first-child > .button {
+    min-width: 6.5rem;
+  }
+  .shortcuts {
+    display: none;
+    flex-wrap: wrap;
+    gap: ${space.xs}px ${space.xl}px;
+  }
+  kbd {
+    padding: 1px ${space.xs}px;
+    border: 1px solid ${colors.outline};
+    border-radius: ${radius.button}px;
+    font: inherit;
+  }
+  .prize {
+    display: flex;
+    align-items: center;
+    gap: ${space.lg}px;
+  }
+  .prize img {
+    flex: none;
+    max-width: 128px;
+    max-height: 96px;
+    border-radius: ${radius.button}px;
+  }
   .rows .full {
     grid-column: 1 / -1;
   }
@@ -84,12 +119,17 @@ export const DESK_STYLES = css`
     margin-top: ${space.sm}px;
     border: 1px solid ${colors.outline};
   }
+  @media (hover: hover) and (min-width: ${WIDE_WINDOW}px) {
+    .shortcuts {
+      display: flex;
+    }
+  }
   @media (width < ${WIDE_WINDOW}px) {
     .filters {
       justify-content: space-between;
       gap: 0;
     }
-    .filters .key.flat {
+    .filters .button.flat {
       flex-direction: column-reverse;
       gap: 0;
       padding: ${space.xs}px 2px;

@@ -9,11 +9,11 @@ export const PLAYER_STYLES = css`
     gap: 0 ${space.md}px;
     --played: 0%;
   }
-  .player .key {
+  .player .button {
     width: ${TOUCH_TARGET}px;
     padding: 0;
   }
-  .player .key svg {
+  .player .button svg {
     width: 20px;
     height: 20px;
     fill: currentColor;
@@ -25,11 +25,11 @@ export const PLAYER_STYLES = css`
   .player.playing .pause {
     display: block;
   }
-  .player.playing .key {
+  .player.playing .button {
     background: ${colors.accent};
     color: ${colors.ink};
   }
-  .player.waiting .key svg {
+  .player.waiting .button svg {
     animation: waiting 0.6s infinite alternate;
   }
   .player .error,
@@ -103,7 +103,7 @@ export const PLAYER_STYLES = css`
     grid-area: 1 / 1 / 2 / -1;
     height: 72px;
   }
-  .listen .player .key {
+  .listen .player .button {
     width: 96px;
     height: 52px;
     background: ${colors.accent};

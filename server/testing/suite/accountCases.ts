@@ -1,11 +1,12 @@
 import { expect, it } from 'vitest';
 import { api } from '@/services/core/contract/api';
 import { DELETE_ACCOUNT_PATH } from '@/services/core/contract/paths';
-import { addOperator } from '../../accounts/addOperator';
+import { addOperator, listOperators, removeOperator } from '../../accounts/operators';
 import { ACCOUNT_PATHS } from '../../accounts/paths';
 import { DESK_PATH } from '../../desk/paths';
 import { readSettings } from '../../settings';
-import { PASSWORD, signUpFan, type Fan } from '../fans';
+import { newEmail, PASSWORD, signInFan, signUpFan, type Fan } from '../fans';
+import { signInOperator } from '../operators';
 import { createVisitor, locationOf, request } from '../site';
 import { expectRefusal, heldBody } from '../uploads';
 import type { Stage } from './stage';
@@ -48,6 +49,40 @@ export function accountCases(stage: Stage) {
     finish();
     await expectRefusal(answer, 401, 'signInRequired');
     expect(await stage.newFiles()).toEqual([]);
+  });
+
+  it.each(['r&b@example.com', "o'hara@example.com", 'a+b=c#d@mail.example.com'])(
+    'takes the address %s',
+    async (email) => {
+      await signUpFan(stage.server, { email });
+      expect(await (await (await signInFan(stage.server, email)).call(api.getAccount)).json()).toMatchObject({
+        email,
+      });
+    },
+  );
+
+  it('refuses a name that cannot be seen', async () => {
+    const fields = { name: '\u2800\u200b', email: newEmail(), password: PASSWORD };
+    expect(await (await createVisitor(stage.server).post(ACCOUNT_PATHS.signUp, fields)).text()).toContain(
+      'Enter your name.',
+    );
+  });
+
+  it('lists operators, and shuts the desk at once to one who is removed', async () => {
+    const settings = readSettings(stage.server.env);
+    const [judge, invited] = [await signInOperator(stage.server), newEmail()];
+    await addOperator(settings, invited);
+    expect(await listOperators(settings)).toEqual(
+      expect.arrayContaining([
+        { email: judge.email, hasPassword: true },
+        { email: invited, hasPassword: false },
+      ]),
+    );
+
+    await removeOperator(settings, judge.email.toUpperCase());
+    expect((await judge.open(DESK_PATH)).status).toBe(403);
+    expect((await stage.operator.open(DESK_PATH)).status).toBe(200);
+    await expect(removeOperator(settings, judge.email)).rejects.toThrow('is not an operator');
   });
 
   it('gives a new operator a one-time link, and ends whatever sign-in the address had', async () => {

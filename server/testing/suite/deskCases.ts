@@ -58,9 +58,9 @@ export function deskCases(stage: Stage) {
     expect(await stage.operator.read(`${stage.contest.path}?show=submitted`)).not.toContain(entry.id);
 
     expect((await stage.operator.decide(entry.id, 'rejected', ' ')).status).toBe(400);
-    await stage.operator.decide(entry.id, 'rejected', 'It uses outside samples.');
+    await stage.operator.decide(entry.id, 'rejected', 'It uses outside samples.', 'shortlisted');
     expect(await entry.seen()).toMatchObject({ status: 'rejected', reason: 'It uses outside samples.' });
-    await stage.operator.decide(entry.id, 'submitted');
+    await stage.operator.decide(entry.id, 'submitted', '', 'rejected');
     expect(await entry.seen()).toMatchObject({ status: 'submitted', reason: null });
   });
 

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { api } from '@/services/core/contract/api';
-import { addOperator } from '../../accounts/addOperator';
+import { addOperator } from '../../accounts/operators';
 import { ACCOUNT_PATHS } from '../../accounts/paths';
 import { DESK_PATH, entryPath, NEW_CONTEST_PATH, reportPath, REPORTS_PATH } from '../../desk/paths';
 import { REPORT_REASONS } from '../../hosting/reports';
@@ -24,13 +25,22 @@ export function privacyCases(stage: Stage) {
       pages: [
         DESK_PATH,
         REPORTS_PATH,
-        NEW_CONTEST_PATH,
+        `${NEW_CONTEST_PATH}?id=${randomUUID()}`,
         path,
         `${path}/edit`,
         `${path}/entries.csv`,
         `${entry}/audio`,
       ],
-      forms: [NEW_CONTEST_PATH, `${path}/edit`, `${path}/close`, entry, `${take}/remove`, `${take}/dismiss`],
+      forms: [
+        NEW_CONTEST_PATH,
+        `${path}/edit`,
+        `${path}/close`,
+        `${path}/delete`,
+        `${path}/picture`,
+        entry,
+        `${take}/remove`,
+        `${take}/dismiss`,
+      ],
     };
   }
 
@@ -142,7 +152,7 @@ export function privacyCases(stage: Stage) {
     const secrets = [
       ...[fan.tokens.access_token, fan.tokens.refresh_token, fan.email, PASSWORD, url.split('/').at(-1)],
       ...[new URL(redirect).searchParams.get('code'), new URL(link).searchParams.get('token')],
-      stage.operator.cookie().split('=')[1],
+      stage.operator.cookie().split('=').at(-1),
     ];
     for (const secret of secrets) expect(log).not.toContain(secret);
   });

@@ -3,6 +3,9 @@ import { accountCases } from './accountCases';
 import { deskCases } from './deskCases';
 import { entryCases } from './entryCases';
 import { hostingCases } from './hostingCases';
+import { judgesCases } from './judgesCases';
+import { lockoutCases } from './lockoutCases';
+import { mailCases } from './mailCases';
 import { privacyCases } from './privacyCases';
 import { signInCases } from './signInCases';
 import { setStage, type Deploy } from './stage';
@@ -14,6 +17,14 @@ export function serverSuite(deploy: Deploy) {
   describe('accounts', () => accountCases(stage));
   describe('entries', () => entryCases(stage));
   describe('the desk', () => deskCases(stage));
+  describe('several judges', () => judgesCases(stage));
   describe('hosting', () => hostingCases(stage));
   describe('privacy', () => privacyCases(stage));
+}
+
+/** What must hold besides where there is mail and a proxy. */
+export function publicSuite(deploy: Deploy) {
+  const stage = setStage(deploy);
+  describe('mail', () => mailCases(stage));
+  describe('lockouts', () => lockoutCases(stage));
 }

@@ -22,7 +22,7 @@ export function signInCases(stage: Stage) {
     const { issuer } = await (await request(stage.server, api.getAbout.path)).json();
     expect(redirect.split('?')[0]).toBe(webRedirectUri(stage.server.url, 'contest'));
     expect(Object.fromEntries(new URL(redirect).searchParams)).toMatchObject({ state, iss: issuer });
-    expect(visitor.cookie()).toBe('');
+    expect(visitor.cookie()).not.toContain('session');
 
     const { access_token } = await (await exchange(redirect)).json();
     expect(await (await me(access_token)).json()).toMatchObject({ displayName: 'Ada', email });
@@ -104,7 +104,7 @@ export function signInCases(stage: Stage) {
   it('stops guesses at a password for a while', async () => {
     const { email } = await signUpFan(stage.server);
     const { visitor, page } = await beginSignIn(stage.server);
-    const { max, windowMs } = RATE_LIMITS.signInByEmailAndAddress;
+    const { max, windowMs } = RATE_LIMITS.guessByEmailAndNetwork;
     for (let guess = 0; guess < max; guess++) {
       expect((await visitor.post(page, { email, password: 'a wrong guess' })).status).toBe(400);
     }
@@ -121,6 +121,7 @@ export function signInCases(stage: Stage) {
     'sign-up/email',
     'sign-in/email',
     'check-access-token',
+    'start-session',
   ])('does not offer the library’s %s', async (path) => {
     expect((await stage.operator.post(`${OAUTH.issuerPath}/${path}`)).status).toBe(404);
   });

@@ -1,4 +1,5 @@
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
+import { selectUploadsInHand } from '../../audio/uploadsInHand';
 import { openDatabase } from '../../database/openDatabase';
 import type { Database } from '../../database/tables';
 import { createLog } from '../../log';
@@ -16,8 +17,12 @@ export interface Stage {
   operator: Operator;
   /** Open, and new for each test. */
   contest: Awaited<ReturnType<Operator['createContest']>>;
+  /** Takes the warnings and errors out of the log. Any that a test leaves there fails it. */
+  takeComplaints(): string;
   /** Waits until this many uploads have been let in during this test and not dropped since. */
   audioFileCount(count: number): Promise<unknown>;
+  /** Waits until this many uploads are on their way to this test's contest. */
+  arriving(count: number): Promise<unknown>;
   /** Files that have come into the store during this test. */
   newFiles(): Promise<string[]>;
 }
@@ -26,6 +31,11 @@ export const QUOTA_MB = 1;
 
 export function setStage(deploy: Deploy): Stage {
   const stage = {} as Stage;
+  stage.takeComplaints = () =>
+    stage.server.logLines
+      .splice(0)
+      .filter((line) => JSON.parse(line).level > 30)
+      .join('');
   const countRows = async () => (await stage.db.selectFrom('audioFiles').select('id').execute()).length;
 
   beforeAll(async () => {
@@ -41,13 +51,17 @@ export function setStage(deploy: Deploy): Stage {
     const [filesBefore, rowsBefore] = [await stage.server.storedFiles(), await countRows()];
     stage.newFiles = async () =>
       (await stage.server.storedFiles()).filter((file) => !filesBefore.includes(file));
+    stage.arriving = (count) =>
+      eventually(async () =>
+        expect(await selectUploadsInHand(stage.db, stage.contest.id).execute()).toHaveLength(count),
+      );
     stage.audioFileCount = (count) =>
       eventually(async () => expect(await countRows()).toBe(rowsBefore + count));
   });
 
   afterEach(async () => {
     await stage.operator.post(`${stage.contest.path}/close`);
-    expect(stage.server.logLines.filter((line) => JSON.parse(line).level > 30)).toEqual([]);
+    expect(stage.takeComplaints()).toBe('');
   });
 
   afterAll(async () => {

@@ -107,7 +107,7 @@ export function ContestBoard({ inSight, width, onOpenStudio }: Props) {
                   inSight={inSight}
                 />
               )}
-              {!(win && entry === win) && <Prize prize={contest.prize} />}
+              {!(win && entry === win) && <Prize contest={contest} />}
               {!docked && enterButton}
             </View>
             <View style={[styles.stack, wide && styles.column]}>

@@ -23,7 +23,7 @@ export function Win({ entry: { title, contest } }: { entry: ContestEntry }) {
       </Text>
       <Text style={styles.centred}>{`${contest.title}, with “${title}”`}</Text>
       <View style={styles.prize}>
-        <Prize prize={contest.prize} />
+        <Prize contest={contest} />
       </View>
       <Text variant="small" color={colors.muted} style={styles.centred}>
         {`The organisers will write to you at\n${email}`}

@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   alreadyEntered: 409,
   termsChanged: 409,
   quotaExceeded: 409,
+  changedMeanwhile: 409,
   takenDown: 410,
   tooLarge: 413,
   notAudio: 422,
