@@ -30,6 +30,9 @@ export const addJudgingAndLinks: Migration = {
         .addColumn('destination', 'text', required)
         .addColumn('sizeBytes', 'integer', required)
         .addColumn('heldUntil', 'text', required),
+      ...['takes', 'entries'].map((table) =>
+        schema.createIndex(`${table}_by_upload`).on(table).column('uploadId'),
+      ),
     ];
     for (const step of steps) await step.ifNotExists().execute();
   },

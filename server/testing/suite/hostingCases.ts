@@ -121,7 +121,7 @@ export function hostingCases(stage: Stage) {
     });
     await fan.change(uploadId, { title: 'Dawn\0 drive' });
     expect(await read()).toContain('<h1>Dawn  drive</h1>');
-    expect(await read()).toContain(`/remix#${remixLink}"`);
+    expect(await read()).toContain(`/#${remixLink}"`);
 
     await expectRefusal((await signUpFan(stage.server)).change(uploadId, { title: 'Mine' }), 404, 'notFound');
     for (const bad of [{ remixLink: `${remixLink}a` }, { remixLink: '"><script>' }, { title: '' }]) {
