@@ -33,12 +33,18 @@ test('axe finds nothing serious from the Library to Recording Review', async ({ 
   await button(page, 'Remix this track').click();
 
   await checkSheet(button(page, 'Add loops'), 'Add loops');
-  await checkSheet(button(page, 'Mixer'), 'Mixer');
+  await button(page, 'Mixer').click();
+  await expectAccessible(page, 'Mixer');
+  await button(page, 'Close').click();
   await checkSheet(named(page, /^Rename /), 'Rename');
   await checkSheet(named(page, /^Tempo,/), 'Tempo');
   await checkSheet(named(page, /^Key,/), 'Key');
   await page.getByTestId('clip').first().focus();
+  await expectAccessible(page, 'Studio with a clip selected');
   await checkSheet(named(page, /^Edit /), 'Clip');
+  await page.getByTestId('section').first().focus();
+  await checkSheet(named(page, /^Edit /), 'Section');
+  await button(page, 'Deselect').click();
   await page.keyboard.press('Escape');
 
   await expectAccessible(page, 'Studio with the XY pad');

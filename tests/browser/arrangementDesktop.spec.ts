@@ -123,3 +123,22 @@ test("a screen reader's clicks alone move, resize and delete a clip", async ({ p
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).dispatchEvent('click');
   await expectClips(page, []);
 });
+
+test('the keyboard alone places, swaps and cuts a clip, adds a move, and marks and copies a section', async ({
+  page,
+}) => {
+  await openStudioWith(page, [[clicks]]);
+  const press = async (...names: string[]) => {
+    for (const name of names) await page.getByLabel(name, { exact: true }).last().press('Enter');
+  };
+  await press('Place a loop in lane 3', 'Lead', 'Choose Tone', 'Tone, Steady, lane 3, bars 1 to 4');
+  await press('High Tone, Swift', 'Silence bar 1', 'Close', 'Add a move', 'Fade in', 'Close');
+  await press('Start a section at the playhead');
+  await page.keyboard.press('Control+d');
+  await expectClips(page, [
+    ...['1 to 4', '5 to 8'].map((bars) => clicksAt(`lane 1, bars ${bars}`)),
+    ...['2 to 4', '6 to 8'].map((bars) => `High Tone, Swift, lane 3, bars ${bars}`),
+  ]);
+  await expect(button(page, 'Fade in, move, bars 5 to 8')).toBeVisible();
+  await expect(button(page, 'Section 2, section, bars 5 to 8')).toBeVisible();
+});

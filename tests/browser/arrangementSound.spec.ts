@@ -1,6 +1,6 @@
 // What arranging does to the sound while the remix plays.
 import { bandDb, slider, toggle } from './support/deck';
-import { fingersOn } from './support/fingers';
+import { fingersOn, pointOn } from './support/fingers';
 import { clipOf, openStudioWith, spotOn } from './support/grid';
 import { button, play } from './support/steps';
 import { expect, soundTest as test } from './support/test';
@@ -23,7 +23,9 @@ test('mute, solo, volume and a dragged clip are all heard at once', async ({ pag
   await toggle(page, 'Mute lane 1').tap();
   await expectHeard(sound, ['tone']);
   await toggle(page, 'Mute lane 1').tap();
-  await toggle(page, 'Solo lane 1').tap();
+  const holding = await (await fingersOn(page))(await pointOn(toggle(page, 'Mute lane 1')));
+  await expect(toggle(page, 'Solo lane 1')).toBeChecked();
+  await holding.lift();
   await expectHeard(sound, ['bass']);
 
   await button(page, 'Mixer').tap();
@@ -33,6 +35,7 @@ test('mute, solo, volume and a dragged clip are all heard at once', async ({ pag
   await button(page, 'Close').tap();
 
   const finger = await (await fingersOn(page))(await spotOn(page, 1, 1));
+  await expect(page.getByTestId('selected')).toBeVisible();
   await finger.slideTo(await spotOn(page, 0, 1), 2);
   await finger.slideTo(await spotOn(page, 0, 3));
   await finger.lift();

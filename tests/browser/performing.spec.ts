@@ -108,8 +108,9 @@ test('keys answer one finger while another is down, and two at once', async ({ p
   const putDown = await fingersOn(page);
   await playLoop(page, 'tone');
   const thumb = await putDown(await pointOn(button(page, 'Hold to loop')));
-  await (await putDown(await pointOn(toggle(page, 'Solo lane 1')))).lift();
-  await expect(toggle(page, 'Solo lane 1')).toBeChecked();
+  const holding = await putDown(await pointOn(toggle(page, 'Mute lane 3')));
+  await expect(toggle(page, 'Solo lane 3')).toBeChecked();
+  await holding.lift();
   await (await putDown(await pointOn(button(page, 'Stop')))).lift();
   await expect(button(page, 'Play')).toBeVisible();
   await thumb.lift();

@@ -44,7 +44,7 @@ test('a closing sheet guards what it uncovers, but never Stop', async ({ page })
   const looping = page.getByRole('switch', { name: 'Looping' });
   const wasLooping = await looping.isChecked();
   const points = [await pointOn(looping), await pointOn(button(page, 'Stop'))];
-  await button(page, 'Mixer').tap();
+  await button(page, 'Add loops').tap();
   const close = await pointOn(button(page, 'Close'));
   await quickly(page, async () => {
     for (const point of [close, ...points]) {

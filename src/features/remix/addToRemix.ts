@@ -1,7 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import { addLoop, capRefusal } from '@/services/core/remix/addLoop';
 import { REFUSAL_MESSAGES } from '@/services/core/remix/refusal';
-import { clipsPlaying } from '@/services/core/remix/swap';
 import { catalogue } from '../catalogue/catalogue';
 import { launchStore } from '../runtime/launchState';
 import { startNewRemix } from './newRemix';
@@ -18,13 +17,11 @@ export function useAddRefusal(loopIds: string[]): string | null {
 /** The clip that was added last, from whichever page, so that the grid can bring it into view. */
 export const useAddedClipId = launchStore<string | null>(() => null);
 
-/** Adds a loop to the open remix, or to a new one, unless it has a clip there. Shows why when it is refused. */
+/** Adds a loop to the open remix, or to a new one. Shows why when it is refused. */
 export function addToRemix(loopId: string): void {
   const entry = catalogue().entries.get(loopId);
   if (!entry) throw new Error(`The pack has no loop "${loopId}"`);
   if (!useOpenRemix.getState().remix) startNewRemix();
-  // A second tap must not stack a loop on itself.
-  if (clipsPlaying(useOpenRemix.getState().remix!, loopId).length > 0) return;
   const clipId = uuid();
   if (editRemix(addLoop(entry.loop, catalogue(), clipId))) useAddedClipId.setState(clipId);
 }

@@ -55,7 +55,7 @@ export function Swap({ clip }: { clip: Clip }) {
       <View style={styles.row}>
         {clipCount > 1 && !full ? (
           <Choices
-            label="Swap"
+            label="Clips to swap"
             choices={[one, every]}
             value={all}
             onChange={setWantsAll}

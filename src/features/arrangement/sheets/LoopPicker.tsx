@@ -20,6 +20,7 @@ import { PARTS } from '../../catalogue/parts';
 import { stopPreview } from '../../catalogue/preview';
 import { useAddRefusal } from '../../remix/addToRemix';
 import { OfferedLoop, previewInKey } from '../../remix/OfferedLoop';
+import { launchStore } from '../../runtime/launchState';
 import { currentRemix, useRemix } from '../studio';
 import { TrackChoices } from './TrackChoices';
 
@@ -27,6 +28,9 @@ interface Filter {
   partType: PartType | null;
   trackId: string | null;
 }
+
+/** It outlives the sheet, since a user often comes back for another of the same kind. */
+const useLastAdding = launchStore<Filter>(() => ({ partType: null, trackId: null }));
 
 const PART_CHOICES: Choice<PartType | null>[] = [
   { value: null, label: 'All', spoken: 'All parts' },
@@ -64,7 +68,12 @@ interface Props {
 
 /** A sheet of the pack's loops, to hear and to take. */
 export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Props) {
-  const [filter, setFilter] = useState<Filter>({ partType, trackId: null });
+  const [filter, setFilter] = useState<Filter>(
+    onPick ? { partType, trackId: null } : useLastAdding.getState(),
+  );
+  useEffect(() => {
+    if (!onPick) useLastAdding.setState(filter);
+  }, [filter, onPick]);
   const [rankedBars] = useState(bars);
   const listed = useDeferredValue(filter);
   // Ranked once, so that no row moves under a finger as loops are added.

@@ -10,7 +10,7 @@ import type { Clip } from '@/services/core/remix/schema';
 import { isAudible } from '@/services/core/remix/score';
 import { useAddedClipId } from '../../../remix/addToRemix';
 import { currentRemix, LANE_INDEXES, useClipsByLane, useRemix } from '../../studio';
-import { preventClick } from '../clicks';
+import { gestureSurface } from '../clicks';
 import { ClipDrag } from '../clips/ClipDrag';
 import { captionFor } from '../clips/ClipFace';
 import { ClipView } from '../clips/ClipView';
@@ -47,7 +47,7 @@ export function Canvas(scale: GridScale) {
   useRevealAddedClip();
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>
-      <View collapsable={false} onTouchEnd={preventClick} style={[StyleSheet.absoluteFill, windowStyle]}>
+      <View collapsable={false} {...gestureSurface} style={[StyleSheet.absoluteFill, windowStyle]}>
         <LaneStack height={LANE_COUNT * scale.laneHeight}>
           <GapKeys />
           <Timeline>

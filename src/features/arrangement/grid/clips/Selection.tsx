@@ -58,6 +58,7 @@ export function Frame({ block, clip, style }: { block: Block; clip?: Clip; style
   return (
     <View
       aria-hidden
+      testID="selected"
       style={[
         overBars(rangeOf(block)),
         styles.frame,

@@ -10,7 +10,7 @@ import { useRemix } from '../../studio';
 import { describeMove, moveName, rangeOf } from '../../words';
 import { addAtPlayhead } from '../canvas/taps';
 import { useBlockGesture } from '../canvas/useBlockGesture';
-import { preventClick } from '../clicks';
+import { gestureSurface } from '../clicks';
 import { ClipDrag } from '../clips/ClipDrag';
 import { CLIP_RADIUS } from '../clips/ClipFace';
 import { MOVES_ROW } from '../clips/grip';
@@ -31,7 +31,7 @@ export function MovesRow({ zoomLevel }: { zoomLevel: number }) {
   const gesture = useBlockGesture('moves', blocks);
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>
-      <View testID="moves" collapsable={false} onTouchEnd={preventClick} style={[styles.row, windowStyle]}>
+      <View testID="moves" collapsable={false} {...gestureSurface} style={[styles.row, windowStyle]}>
         {moves.length === 0 && (
           <Text
             aria-hidden
