@@ -74,7 +74,8 @@ soundTest(
     await openPadsWith(page, lanes, SONG);
     const at = await record(page, sound);
     // The page answers nothing until the bass is well under way.
-    const stall = 'for (const until = performance.now() + 1800; performance.now() < until; );';
+    const stall =
+      'setTimeout(() => { for (const end = performance.now() + 1800; performance.now() < end; ); });';
     const bassBar = 1 + (await at(0.3, pressing(['3']) + stall));
     const taps = seededTaps([...'1234qwer'], 200, 6);
     let bar = bassBar;
