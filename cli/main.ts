@@ -21,10 +21,14 @@ program
   .action(async (options) => (await import('./commands/site')).site(options));
 
 program
-  .command('pack <manifest>')
-  .description('build a pack of loops from a manifest')
+  .command('pack <source>')
+  .description(
+    'build a pack of loops from a manifest, or from a folder with a folder of stems for each track',
+  )
   .requiredOption('--out <dir>', 'the folder to build it in')
-  .action(async (manifest, options) => (await import('./commands/pack')).pack(manifest, options));
+  .option('--artist <name>', 'the artist, for a folder with no manifest')
+  .option('--keep-ids', 'let changed loops take the old ones’ place in fans’ remixes')
+  .action(async (source, options) => (await import('./commands/pack')).pack(source, options));
 
 program
   .command('render <remix>')

@@ -1,5 +1,7 @@
+import { statSync } from 'node:fs';
 import { buildPack, type TrackProgress } from '../../packs/builder/buildPack';
 import { describeBuild } from '../../packs/builder/describeBuild';
+import { buildFolder } from '../../packs/builder/folder/buildFolder';
 import { printable } from '../../packs/builder/wording';
 
 const { stdout } = process;
@@ -18,7 +20,15 @@ function showProgress({ title, track, tracks, stage, done, total }: TrackProgres
   else if (done === 0) console.log(line);
 }
 
-export async function pack(manifest: string, options: { out: string }): Promise<void> {
-  const report = await buildPack(manifest, options.out, showProgress).finally(clearProgress);
-  console.log(describeBuild(report, options.out).map(printable).join('\n'));
+export async function pack(
+  source: string,
+  { out, ...options }: { out: string; artist?: string; keepIds?: boolean },
+): Promise<void> {
+  const entry = statSync(source, { throwIfNoEntry: false });
+  if (!entry) throw new Error(`There is no manifest or folder at ${source}.`);
+  if (options.artist && !entry.isDirectory())
+    throw new Error('A manifest names its own artist. Leave out --artist.');
+  const build = entry.isDirectory() ? buildFolder : buildPack;
+  const report = await build(source, out, { ...options, onProgress: showProgress }).finally(clearProgress);
+  console.log(describeBuild(report, out).map(printable).join('\n'));
 }

@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { availableParallelism, homedir } from 'node:os';
 import { dirname, resolve } from 'node:path';
 import pMap from 'p-map';
-import { type AudioFile, probe } from './decode/probe';
-import type { Problems } from './problems';
+import { probe, type AudioFile } from './decode/probe';
+import type { ManifestLoop } from './manifest/schema';
+import { Problem, type Problems } from './problems';
 
 /** One more than the cores, as a decoder waits while this thread measures. Each holds a stem in memory. */
 const FILES_AT_ONCE = Math.min(availableParallelism() + 1, 4);
@@ -15,27 +16,45 @@ export interface Progress {
   total: number;
 }
 
+/** Where a sound is, as a manifest gives it. */
+export type Source = Pick<ManifestLoop, 'file' | 'rightFile' | 'stream'>;
+
 /** What every step of the work on a track needs. */
 export interface Job {
   manifestFile: string;
   problems: Problems;
   report(progress: Progress): void;
   /** Reads a file's header, once however often it is asked. */
-  open(path: string): Promise<AudioFile>;
+  open(source: Source): Promise<AudioFile>;
 }
+
+export const areTwoSides = (left: AudioFile, right: AudioFile): boolean =>
+  left.channels === 1 && right.channels === 1 && left.rate === right.rate;
+
+/** The same for any two spellings of one file's stream. */
+export const sourceKey = (job: Pick<Job, 'manifestFile'>, { file, stream = 0 }: Source): string =>
+  `${stream} ${locate(job, file)}`;
 
 export function createJob(manifestFile: string, problems: Problems, report: Job['report']): Job {
   const opened = new Map<string, Promise<AudioFile>>();
-  function open(path: string) {
-    const file = opened.get(path) ?? probe(path);
-    opened.set(path, file);
+  function openOne(source: Source) {
+    const key = sourceKey({ manifestFile }, source);
+    const file = opened.get(key) ?? probe(locate({ manifestFile }, source.file), source.stream);
+    opened.set(key, file);
     return file;
+  }
+  async function open(source: Source) {
+    const left = await openOne(source);
+    if (!source.rightFile) return left;
+    const right = await openOne({ file: source.rightFile });
+    if (areTwoSides(left, right)) return { ...left, right };
+    throw new Problem(`${left.path} and its "rightFile" must both be mono, and at one sample rate.`);
   }
   return { manifestFile, problems, report, open };
 }
 
 /** Where a path in the manifest leads, even if it was typed as in a shell or on Windows, or a Mac stored its accents. */
-export function locate({ manifestFile }: Job, typed: string): string {
+export function locate({ manifestFile }: Pick<Job, 'manifestFile'>, typed: string): string {
   const forward = typed.replaceAll('\\', '/').replace(/^~(?=\/)/, homedir);
   const places = [typed, forward.normalize('NFC'), forward.normalize('NFD')].map((spelling) =>
     resolve(dirname(manifestFile), spelling),

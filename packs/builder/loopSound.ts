@@ -4,7 +4,9 @@ import { LOOP_BARS } from '@/services/core/pack/format';
 import { barsToFrames, barsToMs, framesToMs } from '@/services/core/time/musicalTime';
 import { decodeAtOwnRate, decodeSpan, resampleLoop } from './decode/decode';
 import type { AudioFile } from './decode/probe';
+import { withoutOffset } from './decode/withoutOffset';
 import { notNumbers, Problem } from './problems';
+import type { Grid } from './pulse/settleGrid';
 import { AUDIBLE_CLICK, BLEND_FRAMES, cutLoop, seamClick } from './seam';
 import { framesOf, loopFrames, peakOf, type Sound } from './sound';
 
@@ -34,13 +36,13 @@ function audible(loop: Sound, what: string): Sound {
   return loop;
 }
 
-/** A file that holds one loop. If it is lossless, exact in length and at the engine's rate, no sample changes. */
+/** A file that holds one loop. If it is clean, lossless, exact in length and at the engine's rate, no sample changes. */
 export async function wholeFileLoop(file: AudioFile, bars: number, bpm: number): Promise<Sound> {
   const expectedMs = barsToMs(bars, bpm);
   const headerMs = (file.seconds ?? 0) * 1000;
   if (!file.lossy && headerMs > 2 * expectedMs) throw wrongLength(file, headerMs, bars, bpm);
 
-  const sound = await decodeAtOwnRate(file);
+  const sound = (await decodeAtOwnRate(file)).map(withoutOffset);
   const lengthMs = (framesOf(sound) * 1000) / file.rate;
   const paddingMs = file.lossy ? (MAX_PADDING_FRAMES * 1000) / file.rate : 0;
   if (
@@ -75,21 +77,22 @@ export interface Passage {
 }
 
 /** Decodes as much of a stem as the passages need, and gives a function that cuts any one of them. */
-export async function openStem(file: AudioFile, passages: readonly Passage[], bpm: number) {
-  const startOf = ({ startBar }: Passage) => Math.round(barsToFrames(startBar, bpm));
+export async function openStem(file: AudioFile, passages: readonly Passage[], { bpm, offsetSeconds }: Grid) {
+  const startOf = ({ startBar }: Passage) =>
+    Math.round(offsetSeconds * SAMPLE_RATE + barsToFrames(startBar, bpm));
   const from = Math.max(0, Math.min(...passages.map(startOf)) - BLEND_FRAMES);
   const to = Math.max(...passages.map((passage) => startOf(passage) + loopFrames(passage.bars, bpm)));
   const span = await decodeSpan(file, from, to);
   const reachedMs = framesOf(span) > 0 ? framesToMs(from + framesOf(span)) : (file.seconds ?? 0) * 1000;
 
   return (passage: Passage): Sound => {
-    const endMs = barsToMs(passage.startBar + passage.bars, bpm);
+    const endMs = 1000 * offsetSeconds + barsToMs(passage.startBar + passage.bars, bpm);
     const asked = `${counted(passage.bars, 'bar')} from startBar ${passage.startBar}`;
     if (endMs > reachedMs + LENGTH_TOLERANCE_MS) {
       const needed = `${asked} at ${bpm} BPM would end at ${inSeconds(endMs)}`;
       throw new Problem(`${file.path} is ${inSeconds(reachedMs)} long, but ${needed}.`);
     }
     const loop = cutLoop(span, startOf(passage) - from, loopFrames(passage.bars, bpm));
-    return audible(loop, `${file.path}, for ${asked},`);
+    return audible(loop.map(withoutOffset), `${file.path}, for ${asked},`);
   };
 }

@@ -1,5 +1,14 @@
 import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, renameSync, rmdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmdirSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { onExit } from 'signal-exit';
@@ -8,12 +17,49 @@ import { assetsOf } from '@/services/core/pack/packFiles';
 import { readPack } from '../readPack';
 
 const STAGING = '.building';
+/** In the staging folder: the id of the process that is building. */
+const OWNER = 'owner';
 
 /** Stores a file of the pack under a name made from its content, and returns its path in the pack. */
 export type SaveAsset = (kind: 'loops' | 'covers', extension: string, bytes: Uint8Array) => string;
 
-/** The pack that a build in `dir` would replace. Refuses a folder that holds something else. */
+function isRunning(pid: number): boolean {
+  try {
+    return process.kill(pid, 0);
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code === 'EPERM';
+  }
+}
+
+const busy = (dir: string) =>
+  new Error(
+    `Another build is writing to ${dir}. Wait for it, or choose another folder. If none is running, delete ${join(dir, STAGING)}.`,
+  );
+
+/** What a killed build left behind is no obstacle. An owner's file that is still empty has only just been made. */
+function isBeingBuilt(dir: string): boolean {
+  try {
+    const owner = readFileSync(join(dir, STAGING, OWNER), 'utf8');
+    return owner === '' || isRunning(Number(owner));
+  } catch {
+    return false;
+  }
+}
+
+function claim(dir: string): void {
+  const owner = join(dir, STAGING, OWNER);
+  if (existsSync(owner) && !isBeingBuilt(dir)) rmSync(owner, { force: true });
+  mkdirSync(dirname(owner), { recursive: true });
+  try {
+    writeFileSync(owner, String(process.pid), { flag: 'wx' });
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === 'EEXIST' ? busy(dir) : error;
+  }
+}
+
+/** The pack that a build in `dir` would replace. Refuses a folder that holds something else, or is being built in. */
 export async function packToReplace(dir: string): Promise<Pack | null> {
+  if (isBeingBuilt(dir)) throw busy(dir);
   const names = await readdir(dir).catch((error: NodeJS.ErrnoException) => {
     if (error.code === 'ENOENT') return [];
     throw error.code === 'ENOTDIR' ? new Error(`${dir} is a file. A pack needs a folder.`) : error;
@@ -36,13 +82,13 @@ export async function replacePack(dir: string, build: (save: SaveAsset) => Promi
   const old = await packToReplace(dir);
   const staging = join(dir, STAGING);
   const firstMade = mkdirSync(dir, { recursive: true });
+  claim(dir);
   const tidy = () => {
     rmSync(staging, { recursive: true, force: true });
     if (firstMade) removeIfEmpty(resolve(dir), resolve(firstMade));
   };
   const forgetExit = onExit(tidy);
   try {
-    mkdirSync(staging, { recursive: true });
     const pack = await build((kind, extension, bytes) => {
       const asset = `${kind}/${createHash('sha256').update(bytes).digest('hex').slice(0, 16)}.${extension}`;
       mkdirSync(join(staging, kind), { recursive: true });

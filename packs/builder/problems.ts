@@ -1,6 +1,9 @@
 import { counted } from '@/config/counted';
 import { printable } from './wording';
 
+/** More than this are one mistake made many times, or the wrong file. */
+const MOST_LISTED = 100;
+
 /** Something in the artist's manifest or files that they can put right. */
 export class Problem extends Error {}
 
@@ -34,6 +37,8 @@ export class Problems {
     const count = counted(this.found.size, 'problem');
     // Files are read side by side, so the order in which problems turn up means nothing.
     const lines = [...this.found].sort(new Intl.Collator('en', { numeric: true }).compare);
+    if (lines.length > MOST_LISTED)
+      lines.splice(MOST_LISTED, Infinity, `and ${lines.length - MOST_LISTED} more.`);
     return new Error([`${manifestFile} has ${count}, so nothing was built:`, ...lines].join('\n  - '));
   }
 }

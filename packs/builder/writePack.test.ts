@@ -1,4 +1,13 @@
-import { existsSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -68,6 +77,24 @@ describe('the folder', () => {
     const before = contentsOf(dir);
     await expect(write(dir, failing())).rejects.toThrow('second track');
     expect(contentsOf(dir)).toEqual(before);
+  });
+
+  test('is refused to a second build, and the first is not disturbed', async () => {
+    const dir = join(scratchFolder(), 'pack');
+    const [first, second] = await Promise.allSettled([write(dir, [track()]), write(dir, [track()])]);
+    const refusals = [first, second].flatMap((build) =>
+      build.status === 'rejected' ? build.reason.message : [],
+    );
+    expect(refusals).toEqual([expect.stringContaining('Another build is writing to')]);
+    await readLoop(dir, (await readPack(dir)).tracks[0].loops[0]);
+  });
+
+  test('is taken over from a build that was killed', async () => {
+    const { dir } = await written();
+    mkdirSync(join(dir, '.building'));
+    writeFileSync(join(dir, '.building', 'owner'), String(spawnSync(process.execPath, ['-v']).pid));
+    await write(dir, [track()]);
+    expect(existsSync(join(dir, '.building'))).toBe(false);
   });
 
   test('is not left behind by a first build that fails', async () => {

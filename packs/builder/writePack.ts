@@ -19,7 +19,7 @@ import { findOnsets } from '@/services/core/stretch/findOnsets';
 import type { Cover } from './cover/cover';
 import { drawCover } from './cover/drawCover';
 import { measureNotes } from './harmony/measureNotes';
-import { loopSlugOf, trackIdOf } from './ids';
+import { loopSlugOf, trackIdOf } from './ids/slugs';
 import { replacePack, type SaveAsset } from './packFolder';
 import { framesOf, peakOf, type Sound } from './sound';
 import { range } from './statistics';
@@ -33,6 +33,8 @@ export interface LoopDraft {
   bars: Loop['bars'];
   /** `loopFrames(bars, bpm)` long, and stored as it is, rounded to 16 bits. */
   sound: Sound;
+  /** From `notesIn`, if they have been measured already. */
+  notes?: number[];
 }
 
 export interface TrackDraft {
@@ -90,9 +92,16 @@ function writeLoop(draft: LoopDraft, trackId: string, save: SaveAsset): Loop {
     channels: channels.length === 1 ? 1 : 2,
     sizeBytes: left.byteLength * channels.length,
     onsets: packOnsets(findOnsets(left, right, isPercussive(draft.part))),
-    waveform: packLevels(waveformPeaks(draft)),
-    notes: isPitched(draft.part) ? packLevels(measureNotes(draft.sound, draft.bars)) : undefined,
+    ...detailsOf(draft),
   };
+}
+
+export const notesIn = ({ part, sound, bars }: LoopDraft): number[] | undefined =>
+  isPitched(part) ? measureNotes(sound, bars) : undefined;
+
+export function detailsOf(draft: LoopDraft): Pick<Loop, 'waveform' | 'notes'> {
+  const notes = draft.notes ?? notesIn(draft);
+  return { waveform: packLevels(waveformPeaks(draft)), notes: notes && packLevels(notes) };
 }
 
 function toSixteenBits(channel: Float32Array): Int16Array {

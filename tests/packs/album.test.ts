@@ -1,18 +1,20 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { MAX_LABEL_LENGTH } from '@/services/core/pack/format';
 import { createRemix } from '@/services/core/remix/schema';
 import { starterOf } from '@/services/core/remix/starter';
 import { render } from '../../cli/commands/render';
 import { buildPack, type BuildReport } from '../../packs/builder/buildPack';
 import { probe } from '../../packs/builder/decode/probe';
 import { loudnessOf } from '../../packs/builder/loudness';
+import { attacksOf } from '../../packs/builder/pulse/attacks';
+import { rivalTempo } from '../../packs/builder/pulse/tempo';
 import { seamClick } from '../../packs/builder/seam';
 import { peakOf } from '../../packs/builder/sound';
 import { dot } from '../../packs/builder/statistics';
-import { surveyStem } from '../../packs/builder/stems/surveyStem';
-import { rivalTempo } from '../../packs/builder/stems/tempo';
+import { samplesToSurvey } from '../../packs/builder/stems/surveyStem';
 import { trackLoudness } from '../../packs/builder/trackGain';
 import { albumTracks, LABELLED_STEMS } from './albumParts';
 import { ffmpeg, REAL_AUDIO, saveManifest, soundsIn, withoutRealAudio } from './support';
@@ -121,11 +123,35 @@ describe.skipIf(withoutRealAudio('the album'))('two real tracks, given only titl
   test('a few of their stems are enough to tell a wrong tempo from a right one', async () => {
     const stems = LABELLED_STEMS.filter(({ path }) => /Potassium_Stem_(KICK|MALLET|VOX LEAD)\./.test(path));
     const attacks: Float32Array[] = [];
-    for (const { path, bpm } of stems) {
-      attacks.push((await surveyStem(await probe(join(REAL_AUDIO, 'album', path)), 'kick', bpm)).attacks);
+    for (const { path } of stems) {
+      attacks.push(attacksOf(await samplesToSurvey(await probe(join(REAL_AUDIO, 'album', path)))));
     }
     expect([45, 90, 180].map((bpm) => rivalTempo(attacks, bpm))).toEqual([undefined, undefined, undefined]);
     expect([89, 90.1, 100, 120].map((bpm) => rivalTempo(attacks, bpm))).toEqual([90, 90, 90, 90]);
+  });
+
+  test('their first twelve loops hold every part that they have, and each sounds from its first bar', () => {
+    for (const { settled: track } of report.tracks) {
+      const own = loops.filter((loop) => loop.track === track);
+      const partsOf = (some) => new Set(some.map((loop) => loop.part));
+      expect(partsOf(own.slice(0, 12))).toEqual(partsOf(own));
+      for (const { id, sound, bars } of own.slice(0, 12)) {
+        expect(peakOf(sound, 0, Math.floor(sound[0].length / bars)), id).toBeGreaterThan(peakOf(sound) / 8);
+      }
+    }
+    for (const { name, label = name } of report.pack.tracks.flatMap((track) => track.loops)) {
+      expect(label.length, name).toBeLessThanOrEqual(MAX_LABEL_LENGTH);
+    }
+  });
+
+  test('they keep the ids, passages and lengths that 1.0.0 gave them, and draw no warning', () => {
+    const passages = loops.map(({ track, id, startBar, bars }) => `${track.id}/${id} ${startBar} ${bars}`);
+    expect(passages.sort()).toEqual(
+      readFileSync(new URL('albumLoops.txt', import.meta.url), 'utf8')
+        .trim()
+        .split('\n'),
+    );
+    expect(report.tracks.flatMap((track) => track.warnings)).toEqual([]);
   });
 
   test('the two tracks are equally loud', () => {

@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { stringify } from 'yaml';
 import { buildPack } from '../../packs/builder/buildPack';
+import { peakOf } from '../../packs/builder/sound';
 import { dot } from '../../packs/builder/statistics';
 import { readLoop, readPack } from '../../packs/readPack';
 
@@ -60,4 +61,10 @@ export async function builtLoop(folder: string, loop: object, track = {}): Promi
 export function errorDb(actual: Float32Array, expected: Float32Array): number {
   const error = expected.map((sample, frame) => actual[frame] - sample);
   return 10 * Math.log10(dot(error, error) / dot(expected, expected));
+}
+
+/** When a loop first comes within 12 dB of its peak. */
+export function firstHitMs(sound: Float32Array[]): number {
+  const least = peakOf(sound) / 4;
+  return sound[0].findIndex((sample) => Math.abs(sample) > least) / 48;
 }

@@ -37,7 +37,7 @@ async function decode(file: AudioFile, rate: number, channels: number, filters: 
     // ffmpeg takes 24 bits stored in 32 for a floating-point format, and garbles them without a word.
     ...(file.codec === 'pcm_f24le' ? ['-c:a', 'pcm_s32le'] : []),
     ...inputArguments(file.path),
-    ...['-map', '0:a:0', '-af', [...first, ...filters].join(), '-ac', channels, ...RAW_OUTPUT],
+    ...['-map', `0:a:${file.stream}`, '-af', [...first, ...filters].join(), '-ac', channels, ...RAW_OUTPUT],
   ];
   const sound = split(await runFfmpeg('ffmpeg', args, `${file.path} is damaged`), channels);
   if (framesOf(sound) > MAX_FILE_SECONDS * rate) throw tooLong();
@@ -46,20 +46,37 @@ async function decode(file: AudioFile, rate: number, channels: number, filters: 
 
 const channelsKept = (file: AudioFile) => Math.min(file.channels, 2);
 
+/** Split stereo is decoded one side at a time, and the shorter side sets the length. */
+async function withBothSides(
+  file: AudioFile,
+  decodeSide: (side: AudioFile) => Promise<Sound>,
+): Promise<Sound> {
+  const sound = await decodeSide(file);
+  if (!file.right) return sound;
+  const sides = [sound[0], (await decodeSide(file.right))[0]];
+  return sides.map((side) => side.subarray(0, Math.min(sides[0].length, sides[1].length)));
+}
+
 export const decodeAtOwnRate = (file: AudioFile): Promise<Sound> =>
-  decode(file, file.rate, channelsKept(file), []);
+  withBothSides(file, (side) => decode(side, side.rate, channelsKept(side), []));
 
 /** Part of a file at the engine's rate. It is shorter than asked if the file ends first. */
 export const decodeSpan = (file: AudioFile, fromFrame: number, toFrame: number): Promise<Sound> =>
   // Seeking would be quicker, but it does not land on the exact frame in every format.
-  decode(file, SAMPLE_RATE, channelsKept(file), [
-    RESAMPLE,
-    `atrim=start_sample=${fromFrame}:end_sample=${toFrame}`,
-  ]);
+  withBothSides(file, (side) =>
+    decode(side, SAMPLE_RATE, channelsKept(side), [
+      RESAMPLE,
+      `atrim=start_sample=${fromFrame}:end_sample=${toFrame}`,
+    ]),
+  );
 
 /** A quick, rough copy that is good enough to measure. */
-export const decodeMono = async (file: AudioFile, rate: number): Promise<Float32Array> =>
-  (await decode(file, rate, 1, [`aresample=${rate}:filter_size=8`, 'aformat=channel_layouts=mono']))[0];
+export async function decodeMono(file: AudioFile, rate: number): Promise<Float32Array> {
+  const [left, right] = await withBothSides(file, (side) =>
+    decode(side, rate, 1, [`aresample=${rate}:filter_size=8`, 'aformat=channel_layouts=mono']),
+  );
+  return right ? left.map((sample, frame) => (sample + right[frame]) * Math.SQRT1_2) : left;
+}
 
 /** Takes one pass of a loop to the engine's rate. The resampler hears the loop go round, so the seam stays whole. */
 export async function resampleLoop(loop: Sound, file: AudioFile, frames: number): Promise<Sound> {

@@ -9,6 +9,8 @@ const loopOutline = z.object({
   id: ifValid(loop.id),
   name: ifValid(loop.name),
   file: ifValid(loop.file),
+  rightFile: ifValid(loop.rightFile),
+  stream: ifValid(loop.stream),
   bars: ifValid(loop.bars),
   startBar: loop.startBar.catch(0),
 });
@@ -17,6 +19,7 @@ const trackOutline = z.object({
   id: ifValid(track.id),
   title: ifValid(track.title),
   bpm: ifValid(track.bpm),
+  offsetSeconds: ifValid(track.offsetSeconds),
   cover: ifValid(track.cover),
   stems: ifValid(track.stems),
   loops: z.array(loopOutline.catch({})).catch([]),

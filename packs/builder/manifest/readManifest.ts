@@ -1,9 +1,9 @@
 import type { z } from 'zod';
-import { slugOf } from '../ids';
+import { slugOf } from '../ids/slugs';
 import type { Problems } from '../problems';
 import { outlineSchema, type TrackOutline } from './outline';
 import { readYaml } from './readYaml';
-import { type Manifest, manifestSchema } from './schema';
+import { manifestSchema, type Manifest } from './schema';
 
 export interface ManifestReading {
   /** Absent if any field is wrong. */

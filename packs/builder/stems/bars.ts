@@ -1,8 +1,8 @@
 import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
 import { LENGTH_TOLERANCE_MS } from '../loopSound';
 import { dbToGain } from '../sound';
+import { powerSpectrum, rmsOf, SURVEY_RATE, surveyFramesPerBar } from '../spectrum';
 import { dot, range } from '../statistics';
-import { powerSpectrum, rmsOf, SURVEY_RATE, surveyFramesPerBar } from './spectrum';
 
 const STEPS_PER_BAR = 16;
 const WINDOW = 4096;

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { SURVEY_RATE } from '../spectrum';
 import { range } from '../statistics';
 import {
   barOf,
@@ -18,7 +19,6 @@ import { measureBars } from './bars';
 import { choosePassages } from './choosePassages';
 import { partFromSound } from './partFromSound';
 import { placesInPhrase } from './phrases';
-import { SURVEY_RATE } from './spectrum';
 import { timbreOf } from './timbre';
 
 const measured = (bars: Voice[]) => measureBars(played(bars, SURVEY_RATE), BPM);

@@ -1,10 +1,11 @@
 // Fans' remixes refer to loops by id, so a passage keeps its id for as long as it can be recognised.
 import { posix } from 'node:path';
-import { loopSlugOf, slugOf } from '../ids';
+import { loopSlugOf, slugOf } from '../ids/slugs';
 import type { ManifestLoop } from '../manifest/schema';
 
 /** A stem is still the same one after its folder has moved, or it has been saved in another format. */
-const stemKey = (path: string) => posix.parse(path.replaceAll('\\', '/')).name.normalize().toLowerCase();
+export const stemKey = (path: string) =>
+  posix.parse(path.replaceAll('\\', '/')).name.normalize().toLowerCase();
 
 /** The loops of an earlier build whose stems are still there, pointed at where those are now. */
 export const keptLoops = (earlier: readonly ManifestLoop[], stemPaths: readonly string[]): ManifestLoop[] =>

@@ -1,5 +1,5 @@
 import type { PartType } from '@/services/core/pack/format';
-import { slugOf } from '../ids';
+import { slugOf } from '../ids/slugs';
 
 /**
  * Studio words, and the parts that each can mean. The first row that matches decides, so "vocal chop" is a

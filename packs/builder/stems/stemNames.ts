@@ -1,5 +1,5 @@
 import { parse } from 'node:path';
-import { slugOf } from '../ids';
+import { slugOf } from '../ids/slugs';
 import { partsFromName } from './partsFromName';
 
 const MAX_NAME_LENGTH = 40;

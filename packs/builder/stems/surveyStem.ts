@@ -1,33 +1,38 @@
 import type { PartType } from '@/services/core/pack/format';
 import { decodeMono } from '../decode/decode';
 import type { AudioFile } from '../decode/probe';
+import { withoutOffset } from '../decode/withoutOffset';
 import { notNumbers } from '../problems';
+import type { Grid } from '../pulse/settleGrid';
+import { SURVEY_RATE } from '../spectrum';
 import { sum } from '../statistics';
-import { attacksOf } from './attacks';
 import { measureBars, type Bar } from './bars';
 import { partFromSound } from './partFromSound';
-import { partsFromName } from './partsFromName';
-import { SURVEY_RATE } from './spectrum';
 import { timbreOf } from './timbre';
 
 export interface Survey {
   bars: Bar[];
-  attacks: Float32Array;
   /** Absent if no bar sounds. */
   part?: PartType;
 }
 
-/** Measures a stem bar by bar and tells its part, from `words` of its name where they say and else from its sound. */
-export async function surveyStem(file: AudioFile, words: string, bpm: number): Promise<Survey> {
+export async function samplesToSurvey(file: AudioFile): Promise<Float32Array> {
   const samples = await decodeMono(file, SURVEY_RATE);
-  const attacks = attacksOf(samples);
-  if (!Number.isFinite(sum(attacks))) throw notNumbers(file.path);
+  if (!Number.isFinite(sum(samples))) throw notNumbers(file.path);
+  return withoutOffset(samples);
+}
+
+/** Measures a stem bar by bar and tells its part: by its sound, unless its name allows only one. */
+export function surveyStem(
+  whole: Float32Array,
+  { bpm, offsetSeconds }: Grid,
+  allowed?: readonly PartType[],
+): Survey {
+  const samples = whole.subarray(Math.round(offsetSeconds * SURVEY_RATE));
   const bars = measureBars(samples, bpm);
-  if (!bars.some((bar) => bar.sounds)) return { bars, attacks };
-  const allowed = partsFromName(words);
+  if (!bars.some((bar) => bar.sounds)) return { bars };
   return {
     bars,
-    attacks,
     part: allowed?.length === 1 ? allowed[0] : partFromSound(timbreOf(samples, bars, bpm), allowed),
   };
 }

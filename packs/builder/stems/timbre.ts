@@ -1,6 +1,6 @@
+import { powerSpectrum, rmsOf, SURVEY_RATE, surveyFramesPerBar } from '../spectrum';
 import { dot, range, sum } from '../statistics';
 import type { Bar } from './bars';
-import { powerSpectrum, rmsOf, SURVEY_RATE, surveyFramesPerBar } from './spectrum';
 
 /** What a stem sounds like. Each figure runs from 0 to about 1. */
 export interface Timbre {

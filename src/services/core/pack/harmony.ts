@@ -11,6 +11,9 @@ const CYCLE_BARS = Math.max(...LOOP_BARS);
  */
 const CONSONANCE = [1, -0.8, -0.1, 0.2, 0.2, 0.3, -0.6, 0.3, 0.2, 0.2, -0.1, -0.8];
 
+/** Speech has only faint notes, by chance. Set beside this much, they say little either way. */
+const FAINT_POWER = 0.05;
+
 const noteAt = (semitone: number) => ((semitone % SEMITONES) + SEMITONES) % SEMITONES;
 
 /** What sounds in some bars, kept as how welcome each note would be there. Notes are as `notesOf` gives them. */
@@ -38,10 +41,11 @@ export class Harmony {
     this.visits.forEach((visits, bar) => this.addBar(bar, notes, bar, semitones, visits));
   }
 
-  /** Over 0 if a loop that joins in phrase agrees, and under it if it clashes. How loud the loop is does not count. */
+  /** Over 0 if a loop that joins in phrase agrees, and under it if it clashes.  */
   agreementOf(notes: readonly number[], semitones = 0): number {
     let [agreement, power] = [0, 0];
     for (let bar = 0; bar < CYCLE_BARS && notes.length > 0; bar++) {
+      power += this.visits[bar] * FAINT_POWER;
       for (let note = 0; note < SEMITONES; note++) {
         const level = notes[(bar * SEMITONES + note) % notes.length];
         agreement += level * this.welcome[bar * SEMITONES + noteAt(note + semitones)];

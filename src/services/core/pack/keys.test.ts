@@ -9,6 +9,8 @@ describe('key spellings', () => {
     ],
     ['F# minor', ['F#m', 'F♯m', 'f# min', 'Gbm', 'G♭ minor', 'F sharp minor', 'F-sharp minor', 'F♯\uFE0Fm']],
     ['Bb major', ['Bb', 'Bbmaj', 'B♭', 'B flat', 'B-flat Major', 'bb maj', 'A#', 'BB MAJOR']],
+    ['G minor', ['G aeolian', 'g Aeolian']],
+    ['Ab major', ['Ab ionian']],
     ['B minor', ['Bm', 'bm', 'Cb minor']],
     ['Bb minor', ['Bbm', 'bbm', 'A#m']],
     ['C major', ['C', 'CMaj', 'C\u00A0major', 'B#', '8B', '08b', 'Camelot 8B', '1d', 'Open Key 1d']],

@@ -13,7 +13,7 @@ const wrap = (semitones: number) => ((semitones % 12) + 12) % 12;
 const keyOf = (tonic: number, mode: Mode): Key => `${TONICS[wrap(tonic)]} ${mode}`;
 
 const NATURALS: Record<string, number> = { c: 0, d: 2, e: 4, f: 5, g: 7, a: 9, b: 11 };
-const NOTE_NAME = /^([a-g])(?:(#|♯|sharp)|(b|♭|flat))?(m|mi|min|minor|ma|maj|major)?$/i;
+const NOTE_NAME = /^([a-g])(?:(#|♯|sharp)|(b|♭|flat))?(m|mi|min|minor|aeolian|ma|maj|major|ionian)?$/i;
 
 function parseNoteName(text: string): Key | null {
   const match = NOTE_NAME.exec(text);
@@ -23,7 +23,7 @@ function parseNoteName(text: string): Key | null {
   // and minor in a file name written in capitals. A wrong guess would put every remix out of tune.
   if (mode === 'M' || (mode === '' && letter === letter.toLowerCase())) return null;
   const tonic = NATURALS[letter.toLowerCase()] + (sharp ? 1 : flat ? -1 : 0);
-  return keyOf(tonic, /^m(i|$)/i.test(mode) ? 'minor' : 'major');
+  return keyOf(tonic, /^(mi|m$|aeolian)/i.test(mode) ? 'minor' : 'major');
 }
 
 /** DJs number the circle of fifths. C major is 8B on the Camelot wheel and 1d in Open Key; A minor is 8A and 1m. */
@@ -35,7 +35,7 @@ function parseWheelCode(text: string): Key | null {
   return 'am'.includes(letter) ? keyOf(majorTonic - 3, 'minor') : keyOf(majorTonic, 'major');
 }
 
-/** Reads "A minor", "Am", "F♯m", "B-flat maj", "8A", "1m" and the like. Null unless the text names one key beyond doubt. */
+/** Reads "A minor", "Am", "F♯m", "B-flat maj", "G aeolian", "8A", "1m" and the like. Null unless the text names one key beyond doubt. */
 export function parseKey(text: string): Key | null {
   const compact = text.replace(/\s|[-_.](?=\s*[a-z])|\.$|\uFE0E|\uFE0F/gi, '');
   return parseNoteName(compact) ?? parseWheelCode(compact.replace(/^(camelot|openkey)/i, ''));

@@ -13,10 +13,10 @@ export const packLevels = (levels: readonly number[]): string =>
 const levelsIn = (packed: string): number[] =>
   packed.split('').map((level) => LEVELS.indexOf(level) / TOP_LEVEL);
 
-export const waveformOf = (loop: Loop): number[] => levelsIn(loop.waveform);
+export const waveformOf = (loop: Pick<Loop, 'waveform'>): number[] => levelsIn(loop.waveform);
 
 /** Bar by bar, how strongly each of the twelve notes sounds, from C upward. Empty if the pack does not say. */
-export const notesOf = (loop: Loop): number[] => levelsIn(loop.notes ?? '');
+export const notesOf = (loop: Pick<Loop, 'notes'>): number[] => levelsIn(loop.notes ?? '');
 
 /** Frames in base 36, with spaces between. */
 export const packOnsets = (frames: readonly number[]): string =>

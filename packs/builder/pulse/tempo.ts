@@ -2,8 +2,11 @@
 // themselves when they are shifted by those lengths.
 import FFT from 'fft.js';
 import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
-import { range, sum } from '../statistics';
+import { surenessOf, type Finding } from '../finding';
+import { highest, range, sum } from '../statistics';
 import { SLICES_PER_MINUTE } from './attacks';
+import { pileUp, pooled } from './beatPlaces';
+import type { Trace } from './trace';
 
 /** These tell a tempo from its relatives, such as 120 from 90. Shifts of many bars tell it from its neighbours. */
 const SHORT_SHIFTS_BEATS = [0.25, 0.5, 1, 2, 4, 8, 16];
@@ -15,7 +18,15 @@ const DOUBTFUL_SHARE = 0.85;
 const LEAST_SLICES = SLICES_PER_MINUTE / 4;
 const STEPS_PER_BPM = 100;
 
-type Fit = (bpm: number) => number;
+/** Tempos are looked for in the octave about this one. */
+const USUAL_BPM = 113;
+/** A slower tempo may be half of the true one. */
+const FASTEST_HALF_BPM = 90;
+/** Tempos that many of the same hits fit. */
+const RELATIVES = [2 / 3, 3 / 4, 4 / 5, 5 / 4, 4 / 3, 3 / 2];
+
+/** How well a tempo fits or, given `beats`, how well the attacks match after just that many of its beats. */
+type Fit = (bpm: number, beats?: number) => number;
 
 /** For each shift, from -1 to 1, how well the attacks match themselves. */
 function autocorrelation(attacks: Float32Array): Float64Array {
@@ -46,8 +57,9 @@ function fitOf(attacks: Float32Array): Fit {
     }
     return matched / (overlap || 1);
   }
-  return (bpm) => {
+  return (bpm, only) => {
     const beatSlices = SLICES_PER_MINUTE / bpm;
+    if (only) return matchOver([only * beatSlices]);
     const barSlices = BEATS_PER_BAR * beatSlices;
     const short = SHORT_SHIFTS_BEATS.map((beats) => beats * beatSlices);
     const long: number[] = [];
@@ -63,7 +75,7 @@ const prefers = (fit: Fit, bpm: number, other: number) =>
 function bestTempo(fit: Fit, bpm: number): number {
   const slowest = Math.round((bpm * STEPS_PER_BPM) / Math.SQRT2);
   const tempos = range(slowest, slowest).map((steps) => steps / STEPS_PER_BPM);
-  const fits = tempos.map(fit);
+  const fits = tempos.map((tempo) => fit(tempo));
   const best = tempos[fits.indexOf(Math.max(...fits))];
   return (
     [0, 1].map((places) => Number(best.toFixed(places))).find((round) => fit(round) > 0.97 * fit(best)) ??
@@ -71,16 +83,52 @@ function bestTempo(fit: Fit, bpm: number): number {
   );
 }
 
+function fitOfAll(stems: readonly Float32Array[]): Fit {
+  const together = new Float32Array(Math.max(0, ...stems.map((attacks) => attacks.length)));
+  for (const attacks of stems) attacks.forEach((attack, slice) => (together[slice] += attack));
+  return fitOf(together);
+}
+
 /**
  * The tempo that a track's stems keep, if they plainly do not keep `bpm`, or half or double it.
  * One stem that sides with `bpm` is enough to let it stand: the others may be playing across the beat.
  */
 export function rivalTempo(stems: readonly Float32Array[], bpm: number): number | undefined {
-  const together = new Float32Array(Math.max(0, ...stems.map((attacks) => attacks.length)));
-  if (together.length < LEAST_SLICES) return undefined;
-  for (const attacks of stems) attacks.forEach((attack, slice) => (together[slice] += attack));
-  const fit = fitOf(together);
+  if (stems.every((attacks) => attacks.length < LEAST_SLICES)) return undefined;
+  const fit = fitOfAll(stems);
   const rival = bestTempo(fit, bpm);
   if (!prefers(fit, rival, bpm)) return undefined;
   return stems.some((attacks) => prefers(fitOf(attacks), bpm, rival)) ? undefined : rival;
+}
+
+/** Over a whole song, a hundredth of a BPM adds up to more than a hit may be off. */
+function sharpened(traces: readonly Trace[], bpm: number): number {
+  const hits = pooled(traces);
+  const tempos = [bpm, ...range(41, -20).map((step) => Number((bpm + step / 1000).toFixed(3)))];
+  const piles = tempos.map((tempo) => highest(pileUp(hits, 60 / tempo)));
+  return piles[0] > 0.9 * highest(piles) ? bpm : tempos[piles.indexOf(highest(piles))];
+}
+
+/** The tempo that a track's files keep. Undefined if they keep none firmly. */
+export function findTempo(traces: readonly Trace[]): Finding<number> | undefined {
+  const fit = fitOfAll(traces.map((trace) => trace.attacks));
+  const slow = bestTempo(fit, USUAL_BPM);
+  if (!(fit(slow) > CLEAR_FIT / 2)) return undefined;
+  // Hardly any music runs in thirty-seconds, so there they are the sixteenths of a tempo twice as fast.
+  const isHalf = slow <= FASTEST_HALF_BPM && fit(slow, 1 / 8) > Math.max(0.05, fit(slow, 1 / 4) / 3);
+  const bpm = isHalf ? bestTempo((tempo) => fit(tempo / 2), 2 * slow) : slow;
+  const lead = 1 - highest(RELATIVES.map((ratio) => fit(slow * ratio))) / fit(slow);
+  const isFirm = fit(slow) > CLEAR_FIT && traces.some(({ attacks }) => attacks.length >= LEAST_SLICES);
+  return { value: sharpened(traces, bpm), sureness: isFirm ? surenessOf(lead, 0.04, 0.1) : 'unsure' };
+}
+
+/**
+ * A bar of three, five or seven beats repeats just as a bar of four would, so a tempo that was found by its
+ * bars may have no hits on its beats. This gives the tempo of the beats that are played.
+ */
+export function playedTempo(stems: readonly Float32Array[], bpm: number): number {
+  const fit = fitOfAll(stems);
+  const others = [3 / 4, 3 / 2, 3 / 8, 5 / 4, 5 / 8, 7 / 4, 7 / 8].map((ratio) => bpm * ratio);
+  const best = others.reduce((a, b) => (fit(b, 1) > fit(a, 1) ? b : a));
+  return fit(best, 1) > Math.max(CLEAR_FIT, 2 * fit(bpm, 1)) ? best : bpm;
 }

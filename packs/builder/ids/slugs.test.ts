@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { slugOf } from './ids';
+import { slugOf } from './slugs';
 
 test.each([
   ['Night Bus (Dub Mix)', 'night-bus-dub-mix'],

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { SURVEY_RATE } from '../spectrum';
 import { range, sum } from '../statistics';
 import { sampled, sine } from '../testing/signals';
 import { attacksOf, SLICES_PER_MINUTE } from './attacks';
-import { SURVEY_RATE } from './spectrum';
 import { rivalTempo } from './tempo';
 
 const BEATS = 256;

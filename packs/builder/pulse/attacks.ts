@@ -1,7 +1,7 @@
-import { SURVEY_RATE } from './spectrum';
+import { SURVEY_RATE } from '../spectrum';
 
 /** 4 ms. */
-const SLICE_FRAMES = 96;
+export const SLICE_FRAMES = 96;
 export const SLICES_PER_MINUTE = (60 * SURVEY_RATE) / SLICE_FRAMES;
 /** Longer than the throb of a deep note or chord, which would otherwise count as hits. */
 const MASKING_SLICES = 12;

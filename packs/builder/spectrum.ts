@@ -1,7 +1,7 @@
 import FFT from 'fft.js';
 import { SAMPLE_RATE } from '@/config/limits';
 import { barsToFrames } from '@/services/core/time/musicalTime';
-import { dot } from '../statistics';
+import { dot } from './statistics';
 
 /** Stems are measured in mono at this rate. */
 export const SURVEY_RATE = 24_000;
