@@ -21,9 +21,11 @@ export class RunningTake {
   }
 
   onEngineEvent(event: EngineEvent): void {
-    if (event.run !== this.run || this.phase === 'closed') return;
+    if (event.run !== this.run) return;
+    // The last bar of a take that was cut off may still come while its file closes.
+    if (event.type === 'barPlayed') return this.onBar?.(event.bar);
+    if (this.phase === 'closed') return;
     if (event.type === 'takeStarted') this.phase = 'rolling';
-    if (event.type === 'barPlayed') this.onBar?.(event.bar);
     if (event.type === 'takeEnded')
       this.close(event.frames, event.frames >= msToFrames(MAX_TAKE_MS) ? 'longest' : 'asked');
   }

@@ -71,7 +71,7 @@ const lanesOf = ({ bars }) => bars.map(({ lanes }) => lanes);
 
 function performanceOfRemix(remix: Remix) {
   const bars = [];
-  for (const _chunk of renderScore(scoreOf(remix, catalogue), loops, (bar) => bars.push(bar)));
+  Array.from(renderScore(scoreOf(remix, catalogue), loops, (bar) => bars.push(bar)));
   return performanceOf(bars);
 }
 
