@@ -10,6 +10,7 @@ import { glob } from 'tinyglobby';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { writePack } from '../../packs/builder/writePack';
 import { readPack } from '../../packs/readPack';
+import { expectExporterWorks } from './expectExporter';
 
 const COPIED = ['assets', 'cli', 'packs', 'scripts', 'src', '*.{json,ts,tsx,cjs}'];
 const BROWSER_ONLY =
@@ -104,6 +105,11 @@ describe('expo export', () => {
       expect(sources.filter((source: string) => BROWSER_ONLY.test(source))).toEqual([]);
     },
   );
+
+  test('the exporter’s page makes a video, an M4A and a cut behind a stand-in for the bridge', async () => {
+    const [page] = await glob('out/www.bundle/*.html', { cwd: project, absolute: true });
+    await expectExporterWorks(page);
+  });
 });
 
 describe('expo prebuild', () => {

@@ -19,7 +19,7 @@ import { VideoPreview } from './VideoPreview';
 
 /** The preview takes the height that the rest of the sheet leaves, within these. */
 const PREVIEW_HEIGHT = { min: 200, max: 420 };
-const HEIGHT_OF_THE_REST = 430;
+const HEIGHT_OF_THE_REST = 436;
 
 /** The trimmed recording, with a frame round the part that the video holds. */
 function StartPicker({ video: { shape, span, excerpt, starts, videoMs, setStart } }: { video: Video }) {

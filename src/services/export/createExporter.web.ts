@@ -13,7 +13,8 @@ const start: ExportPlatform['start'] = (job, port) => {
   const worker = new Worker(appUrl('workers/export.js'));
   const done = new Promise<void>((resolve, reject) => {
     worker.onerror = () => reject(new Error(NOT_LOADED));
-    wrap<typeof runJob>(worker)(job, proxy(port)).then(resolve, reject);
+    // The bundler gives images a method, which cannot be sent to a worker.
+    wrap<typeof runJob>(worker)(JSON.parse(JSON.stringify(job)), proxy(port)).then(resolve, reject);
   });
   return { done, stop: () => worker.terminate() };
 };

@@ -31,7 +31,7 @@ import { Trimmer } from './Trimmer';
 
 /** The picture and the waveform share the height that the rest of the page leaves, within these. */
 const SHARED_HEIGHT = { min: 150, max: 420 };
-const HEIGHT_OF_THE_REST = 500;
+const HEIGHT_OF_THE_REST = 530;
 const PICTURE_SHARE = 0.66;
 
 interface Props {
@@ -84,6 +84,7 @@ export function Review({ recording, onSaved, onShare, onOpenedAsRemix, onDiscard
   function saveAnd(next: () => void) {
     if (title === undefined) return;
     Keyboard.dismiss();
+    rewindPlayback();
     void recordings.change(id, { status: 'saved' });
     next();
   }

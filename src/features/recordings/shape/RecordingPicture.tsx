@@ -32,7 +32,7 @@ export function RecordingPicture({ recording, size }: { recording: Recording; si
         <Waveform
           peaks={contourOf(peaks ?? [], excerptOf(recording), bars)}
           color={colors.text}
-          height={size * (tracks.length === 0 ? 0.45 : 0.24)}
+          height={size * (tracks.length === 0 ? 0.45 : 0.18)}
           bars={bars}
         />
       </View>

@@ -43,5 +43,5 @@ export function RecordingScrubber({ recording, ...waveform }: Props) {
 }
 
 const styles = StyleSheet.create({
-  head: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 2, backgroundColor: colors.text },
+  head: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 2, backgroundColor: colors.readout },
 });
