@@ -16,13 +16,14 @@ export function addressOf({ url, replicas = [url] }: Site, link: string): string
 }
 
 /** An address kept for examples, as the proxy in front of a public server would report it. */
-const FORWARDED = { 'X-Forwarded-For': '203.0.113.1' };
+export const proxyHeaders = ({ url }: Site) =>
+  url.startsWith('https:') ? { 'X-Forwarded-For': '203.0.113.1' } : undefined;
 
 export const request = (site: Site, link: string, init: RequestInit = {}) =>
   fetch(addressOf(site, link), {
     redirect: 'manual',
     ...init,
-    headers: { ...(site.url.startsWith('https:') && FORWARDED), ...init.headers },
+    headers: { ...proxyHeaders(site), ...init.headers },
   });
 
 /** Someone with a browser: it keeps cookies, and names the site when it posts a form. */

@@ -2,6 +2,8 @@ import { showLocalTimes } from './times';
 
 /** Longer than the gap in a double click, whose second half would land on Undo. */
 const SETTLE_MS = 500;
+/** The buttons that decide without asking first. */
+const AT_ONCE = '[data-decides] .asks > form button';
 
 function revealForm({ target }: Event): void {
   if (!(target instanceof HTMLDetailsElement) || !target.open) return;
@@ -10,7 +12,7 @@ function revealForm({ target }: Event): void {
 }
 
 function ignoreSecondClick(event: MouseEvent): void {
-  const control = (event.target as Element).closest('[data-decides] .asks .button');
+  const control = (event.target as Element).closest(AT_ONCE);
   // A click from the keyboard counts 0.
   if (control && event.detail > (control.ariaDisabled ? 0 : 1)) event.preventDefault();
 }
@@ -23,7 +25,7 @@ function showDecided(row: HTMLElement, answer: Document): void {
   for (const part of answer.querySelectorAll('body > [id]'))
     document.getElementById(part.id)?.replaceWith(part);
   if (hadFocus) row.focus({ preventScroll: true });
-  for (const control of row.querySelectorAll('.asks .button')) {
+  for (const control of row.querySelectorAll(AT_ONCE)) {
     control.ariaDisabled = 'true';
     setTimeout(() => (control.ariaDisabled = null), SETTLE_MS);
   }

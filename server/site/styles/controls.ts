@@ -77,6 +77,15 @@ export const CONTROL_STYLES = css`
     font: ${font('body')};
     resize: vertical;
   }
+  ::file-selector-button {
+    margin-right: ${space.md}px;
+    padding: 0;
+    border: 0;
+    background: none;
+    color: ${colors.accent};
+    font: inherit;
+    cursor: pointer;
+  }
   .field :focus-visible {
     outline-color: ${colors.accent};
     outline-offset: -1px;

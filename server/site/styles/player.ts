@@ -91,7 +91,7 @@ export const PLAYER_STYLES = css`
   .cover {
     width: 100%;
     height: auto;
-    max-height: 36dvh;
+    max-height: 29dvh;
     object-fit: cover;
     border-radius: ${radius.panel}px;
     background: ${colors.well};

@@ -9,7 +9,7 @@ import { entryPath } from '../../desk/paths';
 import { RATE_LIMITS } from '../../rateLimit';
 import { isoAfter, MINUTE_MS } from '../../time';
 import { readCurrentContest, signUpFan } from '../fans';
-import { addressOf } from '../site';
+import { addressOf, proxyHeaders } from '../site';
 import { claiming, padded, SHORT_TAKE, silentTake } from '../takes';
 import { expectRefusal, heldBody } from '../uploads';
 import type { Stage } from './stage';
@@ -92,7 +92,7 @@ export function entryCases(stage: Stage) {
     const fan = await signUpFan(stage.server);
     const { id, termsVersion } = stage.contest;
     const path = `${uploadPath(api.submitEntry, randomUUID())}?title=Big&contestId=${id}&termsVersion=${termsVersion}`;
-    const headers = { ...fan.headers, 'Content-Length': MAX_UPLOAD_BYTES + 1 };
+    const headers = { ...fan.headers, ...proxyHeaders(stage.server), 'Content-Length': MAX_UPLOAD_BYTES + 1 };
     const upload = sendRequest(addressOf(stage.server, path), { method: 'PUT', headers });
     upload.flushHeaders();
     const [answer] = await once(upload, 'response');

@@ -15,6 +15,15 @@ export function Prize({
   const [failedPicture, setFailedPicture] = useState<string>();
   return (
     <View style={styles.prize}>
+      <View style={styles.line}>
+        <Gift size={28} color={colors.readout} aria-hidden />
+        <View style={styles.words}>
+          <Text variant="legend" color={colors.muted}>
+            The prize
+          </Text>
+          <Text variant="item">{prize}</Text>
+        </View>
+      </View>
       {prizePicture && prizePicture !== failedPicture && (
         <Image
           accessible
@@ -26,15 +35,6 @@ export function Prize({
           style={styles.picture}
         />
       )}
-      <View style={styles.line}>
-        <Gift size={28} color={colors.readout} aria-hidden />
-        <View style={styles.words}>
-          <Text variant="legend" color={colors.muted}>
-            The prize
-          </Text>
-          <Text variant="item">{prize}</Text>
-        </View>
-      </View>
     </View>
   );
 }
