@@ -82,7 +82,7 @@ export class Filter {
     this.bandLeft = this.bandRight = this.lowLeft = this.lowRight = 0;
   }
 
-  private filterStride({ left, right }: Stereo, from: number): void {
+  private filterStride(block: Stereo, from: number): void {
     const { sweepLogHz } = this;
     const aimLogHz = this.targetLogHz - sweepLogHz * (STRIDES - from / STRIDE_FRAMES);
     this.logHz += (aimLogHz - this.logHz) * GLIDE + sweepLogHz;
@@ -91,30 +91,65 @@ export class Filter {
     // The two integrators feed back with no delay. These solve that loop for the high-pass output.
     const feedback = gain + this.damping;
     const scale = 1 / (1 + gain * feedback);
-    const passesLow = this.passes === 'low';
 
+    // Within a stride the band's state is kept times the gain, which spares a multiplication a sample.
+    this.bandLeft *= gain;
+    this.bandRight *= gain;
+    if (this.passes === 'low') this.passLow(block, from, feedback / gain, scale * gain * gain);
+    else this.passHigh(block, from, feedback / gain, scale, 2 * gain * gain);
+    this.bandLeft /= gain;
+    this.bandRight /= gain;
+  }
+
+  private passLow({ left, right }: Stereo, from: number, feedback: number, scale: number): void {
+    let { bandLeft, bandRight, lowLeft, lowRight } = this;
+    let i = from;
+    const to = from + STRIDE_FRAMES;
+    do {
+      let step = (left[i] - feedback * bandLeft - lowLeft) * scale;
+      bandLeft += step;
+      lowLeft += bandLeft;
+      left[i] = lowLeft;
+      lowLeft += bandLeft;
+      bandLeft += step;
+
+      step = (right[i] - feedback * bandRight - lowRight) * scale;
+      bandRight += step;
+      lowRight += bandRight;
+      right[i] = lowRight;
+      lowRight += bandRight;
+      bandRight += step;
+    } while (++i < to);
+    this.keep(bandLeft, bandRight, lowLeft, lowRight);
+  }
+
+  private passHigh(
+    { left, right }: Stereo,
+    from: number,
+    feedback: number,
+    scale: number,
+    gain: number,
+  ): void {
     let { bandLeft, bandRight, lowLeft, lowRight } = this;
     let i = from;
     const to = from + STRIDE_FRAMES;
     do {
       let high = (left[i] - feedback * bandLeft - lowLeft) * scale;
-      let step = gain * high;
-      let band = bandLeft + step;
-      bandLeft = band + step;
-      step = gain * band;
-      let low = lowLeft + step;
-      lowLeft = low + step;
-      left[i] = passesLow ? low : high;
+      left[i] = high;
+      lowLeft += bandLeft;
+      bandLeft += gain * high;
+      lowLeft += bandLeft;
 
       high = (right[i] - feedback * bandRight - lowRight) * scale;
-      step = gain * high;
-      band = bandRight + step;
-      bandRight = band + step;
-      step = gain * band;
-      low = lowRight + step;
-      lowRight = low + step;
-      right[i] = passesLow ? low : high;
+      right[i] = high;
+      lowRight += bandRight;
+      bandRight += gain * high;
+      lowRight += bandRight;
     } while (++i < to);
+    this.keep(bandLeft, bandRight, lowLeft, lowRight);
+  }
+
+  private keep(bandLeft: number, bandRight: number, lowLeft: number, lowRight: number): void {
     this.bandLeft = bandLeft;
     this.bandRight = bandRight;
     this.lowLeft = lowLeft;

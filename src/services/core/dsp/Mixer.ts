@@ -41,21 +41,26 @@ export class Mixer {
     } else if (gainStep !== 0 || from !== 0 || to !== BLOCK_FRAMES) {
       this.addOne(loop, position, from, to, gain, gainStep);
     } else {
-      const slot = this.batch[this.batched++];
-      slot.loop = loop;
-      slot.position = position;
-      slot.gain = gain;
-      if (this.batched === BATCH_SIZE) this.addBatch();
+      this.addSteady(loop, position, gain);
     }
+  }
+
+  /** A whole block at one gain, which does not reach the loop's end. */
+  addSteady(loop: Pcm, position: number, gain: number): void {
+    const slot = this.batch[this.batched++];
+    slot.loop = loop;
+    slot.position = position;
+    slot.gain = gain;
+    if (this.batched === BATCH_SIZE) this.addBatch();
   }
 
   /** The sum of all that was added since `begin`. */
   finish(): Stereo {
     const { batch } = this;
     for (let i = 0; i < BATCH_SIZE; i++) {
-      const { loop, position, gain } = batch[i];
-      if (i < this.batched) this.addOne(loop, position, 0, BLOCK_FRAMES, gain, 0);
-      batch[i].loop = NO_LOOP;
+      const slot = batch[i];
+      if (i < this.batched) this.addOne(slot.loop, slot.position, 0, BLOCK_FRAMES, slot.gain, 0);
+      slot.loop = NO_LOOP;
     }
     this.batched = 0;
     return this.buffer;
@@ -71,10 +76,16 @@ export class Mixer {
   ): void {
     const { left: loopLeft, right: loopRight } = loop;
     const { left, right } = this.buffer;
-    for (let i = from, read = position, gain = firstGain; i < to; i += 1, read += 1, gain += gainStep) {
+    if (from >= to) return;
+    let i = from;
+    let read = position;
+    let gain = firstGain;
+    do {
       left[i] += loopLeft[read] * gain;
       right[i] += loopRight[read] * gain;
-    }
+      read += 1;
+      gain += gainStep;
+    } while (++i < to);
   }
 
   private addBatch(): void {
@@ -88,13 +99,22 @@ export class Mixer {
     const { left: leftC, right: rightC } = loopC;
     const { loop: loopD, position: startD, gain: gainD } = batch[3];
     const { left: leftD, right: rightD } = loopD;
-    for (let i = 0; i < BLOCK_FRAMES; i += 1) {
-      const a = startA + i;
-      const b = startB + i;
-      const c = startC + i;
-      const d = startD + i;
-      left[i] += leftA[a] * gainA + leftB[b] * gainB + leftC[c] * gainC + leftD[d] * gainD;
-      right[i] += rightA[a] * gainA + rightB[b] * gainB + rightC[c] * gainC + rightD[d] * gainD;
+    let i = 0;
+    // Lanes are mostly at one volume, and can then be summed as whole numbers.
+    if (gainA === gainB && gainA === gainC && gainA === gainD) {
+      do {
+        // prettier-ignore
+        const a = startA + i, b = startB + i, c = startC + i, d = startD + i;
+        left[i] += (leftA[a] + leftB[b] + leftC[c] + leftD[d]) * gainA;
+        right[i] += (rightA[a] + rightB[b] + rightC[c] + rightD[d]) * gainA;
+      } while (++i < BLOCK_FRAMES);
+    } else {
+      do {
+        // prettier-ignore
+        const a = startA + i, b = startB + i, c = startC + i, d = startD + i;
+        left[i] += leftA[a] * gainA + leftB[b] * gainB + leftC[c] * gainC + leftD[d] * gainD;
+        right[i] += rightA[a] * gainA + rightB[b] * gainB + rightC[c] * gainC + rightD[d] * gainD;
+      } while (++i < BLOCK_FRAMES);
     }
     this.batched = 0;
   }

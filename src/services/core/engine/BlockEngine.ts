@@ -11,7 +11,7 @@ import { Sequencer } from './Sequencer';
 import { Transport, type LiveCommand } from './Transport';
 
 /** What is left of a meter's level at the next reading: it halves in 60 ms. */
-const METER_FALL = 0.88;
+const METER_FALL = 0.78;
 
 /** The whole engine, one block at a time: it routes each message to its part, and reports on them all. */
 export class BlockEngine {

@@ -17,9 +17,9 @@ const QUIET_SEAM = 64;
 /** A drum hit hides the step of an unfaded entry. A note may begin too softly for that. */
 const SHORTEST_PITCHED_ENTRY_FRAMES = 96;
 
-/** Meters are read this often, from about a dozen samples. */
-export const METER_FRAMES = 4 * BLOCK_FRAMES;
-const METER_STRIDE_FRAMES = 43;
+/** Meters are read this often, about once a screen frame, from a dozen samples. */
+export const METER_FRAMES = 8 * BLOCK_FRAMES;
+const METER_STRIDE_FRAMES = 83;
 
 const coincide = (frame: number, other: number) => Math.abs(frame - other) < 1e-3;
 
@@ -93,7 +93,11 @@ export class Lane {
 
   /** Adds frames `from` up to `to` of the block that begins on `frame`. */
   addTo(frame: number, from: number, to: number): void {
-    if (!this.voice.loop || this.gain.restsAt(0)) return;
+    const { voice, gain } = this;
+    const rests = gain.from === gain.to;
+    if (!voice.loop || (rests && gain.to === 0)) return;
+    const isSteady = rests && to - from === BLOCK_FRAMES && frame >= this.enteredFrame + this.entryFrames;
+    if (isSteady && voice.addSteadyBlock(this.bus.mixer, frame, gain.to)) return;
     const entered = clamp(this.enteredFrame + this.entryFrames - frame, from, to);
     if (from < entered) this.addSpan(frame, from, entered);
     if (entered < to) this.addSpan(frame, entered, to);

@@ -1,3 +1,4 @@
+import { BLOCK_FRAMES } from '../dsp/block';
 import type { Mixer } from '../dsp/Mixer';
 import type { Strand } from '../dsp/Strand';
 import type { StretchPlan, StretchSource } from './plan';
@@ -39,11 +40,16 @@ export class Voice {
   plan: StretchPlan | null = null;
   private passStart = 0;
   private passFrames = 1;
+  /** Between these engine frames the loop plays straight on from `steadyPosition`, with no splice or shift. */
+  private steadyFrom = 0;
+  private steadyUntil = 0;
+  private steadyPosition = 0;
   private readonly strand: Strand = { from: 0, to: 0, position: 0, rate: 1, gain: 0, gainStep: 0 };
 
   /** Lays one pass between two exact frames. Frames outside it get the passes before and after. */
   place(loop: StretchSource, plan: StretchPlan, start: number, end: number): void {
     const steps = plan.rate === 1 ? 1 : STEPS_PER_FRAME;
+    this.steadyUntil = 0;
     this.loop = loop;
     this.plan = plan;
     this.passStart = Math.round(start * steps) / steps;
@@ -73,9 +79,17 @@ export class Voice {
     return Math.max(0, Math.floor(nearest - ATTACK_FRAMES));
   }
 
+  /** Adds the block that begins on `frame` if it plays straight on from the last, as most do. False if it does not. */
+  addSteadyBlock(mixer: Mixer, frame: number, gain: number): boolean {
+    const { loop, steadyFrom } = this;
+    if (!loop || frame + BLOCK_FRAMES > this.steadyUntil || frame < steadyFrom) return false;
+    mixer.addSteady(loop, this.steadyPosition + frame - steadyFrom, gain);
+    return true;
+  }
+
   addTo(mixer: Mixer, span: Span): void {
-    const { plan, strand } = this;
-    if (!plan) return;
+    const { loop, plan, strand } = this;
+    if (!loop || !plan) return;
     const { starts } = plan;
     const gainStep = (span.toGain - span.fromGain) / (span.to - span.from);
 
@@ -88,13 +102,15 @@ export class Voice {
       const fading = age < fadeFrames;
       const grainEnd = grain + 1 < starts.length ? starts[grain + 1] : Infinity;
       const corner = fading ? starts[grain] + (age < fadeFrames / 2 ? fadeFrames / 2 : fadeFrames) : grainEnd;
-      const frames = Math.min(span.to - strand.from, Math.ceil(Math.min(corner, this.passFrames) - time)) | 0;
+      const framesToCorner = Math.ceil(Math.min(corner, this.passFrames) - time) | 0;
+      const frames = Math.min(span.to - strand.from, framesToCorner);
       strand.to = strand.from + frames;
 
       const first = span.fromGain + (strand.from - span.from) * gainStep;
       const last = first + (frames - 1) * gainStep;
       if (!fading) {
         this.addGrain(mixer, grain, time, first, last);
+        if (plan.rate === 1) this.noteSteady(span.frame + strand.from, framesToCorner, loop.left.length);
         continue;
       }
       const midGain = plan.midGains[grain];
@@ -109,6 +125,12 @@ export class Voice {
         last * risingGain(1 - to, midGain),
       );
     }
+  }
+
+  private noteSteady(frame: number, frames: number, loopFrames: number): void {
+    this.steadyPosition = ((this.strand.position | 0) + loopFrames) % loopFrames;
+    this.steadyFrom = frame;
+    this.steadyUntil = frame + Math.min(frames, loopFrames - this.steadyPosition);
   }
 
   private timeAt(frame: number): number {
