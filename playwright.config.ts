@@ -16,7 +16,7 @@ export default defineConfig({
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
-  projects: ['browser', 'durability', 'services'].map((name) => ({
+  projects: ['browser', 'browsers', 'durability', 'services'].map((name) => ({
     name,
     testDir: `tests/${name}`,
     testMatch: '**/*.spec.ts',

@@ -1,81 +1,47 @@
-import { once } from 'node:events';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { serve } from '@hono/node-server';
-import { expect, test as base, type Page } from '@playwright/test';
-import { Hono } from 'hono';
+import { expect, type Page } from '@playwright/test';
 import { loopFrames } from '../../packs/builder/sound';
 import { writePack } from '../../packs/builder/writePack';
 import { buildServiceWorker } from '../../scripts/build/serviceWorker';
-import { appFiles } from '../../server/site/appFiles';
 import { storedFile, storedOfKind } from '../durability/support/browserStore';
 import { decodeTake } from '../durability/support/decodeTake';
-import { addLoops, button, saveTake } from './support/steps';
-import { hearTake, makeTake, watchPlayer } from './support/takes';
-import { testPackDir } from './support/testPack';
+import { keptFiles, siteTest as test, visitOnce } from './support/changingSite';
+import { addLoops, button, openTab, play, saveTake } from './support/steps';
+import { hearTake, makeTake, notice, watchPlayer } from './support/takes';
 
-/** A site whose build and pack the test can change, and whose every answer it can withhold. */
-async function startSite() {
-  const folder = await mkdtemp(join(tmpdir(), 'music-remix-site-'));
-  const [webDir, packDir] = [join(folder, 'web'), join(folder, 'pack')];
-  await Promise.all([
-    cp('dist/web', webDir, { recursive: true }),
-    cp(await testPackDir(), packDir, { recursive: true }),
-  ]);
-  const site = { webDir, packDir, withheld: null as RegExp | null, refusals: 0, url: '', stop };
-  let visits = 0;
-  const app = new Hono()
-    .use(async (c, next) => (site.withheld?.test(c.req.path) ? c.text(String(++site.refusals), 503) : next()))
-    .get('/:prefix{api|auth|listen|desk}/page', (c) => c.text(`Visit ${++visits}`))
-    .route('/', appFiles({ webDir, packDir }));
-  const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 });
-  await once(server, 'listening');
-  site.url = `http://127.0.0.1:${server.address().port}`;
+const ALL_LOOPS = 19;
+const maintenancePage = (request) => request.html('<h1>Back soon</h1>');
 
-  async function stop() {
-    server.close();
-    server.closeAllConnections();
-    await rm(folder, { recursive: true, force: true });
-  }
-  return site;
+async function openSettings(page: Page): Promise<void> {
+  await openTab(page, 'My Remixes');
+  await button(page, 'Settings').click();
 }
 
-const test = base.extend<{ site: Awaited<ReturnType<typeof startSite>> }>({
-  serviceWorkers: 'allow',
-  site: async ({ browserName: _ }, provide) => {
-    const site = await startSite();
-    await provide(site);
-    await site.stop();
-  },
-  baseURL: ({ site }, provide) => provide(site.url),
-});
-
-const storedArtist = (page: Page) =>
-  page.evaluate(async () => (await (await caches.match('/pack/pack.json'))?.json())?.artist);
-
-async function visitOnce(page: Page): Promise<void> {
-  await page.goto('/');
-  await expect.poll(() => storedArtist(page)).toBe('Test Signals');
-}
-
-test('after one visit, the Library, the Studio and recording work with the network off', async ({
+test('after one short visit the app starts with the network off, and records with the loops it used', async ({
   page,
   context,
   site,
 }) => {
   await watchPlayer(page);
   await visitOnce(page);
+  expect(site.asked.filter((path) => /\.flac$|export\.js$/.test(path))).toEqual([]);
+  await addLoops(page, 'Swift', ['High Tone']);
+  await expect.poll(async () => (await keptFiles(page)).length).toBe(4);
+  expect(site.loopsAsked()).toHaveLength(1);
+  const exporterSize = () =>
+    page.evaluate(async () => (await (await fetch('/workers/export.js')).blob()).size);
+  const exporterBytes = await exporterSize();
   const cdp = await context.newCDPSession(page);
   const { errors, data } = await cdp.send('Page.getAppManifest');
   expect(errors).toEqual([]);
   expect(JSON.parse(data!)).toMatchObject({ display: 'standalone', icons: [{}, { sizes: '512x512' }] });
+  await expect.poll(async () => (await storedOfKind(page, 'remix')).length).toBe(1);
 
   await site.stop();
   await cdp.send('Network.clearBrowserCache');
   await context.setOffline(true);
   await page.goto('/studio');
-  await addLoops(page, 'Swift', ['High Tone']);
   await makeTake(page, 2);
   await saveTake(page, 'On the train');
 
@@ -89,31 +55,82 @@ test('after one visit, the Library, the Studio and recording work with the netwo
   expect(loudest).toBeGreaterThan(4000);
   const shown = await page.evaluate(() => [...document.fonts].map(({ status }) => status));
   expect(shown).toEqual(['loaded', 'loaded', 'loaded']);
+  expect(await exporterSize()).toBe(exporterBytes);
 });
 
-test('a new pack replaces the stored one, but only once all of it has arrived', async ({ page, site }) => {
+test('the rest of the pack follows the first Play, and “Try again” carries on where it broke off', async ({
+  page,
+  site,
+}) => {
   await visitOnce(page);
+  site.answer = (request) => site.loopsAsked().length > 5 && maintenancePage(request);
+  await addLoops(page, 'Steady', ['Tone']);
+  await play(page);
+  await openSettings(page);
+  await expect(page.getByText(`5 of ${ALL_LOOPS} loops on this device`)).toBeVisible();
+  await expect(page.getByText('The server is not giving out loops just now.')).toBeVisible();
+
+  site.answer = () => null;
+  await page.getByRole('button', { name: /^Try again \(\d+ MB\)/ }).click();
+  await expect(page.getByText('The app and all its loops work offline.')).toBeVisible();
+  expect(site.loopsAsked()).toHaveLength(ALL_LOOPS + 1);
+});
+
+for (const reason of ['Data Saver is on', 'the pack is large']) {
+  test(`the rest of the pack waits to be asked for when ${reason}`, async ({ page, site }) => {
+    if (reason === 'Data Saver is on') {
+      await page.addInitScript(`Object.defineProperty(navigator.connection, 'saveData', { value: true })`);
+    } else {
+      const index = join(site.packDir, 'pack.json');
+      await writeFile(
+        index,
+        (await readFile(index, 'utf8')).replace(/"fileBytes": ?\d+/, '"fileBytes":50000000'),
+      );
+    }
+    await visitOnce(page);
+    await addLoops(page, 'Steady', ['Tone']);
+    await play(page);
+    await page.getByRole('timer', { name: 'Bar 2' }).waitFor();
+    await openSettings(page);
+    await expect(page.getByText(`1 of ${ALL_LOOPS} loops on this device`)).toBeVisible();
+    await page.getByRole('button', { name: /^Download the rest/ }).click();
+    await expect(page.getByText('The app and all its loops work offline.')).toBeVisible();
+  });
+}
+
+test('a maintenance page never takes the place of the pack, and a new pack does', async ({ page, site }) => {
+  await visitOnce(page);
+  site.answer = maintenancePage;
+  for (let visit = 0; visit < 2; visit++) {
+    await page.reload();
+    await expect(page.getByRole('button', { name: 'Steady,' })).toBeVisible();
+  }
+
+  site.answer = () => null;
   const sound = [new Float32Array(loopFrames(1, 100)).fill(0.1)];
   const tracks = [
     { title: 'Encore', bpm: 100, key: 'C major', loops: [{ name: 'Hum', part: 'fx', bars: 1, sound }] },
   ];
-  await writePack(site.packDir, { artist: 'Next Signals', licence: 'CC0-1.0', tracks });
-
-  site.withheld = /\.flac$/;
+  const next = await writePack(site.packDir, { artist: 'Next Signals', licence: 'CC0-1.0', tracks });
   await page.reload();
   await expect(page.getByRole('button', { name: 'Encore,' })).toBeVisible();
-  await expect.poll(() => site.refusals).toBeGreaterThan(0);
-  site.withheld = /./;
-  await page.reload();
-  await expect(page.getByRole('button', { name: 'Steady,' })).toBeVisible();
-
-  site.withheld = null;
-  await page.reload();
-  await expect.poll(() => storedArtist(page)).toBe('Next Signals');
-  // The index, one cover and one loop.
   await expect
-    .poll(() => page.evaluate(async () => (await (await caches.open('pack')).keys()).length))
-    .toBe(3);
+    .poll(async () => (await keptFiles(page)).sort())
+    .toEqual([`/pack/${next.tracks[0].coverAsset}`, '/pack/pack.json']);
+});
+
+test('a loop whose request stalls holds nothing up, and is named once it is given up', async ({
+  page,
+  site,
+}) => {
+  site.answer = (request) => request.req.path === site.loopsAsked()[0] && new Promise(() => {});
+  await page.goto('/');
+  await addLoops(page, 'Steady', ['Tone', 'Bass']);
+  await play(page);
+  await page.getByRole('timer', { name: 'Bar 2' }).waitFor();
+  await expect(
+    notice(page, '“Tone” could not be loaded, so it is silent. The connection has stalled.'),
+  ).toBeVisible();
 });
 
 test('a new build takes over at the next visit, once no other tab runs the old one', async ({

@@ -1,5 +1,5 @@
 import { createOfflineHost } from '../../../core/engine/createOfflineHost';
-import type { AudioOutput, OutputEvent } from '../AudioOutput';
+import type { AudioOutput, LoadWatch, OutputEvent } from '../AudioOutput';
 
 export const loopNamed = (id: string) => ({ id, name: id, bars: 1, frames: 96_000, sizeBytes: 192_000 });
 
@@ -14,6 +14,8 @@ export function createHandTurnedOutput() {
     refusal: null as Error | null,
     damaged: new Set<string>(),
     decoding: Promise.resolve(),
+    /** Stands for the network, if there is one. */
+    download: async (_loopId: string, _watch: LoadWatch) => {},
     held: new Set<string>(),
     closedTakes: [] as number[],
 
@@ -57,8 +59,9 @@ export function createHandTurnedOutput() {
         device.running = false;
       },
       setBufferMs() {},
-      async loadLoop({ id, bars, frames }) {
+      async loadLoop({ id, bars, frames }, watch) {
         const receiver = host;
+        await device.download(id, watch);
         await device.decoding;
         if (device.damaged.has(id)) throw new Error('Its file is damaged.');
         const samples = new Int16Array(frames).fill(8192);
