@@ -105,7 +105,7 @@ export const PadFace = memo(function PadFace({ loopId, state, size, silenced, co
         { padding, gap: long ? padding : 0, backgroundColor: lit ? color : `${color}24` },
       ]}
     >
-      {lit && <Glow loopId={loopId} />}
+      {lit && complete && <Glow loopId={loopId} />}
       {state === 'queued' && <Blink style={{ backgroundColor: `${color}59` }} />}
       {state === 'stopping' && <Blink style={styles.fading} />}
       {long ? (

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Unguarded } from '@/components/Unguarded';
+import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { colors, radius, TALL_WINDOW, WIDE_WINDOW } from '@/config/theme';
 import { padsOf } from '@/services/core/remix/pads';
 import { useRemix } from '../arrangement/studio';
@@ -24,7 +25,7 @@ export function PadGrid() {
   // A guess that spares most phones a second render.
   const [size, setSize] = useState<PadSize>(window.height >= TALL_WINDOW ? 'large' : 'small');
   // Opening shows the pads at once, and their pictures a moment later.
-  const complete = useDeferredValue(true, false);
+  const complete = useDrawnOnce();
   const hasKeyboardRoom = window.width >= WIDE_WINDOW;
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {

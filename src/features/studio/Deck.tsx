@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import PanelBottomClose from 'lucide-react-native/icons/panel-bottom-close';
 import PanelBottomOpen from 'lucide-react-native/icons/panel-bottom-open';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { colors, space, TALL_WINDOW, TOUCH_TARGET } from '@/config/theme';
 import { EffectsDock } from '../effects/EffectsDock';
 import { useDockMotion } from '../motion/useDockMotion';
@@ -27,7 +28,7 @@ export function Deck({ folded, beside, panel }: Props) {
   const tall = useWindowDimensions().height >= TALL_WINDOW;
   const motion = useDockMotion(useIsFocused());
   // The Studio opens on its header and transport, and the rest follows.
-  const opened = useDeferredValue(true, false);
+  const opened = useDrawnOnce();
   const showsEffects = useSettings((settings) => settings.deckShowsEffects ?? false);
   return (
     <View style={[styles.deck, beside ? styles.beside : styles.below]}>

@@ -1,6 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { colors, isSideways } from '@/config/theme';
 import { clipsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
@@ -24,8 +25,6 @@ const openingView = (remix: Remix): StudioView =>
 export function Studio() {
   const { top, left, right } = useSafeAreaInsets();
   const [view, setView] = useState(() => openingView(currentRemix()));
-  // The switch answers first, and the view follows when it has been drawn.
-  const drawnView = useDeferredValue(view);
   const folded = useSettings((settings) => settings.deckFolded ?? false);
   const beside = isSideways(useWindowDimensions()) && !folded;
   const mixing = useStudio((state) => state.sheet === 'mixer');
@@ -44,7 +43,7 @@ export function Studio() {
       <View style={styles.fill}>
         <StudioHeader view={view} onView={showView} />
         <View style={mixing ? styles.hidden : styles.fill}>
-          {drawnView === 'pads' ? <Pads /> : <Arrangement />}
+          {view === 'pads' ? <Pads /> : <LateArrangement />}
         </View>
         {mixing && <Mixer />}
       </View>
@@ -53,6 +52,9 @@ export function Studio() {
     </View>
   );
 }
+
+/** The header answers first, and the grid follows. */
+const LateArrangement = () => useDrawnOnce() && <Arrangement />;
 
 /** Apart from the Studio, so that selecting something does not render the view again. */
 function SelectionDeck(props: { folded: boolean; beside: boolean }) {
