@@ -4,7 +4,7 @@ import { SAMPLE_RATE } from '@/config/limits';
 import { PUMP_BLOCK_FRAMES } from '@/services/audio/workers/phone/createPump';
 import type { Letter, Role, ToMain } from '@/services/audio/workers/phone/messages';
 import { STATUS_LENGTH, TAKE_RING_FRAMES } from '@/services/core/engine/protocol';
-import { playing } from '@/services/core/testing/scores';
+import { playing, withMoves } from '@/services/core/testing/scores';
 import { barsToFrames } from '@/services/core/time/musicalTime';
 import { effectsAt, scoreFor } from '../song';
 
@@ -93,7 +93,7 @@ const send = (command: object) => tellBoth(letterFor(command));
 
 const loops = OPTIONS.semitones.map((_, lane) => makeLoop(lane));
 loops.forEach((loop) => tellBoth({ type: 'loadLoop', loop }));
-send({ type: 'setScore', score: scoreFor(loops, SONG_BPM, (lane) => OPTIONS.semitones[lane]) });
+send({ type: 'setScore', score: withMoves(scoreFor(loops, SONG_BPM, (lane) => OPTIONS.semitones[lane])) });
 run('pump');
 run('helper');
 outcome.planningMs = spentMs.helper;

@@ -56,3 +56,42 @@ export const movingEffects = (seconds: number): EffectParams =>
     lowFilter: { cutoffHz: 6000 + 5000 * Math.sin(seconds * 3), resonance: 2 },
     delay: { timeBeats: 0.75, feedback: 0.6, wet: 0.4 + 0.3 * Math.sin(seconds) },
   });
+
+/** The score with a move over every four bars, which sweeps both filters, the echo and the volume. */
+export const withMoves = (score: Score): Score => ({
+  ...score,
+  moves: Array.from({ length: 16 }, (_, index) => ({
+    startBar: 4 * index,
+    endBar: 4 * index + 4,
+    curves: [
+      {
+        target: 'highFilter.cutoffHz',
+        points: [
+          [0, 20],
+          [1, 400],
+        ],
+      },
+      {
+        target: 'lowFilter.cutoffHz',
+        points: [
+          [0, 12_000],
+          [1, 1000],
+        ],
+      },
+      {
+        target: 'delay.wet',
+        points: [
+          [0, 0.1],
+          [1, 0.7],
+        ],
+      },
+      {
+        target: 'volume',
+        points: [
+          [0, 0.8],
+          [1, 1],
+        ],
+      },
+    ],
+  })),
+});
