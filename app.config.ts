@@ -66,6 +66,9 @@ const config: ExpoConfig = {
       'react-native-audio-api',
       // Sound stops when the app is left, and FLAC is the only format.
       {
+        // Apple refuses an upload whose libraries name the microphone and give no reason. It is never asked for.
+        iosMicrophonePermission:
+          'This app never uses the microphone. Recordings are made from the remix itself.',
         iosBackgroundMode: false,
         androidForegroundService: false,
         androidPermissions: [],

@@ -19,20 +19,20 @@ async function openMyRemixes(): Promise<void> {
 test('a recording outlives its remix, and is renamed, sent as a tagged file and deleted', async () => {
   await openMyRemixes();
   await press('Options for Tune', 'Delete Tune', 'Delete remix', 'Rename Take');
-  await fireEvent.changeText(screen.getByLabelText('Title'), ' Été / 夜 ');
+  await fireEvent.changeText(screen.getByLabelText('Title'), ' Été / 夜 [VIP] 100% ');
   await press('Save', 'Save or send file');
   await until(() => expect(phone.sharedUris).toHaveLength(1));
   expect(storedOfKind('remix')).toEqual([]);
-  expect(storedOfKind('recording')).toMatchObject([{ title: 'Été / 夜', remixId: null }]);
+  expect(storedOfKind('recording')).toMatchObject([{ title: 'Été / 夜 [VIP] 100%', remixId: null }]);
 
   const path = fileURLToPath(phone.sharedUris[0]);
-  expect(path).toMatch(/\/Été 夜\.flac$/);
+  expect(path).toMatch(/\/Été 夜 \[VIP] 100%\.flac$/);
   expect(statedFrames(readFileSync(path))).toBe(480_000);
   expect(readFileSync(path, 'utf8')).toMatch(
-    /TITLE=Été \/ 夜.*ARTIST=Test Artist.*COMMENT=A remix of music by/s,
+    /TITLE=Été \/ 夜 \[VIP] 100%.*ARTIST=Test Artist.*COMMENT=A remix of music by/s,
   );
 
-  await press('Delete Été / 夜', 'Delete recording');
+  await press('Delete Été / 夜 [VIP] 100%', 'Delete recording');
   await findText('No remixes yet');
   expect(storedFileNames()).toEqual([]);
 });

@@ -86,6 +86,9 @@ export function fileSystemOn(disk: Disk) {
     readonly path: string;
 
     constructor(base: string | Entry, ...parts: string[]) {
+      // The library escapes only some of a name, and Android hands the result to `URI.create`.
+      const given = [typeof base === 'string' ? base : '', ...parts].join('/');
+      if (/[[\]^|]/.test(given)) throw new Error(`Illegal character in path: ${given}`);
       this.path = path.join(typeof base === 'string' ? fileURLToPath(base) : base.path, ...parts);
     }
     get uri() {

@@ -138,14 +138,14 @@ describe('expo prebuild', () => {
     expect(await read('android/gradle.properties')).toMatch(/^disableAudioapiFFmpeg=true$/m);
   });
 
-  test('iOS names only motion, and the local network that a development build uses', async () => {
+  test('iOS names only motion, the microphone that Apple asks about, and a development build’s network', async () => {
     const info = plist.parse(await read('ios/LabelRemix/Info.plist'));
 
     expect(
       Object.keys(info)
         .filter((key) => key.endsWith('UsageDescription'))
         .sort(),
-    ).toEqual(['NSLocalNetworkUsageDescription', 'NSMotionUsageDescription']);
+    ).toEqual(['NSLocalNetworkUsageDescription', 'NSMicrophoneUsageDescription', 'NSMotionUsageDescription']);
     expect(info.UIBackgroundModes).toBeUndefined();
     expect(info.CFBundleDisplayName).toBe(publisher.appName);
     expect(info.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { seedPhone } from '../durability/support/phoneStore';
+import { storedRecording } from '../durability/support/samples';
 import { launchApp } from '../jest/launchApp';
 import { phone } from '../jest/phone';
 import { recordUntil } from '../jest/recordUntil';
@@ -29,6 +31,23 @@ test('a call at 12 s keeps the take, which plays after a relaunch', async () => 
   expect(phone.sound.playingFile.duration).toBeCloseTo(12, 1);
   await phone.listen(12);
   await findButton('Play Before the call');
+});
+
+test('a recording does not play during a call, and plays after one that cut it off', async () => {
+  seedPhone(storedRecording('Take', 60));
+  await launchApp();
+  await press('My Remixes', 'Play Take');
+  await until(() => expect(phone.sound.playingFile).toBeDefined());
+  phone.ring();
+  await press('Play Take');
+  await findText(/could not be played/);
+
+  phone.hangUp();
+  await press('Play Take');
+  await until(() => expect(phone.sound.playingFile).toBeDefined());
+  const { currentTime } = phone.sound.playingFile;
+  await phone.listen(1);
+  expect(phone.sound.playingFile.currentTime).toBeGreaterThan(currentTime);
 });
 
 test.each([

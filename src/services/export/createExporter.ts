@@ -4,7 +4,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import { createFolder, withHandle } from '../files/createFolder';
+import { createFolder, fileNamed, withHandle } from '../files/createFolder';
 import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
 import { createWebViews } from './phone/createWebViews';
 
@@ -12,7 +12,7 @@ const draftsFolder = () => new Directory(Paths.cache, 'exports');
 
 function draft(name: string, type: string): Draft {
   const folder = new Directory(draftsFolder(), uuid());
-  const file = new File(folder, name);
+  const file = fileNamed(folder, name);
   let finished = false;
   return {
     async write(position, bytes) {

@@ -7,6 +7,10 @@ const COPY_CHUNK_BYTES = 2 ** 20;
 // Looked up each time, never stored: iOS moves the folder on every update.
 export const fileAt = (path: string) => new File(Paths.document, path);
 
+/** For a name that a user chose. expo-file-system leaves brackets and the like as they are, and Android refuses them. */
+export const fileNamed = (folder: Directory, name: string) =>
+  new File(`${folder.uri.replace(/\/$/, '')}/${encodeURIComponent(name)}`);
+
 export async function withHandle<Result>(
   file: File,
   mode: FileMode,
@@ -28,7 +32,7 @@ function scratchFile(folderName: string, name: string): File {
   const folder = new Directory(Paths.cache, folderName);
   if (folder.exists) folder.delete();
   folder.create();
-  return new File(folder, name);
+  return fileNamed(folder, name);
 }
 
 /** expo-file-system cannot shorten a file, so its first bytes are copied and moved over it. */

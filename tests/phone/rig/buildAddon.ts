@@ -13,12 +13,13 @@ const cmake = (...args: string[]) =>
     throw error.code === 'ENOENT' ? new Error('The phone’s tests need CMake and g++.') : error;
   });
 
-/** Compiles the audio library as it is installed, patch included. Takes a minute or two, once. */
+/** Compiles the audio library as it is installed, patches included. Takes a minute or two, once. */
 export const buildAddon = () =>
   runIfStale({
     name: 'audio rig',
     output: ADDON_FILE,
-    inputs: () => sourceFiles([`${SOURCE_DIR}/**`, `${LIBRARY_DIR}/common/cpp/audioapi/**`]),
+    inputs: () =>
+      sourceFiles([`${SOURCE_DIR}/**`, `${LIBRARY_DIR}/{common,android/src/main}/cpp/audioapi/**`]),
     async run() {
       await cmake(
         ...['-S', SOURCE_DIR, '-B', BUILD_DIR],

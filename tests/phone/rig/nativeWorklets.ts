@@ -37,8 +37,15 @@ const object = (fields: Record<string, Serializable>) =>
   );
 const array = (items: Serializable[]) =>
   serializable((global) => global.Array.from(items, (item) => make(item, global)));
-const worklet = (fields: Record<string, Serializable>) =>
-  serializable((global) => global.__valueUnpacker(object(fields).make(global)));
+
+/** The library keeps what a worklet became in each runtime, closure and all, for as long as the sender keeps it. */
+function worklet(fields: Record<string, Serializable>): Serializable {
+  const retained = new Map<Global, unknown>();
+  return serializable((global) => {
+    if (!retained.has(global)) retained.set(global, global.__valueUnpacker(object(fields).make(global)));
+    return retained.get(global);
+  });
+}
 
 function arrayBuffer(buffer: ArrayBuffer): Serializable {
   const copy = new Uint8Array(buffer).slice();

@@ -1,14 +1,14 @@
 // The app's sound on the audio library's real C++ engine. Time passes only while a test listens.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
-import { compileFunction } from 'node:vm';
+import { compileFunction, runInNewContext } from 'node:vm';
 import { createClock } from '@sinonjs/fake-timers';
 import { SAMPLE_RATE } from '@/config/limits';
-import { framesToMs } from '@/services/core/time/musicalTime';
+import { framesToMs, msToFrames } from '@/services/core/time/musicalTime';
 import { readPack } from '../../../packs/readPack';
 import { Disk, fileSystemOn } from '../../fakes/Disk';
 import { Listeners } from '../../fakes/Listeners';
@@ -20,12 +20,21 @@ import { createWorkletsProxy } from './nativeWorklets';
 
 const require = createRequire(import.meta.url);
 const addon = require(ADDON_FILE);
-// New runtimes get `gc`, as Hermes's have.
+// Every runtime gets `gc`, as Hermes's have.
 setFlagsFromString('--expose-gc');
+globalThis.gc = runInNewContext('gc');
 
 export const PULL_FRAMES = 256;
 /** Node's own loop gets a turn after this many pulls, to settle promises and free what was collected. */
 const PULLS_PER_TURN = 16;
+
+/** How Android behaves: see stubs/oboe/Oboe.h. Even at its quickest, a stream is starting until it is pulled. */
+const QUICKEST = { startMs: 0, burstFrames: 128, opens: true, starts: true };
+
+function setDevice(changes: Partial<typeof QUICKEST> = {}): void {
+  const { startMs, burstFrames, opens, starts } = { ...QUICKEST, ...changes };
+  addon.setDevice(msToFrames(startMs), burstFrames, opens, starts);
+}
 
 export interface Stereo {
   left: Float32Array;
@@ -48,6 +57,7 @@ function reactNative(appState: Listeners, installWorklets: () => void) {
 export type Phone = Awaited<ReturnType<typeof startPhone>>;
 
 export async function startPhone(packDir: string, kind: Build = 'release') {
+  setDevice();
   const pack = await readPack(packDir);
   const { source } = await import(pathToFileURL(resolve('dist/phone/workerScript.js')).href);
   const [runtimes, disk, appState] = [new Runtimes(), new Disk(), new Listeners()];
@@ -110,7 +120,6 @@ export async function startPhone(packDir: string, kind: Build = 'release') {
 
   /** What the process holds outside the JavaScript heap, and in it, once all garbage is gone. */
   async function heldBytes(): Promise<number> {
-    const { gc } = new Runtimes().create('collector').global;
     // A buffer goes in steps: its view, then the object that owned it, each freed on a later turn.
     for (let round = 0; round < 5; round++) {
       gc();
@@ -125,6 +134,16 @@ export async function startPhone(packDir: string, kind: Build = 'release') {
     app: module.exports,
     loops: pack.tracks.flatMap((track) => track.loops),
     ...{ pack, runtimes, disk, listen, listenUntil, leaveApp, heldBytes },
+    setDevice,
+    /** Headphones go in, or Bluetooth takes over. */
+    changeOutput: (): void => addon.changeOutput(),
+    unguardedCallbacks: (): number => addon.unguardedCallbacks(),
+    /** What the system charges the process for, garbage included. */
+    residentBytes: (): number => {
+      addon.trimHeap();
+      return process.memoryUsage.rss();
+    },
+    threadCount: () => readdirSync('/proc/self/task').length,
     runningContexts: (): number => addon.runningContexts(),
     async switchOff() {
       await leaveApp();

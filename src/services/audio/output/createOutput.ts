@@ -2,11 +2,11 @@ import { DEFAULT_BUFFER_MS } from '@/config/limits';
 import { framesToMs, msToFrames } from '../../core/time/musicalTime';
 import { PUMP_BLOCK_FRAMES } from '../workers/phone/createPump';
 import type { Report, Role } from '../workers/phone/messages';
-import { collectGarbage, viewEngineMemory } from '../workers/phone/sharedMemory';
+import { viewEngineMemory } from '../workers/phone/sharedMemory';
 import type { CreateOutput } from './AudioOutput';
 import { allocateEngineMemory } from './phone/allocate';
 import { createSpeaker } from './phone/createSpeaker';
-import { decodeLoop } from './phone/decodeLoop';
+import { holdLoops } from './phone/holdLoops';
 import { openTakeFile, type TakeFile } from './phone/openTakeFile';
 import { startThreads } from './phone/startThreads';
 
@@ -19,9 +19,14 @@ const SYSTEM_BUFFER_MS = 50;
 export const createOutput: CreateOutput = (onEvent) => {
   const memory = allocateEngineMemory();
   const onMain = new Set<Role>();
-  const loopBytes = new Map<string, number>();
+  const loops = holdLoops(
+    () => threads,
+    () => wantsSound,
+  );
   const speaker = createSpeaker(() => threads, interrupt);
   let bufferMs: number = DEFAULT_BUFFER_MS;
+  /** The least that the system's own way of asking for sound allows. The pump measures it. */
+  let leastDepthFrames = 0;
   let takeFile: TakeFile | null = null;
   let wantsSound = false;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
@@ -33,12 +38,17 @@ export const createOutput: CreateOutput = (onEvent) => {
     return Math.round(msToFrames(depthMs) / PUMP_BLOCK_FRAMES) * PUMP_BLOCK_FRAMES;
   }
 
+  function latencyMs(): number {
+    return framesToMs(Math.max(depthFrames(), leastDepthFrames));
+  }
+
   function sendDepth(): void {
     threads.tell('pump', { type: 'setDepth', frames: depthFrames() });
   }
 
   function onReport(report: Report): void {
     if (report.type === 'takeChunk') takeFile?.append(report.chunk);
+    else if (report.type === 'leastDepth') leastDepthFrames = report.frames;
     else onEvent(report.type === 'engineEvent' ? report.event : report);
   }
 
@@ -50,8 +60,8 @@ export const createOutput: CreateOutput = (onEvent) => {
   }
 
   function restart(): void {
+    loops.unloadAll();
     threads = startThreads({ memory, onMain, onReport, onFailure });
-    loopBytes.clear();
     onEvent({ type: 'newEngine' });
     sendDepth();
   }
@@ -69,7 +79,7 @@ export const createOutput: CreateOutput = (onEvent) => {
   return {
     status: viewEngineMemory(memory).status,
     get latencyMs() {
-      return framesToMs(depthFrames());
+      return latencyMs();
     },
     get sharesMainThread() {
       return onMain.has('pump');
@@ -84,27 +94,16 @@ export const createOutput: CreateOutput = (onEvent) => {
     suspend() {
       wantsSound = false;
       clearTimeout(restTimer);
-      restTimer = setTimeout(speaker.stop, framesToMs(depthFrames()) + SYSTEM_BUFFER_MS);
+      restTimer = setTimeout(speaker.stop, latencyMs() + SYSTEM_BUFFER_MS);
     },
     setBufferMs(ms) {
       bufferMs = ms;
       sendDepth();
     },
 
-    async loadLoop(loop) {
-      const conversion = await decodeLoop(loop);
-      // If these threads stop meanwhile, the session loads the loop again for the next.
-      const receiver = threads;
-      await receiver.ask('helper', { type: 'convert', ...conversion });
-      receiver.tellBoth({ type: 'loadLoop', loop: conversion.loop });
-      loopBytes.set(loop.id, loop.frames * loop.channels * Int16Array.BYTES_PER_ELEMENT);
-    },
-    unloadLoop(loopId) {
-      threads.tellBoth({ type: 'unloadLoop', loopId });
-      // Collecting stalls the screen for a moment, so here it waits until the last loop goes, as in low memory.
-      if (loopBytes.delete(loopId) && loopBytes.size === 0) collectGarbage();
-    },
-    heldBytes: () => [...loopBytes.values()].reduce((sum, bytes) => sum + bytes, 0),
+    loadLoop: loops.load,
+    unloadLoop: loops.unload,
+    heldBytes: loops.heldBytes,
 
     send(command) {
       const message = { type: 'command', json: JSON.stringify(command) } as const;

@@ -2,6 +2,9 @@ import { AudioContext, AudioScheduledSourceNode } from 'react-native-audio-api';
 import { SAMPLE_RATE } from '@/config/limits';
 import { fileAt } from '../../files/createFolder';
 import { claimSound } from '../output/phone/claimSound';
+import { keepOpen } from '../output/phone/keepOpen';
+import { watchClock } from '../output/phone/watchdog';
+import { collectGarbage } from '../workers/phone/sharedMemory';
 import { playerFrom, type Player, type Stream } from './Player';
 
 /** The library's own <Audio> is built on this node, which streams and seeks. It wants a path, not a URI. */
@@ -13,15 +16,25 @@ function openSource(context: AudioContext, fileUri: string) {
 }
 
 export function createPlayer(): Player {
-  // Made at the first play and kept, as each context brings a JavaScript runtime of its own.
-  let context: AudioContext | undefined;
+  const contexts = keepOpen(() => new AudioContext({ sampleRate: SAMPLE_RATE }), collectGarbage);
 
   const stream: Stream = async (fileUri, fromMs, end) => {
-    const release = await claimSound(() => end('interrupted'));
+    let wasLost = false;
+    function onLost(): void {
+      wasLost = true;
+      end('interrupted');
+    }
+    const watchers = [await claimSound(onLost)];
+    async function rest(): Promise<void> {
+      watchers.forEach((stop) => stop());
+      // A context that was interrupted may never play again.
+      await (wasLost ? contexts.discard() : contexts.current()?.suspend());
+    }
+
     try {
-      const running = (context ??= new AudioContext({ sampleRate: SAMPLE_RATE }));
+      const running = await contexts.start((context) => context.resume());
+      watchers.push(watchClock(running.context, onLost));
       const source = openSource(running, fileUri);
-      await running.resume();
       const node = new AudioScheduledSourceNode(running, source);
       node.onEnded = () => end('finished');
       source.seekToTime(fromMs / 1000);
@@ -32,15 +45,14 @@ export function createPlayer(): Player {
         positionMs: () => Math.max(fromMs, source.currentTime * 1000),
         setVolume: (volume) => void (source.volume = volume),
         async close() {
-          release();
           node.onEnded = null;
           source.pause();
           node.disconnect();
-          await running.suspend();
+          await rest();
         },
       };
     } catch (error) {
-      release();
+      await rest();
       throw error;
     }
   };

@@ -10,8 +10,13 @@ file(GLOB_RECURSE LIBRARY_SOURCES ${LIBRARY_DIR}/common/cpp/audioapi/*.cpp ${LIB
 # The app's build leaves these codecs out too. The recorder needs a phone's microphone.
 list(FILTER LIBRARY_SOURCES EXCLUDE REGEX "FFmpegDecoding|miniaudio_lib(opus|vorbis)|AudioRecorderHostObject")
 
+# The library's Android driver is the real one too, on the stand-in for Oboe in stubs/.
+set(DRIVER_DIR ${LIBRARY_DIR}/android/src/main/cpp)
+list(APPEND LIBRARY_SOURCES ${DRIVER_DIR}/audioapi/android/core/AudioPlayer.cpp)
+set_source_files_properties(${LIBRARY_DIR}/common/cpp/audioapi/core/AudioContext.cpp PROPERTIES COMPILE_DEFINITIONS ANDROID)
+
 add_library(library OBJECT ${LIBRARY_SOURCES} ${COMMON}/jsi/jsi/jsi.cpp)
-target_include_directories(library PUBLIC stubs ${LIBRARY_DIR}/common/cpp ${COMMON} ${COMMON}/jsi ${COMMON}/callinvoker)
+target_include_directories(library PUBLIC stubs ${DRIVER_DIR} ${LIBRARY_DIR}/common/cpp ${COMMON} ${COMMON}/jsi ${COMMON}/callinvoker)
 target_compile_definitions(library PUBLIC
   NDEBUG
   RN_AUDIO_API_ENABLE_WORKLETS=0

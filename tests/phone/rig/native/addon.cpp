@@ -1,10 +1,9 @@
 // Installs the audio library's globals in Node, as its native module does on a phone, and exports the sound card.
 #include <audioapi/AudioAPIModuleInstaller.h>
-#include <audioapi/ios/core/IOSAudioPlayer.h>
+#include <audioapi/android/core/AudioPlayer.h>
 #include <malloc.h>
 #include "NodeRuntime.h"
 
-using audioapi::IOSAudioPlayer;
 using facebook::react::CallFunc;
 using facebook::react::CallInvoker;
 
@@ -46,18 +45,41 @@ std::span<float> floatsOf(Runtime &runtime, const Value &value) {
   return {reinterpret_cast<float *>(bytes + offset), length};
 }
 
-/// pull(left, right): adds the sound of every running context to two Float32Arrays of whole quanta.
+std::vector<std::shared_ptr<oboe::AudioStream>> liveStreams() {
+  std::vector<std::shared_ptr<oboe::AudioStream>> live;
+  for (const auto &stream : oboe::streams)
+    if (auto alive = stream.lock()) live.push_back(alive);
+  return live;
+}
+
+/// Callbacks made while the library took its driver for stopped, and so let other threads change what it renders.
+int unguardedCallbacks = 0;
+
+/// pull(left, right): adds the sound of every running context to two Float32Arrays.
 Value pull(Runtime &runtime, const Value &, const Value *args, size_t) {
-  auto left = floatsOf(runtime, args[0]);
-  auto right = floatsOf(runtime, args[1]);
-  for (size_t frame = 0; frame + IOSAudioPlayer::QUANTUM_FRAMES <= left.size(); frame += IOSAudioPlayer::QUANTUM_FRAMES)
-    for (auto *player : IOSAudioPlayer::all)
-      if (player->isRunning()) player->mixInto(&left[frame], &right[frame]);
+  for (const auto &stream : liveStreams()) {
+    const bool calledBack = stream->mixInto(floatsOf(runtime, args[0]), floatsOf(runtime, args[1]));
+    if (calledBack && !static_cast<audioapi::AudioPlayer &>(*stream->dataCallback).isRunning()) unguardedCallbacks++;
+  }
   return Value::undefined();
 }
 
 Value runningContexts(Runtime &, const Value &, const Value *, size_t) {
-  return static_cast<int>(std::ranges::count_if(IOSAudioPlayer::all, &IOSAudioPlayer::isRunning));
+  return static_cast<int>(std::ranges::count_if(liveStreams(), &oboe::AudioStream::isOn));
+}
+
+/// setDevice(startFrames, burstFrames, opens, starts)
+Value setDevice(Runtime &, const Value &, const Value *args, size_t) {
+  oboe::device.startFrames = args[0].asNumber();
+  oboe::device.burstFrames = args[1].asNumber();
+  oboe::device.opens = args[2].asBool();
+  oboe::device.starts = args[3].asBool();
+  return Value::undefined();
+}
+
+Value changeOutput(Runtime &, const Value &, const Value *, size_t) {
+  for (const auto &stream : liveStreams()) stream->disconnect();
+  return Value::undefined();
 }
 
 /// What C++ and typed arrays hold. Unlike the process's size, it falls as soon as memory is freed.
@@ -82,6 +104,11 @@ NAPI_MODULE_INIT() {
   };
   define("pull", pull);
   define("runningContexts", runningContexts);
+  define("setDevice", setDevice);
+  define("changeOutput", changeOutput);
+  define("unguardedCallbacks", [](auto &&...) { return Value(unguardedCallbacks); });
+  // A phone's allocator gives freed pages back by itself. glibc's has to be asked.
+  define("trimHeap", [](auto &&...) { return Value(malloc_trim(0)); });
   define("allocatedBytes", allocatedBytes);
   return exports;
 }

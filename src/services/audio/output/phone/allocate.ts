@@ -18,3 +18,9 @@ export const allocateEngineMemory = (): SharedEngineMemory => ({
   status: allocate(1, STATUS_LENGTH * Float64Array.BYTES_PER_ELEMENT),
   takeRing: allocate(1, TAKE_RING_FRAMES * 2 * Int16Array.BYTES_PER_ELEMENT),
 });
+
+/**
+ * Frees the samples now, through patch 004; a view that is still about reads silence. Left to the collectors, they
+ * would stay until each runtime that saw them had collected in turn.
+ */
+export const release = ({ buffer }: SharedSamples): void => (buffer as { release(): void }).release();

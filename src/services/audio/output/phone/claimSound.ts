@@ -10,7 +10,7 @@ import { onHeadphonesLost } from './onHeadphonesLost';
 export async function claimSound(onLost: () => void): Promise<() => void> {
   // In any other category, the iPhone's ringer switch mutes the app.
   AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
-  // On Android this is also what takes the audio focus from other apps.
+  // On Android this is also what takes the audio focus from other apps. Patch 005 makes the next line tell a refusal.
   AudioManager.observeAudioInterruptions(true);
   await AudioManager.setAudioSessionActivity(true);
 

@@ -1,12 +1,14 @@
 import pLimit from 'p-limit';
+import { collectGarbage } from '../../workers/phone/sharedMemory';
 import { claimSound } from './claimSound';
+import { keepOpen } from './keepOpen';
 import { openSoundCard, type SoundCard } from './openSoundCard';
 import type { Threads } from './startThreads';
 import { watchClock, watchWorkers } from './watchdog';
 
 /** Joins the pump to a sound card and parts them again. `onLost` says that the system has taken the sound. */
 export function createSpeaker(currentThreads: () => Threads, onLost: () => void) {
-  let card: SoundCard | null = null;
+  const cards = keepOpen(openSoundCard, collect);
   /** What ends each thing that listens or watches while the sound is on. */
   let watchers: (() => void)[] = [];
   // Each step waits on the system and on the pump, and must not meet another half done.
@@ -20,21 +22,27 @@ export function createSpeaker(currentThreads: () => Threads, onLost: () => void)
 
   async function discard(): Promise<void> {
     await restPump();
-    const broken = card;
-    card = null;
-    await broken?.close();
+    await cards.discard();
+  }
+
+  /** In this order, since the pump keeps what it was sent until this runtime has let go of the letter. */
+  function collect(): void {
+    collectGarbage();
+    currentThreads().tell('pump', { type: 'collect' });
+  }
+
+  async function feed(card: SoundCard): Promise<void> {
+    // The library's objects are not safe for two runtimes until each has used them once, so this one waits.
+    await currentThreads().ask('pump', { type: 'feed', feed: card.feed });
+    await card.play();
   }
 
   async function start(): Promise<void> {
     if (watchers.length > 0) return;
-    const threads = currentThreads();
     try {
-      watchers.push(watchWorkers(threads));
+      watchers.push(watchWorkers(currentThreads()));
       watchers.push(await claimSound(onLost));
-      card ??= openSoundCard();
-      // The library's objects are not safe for two runtimes until each has used them once, so this one waits.
-      await threads.ask('pump', { type: 'feed', feed: card.feed });
-      await card.play();
+      const card = await cards.start(feed);
       watchers.push(watchClock(card.feed.context, onLost));
     } catch (cause) {
       await discard();
@@ -46,7 +54,7 @@ export function createSpeaker(currentThreads: () => Threads, onLost: () => void)
 
   async function stop(): Promise<void> {
     await restPump();
-    await card?.pause();
+    await cards.current()?.pause();
   }
 
   return {

@@ -5,7 +5,7 @@ import { SAMPLE_RATE } from '@/config/limits';
 import type { Loop } from '../../../core/pack/format';
 import { shapeOf } from '../../../core/pack/loopDetails';
 import type { SharedLoop, SharedSamples } from '../../workers/phone/sharedMemory';
-import { allocate, share } from './allocate';
+import { allocate, release, share } from './allocate';
 
 const DAMAGED = 'Its file is missing or damaged.';
 
@@ -17,7 +17,10 @@ export async function decodeLoop(loop: Loop): Promise<{ decoded: SharedSamples; 
     throw new Error(DAMAGED, { cause });
   });
   const { frames, channels } = loop;
-  if (decoded.length !== frames || decoded.numberOfChannels !== channels) throw new Error(DAMAGED);
+  if (decoded.length !== frames || decoded.numberOfChannels !== channels) {
+    release(share(decoded));
+    throw new Error(DAMAGED);
+  }
   const pcm = allocate(channels, frames * Int16Array.BYTES_PER_ELEMENT);
   return {
     decoded: share(decoded),

@@ -26,6 +26,7 @@ export function openSoundCard() {
     /** Call once the queue is full. */
     async play() {
       // Without both arguments it throws. It starts the context too, but only `resume` tells if that failed.
+      // Android refuses a second start while the first is under way, which patch 003 keeps `resume` from asking for.
       if (!started) queue.start(0, 0);
       started = true;
       await context.resume();

@@ -20,7 +20,7 @@ export interface Threads {
   tell<To extends Role>(role: To, message: Inbox[To]): void;
   tellBoth(message: ToBoth): void;
   /** Resolves once the worker has acted, or the threads have stopped. */
-  ask<To extends Role>(role: To, message: Inbox[To] | { type: 'ping' }): Promise<void>;
+  ask<To extends Role>(role: To, message: Inbox[To]): Promise<void>;
   /** Stops both workers and reports this one as failed. */
   fail(role: Role, reason: string): void;
 }

@@ -1,5 +1,6 @@
 import { SAMPLE_RATE } from '@/config/limits';
 import { Status, type EngineMemory } from '../../../core/engine/protocol';
+import { BurstMeter } from './BurstMeter';
 import { commandOf, type Feed, type Job, type Links, type ToPump } from './messages';
 
 export const PUMP_BLOCK_FRAMES = 256;
@@ -15,17 +16,28 @@ export function createPump(memory: EngineMemory, { toMain, toPeer }: Links): Job
     toMain({ type: 'engineEvent', event });
   });
   let output: { feed: Feed; left: Float32Array; right: Float32Array } | null = null;
+  const bursts = new BurstMeter();
   let depthFrames = 0;
+  let leastDepthFrames = 0;
   /** The frame, by the sound card's clock, at which the queue will run dry. */
   let queuedUntil = 0;
   let renderedFrames = 0;
+
+  /** A whole burst, and the block by which a top-up may fall short. */
+  function fitDepthTo(playedFrames: number): void {
+    bursts.see(playedFrames);
+    const frames = (Math.ceil(bursts.frames / PUMP_BLOCK_FRAMES) + 1) * PUMP_BLOCK_FRAMES;
+    if (frames !== leastDepthFrames) toMain({ type: 'leastDepth', frames });
+    leastDepthFrames = frames;
+  }
 
   function topUp(): void {
     if (!output) return;
     const { feed, left, right } = output;
     const playedFrames = () => Math.round(feed.context.currentTime * SAMPLE_RATE);
+    fitDepthTo(playedFrames());
     // The goal is fixed first, so that a phone too slow to keep up still gets to read its messages.
-    const goal = playedFrames() + depthFrames;
+    const goal = playedFrames() + Math.max(depthFrames, leastDepthFrames);
     while (queuedUntil + PUMP_BLOCK_FRAMES <= goal) {
       engine.render(left, right);
       // After an underrun the queue starts again from now. The song is late, but loses nothing.

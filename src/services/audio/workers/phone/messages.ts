@@ -43,18 +43,21 @@ export type ToHelper =
   | { type: 'progress'; takeFrames: number }
   | { type: 'closeTake'; frames: number };
 
+type ToAny = { type: 'ping' } | { type: 'collect' } | { type: 'quit' };
+
 export interface Inbox {
-  pump: ToPump;
-  helper: ToHelper;
+  pump: ToPump | ToAny;
+  helper: ToHelper | ToAny;
 }
 
-export type ToWorker = ToPump | ToHelper | { type: 'ping' } | { type: 'quit' };
+export type ToWorker = ToPump | ToHelper | ToAny;
 
 /** With an id, the worker answers `done` once it has acted. */
 export type Letter = ToWorker & { id?: number };
 
 export type Report =
   | { type: 'engineEvent'; event: EngineEvent }
+  | { type: 'leastDepth'; frames: number }
   | { type: 'takeChunk'; chunk: TakeChunk }
   | { type: 'takeFailed'; message: string };
 

@@ -38,8 +38,5 @@ export function viewLoop(loop: SharedLoop): LoopAudio {
   return { ...shape, left, right: loop.channels === 1 ? left : viewChannel(loop, 1) };
 }
 
-/**
- * Shared memory is freed when every runtime has collected its view. A runtime that only renders allocates too
- * little to collect by itself. Hermes has `gc`; the Node of the tests may not.
- */
+/** A runtime that only renders allocates too little to collect by itself. Hermes has `gc`; Node may not. */
 export const collectGarbage = (): void => (globalThis as { gc?: () => void }).gc?.();

@@ -5,14 +5,10 @@ import { collectGarbage, viewEngineMemory, type SharedEngineMemory } from './sha
 
 const JOBS = { pump: createPump, helper: createHelper };
 
-/** A loop that is unloaded while it plays is held until it has faded, so `rest` counts too. */
-const DROPS_SAMPLES: Letter['type'][] = ['convert', 'unloadLoop', 'rest'];
-
 /** Runs a role's job on whichever runtime calls this. Gives the function that takes its messages. */
 export function startWorker(role: Role, memory: SharedEngineMemory, links: Links): (letter: Letter) => void {
   let job: Job<ToPump | ToHelper> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let hasGarbage = false;
   let hasQuit = false;
 
   function quit(): void {
@@ -39,8 +35,6 @@ export function startWorker(role: Role, memory: SharedEngineMemory, links: Links
 
   function work(): void {
     workAfter(job?.work() ?? null);
-    if (hasGarbage) collectGarbage();
-    hasGarbage = false;
   }
 
   function receive(letter: Letter): void {
@@ -48,9 +42,9 @@ export function startWorker(role: Role, memory: SharedEngineMemory, links: Links
     if (hasQuit) return;
     // Not sooner, as a new engine wipes the status, where the main runtime first reads how far the last one came.
     job ??= JOBS[role](viewEngineMemory(memory), links);
-    if (letter.type !== 'ping') job.receive(letter);
+    if (letter.type === 'collect') collectGarbage();
+    else if (letter.type !== 'ping') job.receive(letter);
     if (letter.id !== undefined) links.toMain({ type: 'done', id: letter.id });
-    hasGarbage ||= DROPS_SAMPLES.includes(letter.type);
     // A worker's timers follow the wall clock, and stall when it is set back. Each ping arms a new one.
     if (timer === undefined || letter.type === 'ping') workAfter(0);
   }
