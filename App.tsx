@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '@/components/keyboard';
 import { NoticeBar } from '@/components/NoticeBar';
 import { SecondTapGuard } from '@/components/overlays/SecondTapGuard';
 import { paperTheme } from '@/components/paperTheme';
@@ -41,15 +42,17 @@ export function App() {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar style="light" />
-          <Launch createServices={createServices} start={start}>
-            <RootNavigator addresses={pageAddresses()} />
-            <ExporterHost />
-          </Launch>
-          <NoticeBar belowHeader />
-          <SecondTapGuard />
-        </PaperProvider>
+        <KeyboardProvider>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="light" />
+            <Launch createServices={createServices} start={start}>
+              <RootNavigator addresses={pageAddresses()} />
+              <ExporterHost />
+            </Launch>
+            <NoticeBar belowHeader />
+            <SecondTapGuard />
+          </PaperProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,16 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space, WIDE_WINDOW } from '@/config/theme';
 import { Button } from './Button';
+import { KeyboardAvoidingView, revealFocusedField } from './keyboard';
 import { NoticeBar } from './NoticeBar';
 import { Overlay } from './overlays/Overlay';
 import { Text } from './Text';
@@ -27,6 +21,7 @@ interface Props {
 
 /** A panel over the page, open for as long as it is rendered. It rises from the thumb's edge on phones. */
 export function Sheet({ title, onClose, scrolls = true, tall = !scrolls, children }: Props) {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   return (
@@ -47,7 +42,12 @@ export function Sheet({ title, onClose, scrolls = true, tall = !scrolls, childre
             <Button kind="flat" iconOnly icon={X} label="Close" onPress={onClose} />
           </View>
           {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scroller}
+              onLayout={() => revealFocusedField(scroller.current)}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

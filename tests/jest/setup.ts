@@ -28,6 +28,9 @@ jest.doMock('expo-asset', () => ({
     });
   },
 }));
+jest.doMock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.doMock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 jest.doMock('@react-native-async-storage/async-storage', () =>

@@ -19,7 +19,7 @@ async function phoneWithSession() {
   const { phone, loops, score } = await phoneWithSong();
   const session = phone.app.createAudioSession(phone.app.createOutput);
   const problems: string[] = [];
-  session.events.on('problem', (problem) => problems.push(problem));
+  session.on('problem', (problem) => problems.push(problem));
   session.setScore(score, loops);
   async function stop(): Promise<void> {
     session.stop();
@@ -30,6 +30,7 @@ async function phoneWithSession() {
 
 test('20 of 20 Plays sound on streams that take 20 to 100 ms to start, and none is changed under its thread', async () => {
   const { phone, session, problems, stop } = await phoneWithSession();
+  session.setBufferMs(21);
   for (let play = 0; play < 20; play++) {
     phone.setDevice({ startMs: 20 + (80 * play) / 19 });
     await session.play();

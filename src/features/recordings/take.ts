@@ -14,10 +14,10 @@ import { everyRecording, recordings, unsealedRecording, type Recording } from '.
 import { sealTake, whileWriting } from './sealTake';
 
 /** A take ends here, while there is still room for its last frames and for the app's records. */
-const RESERVE_BYTES = 10_000_000;
+export const RESERVE_BYTES = 10_000_000;
 const SPACE_CHECK_MS = 1000;
 
-const NO_SPACE_MESSAGE = `Recording needs ${MIN_FREE_BYTES / 1e6} MB of free storage. Delete some recordings or other files, then try again.`;
+export const NO_SPACE_MESSAGE = `Recording needs ${MIN_FREE_BYTES / 1e6} MB of free storage. Delete some recordings or other files, then try again.`;
 
 const END_MESSAGES: Record<TakeEnd, string | null> = {
   memory:
@@ -34,14 +34,14 @@ export const useTakeUnderWay = launchStore<boolean>(() => false);
 /** The take that Review should open for. */
 export const useEndedTake = launchStore<{ recordingId: string | null }>(() => ({ recordingId: null }));
 
-function newRecording(remix: Remix): Recording {
+export function newRecording(remix: Remix): Recording {
   const id = uuid();
   const title = distinctTitle(remix.title, ' recording', new Set(everyRecording().map((each) => each.title)));
   return unsealedRecording({ id, remixId: remix.id, title, fileUri: takeUri(id) });
 }
 
 /** When the device will not say, the take goes ahead: a write that fails ends it whole too. */
-const lacksRoom = (bytes: number): Promise<boolean> =>
+export const lacksRoom = (bytes: number): Promise<boolean> =>
   services()
     .takeFiles.hasRoom(bytes)
     .then(

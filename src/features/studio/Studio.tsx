@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+<<<<<<< HEAD
 import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { colors, isSideways } from '@/config/theme';
+=======
+import { colors, isRoomy, isSideways } from '@/config/theme';
+>>>>>>> 396a2b6 (Make a recording of the song without playing it through)
 import { clipsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { Arrangement, OpenSheet } from '../arrangement/Arrangement';
@@ -11,6 +15,8 @@ import { SelectionPanel } from '../arrangement/panel/SelectionPanel';
 import { useShowsPanel } from '../arrangement/selection';
 import { closeSheet, currentRemix, useStudio } from '../arrangement/studio';
 import { Pads } from '../pads/Pads';
+import { MakeRecordingButton } from '../recordings/making/MakeRecordingButton';
+import { MakingSheet } from '../recordings/making/MakingSheet';
 import { useSettings } from '../settings/settings';
 import { Deck } from './Deck';
 import { StudioHeader } from './StudioHeader';
@@ -26,7 +32,10 @@ export function Studio() {
   const { top, left, right } = useSafeAreaInsets();
   const [view, setView] = useState(() => openingView(currentRemix()));
   const folded = useSettings((settings) => settings.deckFolded ?? false);
-  const beside = isSideways(useWindowDimensions()) && !folded;
+  const window = useWindowDimensions();
+  const beside = isSideways(window) && !folded;
+  // A phone's header is full. The button folds away with the deck, which gives the grid the screen.
+  const offersMaking = drawnView === 'arrange' && !folded && !isRoomy(window);
   const mixing = useStudio((state) => state.sheet === 'mixer');
   useSharedShortcuts();
 
@@ -43,12 +52,18 @@ export function Studio() {
       <View style={styles.fill}>
         <StudioHeader view={view} onView={showView} />
         <View style={mixing ? styles.hidden : styles.fill}>
+<<<<<<< HEAD
           {view === 'pads' ? <Pads /> : <LateArrangement />}
+=======
+          {drawnView === 'pads' ? <Pads /> : <Arrangement />}
+          {offersMaking && <MakeRecordingButton style={styles.making} />}
+>>>>>>> 396a2b6 (Make a recording of the song without playing it through)
         </View>
         {mixing && <Mixer />}
       </View>
       <SelectionDeck folded={folded} beside={beside} />
       <OpenSheet />
+      <MakingSheet />
     </View>
   );
 }
@@ -67,5 +82,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.ground, touchAction: 'pan-x pan-y' },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
+  making: { borderRadius: 0, borderTopWidth: 1, borderColor: colors.line },
   hidden: { display: 'none' },
 });

@@ -13,6 +13,7 @@ import { loopIdsOf, songBars, songDurationMs } from '@/services/core/remix/exten
 import { openSheet, toggleMixer, useRemix, useStudio } from '../arrangement/studio';
 import { barCount } from '../arrangement/words';
 import { EditPadsButton } from '../pads/EditPadsButton';
+import { MakeRecordingButton } from '../recordings/making/MakeRecordingButton';
 import { redo, undo, useOpenRemix } from '../remix/openRemix';
 import { ViewSwitch, type StudioView } from './ViewSwitch';
 
@@ -25,6 +26,7 @@ export function StudioHeader({ view, onView }: { view: StudioView; onView: (view
     <View style={styles.header}>
       <ViewSwitch shown={view} onChange={onView} wide={wide} />
       <RemixTitle />
+      {wide && view === 'arrange' && <MakeRecordingButton />}
       <Button
         kind={mixing ? 'plain' : 'flat'}
         iconOnly={!wide}

@@ -139,10 +139,7 @@ export async function startPhone(packDir: string, kind: Build = 'release') {
     changeOutput: (): void => addon.changeOutput(),
     unguardedCallbacks: (): number => addon.unguardedCallbacks(),
     /** What the system charges the process for, garbage included. */
-    residentBytes: (): number => {
-      addon.trimHeap();
-      return process.memoryUsage.rss();
-    },
+    residentBytes: process.memoryUsage.rss,
     threadCount: () => readdirSync('/proc/self/task').length,
     runningContexts: (): number => addon.runningContexts(),
     async switchOff() {

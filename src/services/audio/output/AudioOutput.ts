@@ -1,5 +1,6 @@
 import type { Command, EngineEvent } from '../../core/engine/protocol';
 import type { Loop } from '../../core/pack/format';
+import type { OpenRendering } from './Rendering';
 
 export type OutputEvent =
   | EngineEvent
@@ -42,6 +43,7 @@ export interface AudioOutput {
   openTake(fileUri: string): Promise<void>;
   /** Writes the rest of the take's `frames` and closes the file, which is then ready to be sealed. */
   closeTake(frames: number): Promise<void>;
+  openRendering: OpenRendering;
 }
 
 export type CreateOutput = (onEvent: (event: OutputEvent) => void) => AudioOutput;

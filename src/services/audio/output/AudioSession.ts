@@ -4,6 +4,7 @@ import type { LaneStatus } from '../../core/engine/liveStatus';
 import type { BarReport, EffectParams, LiveLayers, RunId, Score } from '../../core/engine/protocol';
 import type { Loop } from '../../core/pack/format';
 import type { AudioOutput } from './AudioOutput';
+import type { RenderJob } from './Rendering';
 
 /** Why a take ended. */
 export type TakeEnd = 'asked' | 'longest' | 'interrupted' | 'memory' | 'storage';
@@ -93,6 +94,8 @@ export interface AudioSession {
   record(fileUri: string, onBar?: (bar: BarReport) => void): Promise<TakeEnd>;
   /** Ends the song on the next bar, and the take when the echoes have died. A late press ends both on the last. */
   finishTake(): void;
+  /** Stops all sound, and renders a song into a new take's file without playing it. */
+  render(job: RenderJob): Promise<void>;
   /** Stops everything and frees every loop. The next Play loads them again. */
   freeMemory(): void;
 }

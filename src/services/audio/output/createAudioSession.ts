@@ -9,6 +9,7 @@ import { EngineContents } from './EngineContents';
 import { LivePlay } from './LivePlay';
 import { OutputPower } from './OutputPower';
 import { Previews } from './Previews';
+import { renderSong } from './renderSong';
 import { SongRunner } from './SongRunner';
 
 const AT_REST: SessionState = {
@@ -132,6 +133,11 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
       return song.record(fileUri, onBar);
     },
     finishTake: () => song.finishTake(),
+    render(job) {
+      song.stop();
+      previews.stop();
+      return renderSong(output, contents, job);
+    },
     freeMemory() {
       halt('memory');
       contents.spareMemory(true);

@@ -5,10 +5,11 @@ import type { Report, Role } from '../workers/phone/messages';
 import { viewEngineMemory } from '../workers/phone/sharedMemory';
 import type { CreateOutput } from './AudioOutput';
 import { allocateEngineMemory } from './phone/allocate';
+import { createRenderer } from './phone/createRenderer';
 import { createSpeaker } from './phone/createSpeaker';
 import { holdLoops } from './phone/holdLoops';
 import { openTakeFile, type TakeFile } from './phone/openTakeFile';
-import { startThreads } from './phone/startThreads';
+import { startThreads, type Threads } from './phone/startThreads';
 
 /** Deep enough for the pump to sit out a slow render of the screen. */
 const MAIN_THREAD_BUFFER_MS = 341;
@@ -23,6 +24,7 @@ export const createOutput: CreateOutput = (onEvent) => {
     () => threads,
     () => wantsSound,
   );
+  const renderer = createRenderer(runningThreads, loops);
   const speaker = createSpeaker(() => threads, interrupt);
   let bufferMs: number = DEFAULT_BUFFER_MS;
   /** The least that the system's own way of asking for sound allows. The pump measures it. */
@@ -47,7 +49,8 @@ export const createOutput: CreateOutput = (onEvent) => {
   }
 
   function onReport(report: Report): void {
-    if (report.type === 'takeChunk') takeFile?.append(report.chunk);
+    if (report.type === 'takeChunk') void takeFile?.append(report.chunk);
+    else if (report.type === 'renderedPiece') renderer.onPiece(report.piece);
     else if (report.type === 'leastDepth') leastDepthFrames = report.frames;
     else onEvent(report.type === 'engineEvent' ? report.event : report);
   }
@@ -64,6 +67,11 @@ export const createOutput: CreateOutput = (onEvent) => {
     threads = startThreads({ memory, onMain, onReport, onFailure });
     onEvent({ type: 'newEngine' });
     sendDepth();
+  }
+
+  function runningThreads(): Threads {
+    if (threads.stopped) restart();
+    return threads;
   }
 
   function onFailure(role: Role, reason: string): void {
@@ -87,7 +95,7 @@ export const createOutput: CreateOutput = (onEvent) => {
 
     async resume() {
       clearTimeout(restTimer);
-      if (threads.stopped) restart();
+      runningThreads();
       wantsSound = true;
       await speaker.start();
     },
@@ -111,6 +119,8 @@ export const createOutput: CreateOutput = (onEvent) => {
       if (command.type === 'setLiveLayers') threads.tell('pump', message);
       else threads.tellBoth(message);
     },
+
+    openRendering: renderer.open,
 
     async openTake(fileUri) {
       takeFile = openTakeFile(fileUri, (message) => onEvent({ type: 'takeFailed', message }));

@@ -3,6 +3,7 @@ import { STATUS_LENGTH, type LoopAudio } from '../../core/engine/protocol';
 import { buffersOf } from '../workers/browser/threads';
 import type { CreateOutput } from './AudioOutput';
 import { decodeLoop } from './browser/decodeLoop';
+import { openRendering } from './browser/openRendering';
 import { openTakeFile, type TakeFile } from './browser/openTakeFile';
 import { startEngine, type RunningEngine } from './browser/startEngine';
 
@@ -110,6 +111,8 @@ export const createOutput: CreateOutput = (onEvent) => {
         take?.connect(({ message }) => onEvent({ type: 'takeFailed', message }));
       engine?.send(command, takePort ? [takePort] : []);
     },
+
+    openRendering,
 
     async openTake(fileUri) {
       take = await openTakeFile(fileUri);

@@ -12,6 +12,8 @@ import {
 export interface OfflineHost extends Pick<Engine, 'render'> {
   memory: EngineMemory;
   send(command: Command): void;
+  /** Does a little of the planning that `render` would do first. False when none is left. */
+  plan(): boolean;
 }
 
 export const createMemory = (): EngineMemory => ({
@@ -30,6 +32,7 @@ export function createOfflineHost(emit: (event: EngineEvent) => void): OfflineHo
       engine.send(command);
       planner.send(command);
     },
+    plan: () => planner.work(),
     render(left, right) {
       while (planner.work());
       engine.render(left, right);

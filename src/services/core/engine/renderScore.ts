@@ -17,16 +17,12 @@ function interleave({ left, right }: Stereo<Float32Array>, chunk: Int16Array): n
   return Math.ceil(samples / 2);
 }
 
-/**
- * Plays the score once through, from bar 0 on frame 0 to the last sample of its tail, in flat memory. Each chunk
- * is interleaved stereo and one FLAC block long, but for the last. It is good until the next is asked for.
- * `onBar` gets each bar's report, of which `performanceOf` makes the song's performance.
- */
-export function* renderScore(
+/** `renderScore` for a thread that has other work: while there is only planning to do, its steps give null. */
+export function* renderInSteps(
   score: Score,
   loops: LoopAudio[],
   onBar?: (bar: BarReport) => void,
-): Generator<Int16Array, void> {
+): Generator<Int16Array | null, void> {
   let stopped = false;
   const host = createOfflineHost((event) => {
     if (event.type === 'barPlayed') onBar?.(event.bar);
@@ -35,6 +31,7 @@ export function* renderScore(
   for (const loop of loops) host.send({ type: 'loadLoop', loop });
   host.send({ type: 'setScore', score: { ...score, pads: [], loopRegion: null } });
   host.send({ type: 'play', run: 1 });
+  while (host.plan()) yield null;
   host.render(new Float32Array(LOOK_AHEAD_FRAMES), new Float32Array(LOOK_AHEAD_FRAMES));
 
   const songFrames = Math.round(barsToFrames(playedBars(endBarOf(score), score.repeats), score.bpm));
@@ -56,4 +53,17 @@ export function* renderScore(
     waitingFrames = frames;
   }
   if (waitingFrames > 0) yield waiting.subarray(0, 2 * waitingFrames);
+}
+
+/**
+ * Plays the score once through, from bar 0 on frame 0 to the last sample of its tail, in flat memory. Each chunk
+ * is interleaved stereo and one FLAC block long, but for the last. It is good until the next is asked for.
+ * `onBar` gets each bar's report, of which `performanceOf` makes the song's performance.
+ */
+export function* renderScore(
+  score: Score,
+  loops: LoopAudio[],
+  onBar?: (bar: BarReport) => void,
+): Generator<Int16Array, void> {
+  for (const chunk of renderInSteps(score, loops, onBar)) if (chunk) yield chunk;
 }

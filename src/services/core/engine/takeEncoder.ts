@@ -25,7 +25,7 @@ export interface TakeEncoder {
   finish(takeFrames: number): TakeChunk | null;
 }
 
-function peakOf(block: Int16Array): number {
+export function peakOf(block: Int16Array): number {
   let peak = 0;
   for (let at = 0, end = block.length; at < end; at += PEAK_STRIDE) {
     const sample = block[at];
@@ -35,7 +35,7 @@ function peakOf(block: Int16Array): number {
   return Math.min(255, Math.ceil(peak / 128));
 }
 
-const fadedOut = (block: Int16Array, framesToLast: number) =>
+export const fadedOut = (block: Int16Array, framesToLast: number) =>
   block.map((sample, at) => sample * Math.min(1, (framesToLast - (at >> 1)) / FADE_FRAMES));
 
 const ringIndex = (frame: number) => (frame % TAKE_RING_FRAMES) * 2;

@@ -1,6 +1,6 @@
 // Installs the audio library's globals in Node, as its native module does on a phone, and exports the sound card.
+#include <audioapi/android/core/AudioPlayer.h> // First: the installer brings another `Result`.
 #include <audioapi/AudioAPIModuleInstaller.h>
-#include <audioapi/android/core/AudioPlayer.h>
 #include <malloc.h>
 #include "NodeRuntime.h"
 
@@ -52,14 +52,16 @@ std::vector<std::shared_ptr<oboe::AudioStream>> liveStreams() {
   return live;
 }
 
-/// Callbacks made while the library took its driver for stopped, and so let other threads change what it renders.
+/// Callbacks that made sound while the library took its driver for stopped, and so let other threads change what it renders.
 int unguardedCallbacks = 0;
 
 /// pull(left, right): adds the sound of every running context to two Float32Arrays.
 Value pull(Runtime &runtime, const Value &, const Value *args, size_t) {
   for (const auto &stream : liveStreams()) {
-    const bool calledBack = stream->mixInto(floatsOf(runtime, args[0]), floatsOf(runtime, args[1]));
-    if (calledBack && !static_cast<audioapi::AudioPlayer &>(*stream->dataCallback).isRunning()) unguardedCallbacks++;
+    const auto &driver = static_cast<audioapi::AudioPlayer &>(*stream->dataCallback);
+    const bool wasRunning = driver.isRunning();
+    const bool rendered = stream->mixInto(floatsOf(runtime, args[0]), floatsOf(runtime, args[1]));
+    if (rendered && !wasRunning && !driver.isRunning()) unguardedCallbacks++;
   }
   return Value::undefined();
 }
@@ -91,6 +93,8 @@ Value allocatedBytes(Runtime &, const Value &, const Value *, size_t) {
 } // namespace
 
 NAPI_MODULE_INIT() {
+  // A phone's allocator maps each large block by itself, and unmaps it when freed. glibc's has to be told.
+  mallopt(M_MMAP_THRESHOLD, 128 * 1024);
   // Never freed: the library's objects use it until the process ends.
   auto &runtime = *new NodeRuntime(env);
   auto invoker = std::make_shared<NodeInvoker>(env, runtime);
@@ -107,8 +111,6 @@ NAPI_MODULE_INIT() {
   define("setDevice", setDevice);
   define("changeOutput", changeOutput);
   define("unguardedCallbacks", [](auto &&...) { return Value(unguardedCallbacks); });
-  // A phone's allocator gives freed pages back by itself. glibc's has to be asked.
-  define("trimHeap", [](auto &&...) { return Value(malloc_trim(0)); });
   define("allocatedBytes", allocatedBytes);
   return exports;
 }

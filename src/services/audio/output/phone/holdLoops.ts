@@ -10,39 +10,62 @@ const FADE_OUT_MS = 100;
 
 const bytesOf = ({ frames, channels }: SharedLoop) => frames * channels * Int16Array.BYTES_PER_ELEMENT;
 
-/** The one copy of each loop, which both workers read. It is freed as soon as neither does. */
+export type HeldLoops = ReturnType<typeof holdLoops>;
+
+/** The one copy of each loop, which both workers read. It is freed as soon as nothing does. */
 export function holdLoops(currentThreads: () => Threads, isSounding: () => boolean) {
-  const held = new Map<string, SharedLoop>();
+  const inEngine = new Map<string, SharedLoop>();
+  const readers = new Map<SharedLoop, number>();
   let freeing: Promise<unknown> = Promise.resolve();
 
-  async function free(loopId: string, { pcm }: SharedLoop): Promise<void> {
+  async function decode(loop: Loop, threads: Threads): Promise<SharedLoop> {
+    // So that swapping loops never holds both the old and the new.
+    await freeing;
+    const conversion = await decodeLoop(loop);
+    await threads.ask('helper', { type: 'convert', ...conversion });
+    release(conversion.decoded);
+    return conversion.loop;
+  }
+
+  function addReader(loop: SharedLoop): SharedLoop {
+    readers.set(loop, (readers.get(loop) ?? 0) + 1);
+    return loop;
+  }
+
+  function giveBack(loop: SharedLoop): void {
+    const others = readers.get(loop)! - 1;
+    if (others > 0) return void readers.set(loop, others);
+    readers.delete(loop);
+    release(loop.pcm);
+  }
+
+  async function takeFromEngine(loopId: string, loop: SharedLoop): Promise<void> {
     await Promise.all(ROLES.map((role) => currentThreads().ask(role, { type: 'unloadLoop', loopId })));
     if (isSounding()) await new Promise((resolve) => setTimeout(resolve, FADE_OUT_MS));
-    release(pcm);
+    giveBack(loop);
   }
 
   function unload(loopId: string): void {
-    const loop = held.get(loopId);
+    const loop = inEngine.get(loopId);
     if (!loop) return;
-    held.delete(loopId);
-    freeing = Promise.all([freeing, free(loopId, loop)]).then(() => {});
+    inEngine.delete(loopId);
+    freeing = Promise.all([freeing, takeFromEngine(loopId, loop)]).then(() => {});
   }
 
   return {
     async load(loop: Loop): Promise<void> {
-      // So that swapping loops never holds both the old and the new.
-      await freeing;
-      const conversion = await decodeLoop(loop);
       // If these threads stop meanwhile, the session loads the loop again for the next.
       const receiver = currentThreads();
-      await receiver.ask('helper', { type: 'convert', ...conversion });
-      release(conversion.decoded);
+      const shared = await decode(loop, receiver);
       unload(loop.id);
-      receiver.tellBoth({ type: 'loadLoop', loop: conversion.loop });
-      held.set(loop.id, conversion.loop);
+      receiver.tellBoth({ type: 'loadLoop', loop: shared });
+      inEngine.set(loop.id, addReader(shared));
     },
     unload,
-    unloadAll: () => [...held.keys()].forEach(unload),
-    heldBytes: () => [...held.values()].reduce((sum, loop) => sum + bytesOf(loop), 0),
+    unloadAll: () => [...inEngine.keys()].forEach(unload),
+    /** It stays whole until it is given back, whatever the engine does meanwhile. */
+    borrow: async (loop: Loop) => addReader(inEngine.get(loop.id) ?? (await decode(loop, currentThreads()))),
+    giveBack,
+    heldBytes: () => [...inEngine.values()].reduce((sum, loop) => sum + bytesOf(loop), 0),
   };
 }

@@ -30,9 +30,7 @@ export function openTakeFile(fileUri: string, onFailure: (message: string) => vo
   }
 
   return {
-    append(chunk: TakeChunk): void {
-      writes = writes.then(() => write(chunk));
-    },
+    append: (chunk: TakeChunk): Promise<void> => (writes = writes.then(() => write(chunk))),
     async close(): Promise<void> {
       await writes;
       sound.close();

@@ -77,6 +77,7 @@ export function createHandTurnedOutput() {
       },
       heldBytes: () => device.held.size * 192_000,
       send: (command) => host.send(command),
+      openRendering: () => Promise.reject(new Error('This output only plays.')),
       async openTake() {},
       async closeTake(frames) {
         device.closedTakes.push(frames);

@@ -1,7 +1,8 @@
+import type { RenderedPiece } from '../../../core/engine/createTakeRenderer';
 import type { EngineMemory } from '../../../core/engine/protocol';
 import type { TakeChunk, TakeEncoder } from '../../../core/engine/takeEncoder';
 import { commandOf, type Job, type Links, type ToHelper } from './messages';
-import { viewChannel, type SharedLoop, type SharedSamples } from './sharedMemory';
+import { viewChannel, viewLoop, type SharedLoop, type SharedSamples } from './sharedMemory';
 
 /** The library's decoder divides each sample by this, so multiplying gives the exact integer back. */
 const DECODER_SCALE = 32768;
@@ -15,12 +16,13 @@ function convert(decoded: SharedSamples, loop: SharedLoop): void {
   }
 }
 
-/** Everything that would starve the pump or freeze the screen: converting loops, finding splices, encoding takes. */
+/** Everything that would starve the pump or freeze the screen: converting loops, finding splices, encoding and rendering. */
 export function createHelper(memory: EngineMemory, { toMain, toPeer }: Links): Job<ToHelper> {
   const planner = RemixEngine.createPlanner(memory.status, (splices) =>
     toPeer({ type: 'splices', json: JSON.stringify(splices) }),
   );
   let encoder: TakeEncoder | null = null;
+  let nextPiece: (() => RenderedPiece) | null = null;
 
   function encode(nextChunk: () => TakeChunk | null | undefined): void {
     try {
@@ -44,6 +46,18 @@ export function createHelper(memory: EngineMemory, { toMain, toPeer }: Links): J
         case 'closeTake':
           encode(() => encoder?.finish(message.frames));
           encoder = null;
+          return;
+        case 'openRendering':
+          nextPiece = RemixEngine.createTakeRenderer(
+            JSON.parse(message.scoreJson),
+            message.loops.map(viewLoop),
+          );
+          return;
+        case 'renderPiece':
+          if (nextPiece) toMain({ type: 'renderedPiece', piece: nextPiece() });
+          return;
+        case 'closeRendering':
+          nextPiece = null;
           return;
         default:
           planner.send(commandOf(message));

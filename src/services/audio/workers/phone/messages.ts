@@ -1,4 +1,5 @@
 // What the main runtime and its two workers say to each other. docs/phone.md draws the picture.
+import type { RenderedPiece } from '../../../core/engine/createTakeRenderer';
 import type { Command, EngineEvent } from '../../../core/engine/protocol';
 import type { TakeChunk } from '../../../core/engine/takeEncoder';
 import { viewLoop, type SharedLoop, type SharedSamples } from './sharedMemory';
@@ -41,7 +42,10 @@ export type ToHelper =
   | { type: 'takeStarted' }
   /** The playhead has moved on, and the ring holds this much of the take. */
   | { type: 'progress'; takeFrames: number }
-  | { type: 'closeTake'; frames: number };
+  | { type: 'closeTake'; frames: number }
+  | { type: 'openRendering'; scoreJson: string; loops: SharedLoop[] }
+  | { type: 'renderPiece' }
+  | { type: 'closeRendering' };
 
 type ToAny = { type: 'ping' } | { type: 'collect' } | { type: 'quit' };
 
@@ -58,6 +62,7 @@ export type Letter = ToWorker & { id?: number };
 export type Report =
   | { type: 'engineEvent'; event: EngineEvent }
   | { type: 'leastDepth'; frames: number }
+  | { type: 'renderedPiece'; piece: RenderedPiece }
   | { type: 'takeChunk'; chunk: TakeChunk }
   | { type: 'takeFailed'; message: string };
 
