@@ -1,12 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-<<<<<<< HEAD
 import { useDrawnOnce } from '@/components/useDrawnOnce';
-import { colors, isSideways } from '@/config/theme';
-=======
 import { colors, isRoomy, isSideways } from '@/config/theme';
->>>>>>> 396a2b6 (Make a recording of the song without playing it through)
 import { clipsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { Arrangement, OpenSheet } from '../arrangement/Arrangement';
@@ -35,7 +31,7 @@ export function Studio() {
   const window = useWindowDimensions();
   const beside = isSideways(window) && !folded;
   // A phone's header is full. The button folds away with the deck, which gives the grid the screen.
-  const offersMaking = drawnView === 'arrange' && !folded && !isRoomy(window);
+  const offersMaking = view === 'arrange' && !folded && !isRoomy(window);
   const mixing = useStudio((state) => state.sheet === 'mixer');
   useSharedShortcuts();
 
@@ -52,12 +48,8 @@ export function Studio() {
       <View style={styles.fill}>
         <StudioHeader view={view} onView={showView} />
         <View style={mixing ? styles.hidden : styles.fill}>
-<<<<<<< HEAD
           {view === 'pads' ? <Pads /> : <LateArrangement />}
-=======
-          {drawnView === 'pads' ? <Pads /> : <Arrangement />}
           {offersMaking && <MakeRecordingButton style={styles.making} />}
->>>>>>> 396a2b6 (Make a recording of the song without playing it through)
         </View>
         {mixing && <Mixer />}
       </View>
