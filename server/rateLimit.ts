@@ -18,6 +18,7 @@ export const RATE_LIMITS = {
   guessByNetwork: { max: 5000, windowMs: QUARTER_MS },
   mailByInbox: { max: 5, windowMs: HOUR_MS },
   mailByNetwork: { max: 1500, windowMs: HOUR_MS },
+  winnerLetterByEntry: { max: 1, windowMs: MINUTE_MS },
   uploadByUser: { max: 60, windowMs: HOUR_MS },
   reportByTakeAndNetwork: { max: 5, windowMs: HOUR_MS },
   reportByNetwork: { max: 100, windowMs: HOUR_MS },

@@ -1,6 +1,7 @@
 import type { Letter } from '../accounts/mail';
 import type { Backend } from '../Backend';
 import type { ContestRow } from '../database/tables';
+import { forgetAttempts, tryAttempt, type Counter } from '../rateLimit';
 import { selectEntries } from './judging';
 
 const winnersLetter = (contest: ContestRow, entryTitle: string): Letter => ({
@@ -13,18 +14,27 @@ const winnersLetter = (contest: ContestRow, entryTitle: string): Letter => ({
 });
 
 /** Writes to a winner who has had no letter yet. If the mail server refuses, the desk offers to try again. */
-export async function mailWinner({ db, mailer, now }: Backend, contest: ContestRow, entryId: string) {
+export async function mailWinner(backend: Backend, contest: ContestRow, entryId: string): Promise<void> {
+  const { db, mailer, now } = backend;
   // The demo has no prize.
   if (!mailer || contest.demo) return;
-  const entry = db.updateTable('entries').where('id', '=', entryId).where('state', '=', 'winner');
-  // Marked first, so that two operators send one letter between them.
-  const marked = await entry
-    .set({ winnerMailedAt: now().toISOString() })
-    .where('winnerMailedAt', 'is', null)
-    .executeTakeFirst();
-  if (marked.numUpdatedRows === 0n) return;
-
-  const winner = await selectEntries(db, contest.id).where('entries.id', '=', entryId).executeTakeFirst();
-  const sent = winner && (await mailer.send(winner.email, winnersLetter(contest, winner.title)));
-  if (!sent) await entry.set({ winnerMailedAt: null }).execute();
+  // One operator at a time, and "Mailed" is written only once it is true.
+  const turn: Counter = ['winnerLetterByEntry', entryId];
+  if (!(await tryAttempt(backend, turn))) return;
+  try {
+    const winner = await selectEntries(db, contest.id)
+      .where('entries.id', '=', entryId)
+      .where('state', '=', 'winner')
+      .where('winnerMailedAt', 'is', null)
+      .executeTakeFirst();
+    if (winner && (await mailer.send(winner.email, winnersLetter(contest, winner.title)))) {
+      await db
+        .updateTable('entries')
+        .set({ winnerMailedAt: now().toISOString() })
+        .where('id', '=', entryId)
+        .execute();
+    }
+  } finally {
+    await forgetAttempts(backend, [turn]);
+  }
 }

@@ -95,7 +95,7 @@ export function entryRoutes(backend: Backend) {
         () => null,
         (error) => (partial && error instanceof RequestError ? error : Promise.reject(error)),
       );
-      if (!refusal) await mailWinner(backend, contest, id);
+      if (!refusal && decision.state === 'winner') await mailWinner(backend, contest, id);
 
       const counts = await countEntries(db, contestId);
       const view = viewOf(c, contest, counts);

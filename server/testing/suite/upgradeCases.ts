@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 import { api } from '@/services/core/contract/api';
-import { phoneRedirectUri } from '@/services/core/contract/oauth';
+import { OAUTH, phoneRedirectUri } from '@/services/core/contract/oauth';
 import { ACCOUNT_PATHS } from '../../accounts/paths';
 import { contestPath, entryPath, reportPath, REPORTS_PATH } from '../../desk/paths';
-import { beginSignIn, fanWith, PASSWORD, readCurrentContest, signInFan } from '../fans';
+import { beginSignIn, fanWith, PASSWORD, postForm, readCurrentContest } from '../fans';
 import { createVisitor, locationOf, request } from '../site';
 import type { TestServer } from '../startTestServer';
 import { silentTake } from '../takes';
@@ -30,14 +30,21 @@ export function upgradeCases(database: 'sqlite' | 'postgres', restore: Restore) 
     Buffer.from(text, 'base64'),
   ]);
   async function upgrade() {
-    const server = await restore({ dump: readKept(`${database}.sql`), audio, AUTH_SECRET: kept.AUTH_SECRET });
+    // The day on which its refresh tokens end is moved, so that the test does not age.
+    const dump = readKept(`${database}.sql`).replaceAll('2027-07-04', '2099-07-04');
+    const server = await restore({ dump, audio, AUTH_SECRET: kept.AUTH_SECRET });
     onTestFinished(server.stop);
     return server;
   }
 
-  it('opens whole: accounts, contests, results, links, reports and sound', async () => {
+  it('opens whole: accounts, sign-ins, contests, results, links, reports and sound', async () => {
     const server = await upgrade();
-    const fan = await signInFan(server, 'fan@example.com');
+    const grant = { grant_type: 'refresh_token', refresh_token: kept.refreshToken };
+    const fan = fanWith(
+      server,
+      'fan@example.com',
+      await (await postForm(server, OAUTH.tokenPath, grant)).json(),
+    );
     const judge = createVisitor(server);
     await locationOf(judge.post(ACCOUNT_PATHS.signIn, { email: 'judge@example.com', password: PASSWORD }));
 
