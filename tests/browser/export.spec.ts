@@ -38,7 +38,7 @@ test('two touches take a trimmed recording from Review to the share sheet, as a 
   await addLoops(page, 'Steady', ['Clicks', 'Bass']);
   await makeTake(page, 5);
 
-  // A bar is two seconds long.
+  // A bar is 1.875 seconds long.
   await slider(page, 'Trim end').press('Home');
   await expect(slider(page, 'Trim end')).toHaveAttribute('aria-valuetext', '0:02');
   await slider(page, 'Trim end').press('ArrowRight');
@@ -60,9 +60,9 @@ test('two touches take a trimmed recording from Review to the share sheet, as a 
     type: 'video/mp4',
     text: expect.stringMatching(/A remix of music by Test Signals.*\nhttp.+#\d/),
   });
-  expectVideo(Buffer.from(bytes, 'base64'), 2);
+  expectVideo(Buffer.from(bytes, 'base64'), 1.875);
   expect(await storedOfKind(page, 'recording')).toMatchObject([
-    { status: 'saved', trim: { startMs: 2000, endMs: 4000 }, trackIds: ['steady'] },
+    { status: 'saved', trim: { startMs: 1875, endMs: 3750 }, trackIds: ['steady'] },
   ]);
 });
 

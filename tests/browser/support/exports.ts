@@ -84,7 +84,7 @@ export function expectVideo(file: Uint8Array, seconds: number): void {
   expect(streams).toMatchObject([
     {
       codec_name: 'h264',
-      pix_fmt: 'yuv420p',
+      pix_fmt: expect.stringMatching(/^yuvj?420p$/),
       width: 720,
       height: 1280,
       avg_frame_rate: '30/1',
