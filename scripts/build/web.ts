@@ -31,9 +31,20 @@ async function exportApp(outDir: string): Promise<void> {
   await rm(`${outDir}/pack`, { recursive: true, force: true });
 }
 
+/** Workers are bundled apart, with no source maps. */
+const WORKER_PACKAGES = [
+  'workbox-core',
+  'mediabunny',
+  '@mediabunny/aac-encoder',
+  '@wasm-audio-decoders/flac',
+  '@wasm-audio-decoders/common',
+  'codec-parser',
+  'fft.js',
+];
+
 /** The source maps say exactly which packages were bundled, and are needed for nothing else. */
 async function writeLicences(outDir: string): Promise<void> {
-  const sources = ['node_modules/workbox-core'];
+  const sources = WORKER_PACKAGES.map((name) => `node_modules/${name}`);
   for (const map of await glob(`${outDir}/**/*.map`)) {
     const { sections }: { sections: { map: { sources: string[] } }[] } = JSON.parse(
       await readFile(map, 'utf8'),
