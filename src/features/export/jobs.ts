@@ -38,8 +38,8 @@ export function videoExcerpt(recording: Recording, startMs: number, videoMs: num
 }
 
 export function videoJob(recording: Recording, shape: Shape, excerpt: Excerpt): Job {
-  // A phone app with no browser app to point to gives its own scheme, which is no use to a viewer.
-  const address = /^https?:\/\/(?:www\.)?(.+?)\/?$/.exec(services().address.appUrl())?.[1] ?? null;
+  // Anything but HTTPS is this computer or the phone app's own scheme, and no use to a viewer.
+  const address = /^https:\/\/(?:www\.)?(.+?)\/?$/.exec(services().address.appUrl())?.[1] ?? null;
   const { show, tracks } = showOf(shape.performance, excerpt, tracksOf(recording), catalogue());
   return {
     format: 'mp4',

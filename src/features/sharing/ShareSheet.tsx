@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Checkbox } from '@/components/Checkbox';
 import { Choices } from '@/components/Choices';
 import { Sheet } from '@/components/Sheet';
+import { space } from '@/config/theme';
 import { useAbout } from '../accounts/about';
 import { accounts, useAccount } from '../accounts/accounts';
 import { AudioFilePanel } from '../export/AudioFilePanel';
@@ -98,15 +100,22 @@ function SocialShare({ recording }: { recording: Recording }) {
   const [way, setWay] = useState<(typeof WAYS)[number]['value']>(() =>
     unfinishedWay(recording.id) ? 'more' : 'video',
   );
+  // A sheet that shrank would pull its tabs from under the finger.
+  const [videoHeight, setVideoHeight] = useState(0);
   const video = useVideo(recording);
   const link = useRecordingLink(recording).data?.url;
   const text = [`“${recording.title}”`, takeCredit().line, link].filter(Boolean).join('\n');
   return (
     <>
       <Choices label="How to share" choices={WAYS} value={way} onChange={setWay} />
-      {way === 'video' && <VideoPanel recording={recording} video={video} text={text} />}
-      {way === 'link' && <RemixLinkPanel recording={recording} />}
-      {way === 'more' && <MorePanel recording={recording} video={video} text={text} />}
+      <View
+        onLayout={({ nativeEvent }) => way === 'video' && setVideoHeight(nativeEvent.layout.height)}
+        style={{ gap: space.md, minHeight: way === 'video' ? 0 : videoHeight }}
+      >
+        {way === 'video' && <VideoPanel recording={recording} video={video} text={text} />}
+        {way === 'link' && <RemixLinkPanel recording={recording} />}
+        {way === 'more' && <MorePanel recording={recording} video={video} text={text} />}
+      </View>
     </>
   );
 }

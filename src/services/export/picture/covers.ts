@@ -87,7 +87,7 @@ export function createCovers(
   function drawSlices(pen: Pen, frame: number): void {
     const tall = size / SLICES;
     for (let slice = 0; slice < SLICES; slice++) {
-      const shift = Math.sin(slice * 12.9 + Math.floor(frame / 3) * 7.7) * size * 0.07;
+      const shift = Math.sin(slice * 2.4 + Math.floor(frame / 3) * 7.7) * size * 0.05;
       pen.drawImage(sharp, 0, slice * tall, size, tall, shift - half, slice * tall - half, size, tall + 1);
     }
   }
