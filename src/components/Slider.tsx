@@ -119,13 +119,13 @@ export function Slider({
 
   const tap = useTapGesture({
     disableReanimated: true,
-    enabled: !instant,
     maxDistance: SLOP,
     onActivate: ({ x, pointerType }) => {
       if (pointerType !== PointerType.KEY) moveTo(x);
       letGo();
     },
   });
+  // Left out of an instant slider, and not disabled: that would let a browser take the drag for a scroll.
   const touches = useCompetingGestures(pan, tap);
 
   // The other thumb can take this slider off the screen in mid-drag.
@@ -153,7 +153,7 @@ export function Slider({
       {renderTrack?.(travel, width) ?? (
         <SliderTrack travel={travel} width={width} color={color} stops={scale.stops} />
       )}
-      <GestureDetector gesture={touches} touchAction={instant ? 'none' : 'pan-y'}>
+      <GestureDetector gesture={instant ? pan : touches} touchAction={instant ? 'none' : 'pan-y'}>
         <View
           accessible
           role="slider"
