@@ -1,17 +1,16 @@
 import type { PartType } from '@/services/core/pack/format';
 import { Harmony } from '@/services/core/pack/harmony';
+import { beatKindOf } from '@/services/core/remix/casting';
 import type { ManifestLoop } from './manifest/schema';
 import type { Sound } from './sound';
 import { dot, highest, range } from './statistics';
 
 /** The parts of the twelve loops that Jam and the starters use, in turns, so that any first few make a band. */
 const TURNS = 'beat bass lead vocal beat fx lead vocal bass beat lead fx'.split(' ') as PartType[];
-/** What leads into a section does not bear repeating through it. */
-const FILL = /build|fill|\broll\b/i;
 /** 12 dB under the loop's loudest bar. A pad that starts any fainter seems not to have worked. */
 const FAINT_START = 1 / 16;
 /** What each thing is worth, beside 1 for coming from the stem that carries the song most. */
-const WORTH = { fit: 1, newStem: 0.6, newTone: 0.5, fill: -0.6 };
+const WORTH = { fit: 1, newStem: 0.6, newTone: 0.5, newKind: 0.8, fill: -1 };
 
 export interface Candidate extends Pick<ManifestLoop, 'name' | 'part' | 'bars' | 'file' | 'stream'> {
   sound: Sound;
@@ -57,13 +56,16 @@ export function bestFirst<Loop extends Candidate>(settled: readonly Loop[], loop
       const octavesApart = Math.min(
         ...fellows.map((other) => Math.abs(brightness.get(other)! - brightness.get(loop)!)),
       );
+      const kind = beatKindOf(loop);
+      const isNewKind = fellows.every((other) => beatKindOf(other) !== kind);
+      const asBeat = WORTH.newTone * Math.min(1, octavesApart / 3) + WORTH.newKind * Number(isNewKind);
       return (
         -place / Math.max(4, rivals.length) +
         (WORTH.fit * fits[place]) / widestFit +
         WORTH.newStem *
           Number(!best.some(({ file, stream }) => file === loop.file && stream === loop.stream)) +
-        (loop.part === 'beat' ? WORTH.newTone * Math.min(1, octavesApart / 3) : 0) +
-        WORTH.fill * Number(loop.part !== 'fx' && FILL.test(loop.name))
+        (loop.part === 'beat' ? asBeat : 0) +
+        WORTH.fill * Number(loop.part !== 'fx' && kind === 'fill')
       );
     });
     return rivals[worths.indexOf(Math.max(...worths))];

@@ -21,7 +21,7 @@ export function titleFrom(name: string, artist: string): string {
   const title = name
     .normalize()
     .replace(STEM_FILE, '')
-    .replace(/^(0\d\s+|\d{1,2}\s*[._)-]+\s*)(?=\D)/, '')
+    .replace(/^(\d{1,2}\s*[._)–-]+\s*|0\d\s+)(?=\D)/, '')
     .replaceAll('_', ' ')
     .replace(/[([]?\b([\d.]+\s*bpm|stems|multitracks?)\b[)\]]?/gi, ' ')
     .split(/\s[-–](?:\s|$)/)

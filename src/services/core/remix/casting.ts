@@ -8,7 +8,7 @@ export const bestLoopsOf = (track: Track): Loop[] => track.loops.slice(0, 12);
 export type BeatKind = 'kick' | 'tops' | 'percussion' | 'fill';
 
 /** A part says too little of stems: a beat may be a whole kit or one shaker. Names say more. */
-export function beatKindOf({ name }: Loop): BeatKind {
+export function beatKindOf({ name }: Pick<Loop, 'name'>): BeatKind {
   if (/build|fill|\broll\b/i.test(name)) return 'fill';
   if (/hat|tops|ride|shaker/i.test(name)) return 'tops';
   return /kick|drum|beat|break|kit/i.test(name) ? 'kick' : 'percussion';
