@@ -53,7 +53,7 @@ export const FORMS: Form[] = [
     sections: [['Intro', 8], ['Drop', 8], ['Break', 8], ['Drop 2', 16], ['Outro', 4]],
     plans: {
       kick: 'Aa AA .. AAAA A',
-      tops: '.A AA .B BBAA .',
+      tops: '.A AA .B AABB .',
       bass: '.a AA .. BBBB .',
       lead: 'AA AA BB BBAA A',
       hook: 'A. AA BB ..BB .',
