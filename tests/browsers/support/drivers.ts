@@ -79,7 +79,8 @@ export async function openWebKit(env: Env): Promise<Driver> {
     if (!response.ok) throw new Error(`WebKit answered ${path} with ${value.error}: ${value.message}`);
     return value;
   }
-  const run = (expression: string) => post('/execute/sync', { script: `return ${expression}`, args: [] });
+  const run = (expression: string) =>
+    post('/execute/async', { script: `Promise.resolve(${expression}).then(arguments[0])`, args: [] });
 
   await expect(() => fetch(`${address}/status`)).toPass();
   const { sessionId } = await post('/session', { capabilities: {} });

@@ -23,9 +23,16 @@ export const createOutput: CreateOutput = (onEvent) => {
   let bufferMs = DEFAULT_BUFFER_MS;
   let engine: RunningEngine | null = null;
   let take: TakeFile | null = null;
+  let [outputSeconds, latencyMs] = [0, 0];
   let wanted = false;
   let resumed = false;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Asked while sound plays, Firefox can lock its audio thread. So it is asked only just before and just after. */
+  function measureLatency({ baseLatency, outputLatency }: AudioContext): void {
+    outputSeconds = outputLatency || outputSeconds;
+    latencyMs = (baseLatency + outputSeconds) * 1000;
+  }
 
   function discardEngine(): void {
     engine?.close();
@@ -58,7 +65,7 @@ export const createOutput: CreateOutput = (onEvent) => {
     status,
     sharesMainThread: false,
     get latencyMs() {
-      return engine ? (engine.context.baseLatency + (engine.context.outputLatency ?? 0)) * 1000 : 0;
+      return latencyMs;
     },
 
     async resume() {
@@ -69,6 +76,7 @@ export const createOutput: CreateOutput = (onEvent) => {
       wanted = true;
       try {
         await Promise.all([context.resume(), ready]);
+        if (!resumed) measureLatency(context);
         resumed = wanted;
       } catch (error) {
         discardEngine();
@@ -79,7 +87,10 @@ export const createOutput: CreateOutput = (onEvent) => {
     suspend() {
       wanted = resumed = false;
       clearTimeout(restTimer);
-      restTimer = setTimeout(() => engine?.context.suspend(), DRAIN_MS);
+      restTimer = setTimeout(() => {
+        if (engine) measureLatency(engine.context);
+        void engine?.context.suspend();
+      }, DRAIN_MS);
     },
 
     setBufferMs(next) {
