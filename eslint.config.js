@@ -51,7 +51,8 @@ export default defineConfig([
   },
   {
     files: ['src/services/**'],
-    ignores: tests,
+    // Only React can mount the web view in which a phone's exporter runs.
+    ignores: [...tests, 'src/services/export/phone/**'],
     rules: forbid(['react'], 'Services know nothing of React.'),
   },
   {

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import type { ComponentType } from 'react';
 import { findWholeEnd } from '../core/flac/wholeFrames';
 import { createScreenLock } from '../device/createScreenLock';
 import type { FileBody, Folder } from '../files/Folder';
@@ -33,8 +32,8 @@ export interface ExportPlatform extends Pick<Port, 'readAsset'> {
   share(file: ExportedFile, text: string): Promise<'shared' | 'textCopied' | 'cancelled'>;
   /** Null on phones, whose share sheet saves files too. */
   download: ((file: ExportedFile) => void) | null;
-  /** Must be mounted for `start` to work. */
-  Host: ComponentType;
+  /** A component, which must be mounted for `start` to work. */
+  Host: () => React.ReactNode;
 }
 
 export interface Watch {
