@@ -7,11 +7,12 @@ import type { StackPageProps } from '@/config/routes';
 import { useRecording } from '@/features/recordings/recordings';
 import { Review } from '@/features/recordings/review/Review';
 import { ShareSheet } from '@/features/sharing/ShareSheet';
+import { returnToTab } from './returnToTab';
 
 export function RecordingReviewPage({ navigation, route }: StackPageProps<'RecordingReview'>) {
   const recording = useRecording(route.params.recordingId);
   const [sharing, setSharing] = useState(false);
-  const toMyRemixes = () => navigation.popTo('Tabs', { screen: 'MyRemixes' });
+  const toMyRemixes = () => returnToTab(navigation, 'MyRemixes');
   return (
     <Page title="Review your recording" onBack={navigation.goBack}>
       {recording && recording.status !== 'writing' ? (
@@ -20,7 +21,7 @@ export function RecordingReviewPage({ navigation, route }: StackPageProps<'Recor
           recording={recording}
           onSaved={toMyRemixes}
           onShare={() => setSharing(true)}
-          onOpenedAsRemix={() => navigation.popTo('Tabs', { screen: 'Studio' })}
+          onOpenedAsRemix={() => returnToTab(navigation, 'Studio')}
           onDiscarded={navigation.goBack}
         />
       ) : (

@@ -93,6 +93,20 @@ test('a sheet of the transport makes way for Review when a take ends by itself',
   await until(() => expect(screen.queryByLabelText('Faster', { includeHiddenElements: true })).toBeNull());
 });
 
+test('a recording that the song’s end stops says so', async () => {
+  await playHats();
+  await press('Stop');
+  await fireEvent.press(toggle('Looping'));
+  await press('Record');
+  await findButton('Finish recording');
+  await until(async () => {
+    await phone.listen(2);
+    screen.getByText('The song ended, so recording stopped.');
+  });
+  await press('Save');
+  await findButton('New remix');
+});
+
 test('acceptance check 5: tilting forward closes the Low filter, and Lock holds it', async () => {
   await playHats();
   await switchMotionOn();

@@ -44,5 +44,6 @@ export function startTransport(): void {
   });
   endTastesWithTheirSound();
   onLaunchEnd(audio.on('problem', showNotice));
+  onLaunchEnd(audio.on('takeRanOut', () => showNotice('The song ended, so recording stopped.')));
   followSound();
 }

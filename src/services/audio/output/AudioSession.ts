@@ -43,6 +43,8 @@ export type SessionEvents = {
   /** Something could not be played, in words fit to show. */
   problem: string;
   interrupted: undefined;
+  /** The song ended by itself, and with it the take. */
+  takeRanOut: undefined;
 };
 
 /** What the session's parts share. */

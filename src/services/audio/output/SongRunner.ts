@@ -100,7 +100,9 @@ export class SongRunner {
   onEngineEvent(event: EngineEvent): void {
     this.take?.onEngineEvent(event);
     this.live.onEngineEvent(event);
-    if (event.type === 'stopped' && event.run === this.state.run) this.endRun();
+    if (event.type !== 'stopped' || event.run !== this.state.run) return;
+    if (this.state.take === 'recording') this.session.events.emit('takeRanOut');
+    this.endRun();
   }
 
   /** Has a new engine go on from where the last one was. */
