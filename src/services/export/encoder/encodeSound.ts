@@ -1,18 +1,12 @@
 // Video and M4A get one gain and no limiter, so the mix is as it was played.
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
-import {
-  AudioSample,
-  AudioSampleSource,
-  Mp4OutputFormat,
-  NullTarget,
-  Output,
-  type EncodedPacket,
-} from 'mediabunny';
+import { AudioSample, AudioSampleSource, Mp4OutputFormat, NullTarget, Output } from 'mediabunny';
 import { SAMPLE_RATE } from '@/config/limits';
 import { LoudnessMeter } from '../../core/dsp/LoudnessMeter';
 import { frameCountOf, type Excerpt } from '../excerpt';
 import type { Port } from '../job';
 import { createPeakMeter } from './createPeakMeter';
+import { PacketStore } from './PacketStore';
 import { readExcerpt, type Stereo } from './readExcerpt';
 
 export const AAC_PACKET_FRAMES = 1024;
@@ -33,7 +27,7 @@ const RETRY_MARGIN_DB = 0.3;
 type Report = (share: number) => void;
 
 export interface EncodedSound {
-  packets: EncodedPacket[];
+  packets: PacketStore;
   config: AudioDecoderConfig;
 }
 
@@ -71,13 +65,13 @@ export function amplify(block: Stereo, gainDb: number): Stereo {
 async function encode(excerpt: Excerpt, port: Port, gainDb: number, report: Report): Promise<EncodedSound> {
   // Always this encoder, never the system's, so that every device makes the same sound.
   registerAacEncoder();
-  const packets: EncodedPacket[] = [];
+  const packets = new PacketStore();
   let config: AudioDecoderConfig | undefined;
   const source = new AudioSampleSource({
     codec: 'aac',
     bitrate: BITS_PER_SECOND,
     onEncodedPacket(packet, meta) {
-      packets.push(packet);
+      packets.add(packet);
       config ??= meta?.decoderConfig;
     },
   });
@@ -137,6 +131,6 @@ export async function encodeSound(
   const sound = await encode(excerpt, port, gainDb, report);
   const excessDb = (await canDecode()) ? (await decodedPeakDb(sound)) - CEILING_DB : 0;
   if (excessDb <= 0) return sound;
-  sound.packets.length = 0;
+  sound.packets.clear();
   return encodeSound(excerpt, port, gainDb - excessDb - RETRY_MARGIN_DB, report);
 }

@@ -12,10 +12,15 @@ export interface Box {
 export const readImage = async (source: AssetSource, port: Port): Promise<ImageBitmap> =>
   createImageBitmap(new Blob([await port.readAsset(source)]));
 
-/** Something drawn once, to be copied into every frame. */
-export function sprite(width: number, height: number, draw: (pen: Pen) => void): OffscreenCanvas {
+/** Something drawn once, to be copied into every frame. That is quicker without `alpha`. */
+export function sprite(
+  width: number,
+  height: number,
+  draw: (pen: Pen) => void,
+  { alpha = true } = {},
+): OffscreenCanvas {
   const canvas = new OffscreenCanvas(Math.ceil(width), Math.ceil(height));
-  const pen = canvas.getContext('2d')!;
+  const pen = canvas.getContext('2d', { alpha })!;
   pen.imageSmoothingQuality = 'high';
   draw(pen);
   return canvas;

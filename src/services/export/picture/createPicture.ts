@@ -67,12 +67,17 @@ export async function createPicture(job: VideoJob, port: Port) {
   const used = SHOWN_EFFECTS.filter((name) => show.effects[name]);
   const layout = layOut(heightOf(title) + WORDS_GAP + heightOf(credit), show.pads.length, used.length > 0);
 
-  const still = sprite(canvas.width, canvas.height, (wall) => {
-    wall.drawImage(drawnWall(covers[0], layout.wordsY), 0, 0);
-    drawText(wall, title, { x: CENTRE_X, y: layout.wordsY, color: colors.text });
-    const creditY = layout.wordsY + heightOf(title) + WORDS_GAP;
-    drawText(wall, credit, { x: CENTRE_X, y: creditY, color: `${colors.text}D0` });
-  });
+  const still = sprite(
+    canvas.width,
+    canvas.height,
+    (wall) => {
+      wall.drawImage(drawnWall(covers[0], layout.wordsY), 0, 0);
+      drawText(wall, title, { x: CENTRE_X, y: layout.wordsY, color: colors.text });
+      const creditY = layout.wordsY + heightOf(title) + WORDS_GAP;
+      drawText(wall, credit, { x: CENTRE_X, y: creditY, color: `${colors.text}D0` });
+    },
+    { alpha: false },
+  );
   const drawCovers = createCovers(covers, layout.coverSize, layout.coverY, layout.wordsY);
   const pads = show.pads.map((pad, index) => createPad(pad, covers[pad.cover], layout.pads[index]));
   const drawMeters = createMeters(used, layout.metersY);
