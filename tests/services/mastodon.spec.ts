@@ -114,3 +114,13 @@ test('a redirect does not carry the token to another host', async ({ page, masto
   await other.stop();
   expect(heard).toEqual([undefined]);
 });
+
+test('the video is posted in place of the sound', async ({ page, mastodon }) => {
+  await authorize(button(page, 'Sign in'));
+  await page.getByRole('checkbox', { name: /^Post the video/ }).click();
+  await expect(sheet(page)).toContainText(/Posts the video as/i, { timeout: 120_000 });
+  await button(page, 'Post').click();
+  await shownLink(page);
+  expect(mastodon.posts).toHaveLength(1);
+  expect(mastodon.posts[0].audio.hash).not.toBe(sha256(SHORT_TAKE));
+});
