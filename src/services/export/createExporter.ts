@@ -43,7 +43,9 @@ const share: ExportPlatform['share'] = async ({ uri, name, type }, text) => {
 };
 
 const readAsset: ExportPlatform['readAsset'] = async (source) => {
-  const { localUri } = await Asset.fromModule(source as number).downloadAsync();
+  // An Android build's images claim to be downloaded already, under a resource's name that is no file. A copy does not.
+  const { name, type, hash, uri } = Asset.fromModule(source as number);
+  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
   return new File(localUri!).bytes();
 };
 
