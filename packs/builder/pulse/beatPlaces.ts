@@ -14,6 +14,9 @@ const LEAST_CONTRAST = 2.5;
 /** Beside the highest pile. */
 const LEAST_SHARE = 0.2;
 
+/** A player's hits are spread out, so that less than this share of a pile lies tightly together. */
+const TIGHT_SHARE = 0.4;
+
 /** From `b` to `a` the short way round a cycle, so negative if `a` comes first. */
 export const gapBetween = (a: number, b: number, cycle: number): number =>
   wrapped(a - b + cycle / 2, cycle) - cycle / 2;
@@ -70,7 +73,9 @@ export function beatPlaces(hits: readonly Hit[], beatSeconds: number): BeatPlace
     const peak = steps
       .filter((other) => isNear(secondsAt(other), secondsAt(step), LOOSE_SECONDS))
       .reduce((best, other) => (tight[other] > tight[best] ? other : best));
-    const reachesStart = isNear(secondsAt(peak), 0, TOGETHER_SECONDS) && tight[0] > tight[peak] / 3;
+    const isLoose = tight[peak] < TIGHT_SHARE * loose[step];
+    const reachesStart =
+      isLoose && isNear(secondsAt(peak), 0, TOGETHER_SECONDS) && loose[0] > loose[step] / 2;
     places.push({ seconds: secondsAt(peak), weight: loose[step] / top, reachesStart });
   }
   return places;

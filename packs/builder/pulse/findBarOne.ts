@@ -76,6 +76,10 @@ export function findBarOne(traces: readonly Trace[], bpm: number): BarOne | unde
     const isSure = best === start && leadOf(cues, best, rival) >= LEAD.fair;
     return { value: 0, sureness: isSure ? 'sure' : 'fairly sure', rivalSeconds: candidates[rival] };
   }
+  // A line just short of the second bar, with music before it, may be the first, trimmed or played early.
+  const isJustEarly =
+    barSeconds - candidates[best] < TOGETHER_SECONDS && firstSound < candidates[best] - beatSeconds;
+  if (isJustEarly) return { value: justBefore(candidates[best]), sureness: 'unsure', rivalSeconds: 0 };
   return {
     value: justBefore(candidates[best]),
     sureness: surenessOf(leadOf(cues, best, rival), LEAD.fair, LEAD.sure),

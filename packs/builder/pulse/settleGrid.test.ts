@@ -16,6 +16,11 @@ test.each([0, 0.008, 0.02])('stems that start on bar 1 stay there, played up to 
   expect(gridOf({ looseness }, { bpm: 120 }).offsetSeconds).toBe(0);
 });
 
+test('loose playing after a rest is no lead-in either', () => {
+  const { Snare, Hats, Bass } = band({ looseness: 0.015, bars: 32 });
+  expect(settleGrid('Song', [Snare, Hats, Bass].map(traceOf), { bpm: 120 }).grid.offsetSeconds).toBe(0);
+});
+
 test.each([
   [72, 144],
   [97, 97],
