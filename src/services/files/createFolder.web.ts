@@ -1,5 +1,6 @@
 import { browserDisk, fileAt } from './browser/browserDisk';
 import { connectWorker } from './browser/connectWorker';
+import { freeBytes } from './browser/storageManager';
 import type { Folder } from './Folder';
 
 /** Long enough for the browser to have begun the download. */
@@ -23,9 +24,8 @@ export function createFolder(): Folder {
     remove: async (path) => (await browserDisk()).remove(path),
     isTemporary: async () => (await browserDisk()).isTemporary,
     async hasRoom(bytes) {
-      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
       // Chromium overstates the quota, so that sites cannot tell devices apart by it. Only asking for the room tells.
-      return quota - usage >= bytes && inWorker((remote) => remote.canReserve(bytes));
+      return (await freeBytes()) >= bytes && inWorker((remote) => remote.canReserve(bytes));
     },
   };
 }

@@ -1,5 +1,6 @@
 // The pack's files that the browser keeps. An asset's name changes with its content, so one that is kept is right.
 import { MIN_FREE_BYTES } from '@/config/limits';
+import { freeBytes } from '../files/browser/storageManager';
 import { packFileUrl } from '../packSource/packFiles.web';
 import { PACK_CACHE } from './messages';
 
@@ -21,11 +22,8 @@ export const keptFile = (asset: string): Promise<Blob | undefined> =>
 export const keepFile = (asset: string, file: Blob): Promise<boolean> =>
   inCache((cache) => cache.put(packFileUrl(asset), new Response(file)).then(() => true), false);
 
-export const keepIfRoom = (asset: string, file: Blob): Promise<boolean> =>
-  inCache(async () => {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage > SPARED_BYTES && keepFile(asset, file);
-  }, false);
+export const keepIfRoom = async (asset: string, file: Blob): Promise<boolean> =>
+  (await freeBytes().catch(() => 0)) > SPARED_BYTES && keepFile(asset, file);
 
 export const forgetFile = (asset: string): Promise<boolean> =>
   inCache((cache) => cache.delete(packFileUrl(asset), { ignoreVary: true }), false);

@@ -1,4 +1,5 @@
 import { openDB, type IDBPDatabase } from 'idb';
+import { storageManager } from '../files/browser/storageManager';
 import type { KeyValueStore } from './KeyValueStore';
 
 const DATABASE = 'music-remix';
@@ -32,7 +33,7 @@ export function createKeyValueStore(): KeyValueStore {
     get: async (key) => (await (await database()).get(STORE, key)) ?? null,
     async update(key, change) {
       // Some browsers put the question to the user, so it waits until there is something to keep.
-      askedToPersist ??= navigator.storage.persist();
+      askedToPersist ??= storageManager().persist?.();
       const transaction = (await database()).transaction(STORE, 'readwrite', { durability: 'strict' });
       const { store, done } = transaction;
       const write = async () => {
@@ -48,7 +49,7 @@ export function createKeyValueStore(): KeyValueStore {
       const [changed] = await Promise.all([write(), done]);
       if (changed) otherTabs.postMessage(key);
     },
-    isKeptForGood: () => askedToPersist ?? navigator.storage.persisted(),
+    isKeptForGood: async () => (await (askedToPersist ?? storageManager().persisted?.())) ?? false,
     onChangeElsewhere: (listener) => otherTabs.addEventListener('message', ({ data }) => listener(data)),
     async whileHolding(name, work) {
       await navigator.locks.request(name, { ifAvailable: true }, (lock) => lock && work());
