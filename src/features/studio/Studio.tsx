@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.ground, touchAction: 'pan-x pan-y' },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  making: { borderRadius: 0, borderTopWidth: 1, borderColor: colors.line },
+  making: { marginTop: 'auto', borderRadius: 0, borderTopWidth: 1, borderColor: colors.line },
   hidden: { display: 'none' },
 });
