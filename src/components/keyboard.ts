@@ -2,7 +2,11 @@
 import type { ComponentRef } from 'react';
 import { TextInput, type ScrollView } from 'react-native';
 
-export { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';
 
 /** Leaves the field's label in view too. */
 const ROOM_ABOVE = 32;

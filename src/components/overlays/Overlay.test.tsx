@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, TextInput } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { seedPhone } from '../../../tests/durability/support/phoneStore';
 import { remixOfTone } from '../../../tests/durability/support/samples';
@@ -41,4 +42,17 @@ test('Rec and Stop answer a gesture, which any finger makes, and its touch is no
     await fireEvent.press(button, touch);
     await findButton(next);
   }
+});
+
+test('a sheet that the keyboard has made shorter scrolls to its focused field', async () => {
+  await press('Options for Tune', 'Rename Tune');
+  const field = { measureLayout: (_content, tell) => tell(0, 300) };
+  const spies = [
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field),
+    jest.spyOn(ScrollView.prototype, 'getInnerViewRef').mockReturnValue({}),
+  ];
+  const [scroller] = modals()[0].queryAll(({ type }) => type === 'RCTScrollView');
+  await fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 200 } } });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 268 });
+  spies.forEach((spy) => spy.mockRestore());
 });

@@ -1,9 +1,10 @@
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import X from 'lucide-react-native/icons/x';
 import { memo, useRef } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Button } from '@/components/Button';
+import { KeyboardAwareScrollView } from '@/components/keyboard';
 import { movingStyle } from '@/components/movingStyle';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
@@ -45,15 +46,14 @@ export function Mixer() {
           </Text>
         ))}
       </View>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
+      <KeyboardAwareScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.strips, styles.column]}
       >
         {LANE_INDEXES.map((laneIndex) => (
           <Strip key={laneIndex} laneIndex={laneIndex} />
         ))}
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </View>
   );
 }
