@@ -183,7 +183,9 @@ test('only Discard drops a take', async ({ page }) => {
 
   await makeTake(page);
   await titleField(page).fill('By closing');
-  await expect.poll(statuses).toEqual({ 'By Back': 'saved', 'Tune recording': 'saved', 'By closing': 'unsaved' });
+  await expect
+    .poll(statuses)
+    .toEqual({ 'By Back': 'saved', 'Tune recording': 'saved', 'By closing': 'unsaved' });
   await page.goto('/studio');
   await expect(titleField(page)).toHaveValue('By closing');
 
@@ -226,7 +228,8 @@ test('Settings shows memory and credits, and keeps what is chosen', async ({ pag
   await button(page, 'Back').click();
   await openTab(page, 'My Remixes');
   await button(page, 'New remix').click();
+  // The remix that was open is stored as it was seeded, with none.
   await expect
     .poll(async () => (await storedOfKind(page, 'remix')).map((remix) => remix.sensitivity).sort())
-    .toEqual([1, 2]);
+    .toEqual([2, undefined]);
 });
