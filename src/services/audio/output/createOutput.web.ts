@@ -10,6 +10,12 @@ import { startEngine, type RunningEngine } from './browser/startEngine';
 /** Suspending drops what is still on its way out, which would cut the closing fade. */
 const DRAIN_MS = 400;
 
+const USUAL_LATENCY_MS = 40;
+
+/** Firefox, which alone has no base latency, is never asked for its output's: the answer can lock its audio thread. */
+const latencyMsOf = (context: AudioContext): number =>
+  context.baseLatency > 0 ? (context.baseLatency + (context.outputLatency ?? 0)) * 1000 : USUAL_LATENCY_MS;
+
 export const createOutput: CreateOutput = (onEvent) => {
   if (!isSecureContext) {
     throw new Error(
@@ -23,16 +29,9 @@ export const createOutput: CreateOutput = (onEvent) => {
   let bufferMs = DEFAULT_BUFFER_MS;
   let engine: RunningEngine | null = null;
   let take: TakeFile | null = null;
-  let [outputSeconds, latencyMs] = [0, 0];
   let wanted = false;
   let resumed = false;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
-
-  /** Asked while sound plays, Firefox can lock its audio thread. So it is asked only just before and just after. */
-  function measureLatency({ baseLatency, outputLatency }: AudioContext): void {
-    outputSeconds = outputLatency || outputSeconds;
-    latencyMs = (baseLatency + outputSeconds) * 1000;
-  }
 
   function discardEngine(): void {
     engine?.close();
@@ -65,7 +64,7 @@ export const createOutput: CreateOutput = (onEvent) => {
     status,
     sharesMainThread: false,
     get latencyMs() {
-      return latencyMs;
+      return engine ? latencyMsOf(engine.context) : 0;
     },
 
     async resume() {
@@ -76,7 +75,6 @@ export const createOutput: CreateOutput = (onEvent) => {
       wanted = true;
       try {
         await Promise.all([context.resume(), ready]);
-        if (!resumed) measureLatency(context);
         resumed = wanted;
       } catch (error) {
         discardEngine();
@@ -87,10 +85,7 @@ export const createOutput: CreateOutput = (onEvent) => {
     suspend() {
       wanted = resumed = false;
       clearTimeout(restTimer);
-      restTimer = setTimeout(() => {
-        if (engine) measureLatency(engine.context);
-        void engine?.context.suspend();
-      }, DRAIN_MS);
+      restTimer = setTimeout(() => engine?.context.suspend(), DRAIN_MS);
     },
 
     setBufferMs(next) {
