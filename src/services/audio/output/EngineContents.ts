@@ -6,7 +6,7 @@ import { loadingOrder } from './loadingOrder';
 import { LoopLoader } from './LoopLoader';
 
 /** On a slow line, Play begins after this long with what has come of the first bars. The rest joins in step. */
-const FIRST_BARS_PATIENCE_MS = 4000;
+const FIRST_BARS_PATIENCE_MS = 3000;
 
 function describeFailure(failed: Loop[], wantedCount: number, reason: string): string {
   if (failed.length === 1) return `“${failed[0].name}” could not be loaded, so it is silent. ${reason}`;
