@@ -91,8 +91,10 @@ export function Slider({
     underFinger.set(null);
   }
 
+  const touchAction = instant ? 'none' : 'pan-y';
   const pan = usePanGesture({
     testID: label,
+    touchAction,
     // The listeners need React's thread anyway, and so the cap never runs ahead of the sound.
     disableReanimated: true,
     minDistance: instant ? 0 : undefined,
@@ -119,6 +121,7 @@ export function Slider({
 
   const tap = useTapGesture({
     disableReanimated: true,
+    touchAction,
     maxDistance: SLOP,
     onActivate: ({ x, pointerType }) => {
       if (pointerType !== PointerType.KEY) moveTo(x);
@@ -153,7 +156,7 @@ export function Slider({
       {renderTrack?.(travel, width) ?? (
         <SliderTrack travel={travel} width={width} color={color} stops={scale.stops} />
       )}
-      <GestureDetector gesture={instant ? pan : touches} touchAction={instant ? 'none' : 'pan-y'}>
+      <GestureDetector gesture={instant ? pan : touches}>
         <View
           accessible
           role="slider"
