@@ -91,10 +91,11 @@ export function Slider({
     underFinger.set(null);
   }
 
-  const touchAction = instant ? 'none' : 'pan-y';
+  // For browsers. Given to the detector, it is lost whenever a gesture is configured again.
+  const scrolling = { touchAction: instant ? 'none' : 'pan-y' };
   const pan = usePanGesture({
     testID: label,
-    touchAction,
+    ...scrolling,
     // The listeners need React's thread anyway, and so the cap never runs ahead of the sound.
     disableReanimated: true,
     minDistance: instant ? 0 : undefined,
@@ -121,7 +122,7 @@ export function Slider({
 
   const tap = useTapGesture({
     disableReanimated: true,
-    touchAction,
+    ...scrolling,
     maxDistance: SLOP,
     onActivate: ({ x, pointerType }) => {
       if (pointerType !== PointerType.KEY) moveTo(x);

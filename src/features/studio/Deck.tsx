@@ -47,18 +47,22 @@ export function Deck({ folded, beside, panel }: Props) {
           </View>
         </View>
       )}
-      <TransportBar
-        recordButton={<RecordButton />}
-        foldButton={
-          <Button
-            kind="flat"
-            iconOnly
-            icon={folded ? PanelBottomOpen : PanelBottomClose}
-            label={folded ? 'Unfold the deck' : 'Fold the deck'}
-            onPress={() => void changeSettings({ deckFolded: !folded })}
+      <View style={styles.transport}>
+        {opened && (
+          <TransportBar
+            recordButton={<RecordButton />}
+            foldButton={
+              <Button
+                kind="flat"
+                iconOnly
+                icon={folded ? PanelBottomOpen : PanelBottomClose}
+                label={folded ? 'Unfold the deck' : 'Fold the deck'}
+                onPress={() => void changeSettings({ deckFolded: !folded })}
+              />
+            }
           />
-        }
-      />
+        )}
+      </View>
     </View>
   );
 }
@@ -68,5 +72,6 @@ const styles = StyleSheet.create({
   below: { borderTopWidth: 1 },
   beside: { width: SIDE_WIDTH, maxWidth: '55%', borderLeftWidth: 1 },
   controls: { paddingHorizontal: space.sm, paddingTop: space.xs, paddingBottom: space.xs + 2 },
+  transport: { minHeight: TOUCH_TARGET },
   fill: { flexGrow: 1 },
 });

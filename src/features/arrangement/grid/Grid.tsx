@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { Button } from '@/components/Button';
+import { Later } from '@/components/Later';
 import { NoticeBar } from '@/components/NoticeBar';
 import { LANE_COUNT } from '@/config/limits';
 import { colors, isRoomy, TOUCH_TARGET } from '@/config/theme';
@@ -75,7 +76,7 @@ export function Grid() {
     },
   );
 
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function measure(layout: { width: number; height: number }) {
     // A page that is out of sight has no size in a browser.
     if (layout.width === 0) return;
     const size = {
@@ -99,19 +100,41 @@ export function Grid() {
     setLaneHeight(size.laneHeight);
   }
 
+  // The first layout event would come a frame later, and after all that can wait.
+  const canvas = useRef<ComponentRef<typeof View>>(null);
+  const measureNow = useEffectEvent(() =>
+    measure(canvas.current?.getBoundingClientRect?.() ?? { width: 0, height: 0 }),
+  );
+  useLayoutEffect(() => measureNow(), []);
+
   const measured = laneHeight !== null;
   return (
     <View ref={wheelRef} role="group" aria-label="Arrangement" style={styles.grid}>
       <View style={styles.top}>
         <ZoomButtons wide={wide} zoomLevel={zoomLevel} />
         <View style={styles.fill}>
-          {measured && <Ruler zoomLevel={zoomLevel} />}
-          {measured && <MovesRow zoomLevel={zoomLevel} />}
+          {measured && (
+            <Later>
+              <Ruler zoomLevel={zoomLevel} />
+              <MovesRow zoomLevel={zoomLevel} />
+            </Later>
+          )}
         </View>
       </View>
       <View style={styles.lanes}>
-        <LaneHeaders laneHeight={laneHeight ?? TOUCH_TARGET} wide={wide} style={headers} />
-        <View testID="grid" onLayout={measure} style={styles.canvas}>
+        <View style={[styles.headers, headers]}>
+          {measured && (
+            <Later>
+              <LaneHeaders laneHeight={laneHeight} wide={wide} />
+            </Later>
+          )}
+        </View>
+        <View
+          testID="grid"
+          ref={canvas}
+          onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}
+          style={styles.canvas}
+        >
           {measured && <Canvas laneHeight={laneHeight} zoomLevel={zoomLevel} />}
           <FirstLoopPrompt />
           <SilenceNote />
@@ -127,6 +150,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   zoomButtons: { flexDirection: 'row', justifyContent: 'flex-end' },
   top: { flexDirection: 'row', height: RULER_HEIGHT + MOVES_HEIGHT, backgroundColor: colors.panel },
+  headers: { backgroundColor: colors.panel },
   lanes: { flex: 1, flexDirection: 'row' },
   canvas: { flex: 1, backgroundColor: colors.well },
 });

@@ -5,10 +5,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choices, type Choice } from '@/components/Choices';
 import { EmptyState } from '@/components/EmptyState';
+import { Later, useIsLater } from '@/components/Later';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
-import { colors, space } from '@/config/theme';
+import { colors, space, TOUCH_TARGET } from '@/config/theme';
 import type { BarRange } from '@/services/core/engine/protocol';
 import { PART_TYPES, type Loop, type PartType } from '@/services/core/pack/format';
 import { PHRASE_BARS } from '@/services/core/remix/addLoop';
@@ -38,7 +39,7 @@ const PART_CHOICES: Choice<PartType | null>[] = [
 ];
 
 /** The list draws the rest once these have been shown. */
-const FIRST_ROWS = 3;
+const FIRST_ROWS = 2;
 
 /** One part comes best fit first. All parts together come track by track. */
 function loopsFor({ partType, trackId }: Filter, bars: BarRange | undefined): Loop[] {
@@ -75,6 +76,7 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
     if (!onPick) useLastAdding.setState(filter);
   }, [filter, onPick]);
   const [rankedBars] = useState(bars);
+  const isLater = useIsLater();
   const listed = useDeferredValue(filter);
   // Ranked once, so that no row moves under a finger as loops are added.
   const loops = useMemo(() => loopsFor(listed, rankedBars), [listed, rankedBars]);
@@ -92,16 +94,20 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
         onChange={(part) => setFilter({ ...filter, partType: part })}
         style={styles.parts}
       />
-      <TrackChoices trackId={filter.trackId} onChange={(trackId) => setFilter({ ...filter, trackId })} />
+      <View style={styles.tracks}>
+        <Later>
+          <TrackChoices trackId={filter.trackId} onChange={(trackId) => setFilter({ ...filter, trackId })} />
+        </Later>
+      </View>
       <FlatList
         // A new filter starts at the top.
         key={`${listed.partType} ${listed.trackId}`}
-        data={loops}
+        data={isLater ? loops : loops.slice(0, FIRST_ROWS)}
         renderItem={({ item, index }) => (
           <Row loop={item} headed={loops[index - 1]?.trackId !== item.trackId} onPick={onPick} />
         )}
         initialNumToRender={FIRST_ROWS}
-        maxToRenderPerBatch={FIRST_ROWS}
+        maxToRenderPerBatch={2 * FIRST_ROWS}
         updateCellsBatchingPeriod={16}
         windowSize={3}
         ListEmptyComponent={
@@ -160,6 +166,7 @@ const Row = memo(function Row({ loop, headed, onPick }: RowProps) {
 
 const styles = StyleSheet.create({
   parts: { marginHorizontal: space.lg },
+  tracks: { height: TOUCH_TARGET + 2 * space.sm },
   list: { flexGrow: 1, paddingHorizontal: space.lg },
   heading: { paddingTop: space.xs },
   footer: {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useShallow } from 'zustand/react/shallow';
+import { Later } from '@/components/Later';
 import { LANE_COUNT } from '@/config/limits';
 import { findClip } from '@/services/core/remix/clipRules';
 import type { Clip } from '@/services/core/remix/schema';
@@ -49,14 +50,18 @@ export function Canvas(scale: GridScale) {
     <GestureDetector gesture={gesture} enableContextMenu={false}>
       <View collapsable={false} {...gestureSurface} style={[StyleSheet.absoluteFill, windowStyle]}>
         <LaneStack height={LANE_COUNT * scale.laneHeight}>
-          <GapKeys />
+          <Later>
+            <GapKeys />
+          </Later>
           <Timeline>
             <Backdrop zoomLevel={scale.zoomLevel} />
             <Clips lanes={lanes} {...scale} />
             <Selection />
           </Timeline>
         </LaneStack>
-        <Playhead />
+        <Later>
+          <Playhead />
+        </Later>
         <ClipDrag {...scale} />
         <DeleteWarning />
       </View>

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 import { Text } from '@/components/Text';
@@ -17,10 +17,9 @@ import { LaneButton } from './LaneButton';
 interface Props {
   laneHeight: number;
   wide: boolean;
-  style: ViewStyle;
 }
 
-export function LaneHeaders({ laneHeight, wide, style }: Props) {
+export function LaneHeaders({ laneHeight, wide }: Props) {
   const { scrollBy, fling } = viewport();
   const pan = usePanGesture({
     activeOffsetY: [-SLOP, SLOP],
@@ -29,7 +28,7 @@ export function LaneHeaders({ laneHeight, wide, style }: Props) {
   });
   return (
     <GestureDetector gesture={pan}>
-      <View collapsable={false} style={[styles.column, windowStyle, style]}>
+      <View collapsable={false} style={[styles.column, windowStyle]}>
         <LaneStack height={LANE_COUNT * laneHeight}>
           {LANE_INDEXES.map((laneIndex) => (
             <LaneHeader key={laneIndex} laneIndex={laneIndex} wide={wide} />
@@ -88,7 +87,7 @@ const LaneHeader = memo(function LaneHeader({ laneIndex, wide }: { laneIndex: nu
 });
 
 const styles = StyleSheet.create({
-  column: { backgroundColor: colors.panel },
+  column: { flex: 1 },
   header: { flex: 1, flexDirection: 'row' },
   nameBeside: { flex: 1, alignSelf: 'center', paddingLeft: space.sm },
   nameBelow: { maxWidth: '100%', fontSize: 11, lineHeight: 13 },
