@@ -92,12 +92,13 @@ export function Slider({
   }
 
   // For browsers. Given to the detector, it is lost whenever a gesture is configured again.
-  const scrolling = { touchAction: instant ? 'none' : 'pan-y' };
+  const touchAction = instant ? 'none' : 'pan-y';
   const pan = usePanGesture({
     testID: label,
-    ...scrolling,
     // The listeners need React's thread anyway, and so the cap never runs ahead of the sound.
     disableReanimated: true,
+    // @ts-expect-error The library reads it here, though its types do not say so.
+    touchAction,
     minDistance: instant ? 0 : undefined,
     activeOffsetX: instant ? undefined : [-SLOP / 2, SLOP / 2],
     failOffsetY: instant ? undefined : [-SLOP, SLOP],
@@ -122,8 +123,9 @@ export function Slider({
 
   const tap = useTapGesture({
     disableReanimated: true,
-    ...scrolling,
     maxDistance: SLOP,
+    // @ts-expect-error The library reads it here, though its types do not say so.
+    touchAction,
     onActivate: ({ x, pointerType }) => {
       if (pointerType !== PointerType.KEY) moveTo(x);
       letGo();
