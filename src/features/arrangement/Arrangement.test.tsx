@@ -29,7 +29,8 @@ async function layOutGrid() {
   await fireEvent(screen.getByTestId('grid'), 'layout', { nativeEvent: { layout } });
   const { barWidth } = jest.requireActual('./grid/viewport/viewport').viewport();
   await until(() => expect(barWidth.get()).toBe(BAR_WIDTH));
-  await until(() => screen.getByTestId('all bars'));
+  await screen.findByLabelText('Playhead');
+  await screen.findByLabelText('Mute lane 1');
 }
 
 async function openStudioWith(loopNames: string[]) {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { colors, isRoomy, isSideways } from '@/config/theme';
 import { clipsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
@@ -48,7 +47,7 @@ export function Studio() {
       <View style={styles.fill}>
         <StudioHeader view={view} onView={showView} />
         <View style={mixing ? styles.hidden : styles.fill}>
-          {view === 'pads' ? <Pads /> : <LateArrangement />}
+          {view === 'pads' ? <Pads /> : <Arrangement />}
           {offersMaking && <MakeRecordingButton style={styles.making} />}
         </View>
         {mixing && <Mixer />}
@@ -59,9 +58,6 @@ export function Studio() {
     </View>
   );
 }
-
-/** The header answers first, and the grid follows. */
-const LateArrangement = () => useDrawnOnce() && <Arrangement />;
 
 /** Apart from the Studio, so that selecting something does not render the view again. */
 function SelectionDeck(props: { folded: boolean; beside: boolean }) {

@@ -5,9 +5,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choices, type Choice } from '@/components/Choices';
 import { EmptyState } from '@/components/EmptyState';
-import { Later, useIsLater } from '@/components/Later';
+import { Later } from '@/components/Later';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
 import { colors, space, TOUCH_TARGET } from '@/config/theme';
 import type { BarRange } from '@/services/core/engine/protocol';
@@ -76,7 +77,7 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
     if (!onPick) useLastAdding.setState(filter);
   }, [filter, onPick]);
   const [rankedBars] = useState(bars);
-  const isLater = useIsLater();
+  const drawn = useDrawnOnce();
   const listed = useDeferredValue(filter);
   // Ranked once, so that no row moves under a finger as loops are added.
   const loops = useMemo(() => loopsFor(listed, rankedBars), [listed, rankedBars]);
@@ -102,7 +103,7 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
       <FlatList
         // A new filter starts at the top.
         key={`${listed.partType} ${listed.trackId}`}
-        data={isLater ? loops : loops.slice(0, FIRST_ROWS)}
+        data={drawn ? loops : loops.slice(0, FIRST_ROWS)}
         renderItem={({ item, index }) => (
           <Row loop={item} headed={loops[index - 1]?.trackId !== item.trackId} onPick={onPick} />
         )}

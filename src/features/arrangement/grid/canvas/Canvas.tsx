@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useShallow } from 'zustand/react/shallow';
 import { Later } from '@/components/Later';
+import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { LANE_COUNT } from '@/config/limits';
 import { findClip } from '@/services/core/remix/clipRules';
 import type { Clip } from '@/services/core/remix/schema';
@@ -81,7 +82,6 @@ const GapKeys = memo(function GapKeys() {
   ));
 });
 
-const NO_LANES: Clip[][] = [];
 /** Of each lane. That is all of most songs. */
 const FIRST_CLIPS = 8;
 
@@ -91,9 +91,9 @@ const FIRST_CLIPS = 8;
  */
 function Clips({ lanes, laneHeight, zoomLevel }: GridScale & { lanes: Clip[][] }) {
   const audible = useRemix(useShallow((remix) => remix.lanes.map((lane) => isAudible(lane, remix))));
-  const waved = useDeferredValue(lanes, NO_LANES);
+  const waved = useDeferredValue(lanes);
   const waveZoom = useDeferredValue(zoomLevel);
-  const opening = waved === NO_LANES;
+  const opening = !useDrawnOnce();
   const laneProps = (laneIndex: number) => ({ laneIndex, audible: audible[laneIndex] });
   return (
     <>
@@ -103,15 +103,16 @@ function Clips({ lanes, laneHeight, zoomLevel }: GridScale & { lanes: Clip[][] }
           <ClipView key={clip.id} clip={clip} caption={captionFor(clip, zoomLevel)} {...laneProps(index)} />
         )),
       )}
-      {waved.map((clips, index) => (
-        <LaneWaves
-          key={index}
-          clips={clips}
-          laneHeight={laneHeight}
-          zoomLevel={waveZoom}
-          {...laneProps(index)}
-        />
-      ))}
+      {!opening &&
+        waved.map((clips, index) => (
+          <LaneWaves
+            key={index}
+            clips={clips}
+            laneHeight={laneHeight}
+            zoomLevel={waveZoom}
+            {...laneProps(index)}
+          />
+        ))}
     </>
   );
 }
