@@ -4,7 +4,7 @@ import { createScreenLock } from '../device/createScreenLock';
 import type { FileBody, Folder } from '../files/Folder';
 import type { TakeCredit } from '../files/TakeFiles';
 import { frameCountOf, type Excerpt } from './excerpt';
-import type { Job, Port } from './job';
+import type { AssetSource, Job, Port } from './job';
 
 export interface ExportedFile {
   name: string;
@@ -27,6 +27,8 @@ export interface ExportPlatform extends Pick<Port, 'readAsset'> {
   /** Starts the encoder, away from the UI's thread. `stop` ends it and frees its memory. */
   start(job: Job, port: Port): { done: Promise<void>; stop(): void };
   draft(name: string, type: string): Draft;
+  /** Stores the encoder and this asset, so that the first export needs no network. A phone has them already. */
+  keepOffline?(asset: AssetSource): void;
   canShare(file: ExportedFile): boolean;
   /** Must be called straight from a press. Where `text` cannot go with the file, it goes to the clipboard. */
   share(file: ExportedFile, text: string): Promise<'shared' | 'textCopied' | 'cancelled'>;
@@ -99,6 +101,7 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
 
   return {
     Host: platform.Host,
+    keepOffline: platform.keepOffline,
     canShare: platform.canShare,
     download: platform.download,
 

@@ -7,10 +7,11 @@ import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
 /** Long enough for a download or an upload that was just asked for to have begun. */
 const URL_LIFE_MS = 60_000;
 
+const WORKER = 'workers/export.js';
 const NOT_LOADED = 'A part of the app could not be loaded. Check your connection and try again.';
 
 const start: ExportPlatform['start'] = (job, port) => {
-  const worker = new Worker(appUrl('workers/export.js'));
+  const worker = new Worker(appUrl(WORKER));
   const done = new Promise<void>((resolve, reject) => {
     worker.onerror = () => reject(new Error(NOT_LOADED));
     // The bundler gives images a method, which cannot be sent to a worker.
@@ -60,5 +61,15 @@ const readAsset: ExportPlatform['readAsset'] = async (source) => {
   return new Uint8Array(await response.arrayBuffer());
 };
 
+/** The service worker keeps what passes through it. With none, there is nothing to gain. */
+const keepOffline: ExportPlatform['keepOffline'] = (asset) => {
+  const { serviceWorker, connection } = navigator as Navigator & { connection?: { saveData?: boolean } };
+  if (!serviceWorker?.controller || connection?.saveData) return;
+  for (const source of [appUrl(WORKER), asset]) void readAsset(source).catch(() => {});
+};
+
 export const createExporter = () =>
-  exporterOn({ start, draft, canShare, share, download, readAsset, Host: () => null }, createFolder());
+  exporterOn(
+    { start, draft, canShare, share, download, readAsset, keepOffline, Host: () => null },
+    createFolder(),
+  );
