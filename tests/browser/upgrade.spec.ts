@@ -52,8 +52,11 @@ test('what release 1.0.0 stored, its loops included, is all there once its servi
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null))
     .toBe(true);
-  await page.reload();
-  await expect(titleField(page)).toHaveValue('Cut-off take');
+  // The old worker gives way only at a visit that finds it idle.
+  await expect(async () => {
+    await page.reload();
+    await expect(titleField(page)).toHaveValue('Cut-off take', { timeout: 10_000 });
+  }).toPass();
   expect(await page.evaluate('crossOriginIsolated')).toBe(false);
   expect(site.loopsAsked()).toEqual([]);
 
