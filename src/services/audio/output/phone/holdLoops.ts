@@ -62,7 +62,11 @@ export function holdLoops(currentThreads: () => Threads, isSounding: () => boole
       inEngine.set(loop.id, addReader(shared));
     },
     unload,
-    unloadAll: () => [...inEngine.keys()].forEach(unload),
+    /** For threads that have stopped, which neither answer nor fade. */
+    unloadAll(): void {
+      inEngine.forEach(giveBack);
+      inEngine.clear();
+    },
     /** It stays whole until it is given back, whatever the engine does meanwhile. */
     borrow: async (loop: Loop) => addReader(inEngine.get(loop.id) ?? (await decode(loop, currentThreads()))),
     giveBack,
