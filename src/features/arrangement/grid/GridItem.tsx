@@ -17,6 +17,9 @@ import { activatedBy } from './clicks';
 import { overBars } from './viewport/Scrolled';
 import { viewport } from './viewport/viewport';
 
+/** A block that is narrower than this, in points, is reached as if it were this wide. */
+export const NARROWEST_TARGET = 24;
+
 function pressedBy(press: () => void) {
   return (event: KeyDownEvent) => {
     const { key, repeat } = event.nativeEvent;
@@ -44,6 +47,8 @@ interface Props<Item> {
   bars: BarRange;
   /** Brings it into view, where that takes more than showing its bars. */
   reveal?: () => void;
+  /** Given for one that is drawn narrower than a target may be: the row that its wider target lies in. */
+  targetRow?: ViewStyle;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -56,6 +61,7 @@ export function GridItem<Item extends { id: string }>({
   label,
   bars,
   reveal,
+  targetRow,
   style,
   children,
 }: Props<Item>) {
@@ -74,21 +80,28 @@ export function GridItem<Item extends { id: string }>({
   }
 
   return (
-    <View
-      accessible
-      role="button"
-      tabIndex={0}
-      testID={kind}
-      aria-label={label}
-      accessibilityActions={actions.listed}
-      onAccessibilityAction={onAccessibilityAction}
-      {...activatedBy(edit)}
-      onFocus={onFocus}
-      onKeyDown={pressedBy(edit)}
-      style={[overBars(bars), styles.item, style]}
-    >
-      {children}
-    </View>
+    <>
+      {targetRow && (
+        <View aria-hidden style={[overBars(bars), styles.item, style]}>
+          {children}
+        </View>
+      )}
+      <View
+        accessible
+        role="button"
+        tabIndex={0}
+        testID={kind}
+        aria-label={label}
+        accessibilityActions={actions.listed}
+        onAccessibilityAction={onAccessibilityAction}
+        {...activatedBy(edit)}
+        onFocus={onFocus}
+        onKeyDown={pressedBy(edit)}
+        style={[overBars(bars), styles.item, targetRow ? [targetRow, styles.target] : style]}
+      >
+        {!targetRow && children}
+      </View>
+    </>
   );
 }
 
@@ -127,6 +140,7 @@ const UNDER_GESTURE = Platform.select({ web: 'none', default: 'auto' } as const)
 
 const styles = StyleSheet.create({
   item: { outlineWidth: 0, pointerEvents: UNDER_GESTURE },
+  target: { minWidth: NARROWEST_TARGET },
   gap: {
     position: 'absolute',
     top: 0,

@@ -8,11 +8,9 @@ import { REFUSAL_MESSAGES } from '@/services/core/remix/refusal';
 import { select, selected } from '../../selection';
 import { currentRemix, openSheet, type Selection } from '../../studio';
 import { blockAt, MOVES_ROW, type Held } from '../clips/grip';
+import { NARROWEST_TARGET } from '../GridItem';
 import { currentBar } from '../ruler/rulerActions';
 import { viewport } from '../viewport/viewport';
-
-/** A block that is narrower than this, in points, is tapped as if it were this wide. */
-const NARROWEST_TARGET = 24;
 
 const rowOf = (laneIndex: number): Held[] =>
   laneIndex === MOVES_ROW ? currentRemix().moves : currentRemix().lanes[laneIndex].clips;

@@ -9,13 +9,14 @@ import type { Block } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
 import { Cover } from '../../../catalogue/Cover';
 import { clipColor, clipName, entryOf } from '../../words';
+import { NARROWEST_TARGET } from '../GridItem';
 import { viewport } from '../viewport/viewport';
 
 export const CLIP_RADIUS = 4;
 export const NAME_HEIGHT = 20;
 
 const COVER_SIZE = 14;
-const NARROWEST = { cover: 20, name: 44 };
+const NARROWEST = { cover: NARROWEST_TARGET, name: 44 };
 /** A narrower clip is soon scrolled past. */
 const STICKY_FROM_WIDTH = 160;
 

@@ -24,6 +24,7 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, capti
       label={describeClip(placed)}
       bars={rangeOf(clip)}
       reveal={() => viewport().isInView(placed) || viewport().revealClip(placed)}
+      targetRow={caption === 'none' ? inLane(laneIndex) : undefined}
       style={[inLane(laneIndex), faceOf(clip, audible)]}
     >
       {caption !== 'none' && <ClipLabel clip={clip} audible={audible} caption={caption} />}

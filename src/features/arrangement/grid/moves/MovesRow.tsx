@@ -66,6 +66,7 @@ const MoveView = memo(function MoveView({ move, leastWidth }: { move: Move; leas
       actions={ACTIONS}
       label={describeMove(move)}
       bars={rangeOf(move)}
+      targetRow={styles.target}
       style={styles.move}
     >
       {leastWidth >= NARROWEST.icon && (
@@ -88,6 +89,7 @@ function MoveSelection() {
 
 const styles = StyleSheet.create({
   row: { height: MOVES_HEIGHT, justifyContent: 'center', backgroundColor: colors.ground },
+  target: { top: 0, bottom: 0 },
   hint: { paddingLeft: space.sm, fontSize: 12, lineHeight: 16 },
   move: {
     top: 1,
