@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { counted } from '@/config/counted';
 import type { Backend } from './Backend';
+import { hashOf } from './hashes';
 import { RequestError } from './RequestError';
 import { HOUR_MS, isoAfter, MINUTE_MS } from './time';
 
@@ -30,7 +30,7 @@ export type Counter = [limit: keyof typeof RATE_LIMITS, subject: string];
 
 type Counts = Pick<Backend, 'db' | 'now'>;
 
-const keyOf = (counter: Counter) => createHash('sha256').update(counter.join(' ')).digest('base64url');
+const keyOf = (counter: Counter) => hashOf(counter.join(' '));
 
 export const readCounter = ({ db, now }: Counts, counter: Counter) =>
   db

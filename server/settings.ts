@@ -84,7 +84,7 @@ export const servesApp = ({ PUBLIC_URL, SERVE_APP }: Settings): boolean => !PUBL
 const NEEDS: [keyof Settings, keyof Settings, string][] = [
   ['PUBLIC_URL', 'SMTP_URL', 'so that addresses are verified and a winner can be reached'],
   ['PUBLIC_URL', 'TRUSTED_PROXY', 'the address of the proxy that serves HTTPS, such as loopback'],
-  ['PUBLIC_URL', 'CONTACT_EMAIL', 'where people can write about their data or a hosted take'],
+  ['PUBLIC_URL', 'CONTACT_EMAIL', 'where people can write about their data or a hosted recording'],
   ['SMTP_URL', 'MAIL_FROM', 'the address that mail is sent from'],
   ['DATABASE_URL', 'AUTH_SECRET', 'the same on every replica: make one with `openssl rand -base64 32`'],
   ['S3_ENDPOINT', 'S3_BUCKET', 'the bucket that holds the audio'],

@@ -53,7 +53,7 @@ async function certificateFor(host: string, dataDir: string): Promise<string> {
 }
 
 /**
- * The app alone, on the local network. Browsers give sensors and shared memory only over HTTPS. There are no
+ * The app alone, on the local network. Browsers give sensors and audio worklets only over HTTPS. There are no
  * accounts, as nobody should type a password behind a certificate warning.
  */
 export async function startPhoneTrial(settings: Settings, folders: AppFolders): Promise<RunningServer> {

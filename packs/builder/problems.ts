@@ -1,5 +1,5 @@
 import { counted } from '@/config/counted';
-import { printable } from './wording';
+import { byName, printable } from './wording';
 
 /** More than this are one mistake made many times, or the wrong file. */
 const MOST_LISTED = 100;
@@ -36,7 +36,7 @@ export class Problems {
   report(manifestFile: string): Error {
     const count = counted(this.found.size, 'problem');
     // Files are read side by side, so the order in which problems turn up means nothing.
-    const lines = [...this.found].sort(new Intl.Collator('en', { numeric: true }).compare);
+    const lines = [...this.found].sort(byName);
     if (lines.length > MOST_LISTED)
       lines.splice(MOST_LISTED, Infinity, `and ${lines.length - MOST_LISTED} more.`);
     return new Error([`${manifestFile} has ${count}, so nothing was built:`, ...lines].join('\n  - '));

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { Database } from '../database/tables';
+import { hashOf } from '../hashes';
 
 /** What one person may not send again: an entry to a contest, or a sound that was removed. */
 type Banned = { contestId: string } | { soundHash: string };
@@ -8,12 +8,7 @@ type Banned = { contestId: string } | { soundHash: string };
 async function keyOf(db: Database, userId: string, banned: Banned): Promise<string | undefined> {
   const user = await db.selectFrom('user').select('email').where('id', '=', userId).executeTakeFirst();
   const inbox = user?.email.replace(/\+[^@]*@/, '@');
-  return (
-    inbox &&
-    createHash('sha256')
-      .update(`${Object.values(banned)} ${inbox}`)
-      .digest('base64url')
-  );
+  return inbox && hashOf(`${Object.values(banned)} ${inbox}`);
 }
 
 export async function ban(db: Database, userId: string, banned: Banned): Promise<void> {

@@ -1,18 +1,17 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { parseSigned, serializeSigned } from 'hono/utils/cookie';
 import type { Backend, RequestContext } from '../Backend';
+import { hashOf } from '../hashes';
 import { DAY_MS } from '../time';
 
 // A browser that has proved an account has its own count of wrong passwords, so strangers' guesses never lock it out.
 const COOKIE = 'music-remix.browser';
 const LIFE_MS = 180 * DAY_MS;
 
-const markOf = (email: string) => createHash('sha256').update(email).digest('base64url');
-
 export async function rememberBrowser({ auth, settings }: Backend, c: RequestContext, email: string) {
   const cookie = await serializeSigned(
     COOKIE,
-    `${markOf(email)}~${randomUUID()}`,
+    `${hashOf(email)}~${randomUUID()}`,
     (await auth.$context).secret,
     {
       path: '/account',
@@ -29,5 +28,5 @@ export async function rememberBrowser({ auth, settings }: Backend, c: RequestCon
 export async function findKnownBrowser({ auth }: Backend, c: RequestContext, email: string) {
   const cookies = await parseSigned(c.req.header('Cookie') ?? '', (await auth.$context).secret, COOKIE);
   const id = cookies[COOKIE];
-  return id && id.startsWith(markOf(email)) ? id : null;
+  return id && id.startsWith(hashOf(email)) ? id : null;
 }

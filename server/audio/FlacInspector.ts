@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
+import pLimit from 'p-limit';
 import { RequestError } from '../RequestError';
 import { MINUTE_MS } from '../time';
 import { asFirstBlock, type Block, type StreamInfo } from './flacHeaders';
@@ -17,17 +18,13 @@ const MAX_OTHER_BYTES = 1_000_000;
 const MAX_SAMPLE_BYTES = 4;
 
 let decoder: FLACDecoder | undefined;
-let lastTurn: Promise<unknown> = Promise.resolve();
+const serially = pLimit(1);
 
 /**
  * All uploads share the decoder, and the event loop with every other request. So they take turns, one chunk
  * each time round the loop: a rush slows the uploads, and nothing else.
  */
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const turn = lastTurn.then(() => setImmediate()).then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+const inTurn = (work: () => Promise<void>): Promise<void> => serially(() => setImmediate().then(work));
 
 async function decodeMeanSquare(block: Block): Promise<number> {
   const { frames } = block;

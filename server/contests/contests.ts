@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Contest, ContestStatus } from '@/services/core/contract/contest';
 import type { Backend } from '../Backend';
 import type { ContestRow, Database } from '../database/tables';
+import { versionOf } from '../hashes';
 import { notFound, RequestError } from '../RequestError';
-import { versionOf } from '../versionOf';
 
 export type ContestDetails = Omit<ContestRow, 'id' | 'closedAt' | 'termsVersion' | 'demo' | 'pictureVersion'>;
 

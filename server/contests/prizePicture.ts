@@ -2,9 +2,9 @@ import { Hono } from 'hono';
 import { colors } from '@/config/theme';
 import type { Backend } from '../Backend';
 import type { Database } from '../database/tables';
+import { versionOf } from '../hashes';
 import { notFound, RequestError } from '../RequestError';
 import { CACHE_FOR_GOOD } from '../site/appFiles';
-import { versionOf } from '../versionOf';
 import { getContest, picturePath, refuseIfClosed, withContestLocked } from './contests';
 
 export const MAX_PICTURE_MB = 15;

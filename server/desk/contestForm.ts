@@ -2,8 +2,8 @@ import { html } from 'hono/html';
 import { z } from 'zod';
 import type { ContestDetails } from '../contests/contests';
 import type { ContestRow } from '../database/tables';
+import { versionOf } from '../hashes';
 import { field, formError, line, paragraphs, type Form } from '../site/forms';
-import { versionOf } from '../versionOf';
 
 const MAX_WINNERS = 100;
 const BAD_WINNER_COUNT = `Enter a whole number from 1 to ${MAX_WINNERS}.`;

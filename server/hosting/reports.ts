@@ -79,7 +79,7 @@ export async function removeTake(backend: Backend, takeId: string): Promise<void
   const take = await selectLiveTakes(backend.db).where('takes.id', '=', takeId).executeTakeFirst();
   if (!take) return;
   const soundHash = await readSoundHash(backend, take).catch((err) =>
-    backend.log.warn({ err }, 'a removed take could not be read, so only its upload id is banned'),
+    backend.log.warn({ err }, 'a removed recording could not be read, so only its upload id is banned'),
   );
   await backend.db.transaction().execute(async (transaction) => {
     await transaction

@@ -2,7 +2,8 @@ import { existsSync, readdirSync, statSync } from 'node:fs';
 import { basename, join, posix, resolve } from 'node:path';
 import { PACK_INDEX_FILE } from '@/services/core/pack/format';
 import { slugOf } from '../ids/slugs';
-import { AUDIO_FILE, byName, isVisible } from '../stems/findStems';
+import { AUDIO_FILE, isVisible } from '../stems/findStems';
+import { byName } from '../wording';
 
 export interface FoundTrack {
   id?: string;

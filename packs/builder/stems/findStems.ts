@@ -1,11 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { Problem } from '../problems';
+import { byName } from '../wording';
 
 export const AUDIO_FILE = /\.(wave?|bwf|w64|aif[fc]?|caf|flac|mp3|m4a|stem\.mp4|og[ga]|opus)$/i;
 const LOSSY_FILE = /\.(mp3|m4a|mp4|og[ga]|opus)$/i;
 
-export const byName = new Intl.Collator('en', { numeric: true }).compare;
 export const isVisible = ({ name }: { name: string }): boolean =>
   !name.startsWith('.') && name !== '__MACOSX';
 

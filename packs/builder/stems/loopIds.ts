@@ -39,8 +39,9 @@ export function identify(
 
   // "Kick", then "Kick 2"; or "Synth 1", then "Synth 1 (2)".
   const used = new Set([...present, ...earlier.map(loopSlugOf)]);
-  const numbered = (take: number) => (/\d$/.test(stemName) ? `${stemName} (${take})` : `${stemName} ${take}`);
+  const numbered = (count: number) =>
+    /\d$/.test(stemName) ? `${stemName} (${count})` : `${stemName} ${count}`;
   let name = stemName;
-  for (let take = 2; used.has(slugOf(name)); take++) name = numbered(take);
+  for (let count = 2; used.has(slugOf(name)); count++) name = numbered(count);
   return { id: slugOf(name), name };
 }
