@@ -27,7 +27,10 @@ async function layOutGrid() {
   await findButton('Add loops');
   const layout = { width: 16 * BAR_WIDTH, height: 8 * LANE_HEIGHT };
   await fireEvent(screen.getByTestId('grid'), 'layout', { nativeEvent: { layout } });
-  const { barWidth } = jest.requireActual('./grid/viewport/viewport').viewport();
+  const { barWidth, viewSize, fitSong } = jest.requireActual('./grid/viewport/viewport').viewport();
+  // The grid opened at the size that the fake gives every view.
+  await until(() => expect(viewSize.get().width).toBe(layout.width));
+  fitSong(0, 0);
   await until(() => expect(barWidth.get()).toBe(BAR_WIDTH));
   await screen.findByLabelText('Playhead');
   await screen.findByLabelText('Mute lane 1');
