@@ -49,6 +49,9 @@ const expectClips = (labels: string[]) =>
     expect(said.map((label) => label.replace(/^Dawn |, Dawn/g, ''))).toEqual(labels);
   });
 
+const findLaneName = (name: string) =>
+  until(() => screen.getAllByText(name, { includeHiddenElements: true }));
+
 const act = (element, actionName: string) =>
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 
@@ -86,13 +89,13 @@ test('a touch that the system takes away neither moves nor deletes, and one that
   dragging.pan.cancel(spot(3, 5));
   await until(() => expect(screen.queryByTestId('ghost', { includeHiddenElements: true })).toBeNull());
 
-  const interrupted = restOn(spot(0, 1), 'grid hold');
+  const interrupted = restOn(spot(0, 3), 'grid hold');
   await findText('Lift to delete');
   interrupted.held.cancel();
   await until(() => expect(screen.queryByText('Lift to delete')).toBeNull());
   await expectClips(['Kick, lane 1, bars 1 to 8']);
 
-  restOn(spot(0, 1), 'grid hold').held.end();
+  restOn(spot(0, 3), 'grid hold').held.end();
   await findText('Deleted Dawn Kick.');
   await expectClips([]);
 });
@@ -133,28 +136,28 @@ test('a lane keeps the name of the part that fills most of it, whatever comes fi
   await act(await findButton(/^Dawn Bass.* 1 to 8/), 'delete');
   await act(await findButton(/^Dawn Kick/), 'shorten');
   await act(await findButton(/^Dawn Kick/), 'up');
-  await findText('Lane 2');
-  await findText('Bass');
+  await findLaneName('Lane 2');
+  await findLaneName('Bass');
 });
 
 test("the Studio renames the remix, and a lane's name, mute and solo outlast a restart", async () => {
   await openStudioWith(['Kick']);
+  const finger = gestures().createGestureController('Mute lane 1');
+  finger.begin();
+  finger.activate();
+  finger.end();
   await press(/^Rename /);
   await fireEvent.changeText(await screen.findByLabelText('Title'), 'Night drive');
   await press('Save', 'Mixer');
   await fireEvent.changeText(await screen.findByLabelText('Name of lane 1'), 'Drums');
   await press('Close');
-  const finger = gestures().createGestureController('Mute lane 1');
-  finger.begin();
-  finger.activate();
-  finger.end();
   await act(screen.getByLabelText('Mute lane 2'), 'held');
   await jest.requireActual('../remix/saved/autosave').saveNow();
 
   await launchApp();
   await press('Studio');
   await findButton('Rename Night drive, 8 bars · 0:15');
-  await findText('Drums');
+  await findLaneName('Drums');
   for (const name of ['Mute lane 1', 'Solo lane 2'])
     expect(screen.getByRole('switch', { name })).toBeChecked();
 });

@@ -41,6 +41,7 @@ const PART_CHOICES: Choice<PartType | null>[] = [
 
 /** The list draws the rest once these have been shown. */
 const FIRST_ROWS = 2;
+const SCREENFUL_ROWS = 8;
 
 /** One part comes best fit first. All parts together come track by track. */
 function loopsFor({ partType, trackId }: Filter, bars: BarRange | undefined): Loop[] {
@@ -107,7 +108,7 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
         renderItem={({ item, index }) => (
           <Row loop={item} headed={loops[index - 1]?.trackId !== item.trackId} onPick={onPick} />
         )}
-        initialNumToRender={FIRST_ROWS}
+        initialNumToRender={SCREENFUL_ROWS}
         maxToRenderPerBatch={2 * FIRST_ROWS}
         updateCellsBatchingPeriod={16}
         windowSize={3}
