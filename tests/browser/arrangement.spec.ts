@@ -262,6 +262,7 @@ test('loops are found by part and track, land together, and are brought into vie
   await page.getByRole('radio', { name: 'Lead' }).tap();
   await expect(page.getByRole('button', { name: 'Add to remix' })).toHaveCount(2);
   await page.getByRole('radio', { name: 'Swift' }).tap();
+  await expect(page.getByRole('button', { name: 'Add to remix' })).toHaveCount(1);
   await page.getByRole('button', { name: 'Add to remix' }).tap();
   await button(page, 'Done').tap();
   await expectClips(page, [CLICKS, 'High Tone, Swift, lane 2, bars 49 to 56']);

@@ -20,6 +20,8 @@ export async function openStudioWith(page: Page, lanes: ReturnType<typeof clipOf
   });
   await page.goto('/studio');
   await expect(page.getByTestId('clip')).toHaveCount(lanes.flat().length);
+  // The clips come first, and the rest of the screen a frame later.
+  await expect(page.getByRole('slider', { name: 'Playhead' })).toBeVisible();
 }
 
 /** Each clip in the words that a screen reader says. */

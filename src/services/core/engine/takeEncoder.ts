@@ -46,7 +46,8 @@ export function createTakeEncoder(takeRing: Int16Array): TakeEncoder {
 
   function nextChunk(takeFrames: number, fadeOut: boolean): TakeChunk {
     const unreadFrames = takeFrames - encodedFrames;
-    if (unreadFrames > TAKE_RING_FRAMES) throw new Error('The device could not write the recording fast enough.');
+    if (unreadFrames > TAKE_RING_FRAMES)
+      throw new Error('The device could not write the recording fast enough.');
     const frames = Math.min(BLOCK_FRAMES, unreadFrames);
     // The ring's length is a whole number of blocks, so a block never wraps.
     const block = takeRing.subarray(ringIndex(encodedFrames), ringIndex(encodedFrames) + 2 * frames);
