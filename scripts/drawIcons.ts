@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { FILLING_SCALE, ICON_ART, iconSvg } from '@/config/appIcon';
 import { colors } from '@/config/theme';
 
-const { key, stencil } = ICON_ART;
+const { button, stencil } = ICON_ART;
 
 const draw = (name: string, pixels: number, art: string, scale: number, background?: string) =>
   sharp(Buffer.from(iconSvg(art, pixels, scale)))
@@ -11,9 +11,9 @@ const draw = (name: string, pixels: number, art: string, scale: number, backgrou
     .flatten(background ? { background } : false)
     .toFile(`assets/${name}.png`);
 
-await draw('icon', 1024, key, 1.04, colors.ground);
+await draw('icon', 1024, button, 1.04, colors.ground);
 // Android shows only the middle two thirds of these three, and cuts that to a circle.
-await draw('icon-foreground', 1024, key, 0.74);
+await draw('icon-foreground', 1024, button, 0.74);
 await draw('icon-monochrome', 1024, stencil, 0.74);
-await draw('splash', 1024, key, 1.04);
-await draw('favicon', 96, key, FILLING_SCALE);
+await draw('splash', 1024, button, 1.04);
+await draw('favicon', 96, button, FILLING_SCALE);

@@ -41,5 +41,5 @@ export const ASSET_PATHS = {
     [...fontFaces, BASE_STYLES, CONTROL_STYLES, PLAYER_STYLES, DESK_STYLES].join('\n'),
   ),
   script: publish('js', 'text/javascript; charset=utf-8', readFileSync(require.resolve('#site/script'))),
-  mark: publish('svg', 'image/svg+xml', iconSvg(ICON_ART.key, 32, FILLING_SCALE)),
+  mark: publish('svg', 'image/svg+xml', iconSvg(ICON_ART.button, 32, FILLING_SCALE)),
 };

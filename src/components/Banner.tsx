@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 interface Props {
   message: string;
-  /** A key that puts it right. */
+  /** A button that puts it right. */
   children?: ReactNode;
 }
 

@@ -22,14 +22,14 @@ const KINDS = {
 } as const;
 
 interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
-  /** Shown on the key, and read by screen readers unless `aria-label` says more. */
+  /** Shown on the button, and read by screen readers unless `aria-label` says more. */
   label: string;
   icon?: Icon;
   iconOnly?: boolean;
   /** Fills the icon, as on Play and Stop. */
   solidIcon?: boolean;
   kind?: keyof typeof KINDS;
-  /** Makes the key a toggle, which lights up while true. */
+  /** Makes it a toggle, which lights up while true. */
   lit?: boolean;
   litColor?: string;
   busy?: boolean;
@@ -45,7 +45,7 @@ interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A key of the instrument: it has a lip, and sinks when pressed. */
+/** A button of the instrument: it has a lip, and sinks when pressed. */
 export function Button({
   label,
   icon: Glyph,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/config/theme';
 import { Button } from './Button';
 
-/** Keys that share a line, and take more lines when their words need them. */
+/** Buttons that share a line, and take more lines when their words need them. */
 export const ButtonRow = ({ children }: { children: ReactNode }) => (
   <View style={styles.row}>{children}</View>
 );

@@ -17,7 +17,7 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A row of keys of which one is down. */
+/** A row of buttons of which one is down. */
 export function Choices<Value>({ label, choices, value, onChange, style }: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, style]}>

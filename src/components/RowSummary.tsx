@@ -5,7 +5,7 @@ import { colors, space, typeScale } from '@/config/theme';
 import { Text } from './Text';
 
 interface Props {
-  /** A picture or a key. */
+  /** A picture or a button. */
   lead: ReactNode;
   title: string;
   facts: string[];

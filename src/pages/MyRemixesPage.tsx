@@ -68,8 +68,8 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
     ),
     renderButtons: (recordingId) => (
       <ButtonRow>
-        {WAYS_OUT.map(({ target, ...key }) => (
-          <RowButton key={target} {...key} onPress={() => setSending({ recordingId, target })} />
+        {WAYS_OUT.map(({ target, ...button }) => (
+          <RowButton key={target} {...button} onPress={() => setSending({ recordingId, target })} />
         ))}
       </ButtonRow>
     ),

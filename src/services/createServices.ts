@@ -14,14 +14,12 @@ import { createTiltSensor } from './sensors/createTiltSensor';
 import { createKeyValueStore } from './storage/createKeyValueStore';
 import { storageOn } from './storage/Storage';
 
-export const createStorage = () => storageOn(createKeyValueStore());
-
 /** Everything that touches the device or the network. The bundler picks each one's `.web.ts` twin for browsers. */
 export const createServices = () => ({
   audio: createAudioSession(createOutput),
   player: createPlayer(),
   packSource: createPackSource(),
-  storage: createStorage(),
+  storage: storageOn(createKeyValueStore()),
   takeFiles: createTakeFiles(),
   exporter: createExporter(),
   folder: createFolder(),

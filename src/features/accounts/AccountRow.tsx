@@ -16,7 +16,7 @@ interface Props {
   /** What the account is for, or how to connect it. */
   hint: string;
   onSignIn?: () => Promise<void>;
-  /** A further key, on a line of its own. */
+  /** A further button, on a line of its own. */
   children?: ReactNode;
 }
 

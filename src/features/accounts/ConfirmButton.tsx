@@ -8,7 +8,7 @@ interface Props extends Pick<ComponentProps<typeof RowButton>, 'label' | 'aria-l
   onConfirm: () => Promise<void>;
 }
 
-/** A key for what a server cannot undo. It asks first, and is busy until the server has answered. */
+/** A button for what a server cannot undo. It asks first, and is busy until the server has answered. */
 export function ConfirmButton({ question, onConfirm, ...key }: Props) {
   const [step, setStep] = useState<'asking' | 'working' | null>(null);
   const working = step === 'working';

@@ -21,6 +21,6 @@ export async function startAccounts(): Promise<void> {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
     return () => subscription.remove();
   });
-  // Asked now, and not waited for, so that the Upload sheet can say where a take goes even when offline.
+  // Asked now, and not waited for, so that the Upload sheet can say where a recording goes even when offline.
   void queryClient().prefetchQuery(aboutQuery);
 }

@@ -32,7 +32,7 @@ const SHEETS: Record<SheetName, ReactNode> = {
   rename: <RenameRemixSheet />,
 };
 
-/** A take that ends by itself opens Review, which a sheet left open would cover. */
+/** A recording that ends by itself opens Review, which a sheet left open would cover. */
 const closeOnLeaving = () => closeSheet;
 
 export function OpenSheet() {

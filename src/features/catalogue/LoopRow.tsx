@@ -18,7 +18,7 @@ const WAVEFORM_BARS = 64;
 interface Props {
   loop: Loop;
   onPreview: () => void;
-  /** A key at the row's end. */
+  /** A button at the row's end. */
   action: ReactNode;
 }
 

@@ -11,7 +11,7 @@ export function statusAt({ status, opensAt, closesAt }: Contest, serverNowMs: nu
 
 export function lengthRefusal(durationMs: number): string | null {
   if (durationMs <= MAX_ENTRY_MS) return null;
-  // Rounded up, so that a take just over the limit does not read as equal to it.
+  // Rounded up, so that a recording just over the limit does not read as equal to it.
   const length = formatDuration(Math.ceil(durationMs / 1000) * 1000);
   return `This recording is ${length} long, and an entry can be ${formatDuration(MAX_ENTRY_MS)} at most.`;
 }

@@ -7,5 +7,5 @@ export const EFFECTS: Record<EffectType, { name: string; shortName: string }> = 
   looper: { name: 'Looper', shortName: 'Looper' },
 };
 
-/** In the dock's order, from the Looper's key outward. */
+/** In the dock's order, from the Looper's Hold button outward. */
 export const EFFECT_TYPES: readonly EffectType[] = ['looper', 'lowFilter', 'highFilter', 'delay'];

@@ -39,10 +39,6 @@ async function linkOfRecording(recording: Recording): Promise<RemixLink> {
   return linkOf(performance && createRemix({ ...fields, title: recording.title }));
 }
 
-/** Null for a recording that has none. */
-export const remixLinkOf = async (recording: Recording): Promise<string | null> =>
-  (await linkOfRecording(recording)).url;
-
 export async function linkTextOfRecording(recording: Recording): Promise<string | null> {
   const link = await linkOfRecording(recording);
   return link.url === null ? null : link.text;

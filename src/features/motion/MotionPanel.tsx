@@ -4,10 +4,10 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { SENSITIVITY } from '@/config/limits';
 import { colors, space } from '@/config/theme';
+import { setSensitivity } from '@/services/core/remix/settingRules';
 import { dockStyles } from '../effects/dockStyles';
 import { EFFECT_TYPES } from '../effects/effectNames';
-import { changeSensitivity } from '../remix/changeSensitivity';
-import { useOpenRemix } from '../remix/openRemix';
+import { editRemix, useOpenRemix } from '../remix/openRemix';
 import { SensitivitySlider } from '../settings/SensitivitySlider';
 import { AxisButton } from './AxisButton';
 import { tiltFollower } from './followTilt';
@@ -42,7 +42,7 @@ export function MotionPanel() {
       <SensitivitySlider
         value={sensitivity}
         color={on ? colors.accent : colors.outline}
-        onRelease={changeSensitivity}
+        onRelease={(value, gesture) => editRemix(setSensitivity(value), gesture)}
         style={styles.slider}
       />
     </View>

@@ -31,7 +31,7 @@ interface Props extends RowRoutes {
   onToggle: () => void;
   /** Shown under the title, folded or not. */
   status: ReactNode;
-  /** Keys that other features add. */
+  /** Buttons that other features add. */
   children: ReactNode;
 }
 

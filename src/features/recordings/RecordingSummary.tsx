@@ -8,7 +8,7 @@ import type { Recording } from './recordings';
 import { RecordingPicture } from './shape/RecordingPicture';
 import { trimmedMs } from './trimmedSound';
 
-/** A recording's play key, picture, title, date and length. */
+/** A recording's Play button, picture, title, date and length. */
 export function RecordingSummary({ recording, onPlay }: { recording: Recording; onPlay?: () => void }) {
   return (
     <RowSummary

@@ -21,7 +21,6 @@ import { startNewRemix } from '../remix/newRemix';
 import { useOpenRemix } from '../remix/openRemix';
 import { savedTitles } from '../remix/saved/savedRemixes';
 import { services } from '../runtime/services';
-import { useSound } from '../runtime/useSound';
 import type { Recording } from './recordings';
 
 /** Null for a recording that has none, such as one from 1.0.0. Its times are the file's, whatever the trim. */
@@ -78,10 +77,6 @@ export async function openAsRemix(recording: Recording): Promise<boolean> {
   open(carried, { title: distinctTitle(recording.title, ' remix', savedTitles()) }, 'Opened as a new remix.');
   return true;
 }
-
-/** True from Stop, after pads were played, until the next Play or another remix. */
-export const useJamToKeep = (): boolean =>
-  useSound(({ jammed, transport }) => jammed && transport === 'stopped');
 
 /** The pads of `source` that were not played come too, as far as there is room. */
 function padsAlong(source: Remix, { fields }: CarriedOver): Remix['pads'] {

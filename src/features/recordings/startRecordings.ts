@@ -1,10 +1,22 @@
+import { showNotice } from '@/components/notices';
+import { services } from '../runtime/services';
 import { startPlayback } from './playback';
 import { recordings } from './recordings';
 import { recoverTakes } from './recovery';
 import { keepSources } from './sources';
 import { useEndedTake } from './take';
 import { removeStaleCopies } from './trimmedSound';
-import { warnOfPrivateWindow } from './warnOfPrivateWindow';
+
+const PRIVATE_WINDOW_WARNING =
+  'This private window forgets your recordings when it closes. Share or download any that you want to keep.';
+
+/** Said once, as the first recording opens. */
+function warnOfPrivateWindow(): void {
+  const stopListening = useEndedTake.subscribe(async () => {
+    stopListening();
+    if (await services().takeFiles.isTemporary()) showNotice(PRIVATE_WINDOW_WARNING);
+  });
+}
 
 export async function startRecordings(openReview: (recordingId: string) => void): Promise<void> {
   await recordings.load();

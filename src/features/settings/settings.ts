@@ -18,7 +18,7 @@ export type Settings = z.output<typeof settingsSchema>;
 const ID = 'device';
 const DEFAULTS = settingsSchema.parse({});
 
-export const settingsRecords = createRecordStore({
+const settingsRecords = createRecordStore({
   name: 'settings',
   noun: 'set of settings',
   schema: settingsSchema,

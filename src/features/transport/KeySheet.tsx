@@ -67,7 +67,7 @@ export function KeySheet({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  // Two lines for every explanation, so that the keys stay where they are.
+  // Two lines for every explanation, so that the buttons stay where they are.
   explanation: { minHeight: 38 },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   mode: { width: '100%', marginTop: space.xs },

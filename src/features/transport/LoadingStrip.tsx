@@ -37,7 +37,7 @@ function Progress() {
   );
 }
 
-/** Lies over what is above the transport, so that no key moves under a finger when it comes or goes. */
+/** Lies over what is above the transport, so that no button moves under a finger when it comes or goes. */
 export function LoadingStrip() {
   return useSound(({ loading, transport }) => loading !== null && transport !== 'stopped') && <Progress />;
 }

@@ -20,7 +20,7 @@ export function TransportDisplay() {
   const bpm = useOpenRemix((state) => state.remix?.bpm ?? BPM.default);
   const { setting, sounding } = useRemixKey();
   const close = () => setSheet(null);
-  // A take that ends by itself opens Review, which a sheet left open would cover.
+  // A recording that ends by itself opens Review, which a sheet left open would cover.
   useFocusEffect(useCallback(() => () => setSheet(null), []));
   return (
     <View style={styles.display}>

@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.md,
-    // In line with the title, past the play key.
+    // In line with the title, past the Play button.
     paddingLeft: space.lg + TOUCH_TARGET + space.md,
     marginTop: -space.xs,
     paddingBottom: space.sm,

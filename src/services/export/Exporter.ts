@@ -145,5 +145,3 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
     draft: platform.draft,
   };
 }
-
-export type Exporter = ReturnType<typeof exporterOn>;

@@ -23,7 +23,7 @@ export function pressWithSecondFinger(): void {
       landings.delete(identifier);
       if (!from || event.defaultPrevented || Math.hypot(clientX - from.x, clientY - from.y) > TAP_REACH)
         continue;
-      // A browser that does make this click must not press the key again.
+      // A browser that does make this click must not press the button again.
       if (event.cancelable) event.preventDefault();
       if (target instanceof Element) target.closest<HTMLElement>(KEYS)?.click();
     }

@@ -108,7 +108,7 @@ export function GridItem<Item extends { id: string }>({
 const ACTIVATE = [{ name: 'activate' }];
 
 /** What a tap on a gap does, for keyboards and screen readers. It shows only as an outline, while it has the focus. */
-export function GapKey({
+export function GapButton({
   label,
   onPress,
   onFocus,

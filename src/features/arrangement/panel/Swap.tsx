@@ -23,7 +23,7 @@ function offersFor(clip: Clip): Loop[] {
   return swapChoices(currentRemix(), clip, catalogue()).sort((a, b) => isOwn(b) - isOwn(a));
 }
 
-/** Other loops for a clip, best fit first. Give it the clip's id as its key: it ranks once, so that nothing moves under a finger. */
+/** Other loops for a clip, best fit first. Give it the clip's id as its React `key`: it ranks once, so that nothing moves under a finger. */
 export function Swap({ clip }: { clip: Clip }) {
   const [offers] = useState(() => offersFor(clip));
   const [wantsAll, setWantsAll] = useState(false);

@@ -23,7 +23,7 @@ export function Sleeve() {
 export function CoverShelf({ width }: { width: number }) {
   const size = (width - (SHELF_COVERS - 1) * space.sm) / SHELF_COVERS;
   return (
-    <View style={styles.keyValues}>
+    <View style={styles.row}>
       {catalogue()
         .tracks.slice(0, SHELF_COVERS)
         .map((track) => (
@@ -35,5 +35,5 @@ export function CoverShelf({ width }: { width: number }) {
 
 const styles = StyleSheet.create({
   sleeve: { width: SLEEVE.size, flexDirection: 'row', flexWrap: 'wrap', gap: SLEEVE.gap },
-  keyValues: { flexDirection: 'row', gap: space.sm, marginBottom: space.sm },
+  row: { flexDirection: 'row', gap: space.sm, marginBottom: space.sm },
 });

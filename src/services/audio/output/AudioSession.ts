@@ -1,7 +1,7 @@
 import type { Emitter } from 'mitt';
 import type { StoreApi } from 'zustand/vanilla';
 import type { LaneStatus } from '../../core/engine/liveStatus';
-import type { BarReport, EffectParams, LiveLayers, RunId, Score } from '../../core/engine/protocol';
+import type { BarReport, LiveLayers, RunId, Score } from '../../core/engine/protocol';
 import type { Loop } from '../../core/pack/format';
 import type { AudioOutput } from './AudioOutput';
 import type { RenderJob } from './Rendering';
@@ -64,12 +64,10 @@ export interface AudioSession {
   readonly startBar: number;
   /** The latest bars of this run or the last, oldest first. */
   readonly playedBars: readonly BarReport[];
-  // These three are for reading once a screen frame. Like `status`, they run `latencyMs` ahead of what is heard.
+  // These two are for reading once a screen frame. Like `status`, they run `latencyMs` ahead of what is heard.
   readLane(lane: number): LaneStatus;
   /** The bar to which a jump is queued. */
   readQueuedJump(): number | null;
-  /** Stored settings, moves, tilt and finger together. Null unless the song is playing. */
-  readHeardEffects(): EffectParams | null;
   subscribe(listener: (state: SessionState, before: SessionState) => void): () => void;
   on<Name extends keyof SessionEvents>(
     name: Name,

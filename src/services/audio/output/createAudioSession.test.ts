@@ -22,7 +22,7 @@ function setUp(loopIds = ['a']) {
 }
 
 describe('playing', () => {
-  it('waits for the loops, and rests the device again after Stop', async () => {
+  it('waits for the loops, and stops the device again after Stop', async () => {
     const { device, session, levelAfter } = setUp();
     const playing = session.play();
     expect(session.state.transport).toBe('starting');

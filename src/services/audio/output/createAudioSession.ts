@@ -1,6 +1,6 @@
 import mitt from 'mitt';
 import { createStore } from 'zustand/vanilla';
-import { readHeardEffects, readQueuedJump } from '../../core/engine/liveStatus';
+import { readQueuedJump } from '../../core/engine/liveStatus';
 import { Status } from '../../core/engine/protocol';
 import { EMPTY_SCORE, startBarOf } from '../../core/engine/score';
 import type { CreateOutput, OutputEvent } from './AudioOutput';
@@ -103,7 +103,6 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
     },
     readLane: (lane) => live.readLane(lane),
     readQueuedJump: () => (isPlaying() ? readQueuedJump(output.status) : null),
-    readHeardEffects: () => (isPlaying() ? readHeardEffects(output.status) : null),
     subscribe: store.subscribe,
     on(name, listener) {
       events.on(name, listener);

@@ -42,7 +42,7 @@ export const api = {
     response: accountSchema,
   },
   deleteAccount: {
-    summary: 'Delete the account with its entries, hosted takes and tokens',
+    summary: 'Delete the account with its entries, hosted recordings and tokens',
     method: 'DELETE',
     path: '/api/v1/me',
     signedIn: true,
@@ -65,7 +65,7 @@ export const api = {
     response: entrySchema,
   },
   getMyTakes: {
-    summary: 'The user’s hosted takes, newest first, and their quota',
+    summary: 'The user’s hosted recordings, newest first, and their quota',
     method: 'GET',
     path: '/api/v1/takes',
     signedIn: true,
@@ -82,7 +82,7 @@ export const api = {
     response: hostedTakeSchema,
   },
   changeTake: {
-    summary: 'Rename a hosted take, or attach or take away its remix link',
+    summary: 'Rename a hosted recording, or attach or take away its remix link',
     method: 'PATCH',
     path: '/api/v1/takes/:uploadId',
     signedIn: true,
@@ -91,7 +91,7 @@ export const api = {
     response: hostedTakeSchema,
   },
   removeTake: {
-    summary: 'Take a hosted take down; it is no error if it is already gone',
+    summary: 'Take a hosted recording down; it is no error if it is already gone',
     method: 'DELETE',
     path: '/api/v1/takes/:uploadId',
     signedIn: true,

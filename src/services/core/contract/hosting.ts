@@ -5,7 +5,7 @@ import { uploadQuerySchema } from './uploads';
 export const hostedTakeSchema = z.object({
   uploadId: z.uuid(),
   title: z.string(),
-  url: z.url().describe('The listen page. Anyone who has this link can hear the take.'),
+  url: z.url().describe('The listen page. Anyone who has this link can hear the recording.'),
   durationMs: z.int(),
   sizeBytes: z.int(),
   createdAt: z.iso.datetime(),
@@ -18,7 +18,7 @@ export const hostedTakesSchema = z.object({
   removedUploadIds: z
     .array(z.uuid())
     .default([])
-    .describe('Takes that an operator removed. Their sound is refused as takenDown, under any id.'),
+    .describe('Recordings that an operator removed. Their sound is refused as takenDown, under any id.'),
   usedBytes: z.int(),
   quotaBytes: z.int(),
 });

@@ -2,7 +2,7 @@ import { LANE_COUNT } from '@/config/limits';
 import type { ScorePad } from './protocol';
 
 /** What the pads have made of one lane. */
-export class LaunchSlot {
+class LaunchSlot {
   /** Its clips are passed over, and it plays `pad` or nothing. */
   takenOver = false;
   pad: ScorePad | null = null;

@@ -1,8 +1,6 @@
-// The status slots for pads, jumps and effects: how the engine writes them, and how a screen reads them.
+// The status slots for pads and jumps: how the engine writes them, and how a screen reads them.
 import { LANE_COUNT } from '@/config/limits';
-import { CURVE_SHAPES, CURVE_TARGETS } from './curves';
-import { createEffectsOff } from './effectLayers';
-import { QUEUED, Status, type EffectParams, type Score } from './protocol';
+import { QUEUED, Status, type Score } from './protocol';
 import { padIndexOf } from './score';
 import type { Sequencer } from './Sequencer';
 
@@ -42,19 +40,3 @@ export function readLane(status: Float64Array, { pads }: Score, lane: number): L
 
 export const readQueuedJump = (status: Float64Array): number | null =>
   status[Status.queuedJump] > 0 ? status[Status.queuedJump] - 1 : null;
-
-const SETTINGS = CURVE_TARGETS.map((target) => ({
-  path: target.split('.') as [keyof EffectParams, string?],
-  isSwitch: CURVE_SHAPES[target] === 'switch',
-}));
-
-/** What the four layers make of the effects. Null while the song is not playing. */
-export function readHeardEffects(status: Float64Array): EffectParams | null {
-  if (status[Status.playing] !== 1) return null;
-  const heard = createEffectsOff();
-  SETTINGS.forEach(({ path: [effect, name], isSwitch }, index) => {
-    const value = status[Status.firstEffect + index];
-    if (name) Object.assign(heard[effect], { [name]: isSwitch ? value === 1 : value });
-  });
-  return heard;
-}

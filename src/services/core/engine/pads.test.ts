@@ -3,13 +3,14 @@ import { BUFFER_SIZES_MS } from '@/config/limits';
 import { BLOCK_FRAMES, FADE_FRAMES } from '../dsp/block';
 import { moveOf } from '../testing/arrangements';
 import { entries, largestDifference, largestStep, peak } from '../testing/measures';
+import { readHeardEffects } from '../testing/readHeardEffects';
 import { BAR, BEAT, join, Rig } from '../testing/rig';
 import { clipOf, effectsWith, padOf, scoreWith } from '../testing/scores';
 import { loopOf, sine } from '../testing/sounds';
 import { barsToFrames, beatsToFrames, msToFrames } from '../time/musicalTime';
 import { CURVE_TARGETS, type CurveTarget } from './curves';
 import { writeSettings } from './effectLayers';
-import { readHeardEffects, readLane, readQueuedJump } from './liveStatus';
+import { readLane, readQueuedJump } from './liveStatus';
 import { Status, type Score } from './protocol';
 
 /** Each bar holds a level of its own, from `base` up, so a sample tells which bar of which loop is sounding. */

@@ -20,7 +20,7 @@ import { useDrag } from '../clips/drag';
 import { LaneWaves } from '../clips/LaneWaves';
 import { Lights } from '../clips/Lights';
 import { DeleteWarning, Selection } from '../clips/Selection';
-import { GapKey } from '../GridItem';
+import { GapButton } from '../GridItem';
 import { Playhead } from '../Playhead';
 import { inLane, LaneStack, Timeline, windowStyle } from '../viewport/Scrolled';
 import { viewport, type GridScale } from '../viewport/viewport';
@@ -52,7 +52,7 @@ export function Canvas(scale: GridScale) {
       <View collapsable={false} {...gestureSurface} style={[StyleSheet.absoluteFill, windowStyle]}>
         <LaneStack height={LANE_COUNT * scale.laneHeight}>
           <Later>
-            <GapKeys />
+            <GapButtons />
           </Later>
           <Timeline>
             <Backdrop zoomLevel={scale.zoomLevel} />
@@ -70,9 +70,9 @@ export function Canvas(scale: GridScale) {
   );
 }
 
-const GapKeys = memo(function GapKeys() {
+const GapButtons = memo(function GapButtons() {
   return LANE_INDEXES.map((laneIndex) => (
-    <GapKey
+    <GapButton
       key={laneIndex}
       label={`Place a loop in lane ${laneIndex + 1}`}
       onPress={() => addAtPlayhead(laneIndex)}

@@ -65,7 +65,7 @@ export function ClipLabel({ clip, audible, caption }: { clip: Clip; audible: boo
 }
 
 /** Keeps what it holds at the view's left edge once the block's start has passed it. */
-export function Sticky({ block: { startBar, bars }, children }: { block: Block; children: ReactNode }) {
+function Sticky({ block: { startBar, bars }, children }: { block: Block; children: ReactNode }) {
   const { scrollX, barWidth } = viewport();
   const kept = useAnimatedStyle(() => ({
     transform: [{ translateX: clamp(scrollX.get() - startBar * barWidth.get(), 0, bars * barWidth.get()) }],

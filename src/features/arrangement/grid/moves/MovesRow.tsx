@@ -15,7 +15,7 @@ import { ClipDrag } from '../clips/ClipDrag';
 import { CLIP_RADIUS } from '../clips/ClipFace';
 import { MOVES_ROW } from '../clips/grip';
 import { Frame, PlusMark } from '../clips/Selection';
-import { GapKey, GridItem, spoken } from '../GridItem';
+import { GapButton, GridItem, spoken } from '../GridItem';
 import { Timeline, windowStyle } from '../viewport/Scrolled';
 
 export const MOVES_HEIGHT = 24;
@@ -44,7 +44,7 @@ export function MovesRow({ zoomLevel }: { zoomLevel: number }) {
             Tap here for a sweep, an echo or a fade
           </Text>
         )}
-        <GapKey label="Add a move" onPress={() => addAtPlayhead(MOVES_ROW)} />
+        <GapButton label="Add a move" onPress={() => addAtPlayhead(MOVES_ROW)} />
         <Timeline>
           {moves.map((move) => (
             <MoveView key={move.id} move={move} leastWidth={move.bars * zoomLevel} />

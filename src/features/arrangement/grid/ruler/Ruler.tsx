@@ -13,7 +13,7 @@ import { startSectionAt } from '../../actions/sectionActions';
 import { useRemix } from '../../studio';
 import { barsInWords } from '../../words';
 import { barsEvery } from '../canvas/Backdrop';
-import { GapKey } from '../GridItem';
+import { GapButton } from '../GridItem';
 import { PlayheadCap } from '../Playhead';
 import { overBars, Timeline, windowStyle } from '../viewport/Scrolled';
 import { DrawnRegion, LoopRegion } from './LoopRegion';
@@ -48,7 +48,7 @@ export function Ruler({ zoomLevel }: { zoomLevel: number }) {
         <Numbers step={2 ** Math.max(0, Math.ceil(Math.log2(CLOSEST_NUMBERS / zoomLevel)))} />
         <Sections />
       </Timeline>
-      <GapKey label="Start a section at the playhead" onPress={() => startSectionAt(currentBar())} />
+      <GapButton label="Start a section at the playhead" onPress={() => startSectionAt(currentBar())} />
       <PlayheadCap />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.touch}>

@@ -35,7 +35,7 @@ export function openTakeFile(fileUri: string, onFailure: (message: string) => vo
       await writes;
       sound.close();
       waveform.close();
-      if (failed) throw new Error('The take could not be written to its end.');
+      if (failed) throw new Error('The recording could not be written to its end.');
     },
   };
 }
