@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import type { LoopAudio } from '@/services/core/engine/protocol';
 import { renderScore } from '@/services/core/engine/renderScore';
 import { catalogueOf, type Catalogue } from '@/services/core/pack/catalogue';
-import { clipsOf } from '@/services/core/remix/extent';
+import { clipLoopIdsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { scoreOf } from '@/services/core/remix/score';
 import { readLoop, readPack } from '../../packs/readPack';
@@ -28,7 +28,7 @@ export async function render(file: string, { pack, out }: { pack: string; out: s
 
   const catalogue = catalogueOf(await readPack(pack));
   const remix = await openRemix(file, catalogue);
-  const loopIds = new Set(clipsOf(remix).map(({ loopId }) => loopId));
+  const loopIds = clipLoopIdsOf(remix);
   if (loopIds.size === 0) throw new Error(`${file} has no clips, so there is nothing to render.`);
   const loops: LoopAudio[] = [];
   for (const [loopId, { loop }] of catalogue.entries) {

@@ -3,7 +3,7 @@ import { Platform, Pressable, type PressableStateCallbackType } from 'react-nati
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
 /** A player may rest on the button and lift on the beat. */
-const LONGEST_PRESS_MS = 60_000;
+export const LONGEST_PRESS_MS = 60_000;
 const TAP_REACH = 24;
 
 type Props = Omit<ComponentProps<typeof Pressable>, 'onPress'> & { onPress?: () => void };

@@ -34,3 +34,9 @@ export function stepped(value: number, presses: number, scale: SliderScale): num
   const pressesAcross = stops ? stops - 1 : step ? (max - min) / step : PRESSES_ACROSS;
   return valueAt(travelOf(value, scale) + presses / pressesAcross, scale);
 }
+
+/** The `format` of a slider that runs from 0 to 1. */
+export function inPercent(share: number): string {
+  'worklet';
+  return `${Math.round(share * 100)}%`;
+}

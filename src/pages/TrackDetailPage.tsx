@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
 import { isSideways, space, WIDE_WINDOW } from '@/config/theme';
-import { catalogue } from '@/features/catalogue/catalogue';
+import { trackById } from '@/features/catalogue/catalogue';
 import { LoopsByPart } from '@/features/catalogue/LoopsByPart';
 import { TRACK_GRID_WIDTH } from '@/features/catalogue/TrackGrid';
 import { TrackHeading } from '@/features/catalogue/TrackHeading';
@@ -25,7 +25,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
   const sideways = isSideways(window);
   const wide = window.width >= WIDE_WINDOW || sideways;
 
-  const track = catalogue().tracks.find(({ id }) => id === route.params.trackId);
+  const track = trackById(route.params.trackId);
   if (!track) {
     return (
       <Page title="Track" onBack={navigation.goBack}>

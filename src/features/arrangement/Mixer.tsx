@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { KeyboardAwareScrollView } from '@/components/keyboard';
 import { movingStyle } from '@/components/movingStyle';
 import { Slider } from '@/components/Slider';
+import { inPercent } from '@/components/sliderScale';
 import { Text } from '@/components/Text';
 import { colors, READING_WIDTH, space, TOUCH_TARGET, typeScale } from '@/config/theme';
 import { setLane } from '@/services/core/remix/settingRules';
@@ -18,11 +19,6 @@ import { defaultLaneName, partOf } from './words';
 
 const LONGEST_NAME = 24;
 const VOLUME = { min: 0, max: 1, step: 0.02 };
-
-function inPercent(volume: number): string {
-  'worklet';
-  return `${Math.round(100 * volume)}%`;
-}
 
 /** All the lanes side by side. It takes the view's place and not the deck's, as a balance is set by ear. */
 export function Mixer() {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { SegmentMeter } from '@/components/SegmentMeter';
+import { megabytes } from '@/config/megabytes';
 import { space } from '@/config/theme';
-import { megabytes } from '@/services/online/failures';
 import { backUp, saveBackup, useBackupWork } from './backupWork';
 
 /** Back up, then its progress, then Save. `children` stand beside it while nothing is under way. */

@@ -1,8 +1,8 @@
 import { showNotice } from '@/components/notices';
 import { counted } from '@/config/counted';
+import { megabytes } from '@/config/megabytes';
 import { BackupFlaw, isBackup } from '@/services/backup/format';
 import type { ExportedFile, Watch } from '@/services/export/Exporter';
-import { megabytes } from '@/services/online/failures';
 import { openRemixFile } from '../links/remixFile';
 import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent, type KeyDownEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
+import { inPercent } from '@/components/sliderScale';
 import { Unguarded } from '@/components/Unguarded';
 import { clamp } from '@/config/clamp';
 import { colors, radius } from '@/config/theme';
@@ -22,7 +23,7 @@ const ACTIONS = [...STEPS.map(({ name, label }) => ({ name, label })), { name: '
 
 function inWords({ x, y }: Bend): string {
   const amounts = Object.entries({ Muffle: -x, Thin: x, Echo: y }).filter(([, amount]) => amount > AT_REST);
-  return amounts.map(([name, amount]) => `${name} ${Math.round(100 * amount)}%`).join(', ') || 'At rest';
+  return amounts.map(([name, amount]) => `${name} ${inPercent(amount)}`).join(', ') || 'At rest';
 }
 
 const release = () => bendTo(NO_BEND);

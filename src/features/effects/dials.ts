@@ -1,5 +1,5 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
-import type { SliderScale } from '@/components/sliderScale';
+import { inPercent, type SliderScale } from '@/components/sliderScale';
 import {
   CUTOFF_HZ,
   DELAY_TIMES_BEATS,
@@ -36,11 +36,6 @@ function dial<Type extends EffectType>(
   return { effect, param, legend, label, scale, format, read, heard: makeMutable(scale.min) };
 }
 
-function percent(share: number): string {
-  'worklet';
-  return `${Math.round(share * 100)}%`;
-}
-
 function hertz(hz: number): string {
   'worklet';
   return Math.round(hz) < 1000 ? `${Math.round(hz)} Hz` : `${(hz / 1000).toFixed(1)} kHz`;
@@ -70,9 +65,9 @@ const filterDials = (filter: 'lowFilter' | 'highFilter') => ({
 /** Each effect's dials, the one most worth playing first. */
 export const DIALS = {
   delay: {
-    wet: dial('delay', 'wet', 'Wet', { min: 0, max: 1 }, percent),
+    wet: dial('delay', 'wet', 'Wet', { min: 0, max: 1 }, inPercent),
     time: dial('delay', 'timeBeats', 'Time', stopsOf(DELAY_TIMES_BEATS), beats),
-    feedback: dial('delay', 'feedback', 'Feedback', { min: 0, max: MAX_DELAY_FEEDBACK }, percent),
+    feedback: dial('delay', 'feedback', 'Feedback', { min: 0, max: MAX_DELAY_FEEDBACK }, inPercent),
   },
   lowFilter: filterDials('lowFilter'),
   highFilter: filterDials('highFilter'),

@@ -1,23 +1,16 @@
-import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { colors } from '@/config/theme';
-import { handOverRecording } from '../recordings/recordingActions';
 import type { Recording } from '../recordings/recordings';
+import { useHandOver } from '../recordings/useHandOver';
 import { m4aJob } from './jobs';
 import { MAIN_BUTTON, Making, SendFile } from './SendFile';
 import { useExport } from './useExport';
 
 export function AudioFilePanel({ recording, text }: { recording: Recording; text: string }) {
   const { state, make, cancel } = useExport();
-  const [copying, setCopying] = useState(false);
-
-  async function sendFlac() {
-    setCopying(true);
-    await handOverRecording(recording);
-    setCopying(false);
-  }
+  const handOver = useHandOver(recording);
 
   return (
     <>
@@ -41,7 +34,7 @@ export function AudioFilePanel({ recording, text }: { recording: Recording; text
       <Text variant="small" color={colors.muted}>
         A FLAC keeps every detail, for editing elsewhere. It is about five times as large.
       </Text>
-      <Button label="Save or send FLAC" busy={copying} disabled={copying} onPress={sendFlac} />
+      <Button label="Save or send FLAC" {...handOver} />
     </>
   );
 }

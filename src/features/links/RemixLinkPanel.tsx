@@ -8,7 +8,7 @@ import { colors, radius, space } from '@/config/theme';
 import { Awaiting } from '../accounts/Awaiting';
 import { noticeFailure } from '../accounts/failureMessage';
 import type { Recording } from '../recordings/recordings';
-import { takeCredit } from '../recordings/takeCredit';
+import { textToShare } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
 import { copyLink } from './copyLink';
 import { useRecordingLink, type useRemixLink } from './remixLinks';
@@ -56,7 +56,7 @@ export function LinkPanel({ query, title }: { query: ReturnType<typeof useRemixL
             kind="primary"
             icon={Share2}
             label="Send link"
-            onPress={() => share(`“${title}”\n${takeCredit().line}\n${url}`).catch(noticeFailure)}
+            onPress={() => share(textToShare(title, url)).catch(noticeFailure)}
             style={styles.button}
           />
         )}

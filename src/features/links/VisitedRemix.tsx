@@ -10,10 +10,10 @@ import { Text } from '@/components/Text';
 import { formatDuration } from '@/config/formatDuration';
 import { APP_SCHEME, hasPhoneApp } from '@/config/publisher';
 import { colors, radius, space } from '@/config/theme';
-import { orderedLoopIds, songBars, songDurationMs } from '@/services/core/remix/extent';
+import { songBars, songDurationMs } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { noticeFailure } from '../accounts/failureMessage';
-import { catalogue } from '../catalogue/catalogue';
+import { tracksInRemix } from '../catalogue/catalogue';
 import { Cover } from '../catalogue/Cover';
 import { takeCredit } from '../recordings/takeCredit';
 import { RemixPicture } from '../remix/saved/RemixThumbnail';
@@ -29,8 +29,7 @@ const COVER_SHARE_OF_HEIGHT = 0.3;
 
 function Covers({ remix }: { remix: Remix }) {
   const { width, height } = useWindowDimensions();
-  const all = orderedLoopIds(remix).flatMap((loopId) => catalogue().entries.get(loopId)?.track ?? []);
-  const tracks = [...new Set(all)].slice(0, MOST_COVERS);
+  const tracks = tracksInRemix(remix).slice(0, MOST_COVERS);
   const size = Math.min(LARGEST_COVER, height * COVER_SHARE_OF_HEIGHT);
   // They overlap like sleeves in a crate when there is no room side by side.
   const step = Math.min(

@@ -3,9 +3,10 @@ import { StyleSheet, View, type KeyDownEvent } from 'react-native';
 import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, radius } from '@/config/theme';
+import { isAudible } from '@/services/core/remix/score';
 import { activatedBy, preventClick } from '../arrangement/grid/clicks';
 import { useRemix } from '../arrangement/studio';
-import { catalogue } from '../catalogue/catalogue';
+import { loopById } from '../catalogue/catalogue';
 import { PARTS } from '../catalogue/parts';
 import { useLivePads } from './followPads';
 import { pressPad, usePadEditing } from './padActions';
@@ -33,13 +34,11 @@ interface Props {
 /** One loop's pad. Its name shows first, and the rest once `complete`. */
 export const LoopPad = memo(function LoopPad({ loopId, lane, size, shortcut, complete }: Props) {
   const state = useLivePads((live) => live.states[loopId] ?? 'idle');
-  const silenced = useRemix(
-    ({ lanes }) => lanes[lane].muted || (!lanes[lane].solo && lanes.some(({ solo }) => solo)),
-  );
+  const silenced = useRemix((remix) => !isAudible(remix.lanes[lane], remix));
   const still = useReducedMotion();
   const [struck, setStruck] = useState(false);
 
-  const loop = catalogue().entries.get(loopId)?.loop;
+  const loop = loopById(loopId);
   const name = loop ? `${loop.name}, ${PARTS[loop.partType].label}` : `${loopId}, missing from the pack`;
   return (
     <View style={styles.pad}>

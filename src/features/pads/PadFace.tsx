@@ -17,7 +17,7 @@ import { Waveform } from '@/components/Waveform';
 import { colors, radius, space } from '@/config/theme';
 import type { Loop } from '@/services/core/pack/format';
 import { waveformOf } from '@/services/core/pack/loopDetails';
-import { catalogue } from '../catalogue/catalogue';
+import { catalogue, loopById } from '../catalogue/catalogue';
 import { Cover } from '../catalogue/Cover';
 import { PARTS } from '../catalogue/parts';
 import { laneLevels } from '../transport/liveValues';
@@ -35,7 +35,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const MISSING = { color: colors.muted, icon: TriangleAlert };
 
 export const lookOf = (loopId: string) => {
-  const partType = catalogue().entries.get(loopId)?.loop.partType;
+  const partType = loopById(loopId)?.partType;
   return partType ? PARTS[partType] : MISSING;
 };
 

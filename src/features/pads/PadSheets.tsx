@@ -10,13 +10,13 @@ import { Text } from '@/components/Text';
 import { counted } from '@/config/counted';
 import { colors, space } from '@/config/theme';
 import type { Loop } from '@/services/core/pack/format';
-import { loopIdsOf } from '@/services/core/remix/extent';
+import { clipsPlaying, loopIdsOf } from '@/services/core/remix/extent';
 import { addPad, padsOf, removePad, setPadLane } from '@/services/core/remix/pads';
 import type { Rule } from '@/services/core/remix/refusal';
-import { clipsPlaying, swapLoop } from '@/services/core/remix/swap';
+import { swapLoop } from '@/services/core/remix/swap';
 import { LoopPicker } from '../arrangement/sheets/LoopPicker';
 import { currentRemix, LANE_INDEXES, useRemix } from '../arrangement/studio';
-import { catalogue } from '../catalogue/catalogue';
+import { catalogue, loopById } from '../catalogue/catalogue';
 import { editRemix } from '../remix/openRemix';
 import { closePadSheet, openPadSheet, usePadEditing } from './padActions';
 
@@ -25,8 +25,6 @@ const LANE_CHOICES = LANE_INDEXES.map((value) => ({
   label: String(value + 1),
   spoken: `Lane ${value + 1}`,
 }));
-
-const loopOf = (loopId: string) => catalogue().entries.get(loopId)?.loop;
 
 /** A loop has one pad, so one that the remix holds cannot be put on another. */
 function putOnPad(loop: Loop, rule: Rule): void {
@@ -50,8 +48,8 @@ export function PadSheets() {
   if (sheet.name === 'pad') return <PadSheet loopId={loopId} />;
   return (
     <LoopPicker
-      title={`Swap ${loopOf(loopId)?.name ?? loopId}`}
-      partType={loopOf(loopId)?.partType}
+      title={`Swap ${loopById(loopId)?.name ?? loopId}`}
+      partType={loopById(loopId)?.partType}
       onPick={(loop) => putOnPad(loop, swapLoop(loopId, loop, catalogue()))}
       onClose={closePadSheet}
     />
@@ -68,7 +66,7 @@ function PadSheet({ loopId }: { loopId: string }) {
   }
 
   return (
-    <Sheet title={loopOf(loopId)?.name ?? loopId} onClose={closePadSheet}>
+    <Sheet title={loopById(loopId)?.name ?? loopId} onClose={closePadSheet}>
       <Text variant="small" color={colors.muted}>
         Choose its lane. Pads in one lane take turns, and different lanes play together.
       </Text>

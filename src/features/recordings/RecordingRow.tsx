@@ -10,13 +10,14 @@ import { UnfoldingRow } from '@/components/UnfoldingRow';
 import { colors, radius, space } from '@/config/theme';
 import { RenameSheet } from '../remix/saved/RenameSheet';
 import { OpenAsRemixButton } from './OpenAsRemixButton';
-import { deleteRecording, handOverRecording } from './recordingActions';
+import { deleteRecording } from './recordingActions';
 import { recordings, type Recording } from './recordings';
 import { RecordingSummary } from './RecordingSummary';
 import { PlayTime } from './shape/PlayTime';
 import { RecordingScrubber } from './shape/RecordingScrubber';
 import { useShape } from './shape/useShape';
 import { excerptOf } from './trimmedSound';
+import { useHandOver } from './useHandOver';
 
 const WAVEFORM_HEIGHT = 48;
 
@@ -70,14 +71,8 @@ function Unfolded({
 export function RecordingRow({ recording, unfolded, onToggle, status, children, ...routes }: Props) {
   const { id, title } = recording;
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
-  const [copying, setCopying] = useState(false);
+  const handOver = useHandOver(recording);
   const closeDialog = () => setDialog(null);
-
-  async function handOver() {
-    setCopying(true);
-    await handOverRecording(recording);
-    setCopying(false);
-  }
 
   return (
     <UnfoldingRow
@@ -96,13 +91,7 @@ export function RecordingRow({ recording, unfolded, onToggle, status, children, 
         {children}
       </Unfolded>
       <ButtonRow>
-        <RowButton
-          icon={Download}
-          label="Save or send file"
-          busy={copying}
-          disabled={copying}
-          onPress={handOver}
-        />
+        <RowButton icon={Download} label="Save or send file" {...handOver} />
         <RowButton iconOnly icon={Pencil} label={`Rename ${title}`} onPress={() => setDialog('rename')} />
         <RowButton iconOnly icon={Trash2} label={`Delete ${title}`} onPress={() => setDialog('delete')} />
       </ButtonRow>

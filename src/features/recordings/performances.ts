@@ -16,7 +16,7 @@ import { distinctTitle } from '@/services/core/remix/defaultTitle';
 import { addPad, padsOf } from '@/services/core/remix/pads';
 import { isRefusal } from '@/services/core/remix/refusal';
 import { createRemix, type Remix } from '@/services/core/remix/schema';
-import { catalogue } from '../catalogue/catalogue';
+import { catalogue, loopById } from '../catalogue/catalogue';
 import { startNewRemix } from '../remix/newRemix';
 import { useOpenRemix } from '../remix/openRemix';
 import { savedTitles } from '../remix/saved/savedRemixes';
@@ -81,7 +81,7 @@ export async function openAsRemix(recording: Recording): Promise<boolean> {
 /** The pads of `source` that were not played come too, as far as there is room. */
 function padsAlong(source: Remix, { fields }: CarriedOver): Remix['pads'] {
   return padsOf(source).reduce((remix, { loopId, lane }) => {
-    const loop = catalogue().entries.get(loopId)?.loop;
+    const loop = loopById(loopId);
     const outcome = loop ? addPad(loop, catalogue(), lane)(remix) : remix;
     return isRefusal(outcome) ? remix : outcome;
   }, createRemix(fields)).pads;

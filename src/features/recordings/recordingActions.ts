@@ -1,10 +1,8 @@
-import { showNotice } from '@/components/notices';
 import { queueWrite } from '../runtime/pendingWrites';
 import { services } from '../runtime/services';
 import { everyRecording, recordings, type Recording } from './recordings';
 import { keepSources } from './sources';
-import { takeCredit } from './takeCredit';
-import { removeStaleCopies, soundToSend } from './trimmedSound';
+import { removeStaleCopies } from './trimmedSound';
 
 /** The file goes first: that frees the room which removing the record may need, and leaves no file unlisted. */
 export async function deleteRecording({ id, fileUri }: Recording): Promise<void> {
@@ -19,13 +17,4 @@ export async function detachRecordings(remixId: string): Promise<void> {
   await Promise.all(
     made.flatMap((each) => [keepSources(each), recordings.change(each.id, { remixId: null })]),
   );
-}
-
-export async function handOverRecording(recording: Recording): Promise<void> {
-  const { title } = recording;
-  await soundToSend(recording)
-    .then(({ fileUri }) => services().takeFiles.handOver(fileUri, title, takeCredit()))
-    .catch(() =>
-      showNotice(`A copy of “${title}” could not be made. Free some storage space and try again.`),
-    );
 }

@@ -11,7 +11,7 @@ import { colors, radius, space } from '@/config/theme';
 import { noticeFailure } from '../accounts/failureMessage';
 import { WhileNotSigningIn } from '../accounts/WhileNotSigningIn';
 import { copyLink } from '../links/copyLink';
-import { takeCredit } from '../recordings/takeCredit';
+import { textToShare } from '../recordings/takeCredit';
 import { services } from '../runtime/services';
 import { DESTINATION_FACTS, forgetShares, type ShareReceipt, type ShareRecord } from './shares';
 import { TakeDownButton } from './TakeDownButton';
@@ -54,7 +54,7 @@ export function SentLink({
               icon={Share2}
               label="Send"
               aria-label="Send to another app"
-              onPress={() => links.share?.(`“${title}”\n${takeCredit().line}\n${url}`).catch(noticeFailure)}
+              onPress={() => links.share?.(textToShare(title, url)).catch(noticeFailure)}
             />
           )}
           <RowButton

@@ -12,7 +12,7 @@ import { VideoPanel, VideoStatus } from '../export/VideoPanel';
 import { RemixLinkPanel } from '../links/RemixLinkPanel';
 import { useRecordingLink } from '../links/remixLinks';
 import type { Recording } from '../recordings/recordings';
-import { takeCredit } from '../recordings/takeCredit';
+import { textToShare } from '../recordings/takeCredit';
 import { HostedShare } from './HostedShare';
 import { MastodonShare } from './MastodonShare';
 import { allShares, type ShareTarget } from './shares';
@@ -104,7 +104,7 @@ function SocialShare({ recording }: { recording: Recording }) {
   const [videoHeight, setVideoHeight] = useState(0);
   const video = useVideo(recording);
   const link = useRecordingLink(recording).data?.url;
-  const text = [`“${recording.title}”`, takeCredit().line, link].filter(Boolean).join('\n');
+  const text = textToShare(recording.title, link);
   return (
     <>
       <Choices label="How to share" choices={WAYS} value={way} onChange={setWay} />

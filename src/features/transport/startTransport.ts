@@ -2,7 +2,7 @@ import { showNotice } from '@/components/notices';
 import { loopIdsOf } from '@/services/core/remix/extent';
 import { createRemix, type Remix } from '@/services/core/remix/schema';
 import { scoreOf, withLooperReleased } from '@/services/core/remix/score';
-import { catalogue } from '../catalogue/catalogue';
+import { catalogue, loopsById } from '../catalogue/catalogue';
 import { useOpenRemix } from '../remix/openRemix';
 import { onLaunchEnd } from '../runtime/launchState';
 import { services } from '../runtime/services';
@@ -13,7 +13,7 @@ const SILENCE = createRemix();
 const LEFT_WHILE_RECORDING = 'Its remix was closed, so recording stopped. Everything up to then is here.';
 
 function sendScore(remix: Remix): void {
-  const loops = [...loopIdsOf(remix)].flatMap((loopId) => catalogue().entries.get(loopId)?.loop ?? []);
+  const loops = loopsById(loopIdsOf(remix));
   services().audio.setScore(scoreOf(withLooperReleased(remix), catalogue()), loops);
 }
 

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { SegmentMeter } from '@/components/SegmentMeter';
+import { ProgressDisplay } from '@/components/ProgressDisplay';
 import { Text } from '@/components/Text';
-import { colors, radius, space } from '@/config/theme';
+import { colors } from '@/config/theme';
 import { useTransfers, watchedUploads } from './transfers';
 
 export function TransferProgress({ uploadId }: { uploadId: string }) {
@@ -17,17 +16,13 @@ export function TransferProgress({ uploadId }: { uploadId: string }) {
   const { fraction, cancel } = transfer;
   return (
     <>
-      <View style={styles.display}>
-        <View style={styles.line}>
-          <Text variant="legend" color={colors.muted} aria-live="polite">
-            {fraction < 1 ? 'Sending' : 'Finishing'}
-          </Text>
-          <Text variant="readout" color={colors.readout} aria-hidden style={styles.percent}>
-            {Math.floor(fraction * 100)}%
-          </Text>
-        </View>
-        <SegmentMeter label="Upload" fraction={fraction} height={28} />
-      </View>
+      <ProgressDisplay
+        label="Upload"
+        stage={fraction < 1 ? 'Sending' : 'Finishing'}
+        figure={`${Math.floor(fraction * 100)}%`}
+        large
+        fraction={fraction}
+      />
       <Text variant="small" color={colors.muted}>
         You can close this and go on playing. Keep the app open until it is sent.
       </Text>
@@ -36,9 +31,3 @@ export function TransferProgress({ uploadId }: { uploadId: string }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  display: { padding: space.lg, gap: space.sm, borderRadius: radius.panel, backgroundColor: colors.well },
-  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
-  percent: { fontSize: 32, lineHeight: 36 },
-});

@@ -1,3 +1,5 @@
+import { megabytes } from '@/config/megabytes';
+
 /** Something online went wrong. The message says what happened and what to do next, and is fit to show. */
 export abstract class OnlineFailure extends Error {}
 
@@ -56,8 +58,6 @@ export class Refused extends OnlineFailure {
 export class TakenDown extends Refused {}
 
 export class TooLarge extends Refused {}
-
-export const megabytes = (bytes: number): string => `${Number((bytes / 1_000_000).toFixed(1))} MB`;
 
 export const tooLargeMessage = (sizeBytes: number, maxBytes: number, serviceName: string): string =>
   `This recording is too large: it is ${megabytes(sizeBytes)}, and ${serviceName} takes at most ${megabytes(maxBytes)}.`;

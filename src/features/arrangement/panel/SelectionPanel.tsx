@@ -2,7 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { colors, space } from '@/config/theme';
+import { colors, READING_WIDTH, space } from '@/config/theme';
 import type { Clip } from '@/services/core/remix/schema';
 import type { Action } from '../actions/action';
 import { ActionButton } from '../actions/ActionButton';
@@ -98,5 +98,5 @@ function CopyAndDelete<Item>({
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, width: '100%', maxWidth: 720, alignSelf: 'center', gap: space.xs },
+  panel: { flexGrow: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', gap: space.xs },
 });

@@ -4,11 +4,11 @@ import { formatDuration } from '@/config/formatDuration';
 import { MAX_TAKE_MS, MIN_FREE_BYTES } from '@/config/limits';
 import type { BarReport } from '@/services/core/engine/protocol';
 import { performanceOf } from '@/services/core/performance/performance';
-import { clipsOf, songDurationMs } from '@/services/core/remix/extent';
+import { clipLoopIdsOf, clipsOf, songDurationMs } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { scoreOf } from '@/services/core/remix/score';
 import { framesToMs } from '@/services/core/time/musicalTime';
-import { catalogue } from '../../catalogue/catalogue';
+import { catalogue, loopsById } from '../../catalogue/catalogue';
 import { useOpenRemix } from '../../remix/openRemix';
 import { launchStore, perLaunch } from '../../runtime/launchState';
 import { services } from '../../runtime/services';
@@ -51,7 +51,6 @@ function refusalFor(remix: Remix): string | null {
 
 /** Gives the bars that were rendered. */
 async function render(remix: Remix, fileUri: string, job: AbortController): Promise<BarReport[]> {
-  const loopIds = new Set(clipsOf(remix).map(({ loopId }) => loopId));
   const allBars: BarReport[] = [];
   const watch = setInterval(async () => {
     if (await lacksRoom(RESERVE_BYTES)) fail(job, OUT_OF_SPACE);
@@ -59,7 +58,7 @@ async function render(remix: Remix, fileUri: string, job: AbortController): Prom
   await services()
     .audio.render({
       score: scoreOf(remix, catalogue()),
-      loops: [...loopIds].flatMap((loopId) => catalogue().entries.get(loopId)?.loop ?? []),
+      loops: loopsById(clipLoopIdsOf(remix)),
       fileUri,
       signal: job.signal,
       onProgress({ frames, bars }) {

@@ -5,7 +5,7 @@ import { LANE_COUNT } from '@/config/limits';
 import { colors, partColors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { songBars } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
-import { catalogue } from '../../catalogue/catalogue';
+import { loopById } from '../../catalogue/catalogue';
 
 /** Each clip as a stroke, gathered into one path for each colour. An empty lane is a faint line. */
 function strokesOf(remix: Remix, bars: number): Map<string, string> {
@@ -14,7 +14,7 @@ function strokesOf(remix: Remix, bars: number): Map<string, string> {
   remix.lanes.forEach(({ clips }, lane) => {
     if (clips.length === 0) add(colors.line, `M0 ${lane + 0.4}h${bars}v.2H0z`);
     for (const clip of clips) {
-      const part = catalogue().entries.get(clip.loopId)?.loop.partType;
+      const part = loopById(clip.loopId)?.partType;
       add(
         part ? partColors[part] : colors.outline,
         `M${clip.startBar} ${lane + 0.12}h${clip.bars}v.76H${clip.startBar}z`,

@@ -1,6 +1,7 @@
 import { MAX_TAKE_MS } from '@/config/limits';
 import { BLOCK_FRAMES } from '../flac/format';
 import { encodeFrame } from '../flac/frame';
+import { joinBytes } from '../flac/joinBytes';
 import { msToFrames } from '../time/musicalTime';
 import type { BarReport, LoopAudio, Score } from './protocol';
 import { renderInSteps } from './renderScore';
@@ -20,16 +21,6 @@ export interface RenderProgress {
 
 export interface RenderedPiece extends RenderProgress {
   chunk: TakeChunk;
-}
-
-function joined(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const whole = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    whole.set(part, at);
-    at += part.length;
-  }
-  return whole;
 }
 
 /** The song as the contents of a take's files, a piece for each call. Echoes past the longest take are cut. */
@@ -61,7 +52,7 @@ export function createTakeRenderer(score: Score, loops: LoopAudio[]): () => Rend
       frames += block.length / 2;
     }
     return {
-      chunk: { bytes: joined(encoded), peaks: Uint8Array.from(peaks) },
+      chunk: { bytes: joinBytes(encoded), peaks: Uint8Array.from(peaks) },
       frames,
       bars: bars.splice(0),
       isLast,

@@ -1,6 +1,7 @@
 import { BLOCK_FRAMES } from './format';
 import { encodeFrame } from './frame';
 import { flacHeader, type FlacInfo } from './header';
+import { joinBytes } from './joinBytes';
 
 /** A whole FLAC file from one or two channels. */
 export function encodeFlac(
@@ -19,11 +20,5 @@ export function encodeFlac(
     parts.push(encodeFrame(block.subarray(0, frames * count), count, start / BLOCK_FRAMES));
   }
 
-  const file = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    file.set(part, offset);
-    offset += part.length;
-  }
-  return file;
+  return joinBytes(parts);
 }

@@ -1,4 +1,5 @@
 import { LOOP_BARS } from './format';
+import { noteAt } from './keys';
 
 export const SEMITONES = 12;
 
@@ -13,8 +14,6 @@ const CONSONANCE = [1, -0.8, -0.1, 0.2, 0.2, 0.3, -0.6, 0.3, 0.2, 0.2, -0.1, -0.
 
 /** Speech has only faint notes, by chance. Set beside this much, they say little either way. */
 const FAINT_POWER = 0.05;
-
-const noteAt = (semitone: number) => ((semitone % SEMITONES) + SEMITONES) % SEMITONES;
 
 /** What sounds in some bars, kept as how welcome each note would be there. Notes are as `notesOf` gives them. */
 export class Harmony {

@@ -9,8 +9,9 @@ export const KEYS: readonly Key[] = MODES.flatMap((mode) =>
   TONICS.map((tonic) => `${tonic} ${mode}` as const),
 );
 
-const wrap = (semitones: number) => ((semitones % 12) + 12) % 12;
-const keyOf = (tonic: number, mode: Mode): Key => `${TONICS[wrap(tonic)]} ${mode}`;
+/** From 0 for C to 11 for B, in whichever octave. */
+export const noteAt = (semitones: number): number => ((semitones % 12) + 12) % 12;
+const keyOf = (tonic: number, mode: Mode): Key => `${TONICS[noteAt(tonic)]} ${mode}`;
 
 const NATURALS: Record<string, number> = { c: 0, d: 2, e: 4, f: 5, g: 7, a: 9, b: 11 };
 const NOTE_NAME = /^([a-g])(?:(#|♯|sharp)|(b|♭|flat))?(m|mi|min|minor|aeolian|ma|maj|major|ionian)?$/i;
@@ -43,9 +44,9 @@ export function parseKey(text: string): Key | null {
 
 function relativeMajorTonic(key: Key): number {
   const index = KEYS.indexOf(key);
-  return index < 12 ? index : wrap(index + 3);
+  return index < 12 ? index : noteAt(index + 3);
 }
 
 /** The shortest shift from one key to another, from -6 to 5. Relative major and minor count as one. */
 export const semitonesBetween = (from: Key, to: Key): number =>
-  wrap(relativeMajorTonic(to) - relativeMajorTonic(from) + 6) - 6;
+  noteAt(relativeMajorTonic(to) - relativeMajorTonic(from) + 6) - 6;

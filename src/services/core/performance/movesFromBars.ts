@@ -3,6 +3,7 @@ import { clamp } from '@/config/clamp';
 import { CUTOFF_HZ, MAX_CURVE_POINTS } from '@/config/limits';
 import { CURVE_SHAPES, type CurveTarget } from '../engine/curves';
 import { effectsSchema } from '../remix/effectsSchema';
+import { pointsIn } from '../remix/moveRules';
 import type { Effects, EffectType, Move } from '../remix/schema';
 import { byCount } from './byCount';
 import { EFFECT_SWITCHES, EFFECT_TYPES, settingOf, targetsOf, type Curves } from './effectCurves';
@@ -87,8 +88,6 @@ function moveOver(bars: Curves[], moving: EffectType[], stored: Effects, coarsen
   const name = moving.length > 1 ? 'Effects' : moving.length === 1 ? MOVE_NAMES[moving[0]] : 'Fade';
   return { name, curves };
 }
-
-const pointsIn = (moves: Move[]) => moves.flatMap(({ curves }) => Object.values(curves).flat()).length;
 
 /** The stored settings and the moves that together do what the effects did in these bars. */
 export function movesFromBars(bars: Curves[]): { effects: Effects; moves: Move[]; isFaithful: boolean } {

@@ -4,7 +4,7 @@ import type { Catalogue } from '../pack/catalogue';
 import type { Loop } from '../pack/format';
 import { brokenCap } from './caps';
 import { clipOf, putClip } from './clipRules';
-import { clipsOf, loopIdsOf, loopRegionOf, sectionSpans, songBars } from './extent';
+import { clipsPlaying, loopIdsOf, loopRegionOf, sectionSpans, songBars } from './extent';
 import { gapAround, isFree } from './layout';
 import type { Refusal, Rule } from './refusal';
 import type { Lane, Remix } from './schema';
@@ -58,7 +58,7 @@ export const addLoop =
     const refusal = capRefusal(remix, loop.id, catalogue);
     if (refusal) return refusal;
     const laneIndexes = lanesFor(remix, loop, catalogue);
-    const twins = clipsOf(remix).filter((clip) => clip.loopId === loop.id);
+    const twins = clipsPlaying(remix, loop.id);
     const stretches = stretchesFor(remix, loop);
     // A loop on top of itself is only louder, so that comes last.
     const undoubled = stretches.filter(({ startBar, endBar }) => isFree(twins, startBar, endBar));

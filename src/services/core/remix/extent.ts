@@ -22,6 +22,13 @@ export const byStartBar = (a: { startBar: number }, b: { startBar: number }): nu
 
 export const clipsOf = (remix: Remix): Clip[] => remix.lanes.flatMap((lane) => lane.clips);
 
+export const clipsPlaying = (remix: Remix, loopId: string): Clip[] =>
+  clipsOf(remix).filter((clip) => clip.loopId === loopId);
+
+/** Without the loops that only a pad has. */
+export const clipLoopIdsOf = (remix: Remix): Set<string> =>
+  new Set(clipsOf(remix).map(({ loopId }) => loopId));
+
 const knownLoopIds = new WeakMap<Remix, ReadonlySet<string>>();
 
 /** Those of clips and pads. Remembered, since every row of a list of loops asks after each edit. */

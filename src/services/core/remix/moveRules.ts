@@ -11,9 +11,13 @@ import type { Move, Remix } from './schema';
 export const findMove = ({ moves }: Remix, moveId: string): Move | undefined =>
   moves.find(({ id }) => id === moveId);
 
+export const pointsIn = (moves: Move[]): number =>
+  moves.flatMap(({ curves }) => Object.values(curves).flat()).length;
+
 export function withMoves(remix: Remix, moves: Move[]): ReturnType<Rule> {
-  const points = moves.flatMap(({ curves }) => Object.values(curves).flat()).length;
-  return points > MAX_CURVE_POINTS ? 'tooManyPoints' : { ...remix, moves: [...moves].sort(byStartBar) };
+  return pointsIn(moves) > MAX_CURVE_POINTS
+    ? 'tooManyPoints'
+    : { ...remix, moves: [...moves].sort(byStartBar) };
 }
 
 /** As with clips, a move that has been undone away is left alone. */

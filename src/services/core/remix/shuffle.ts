@@ -1,9 +1,9 @@
 import type { Catalogue } from '../pack/catalogue';
 import { isPitched, type Loop } from '../pack/format';
-import { loopIdsOf } from './extent';
+import { clipsPlaying, loopIdsOf } from './extent';
 import { isRefusal, type Refusal, type Rule } from './refusal';
 import type { Clip, Remix } from './schema';
-import { clipsPlaying, isAlike, swapChoices, swapWhere } from './swap';
+import { isAlike, swapChoices, swapWhere } from './swap';
 
 /** A pitched loop is drawn from this many of the best fits, so that a roll surprises and still agrees. */
 const BEST_FITS = 4;

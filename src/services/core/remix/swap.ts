@@ -4,7 +4,7 @@ import type { Catalogue } from '../pack/catalogue';
 import type { Loop } from '../pack/format';
 import { brokenCap } from './caps';
 import { clipOf } from './clipRules';
-import { clipEndBar, clipsOf, loopIdsOf, orderedLoopIds } from './extent';
+import { clipEndBar, loopIdsOf, orderedLoopIds } from './extent';
 import { rankByFit } from './fit';
 import { soundingKey } from './keyMatching';
 import { mostBars } from './layout';
@@ -47,9 +47,6 @@ export const swapClip = (clipId: string, loop: Loop, catalogue: Catalogue): Rule
 /** A loop gives all its clips, and its pad, to another. */
 export const swapLoop = (oldLoopId: string, loop: Loop, catalogue: Catalogue): Rule =>
   swapWhere(({ loopId }) => loopId === oldLoopId, oldLoopId, loop, catalogue);
-
-export const clipsPlaying = (remix: Remix, loopId: string): Clip[] =>
-  clipsOf(remix).filter((clip) => clip.loopId === loopId);
 
 /** The loops of the same part that could take a clip's place, best fit first. Its own is among them. */
 export function swapChoices(remix: Remix, clip: Clip, catalogue: Catalogue): Loop[] {

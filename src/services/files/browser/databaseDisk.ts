@@ -1,4 +1,5 @@
 import { openDB, type IDBPDatabase } from 'idb';
+import { joinBytes } from '../../core/flac/joinBytes';
 import type { Disk } from './Disk';
 
 const STORE = 'pieces';
@@ -55,8 +56,7 @@ export const databaseDisk: Disk = {
     let offset = await databaseDisk.size(path);
     return {
       async append(pieces) {
-        const bytes = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));
-        pieces.reduce((at, piece) => (bytes.set(piece, at), at + piece.length), 0);
+        const bytes = joinBytes(pieces);
         await (await database()).put(STORE, { path, offset, bytes });
         offset += bytes.length;
       },

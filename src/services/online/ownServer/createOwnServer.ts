@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { MAX_UPLOAD_BYTES } from '@/config/limits';
+import { megabytes } from '@/config/megabytes';
 import { publisher } from '@/config/publisher';
 import { api, uploadPath } from '@/services/core/contract/api';
 import { hostedTakeSchema, hostedTakesSchema, type TakeChanges } from '@/services/core/contract/hosting';
 import { OAUTH } from '@/services/core/contract/oauth';
 import type { About } from '@/services/core/contract/service';
 import { MAX_STANDINGS, type Standings } from '@/services/core/contract/uploads';
-import { checkSize, megabytes, Refused, TooLarge } from '../failures';
+import { checkSize, Refused, TooLarge } from '../failures';
 import type { Host } from '../http/createHttp';
 import { secureUrlSchema } from '../secureUrl';
 import { createSession, type SessionTools } from '../signIn/createSession';

@@ -7,13 +7,12 @@ import {
   useLongPressGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { LONGEST_PRESS_MS } from '@/components/AnyFingerPressable';
 import { colors, TOUCH_TARGET } from '@/config/theme';
 import type { LaneSwitch } from '../../laneSwitches';
 import { activatedBy, preventClick } from '../clicks';
 import { SLOP } from '../viewport/finger';
 
-/** A player may rest on a button that has no second use, and lift on the beat. */
-const LONGEST_PRESS_MS = 60_000;
 const HOLD_MS = 450;
 
 interface Props extends Omit<LaneSwitch, 'icon'> {
