@@ -2,13 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setTitle } from '@/services/core/remix/settingRules';
+import { useRemix } from '../remix/currentRemix';
 import { editRemix } from '../remix/openRemix';
 import { RenameSheet } from '../remix/saved/RenameSheet';
 import { Grid } from './grid/Grid';
 import { EditSheet } from './sheets/EditSheet';
 import { LoopPicker } from './sheets/LoopPicker';
 import { PlaceSheet } from './sheets/PlaceSheet';
-import { closeSheet, useRemix, useStudio, type SheetName } from './studio';
+import { closeSheet, useStudio, type SheetName } from './studio';
 import { useShortcuts } from './useShortcuts';
 
 function RenameRemixSheet() {

@@ -11,10 +11,11 @@ import { inPercent } from '@/components/sliderScale';
 import { Text } from '@/components/Text';
 import { colors, READING_WIDTH, space, TOUCH_TARGET, typeScale } from '@/config/theme';
 import { setLane } from '@/services/core/remix/settingRules';
+import { useRemix } from '../remix/currentRemix';
 import { editRemix } from '../remix/openRemix';
 import { laneLevels } from '../transport/liveValues';
 import { laneSwitches } from './laneSwitches';
-import { closeSheet, LANE_INDEXES, useRemix } from './studio';
+import { closeSheet, LANE_INDEXES } from './studio';
 import { defaultLaneName, partOf } from './words';
 
 const LONGEST_NAME = 24;

@@ -5,7 +5,8 @@ import { isFree } from '@/services/core/remix/layout';
 import { findMove } from '@/services/core/remix/moveRules';
 import type { Move, Remix } from '@/services/core/remix/schema';
 import { sectionAt, sectionBlocks, type SectionBlock } from '@/services/core/remix/sectionRules';
-import { currentRemix, useRemix, useStudio, type Selection } from './studio';
+import { currentRemix, useRemix } from '../remix/currentRemix';
+import { useStudio, type Selection } from './studio';
 
 /** A selection as it stands in the remix. */
 export type Selected =

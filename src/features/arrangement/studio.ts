@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { LANE_COUNT } from '@/config/limits';
-import { createRemix, type Clip, type Remix } from '@/services/core/remix/schema';
-import { useOpenRemix } from '../remix/openRemix';
+import type { Clip } from '@/services/core/remix/schema';
+import { useRemix } from '../remix/currentRemix';
 import { launchStore } from '../runtime/launchState';
 
 export const LANE_INDEXES = Array.from({ length: LANE_COUNT }, (_, laneIndex) => laneIndex);
@@ -35,14 +35,6 @@ export const openSheet = (sheet: SheetName): void => useStudio.setState({ sheet 
 export const closeSheet = (): void => useStudio.setState({ sheet: null });
 export const toggleMixer = (): void =>
   useStudio.setState(({ sheet }) => ({ sheet: sheet === 'mixer' ? null : 'mixer' }));
-
-// A remix closes a moment before the Studio's parts are unmounted.
-const CLOSED = createRemix();
-
-export const currentRemix = (): Remix => useOpenRemix.getState().remix ?? CLOSED;
-
-export const useRemix = <Fact>(select: (remix: Remix) => Fact): Fact =>
-  useOpenRemix((state) => select(state.remix ?? CLOSED));
 
 export const useClipsByLane = (): Clip[][] =>
   useRemix(useShallow(({ lanes }) => lanes.map(({ clips }) => clips)));

@@ -5,7 +5,7 @@ import { Unguarded } from '@/components/Unguarded';
 import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { colors, radius, TALL_WINDOW, WIDE_WINDOW } from '@/config/theme';
 import { padsOf } from '@/services/core/remix/pads';
-import { useRemix } from '../arrangement/studio';
+import { useRemix } from '../remix/currentRemix';
 import { LoopPad } from './LoopPad';
 import { openPadSheet } from './padActions';
 import { lookOf } from './PadFace';

@@ -15,8 +15,9 @@ import { addPad, padsOf, removePad, setPadLane } from '@/services/core/remix/pad
 import type { Rule } from '@/services/core/remix/refusal';
 import { swapLoop } from '@/services/core/remix/swap';
 import { LoopPicker } from '../arrangement/sheets/LoopPicker';
-import { currentRemix, LANE_INDEXES, useRemix } from '../arrangement/studio';
+import { LANE_INDEXES } from '../arrangement/studio';
 import { catalogue, loopById } from '../catalogue/catalogue';
+import { currentRemix, useRemix } from '../remix/currentRemix';
 import { editRemix } from '../remix/openRemix';
 import { closePadSheet, openPadSheet, usePadEditing } from './padActions';
 

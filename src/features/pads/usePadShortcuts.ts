@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { padsOf } from '@/services/core/remix/pads';
 import type { KeyPress } from '@/services/input/Input';
-import { currentRemix } from '../arrangement/studio';
+import { currentRemix } from '../remix/currentRemix';
 import { services } from '../runtime/services';
 import { pressPad } from './padActions';
 import { layOutPads } from './padLayout';

@@ -1,6 +1,6 @@
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { RowButton } from '@/components/ButtonRow';
-import { openAsRemix } from './performances';
+import { openAsRemix } from './openAsRemix';
 import type { Recording } from './recordings';
 
 export function OpenAsRemixButton({ recording, onOpened }: { recording: Recording; onOpened: () => void }) {

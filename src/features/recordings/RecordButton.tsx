@@ -1,38 +1,19 @@
 import type { LucideProps } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
-import { forwardRef, useEffect, useState } from 'react';
+import { forwardRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { formatDuration } from '@/config/formatDuration';
 import { colors, TOUCH_TARGET } from '@/config/theme';
-import { Status } from '@/services/core/engine/protocol';
-import { framesToMs } from '@/services/core/time/musicalTime';
-import { services } from '../runtime/services';
 import { useSound } from '../runtime/useSound';
 import { pressRecord } from './take';
-
-const CLOCK_CHECK_MS = 100;
+import { useTakeSeconds } from './useTakeSeconds';
 
 const NAMES = { none: 'Record', recording: 'Finish recording', finishing: 'Finishing recording' } as const;
 
 const Dot = forwardRef<never, LucideProps>(function Dot(props, _ref) {
   return <Circle {...props} size={12} color={colors.record} fill={colors.record} />;
 });
-
-/** Whole seconds, so that what shows them is drawn once a second. */
-export function useTakeSeconds(running: boolean): number {
-  const [seconds, setSeconds] = useState(0);
-  useEffect(() => {
-    if (!running) return;
-    const read = () => setSeconds(Math.floor(framesToMs(services().audio.status[Status.takeFrames]) / 1000));
-    const timer = setInterval(read, CLOCK_CHECK_MS);
-    return () => {
-      clearInterval(timer);
-      setSeconds(0);
-    };
-  }, [running]);
-  return seconds;
-}
 
 export function RecordButton() {
   const take = useSound((sound) => sound.take);

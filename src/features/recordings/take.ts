@@ -11,13 +11,8 @@ import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';
 import { keepPerformance } from './performances';
 import { everyRecording, recordings, unsealedRecording, type Recording } from './recordings';
+import { lacksRoom, NO_SPACE_MESSAGE, watchRoom } from './room';
 import { sealTake, whileWriting } from './sealTake';
-
-/** A take ends here, while there is still room for its last frames and for the app's records. */
-export const RESERVE_BYTES = 10_000_000;
-const SPACE_CHECK_MS = 1000;
-
-export const NO_SPACE_MESSAGE = `Recording needs ${MIN_FREE_BYTES / 1e6} MB of free storage. Delete some recordings or other files, then try again.`;
 
 const END_MESSAGES: Record<TakeEnd, string | null> = {
   memory:
@@ -40,26 +35,17 @@ export function newRecording(remix: Remix): Recording {
   return unsealedRecording({ id, remixId: remix.id, title, fileUri: takeUri(id) });
 }
 
-/** When the device will not say, the take goes ahead: a write that fails ends it whole too. */
-export const lacksRoom = (bytes: number): Promise<boolean> =>
-  services()
-    .takeFiles.hasRoom(bytes)
-    .then(
-      (room) => !room,
-      () => false,
-    );
-
 async function recordWhileSpaceLasts(fileUri: string): Promise<TakeEnd> {
   const { audio } = services();
   let [running, outOfSpace] = [true, false];
-  const watch = setInterval(async () => {
-    outOfSpace ||= await lacksRoom(RESERVE_BYTES);
-    if (outOfSpace && running) audio.stop();
-  }, SPACE_CHECK_MS);
+  const stopWatching = watchRoom(() => {
+    outOfSpace = true;
+    if (running) audio.stop();
+  });
   const performance = keepPerformance(fileUri);
   const end = await audio.record(fileUri, performance.add).finally(() => {
     running = false;
-    clearInterval(watch);
+    stopWatching();
     return performance.written();
   });
   return outOfSpace ? 'storage' : end;

@@ -5,12 +5,12 @@ import { Lamp } from '@/components/Lamp';
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/config/formatDuration';
 import { colors, READING_WIDTH, space } from '@/config/theme';
-import { useTakeSeconds } from '../recordings/RecordButton';
+import { useTakeSeconds } from '../recordings/useTakeSeconds';
 import { useOpenRemix } from '../remix/openRemix';
 import { services } from '../runtime/services';
 import { useSound } from '../runtime/useSound';
+import { MasterMeter } from '../transport/MasterMeter';
 import { useTaste } from '../transport/taste';
-import { MasterMeter } from '../transport/TransportDisplay';
 
 /** The open remix plays or records. A taste of a track does not count: its own button shows it. */
 export function useRemixSounding(): boolean {

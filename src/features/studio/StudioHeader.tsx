@@ -10,10 +10,11 @@ import { counted } from '@/config/counted';
 import { formatDuration } from '@/config/formatDuration';
 import { colors, isRoomy, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { loopIdsOf, songBars, songDurationMs } from '@/services/core/remix/extent';
-import { openSheet, toggleMixer, useRemix, useStudio } from '../arrangement/studio';
+import { openSheet, toggleMixer, useStudio } from '../arrangement/studio';
 import { barCount } from '../arrangement/words';
 import { EditPadsButton } from '../pads/EditPadsButton';
 import { MakeRecordingButton } from '../recordings/making/MakeRecordingButton';
+import { useRemix } from '../remix/currentRemix';
 import { redo, undo, useOpenRemix } from '../remix/openRemix';
 import { ViewSwitch, type StudioView } from './ViewSwitch';
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 import { LiveReadout } from '@/components/LiveReadout';
 import { Text } from '@/components/Text';
 import { useSpokenValue } from '@/components/useSpokenValue';
@@ -10,7 +10,8 @@ import { colors, radius, TOUCH_TARGET } from '@/config/theme';
 import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
 import { useOpenRemix } from '../remix/openRemix';
 import { KeySheet } from './KeySheet';
-import { masterLevel, playheadBar } from './liveValues';
+import { playheadBar } from './liveValues';
+import { MasterMeter } from './MasterMeter';
 import { shortKeyName, useRemixKey } from './remixKey';
 import { TempoSheet } from './TempoSheet';
 
@@ -93,11 +94,6 @@ const Legend = ({ children }: { children: string }) => (
   </Text>
 );
 
-export function MasterMeter() {
-  const level = useAnimatedStyle(() => ({ transform: [{ scaleX: masterLevel.get() }] }));
-  return <Animated.View style={[styles.meter, level]} />;
-}
-
 const styles = StyleSheet.create({
   display: {
     flexGrow: 2,
@@ -120,14 +116,4 @@ const styles = StyleSheet.create({
   legend: { fontSize: 11, lineHeight: 13 },
   figure: { fontSize: 17, lineHeight: 22 },
   position: { width: TOUCH_TARGET, height: 22, fontSize: 17, textAlign: 'center' },
-  meter: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: 2,
-    transformOrigin: 'left',
-    backgroundColor: colors.readout,
-    pointerEvents: 'none',
-  },
 });

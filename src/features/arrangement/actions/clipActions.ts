@@ -19,7 +19,7 @@ import type { Clip } from '@/services/core/remix/schema';
 import { setRegion } from '@/services/core/remix/settingRules';
 import { shuffle } from '@/services/core/remix/shuffle';
 import { catalogue } from '../../catalogue/catalogue';
-import { currentRemix } from '../studio';
+import { currentRemix } from '../../remix/currentRemix';
 import { clipName, rangeOf } from '../words';
 import { runsFor, type Action } from './action';
 

@@ -8,8 +8,8 @@ import { silenceBar, splitClip, trimClip } from '@/services/core/remix/cutRules'
 import { clipEndBar } from '@/services/core/remix/extent';
 import type { Rule } from '@/services/core/remix/refusal';
 import type { Clip } from '@/services/core/remix/schema';
+import { useRemix } from '../../remix/currentRemix';
 import { editRemix } from '../../remix/openRemix';
-import { useRemix } from '../studio';
 import { sectionName } from '../words';
 import { panelStyles } from './panelStyles';
 

@@ -10,10 +10,10 @@ import { clipsPlaying, loopIdsOf } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
 import { swapChoices, swapClip, swapLoop } from '@/services/core/remix/swap';
 import { catalogue } from '../../catalogue/catalogue';
+import { currentRemix, useRemix } from '../../remix/currentRemix';
 import { editRemix } from '../../remix/openRemix';
 import { ActionButton } from '../actions/ActionButton';
 import { CLIP_ACTIONS } from '../actions/clipActions';
-import { currentRemix, useRemix } from '../studio';
 import { LoopChoices } from './LoopChoices';
 import { panelStyles as styles } from './panelStyles';
 

@@ -21,9 +21,9 @@ import { LoopRow } from '../../catalogue/LoopRow';
 import { PARTS } from '../../catalogue/parts';
 import { stopPreview } from '../../catalogue/preview';
 import { useAddRefusal } from '../../remix/addToRemix';
+import { currentRemix, useRemix } from '../../remix/currentRemix';
 import { OfferedLoop, previewInKey } from '../../remix/OfferedLoop';
 import { launchStore } from '../../runtime/launchState';
-import { currentRemix, useRemix } from '../studio';
 import { TrackChoices } from './TrackChoices';
 
 interface Filter {

@@ -2,10 +2,11 @@ import { v4 as uuid } from 'uuid';
 import type { Loop } from '@/services/core/pack/format';
 import { barsFrom, placeLoop } from '@/services/core/remix/addLoop';
 import { catalogue } from '../../catalogue/catalogue';
+import { currentRemix } from '../../remix/currentRemix';
 import { editRemix } from '../../remix/openRemix';
 import { show } from '../actions/action';
 import { useSelected } from '../selection';
-import { closeSheet, currentRemix } from '../studio';
+import { closeSheet } from '../studio';
 import { laneName, partTypeOf } from '../words';
 import { LoopPicker } from './LoopPicker';
 

@@ -14,18 +14,10 @@ import { launchStore, perLaunch } from '../../runtime/launchState';
 import { services } from '../../runtime/services';
 import { writePerformance } from '../performances';
 import { recordings, type Recording } from '../recordings';
+import { lacksRoom, NO_SPACE_MESSAGE, RESERVE_BYTES, watchRoom } from '../room';
 import { sealTake, whileWriting } from '../sealTake';
-import {
-  lacksRoom,
-  newRecording,
-  NO_SPACE_MESSAGE,
-  RESERVE_BYTES,
-  useEndedTake,
-  useTakeUnderWay,
-} from '../take';
+import { newRecording, useEndedTake, useTakeUnderWay } from '../take';
 
-/** Asking costs a browser a write, so not for every piece. A write that fails ends the job cleanly too. */
-const SPACE_CHECK_MS = 1000;
 const OUT_OF_SPACE = 'Storage is nearly full. Delete some recordings or other files, then try again.';
 
 interface Making {
@@ -52,9 +44,7 @@ function refusalFor(remix: Remix): string | null {
 /** Gives the bars that were rendered. */
 async function render(remix: Remix, fileUri: string, job: AbortController): Promise<BarReport[]> {
   const allBars: BarReport[] = [];
-  const watch = setInterval(async () => {
-    if (await lacksRoom(RESERVE_BYTES)) fail(job, OUT_OF_SPACE);
-  }, SPACE_CHECK_MS);
+  const stopWatching = watchRoom(() => fail(job, OUT_OF_SPACE));
   await services()
     .audio.render({
       score: scoreOf(remix, catalogue()),
@@ -67,7 +57,7 @@ async function render(remix: Remix, fileUri: string, job: AbortController): Prom
         useMaking.setState(({ making }) => ({ making: making && { ...making, doneMs: framesToMs(frames) } }));
       },
     })
-    .finally(() => clearInterval(watch));
+    .finally(stopWatching);
   return allBars;
 }
 

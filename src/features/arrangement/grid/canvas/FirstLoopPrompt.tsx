@@ -4,7 +4,8 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/config/theme';
 import { songBars } from '@/services/core/remix/extent';
-import { openSheet, useRemix } from '../../studio';
+import { useRemix } from '../../../remix/currentRemix';
+import { openSheet } from '../../studio';
 
 /** Lies over the grid while it is empty. */
 export function FirstLoopPrompt() {

@@ -7,9 +7,9 @@ import { songBars } from '@/services/core/remix/extent';
 import type { Rule } from '@/services/core/remix/refusal';
 import { hearEveryLane, setRegion } from '@/services/core/remix/settingRules';
 import { silenceOf, type Silence } from '@/services/core/remix/silence';
+import { useRemix } from '../../../remix/currentRemix';
 import { editRemix } from '../../../remix/openRemix';
 import { services } from '../../../runtime/services';
-import { useRemix } from '../../studio';
 import { useLiveFacts } from '../liveFacts';
 
 const SILENCES: Record<Silence, { cause: string; cure: string; rule: Rule }> = {

@@ -6,7 +6,7 @@ import { SONG_BARS } from '@/config/limits';
 import { colors } from '@/config/theme';
 import { findClip } from '@/services/core/remix/clipRules';
 import type { Clip } from '@/services/core/remix/schema';
-import { currentRemix } from '../../studio';
+import { currentRemix } from '../../../remix/currentRemix';
 import { clipColor, rangeOf } from '../../words';
 import { fingerTracker, useEdgeScroll } from '../viewport/finger';
 import { overBars } from '../viewport/Scrolled';

@@ -5,11 +5,12 @@ import { SONG_BARS } from '@/config/limits';
 import { findClip } from '@/services/core/remix/clipRules';
 import { findMove } from '@/services/core/remix/moveRules';
 import { isRefusal } from '@/services/core/remix/refusal';
+import { currentRemix } from '../../../remix/currentRemix';
 import { editRemix } from '../../../remix/openRemix';
 import { launchStore } from '../../../runtime/launchState';
 import { services } from '../../../runtime/services';
 import { takeHold } from '../../selection';
-import { currentRemix, useStudio } from '../../studio';
+import { useStudio } from '../../studio';
 import { viewport } from '../viewport/viewport';
 import { MOVES_ROW, ruleFor, type Aim, type Grip } from './grip';
 

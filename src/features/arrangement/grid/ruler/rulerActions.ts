@@ -3,11 +3,11 @@ import { clamp } from '@/config/clamp';
 import { SONG_BARS } from '@/config/limits';
 import { songBars } from '@/services/core/remix/extent';
 import { setRegion } from '@/services/core/remix/settingRules';
+import { currentRemix } from '../../../remix/currentRemix';
 import { editRemix } from '../../../remix/openRemix';
 import { services } from '../../../runtime/services';
 import { playheadBar } from '../../../transport/liveValues';
 import { select } from '../../selection';
-import { currentRemix } from '../../studio';
 import { viewport } from '../viewport/viewport';
 
 /** The drawn playhead follows a seek only on the next frame, and a quick second key comes before that. */

@@ -1,9 +1,9 @@
 import { SONG_BARS } from '@/config/limits';
 import { sectionAt } from '@/services/core/remix/sectionRules';
+import { currentRemix } from '../../../remix/currentRemix';
 import { services } from '../../../runtime/services';
 import { startSectionAt } from '../../actions/sectionActions';
 import { select, selected } from '../../selection';
-import { currentRemix } from '../../studio';
 import { isOnPlus } from '../canvas/taps';
 import { seek } from './rulerActions';
 
