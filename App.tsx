@@ -10,12 +10,12 @@ import { startAccounts } from '@/features/accounts/startAccounts';
 import { catalogue, loadCatalogue } from '@/features/catalogue/catalogue';
 import { startContest } from '@/features/contest/startContest';
 import { startEffects } from '@/features/effects/liveEffects';
+import { ExporterHost } from '@/features/export/ExporterHost';
 import { startLinks } from '@/features/links/visit';
 import { startMotion } from '@/features/motion/startMotion';
 import { startRecordings } from '@/features/recordings/startRecordings';
 import { startSavedRemixes } from '@/features/remix/saved/startSavedRemixes';
 import { Launch } from '@/features/runtime/Launch';
-import { services } from '@/features/runtime/services';
 import { keepPackAfterPlay } from '@/features/settings/keepPackAfterPlay';
 import { startSettings } from '@/features/settings/settings';
 import { startSharing } from '@/features/sharing/startSharing';
@@ -36,18 +36,6 @@ async function start(): Promise<void> {
   startEffects();
   startMotion();
   await Promise.all([startSharing(), startContest(), startLinks()]);
-}
-
-/** Where a phone's encoder runs, unseen. In a browser, it fetches the encoder for offline use after the first Play. */
-function ExporterHost() {
-  const { Host, keepOffline } = services().exporter;
-  const playing = useSound(({ transport }) => transport === 'playing');
-  const [hasPlayed, setHasPlayed] = useState(false);
-  if (playing && !hasPlayed) setHasPlayed(true);
-  useEffect(() => {
-    if (hasPlayed) keepOffline?.(icon);
-  }, [hasPlayed, keepOffline]);
-  return <Host />;
 }
 
 export function App() {

@@ -1,5 +1,6 @@
 import { BACKUP_VERSION, type Manifest } from '@/services/backup/format';
 import type { ExportedFile, Watch } from '@/services/export/Exporter';
+import { belongsTo, TAKES_FOLDER } from '@/services/files/takePaths';
 import { encodeRecord } from '@/services/storage/recordKind';
 import { everyRecording, recordingKind } from '../recordings/recordings';
 import { ownEditor } from '../remix/openRemix';
@@ -7,10 +8,6 @@ import { savedRemixes } from '../remix/saved/savedRemixes';
 import { services } from '../runtime/services';
 
 export const loadArchive = () => import('@/services/backup/archive');
-
-/** A recording's sound, and whatever is kept beside it under the same name. */
-export const belongsTo = (fileUri: string, path: string): boolean =>
-  path.startsWith(fileUri.replace(/flac$/, ''));
 
 function everyRemix(): object[] {
   // From memory, since a backup matters most when storage is too full to take the latest edits.
@@ -23,8 +20,8 @@ function everyRemix(): object[] {
 export async function makeBackup({ signal, onProgress }: Watch): Promise<ExportedFile> {
   const { exporter, folder } = services();
   const recordings = everyRecording().filter(({ status }) => status !== 'writing');
-  const paths = (await folder.names('takes'))
-    .map((name) => `takes/${name}`)
+  const paths = (await folder.names(TAKES_FOLDER))
+    .map((name) => `${TAKES_FOLDER}/${name}`)
     .filter((path) => recordings.some(({ fileUri }) => belongsTo(fileUri, path)));
   const files = await Promise.all(
     paths.map(async (name) => ({

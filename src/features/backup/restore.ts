@@ -5,11 +5,12 @@ import { parseRemix } from '@/services/core/remix/parseRemix';
 import type { Remix } from '@/services/core/remix/schema';
 import type { Watch } from '@/services/export/Exporter';
 import type { PickedFile } from '@/services/files/PickedFile';
+import { belongsTo } from '@/services/files/takePaths';
 import { decodeRecord } from '@/services/storage/recordKind';
 import { recordingKind, recordings, type Recording } from '../recordings/recordings';
 import { remixOf, savedRemixes, savedTitles } from '../remix/saved/savedRemixes';
 import { services } from '../runtime/services';
-import { belongsTo, loadArchive } from './backUp';
+import { loadArchive } from './backUp';
 
 export class NoRoom extends Error {
   constructor(readonly neededBytes: number) {

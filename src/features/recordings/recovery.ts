@@ -1,5 +1,5 @@
 import { showNotice } from '@/components/notices';
-import { takeUri } from '@/services/files/TakeFiles';
+import { takeUri } from '@/services/files/takePaths';
 import { services } from '../runtime/services';
 import { everyRecording, newestFirst, recordings, unsealedRecording, type Recording } from './recordings';
 import { sealTake, whileWriting } from './sealTake';

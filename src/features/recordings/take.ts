@@ -5,7 +5,7 @@ import type { TakeEnd } from '@/services/audio/output/AudioSession';
 import { distinctTitle } from '@/services/core/remix/defaultTitle';
 import { loopIdsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
-import { takeUri } from '@/services/files/TakeFiles';
+import { takeUri } from '@/services/files/takePaths';
 import { useOpenRemix } from '../remix/openRemix';
 import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';

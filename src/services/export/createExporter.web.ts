@@ -1,23 +1,17 @@
-import { proxy, wrap } from 'comlink';
-import { appUrl } from '../address/appUrl.web';
+import { proxy } from 'comlink';
+import { remoteWorker, workerUrl } from '../device/remoteWorker.web';
+import { downloadAs, revokeLater } from '../files/browser/download';
 import { createFolder } from '../files/createFolder';
 import type { runJob } from './encoder/runJob';
 import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
 
-/** Long enough for a download or an upload that was just asked for to have begun. */
-const URL_LIFE_MS = 60_000;
-
-const WORKER = 'workers/export.js';
+const WORKER = 'export';
 const NOT_LOADED = 'A part of the app could not be loaded. Check your connection and try again.';
 
 const start: ExportPlatform['start'] = (job, port) => {
-  const worker = new Worker(appUrl(WORKER));
-  const done = new Promise<void>((resolve, reject) => {
-    worker.onerror = () => reject(new Error(NOT_LOADED));
-    // The bundler gives images a method, which cannot be sent to a worker.
-    wrap<typeof runJob>(worker)(JSON.parse(JSON.stringify(job)), proxy(port)).then(resolve, reject);
-  });
-  return { done, stop: () => worker.terminate() };
+  const { remote, unlessLost, stop } = remoteWorker<typeof runJob>(WORKER, NOT_LOADED);
+  // The bundler gives images a method, which cannot be sent to a worker.
+  return { done: unlessLost(remote(JSON.parse(JSON.stringify(job)), proxy(port))), stop };
 };
 
 /** A blob, which the browser keeps outside the page's memory, and which needs none of the app's storage. */
@@ -34,7 +28,7 @@ function draft(name: string, type: string): Draft {
       uri = URL.createObjectURL(body);
       return { name, type, sizeBytes: body.size, body, uri };
     },
-    discard: () => void setTimeout(() => URL.revokeObjectURL(uri), URL_LIFE_MS),
+    discard: () => revokeLater(uri),
   };
 }
 
@@ -52,8 +46,7 @@ const share: ExportPlatform['share'] = async ({ body }, text) => {
   }
 };
 
-const download: ExportPlatform['download'] = ({ uri, name }) =>
-  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+const download: ExportPlatform['download'] = ({ uri, name }) => downloadAs(name, uri);
 
 const readAsset: ExportPlatform['readAsset'] = async (source) => {
   const response = await fetch(typeof source === 'object' ? source.uri : String(source)).catch(() => null);
@@ -65,7 +58,7 @@ const readAsset: ExportPlatform['readAsset'] = async (source) => {
 const keepOffline: ExportPlatform['keepOffline'] = (asset) => {
   const { serviceWorker, connection } = navigator as Navigator & { connection?: { saveData?: boolean } };
   if (!serviceWorker?.controller || connection?.saveData) return;
-  for (const source of [appUrl(WORKER), asset]) void readAsset(source).catch(() => {});
+  for (const source of [workerUrl(WORKER), asset]) void readAsset(source).catch(() => {});
 };
 
 export const createExporter = () =>

@@ -4,6 +4,7 @@ import { findWholeEnd } from '../core/flac/wholeFrames';
 import { framesToMs, msToFrames } from '../core/time/musicalTime';
 import { fileNameFor } from './fileName';
 import type { FileBody, Folder } from './Folder';
+import { peaksUri, performanceUri, TAKES_FOLDER } from './takePaths';
 
 /** Written into the file, so that it travels with every copy. */
 export interface TakeCredit {
@@ -28,14 +29,6 @@ export interface TakeFiles extends Pick<Folder, 'size' | 'hasRoom' | 'isTemporar
   handOver(fileUri: string, title: string, credit: TakeCredit): Promise<void>;
   remove(fileUri: string): Promise<void>;
 }
-
-const TAKES_FOLDER = 'takes';
-
-export const takeUri = (takeId: string): string => `${TAKES_FOLDER}/${takeId}.flac`;
-
-const peaksUri = (fileUri: string) => `${fileUri}.peaks`;
-
-const performanceUri = (fileUri: string) => `${fileUri}.performance`;
 
 const headerFor = (totalFrames: number, { artist, line }: TakeCredit, title?: string) =>
   flacHeader({

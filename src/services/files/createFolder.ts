@@ -24,6 +24,12 @@ export async function withHandle<Result>(
   }
 }
 
+export const readRange = (file: File, start: number, end: number): Promise<Uint8Array> =>
+  withHandle(file, FileMode.ReadOnly, (handle) => {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  });
+
 const writeHead = (file: File, head: Uint8Array) =>
   withHandle(file, FileMode.ReadWrite, (handle) => handle.writeBytes(head));
 
@@ -60,11 +66,7 @@ export const createFolder = (): Folder => ({
     const file = fileAt(path);
     return file.exists ? file.size : 0;
   },
-  read: (path, start, end) =>
-    withHandle(fileAt(path), FileMode.ReadOnly, (handle) => {
-      handle.offset = start;
-      return handle.readBytes(end - start);
-    }),
+  read: (path, start, end) => readRange(fileAt(path), start, end),
   body: async (path) => fileAt(path).uri,
   async append(path, bytes) {
     const file = fileAt(path);

@@ -1,10 +1,8 @@
 import { browserDisk, fileAt } from './browser/browserDisk';
 import { connectWorker } from './browser/connectWorker';
+import { downloadAs, revokeLater } from './browser/download';
 import { freeBytes } from './browser/storageManager';
 import type { Folder } from './Folder';
-
-/** Long enough for the browser to have begun the download. */
-const DOWNLOAD_LINK_LIFE_MS = 60_000;
 
 export function createFolder(): Folder {
   const inWorker = connectWorker();
@@ -18,8 +16,8 @@ export function createFolder(): Folder {
     async handOver(path, head, { name, type }) {
       const copy = new Blob([head, (await fileAt(path)).slice(head.length)], { type });
       const href = URL.createObjectURL(copy);
-      Object.assign(document.createElement('a'), { href, download: name }).click();
-      setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LINK_LIFE_MS);
+      downloadAs(name, href);
+      revokeLater(href);
     },
     remove: async (path) => (await browserDisk()).remove(path),
     isTemporary: async () => (await browserDisk()).isTemporary,

@@ -1,5 +1,5 @@
-import { File, FileMode } from 'expo-file-system';
-import { withHandle } from './createFolder';
+import { File } from 'expo-file-system';
+import { readRange } from './createFolder';
 import type { PickFile } from './PickedFile';
 
 export const pickFile: PickFile = async () => {
@@ -9,10 +9,6 @@ export const pickFile: PickFile = async () => {
   return {
     name: file.name,
     sizeBytes: file.size,
-    read: (start, end) =>
-      withHandle(file, FileMode.ReadOnly, (handle) => {
-        handle.offset = start;
-        return handle.readBytes(end - start);
-      }),
+    read: (start, end) => readRange(file, start, end),
   };
 };

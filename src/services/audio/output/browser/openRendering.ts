@@ -1,5 +1,5 @@
-import { transfer, wrap } from 'comlink';
-import { appUrl } from '../../../address/appUrl.web';
+import { transfer } from 'comlink';
+import { remoteWorker } from '../../../device/remoteWorker.web';
 import type { RenderWorker } from '../../workers/browser/render.worker';
 import { buffersOf, NOT_LOADED } from '../../workers/browser/threads';
 import { loopNotLoaded, type OpenRendering } from '../Rendering';
@@ -7,11 +7,8 @@ import { decodeLoop } from './decodeLoop';
 
 /** Each rendering has a worker of its own, which ends with it and takes its loops along. */
 export const openRendering: OpenRendering = async ({ score, loops, fileUri, signal }, makeRoom) => {
-  const worker = new Worker(appUrl('workers/render.js'));
-  const renderer = wrap<RenderWorker>(worker);
-  const lost = new Promise<never>((_, reject) => (worker.onerror = () => reject(new Error(NOT_LOADED))));
-  const unlessLost = <Result>(call: Promise<Result>) => Promise.race([call, lost]);
-  const close = () => unlessLost(renderer.close()).finally(() => worker.terminate());
+  const { remote: renderer, unlessLost, stop } = remoteWorker<RenderWorker>('render', NOT_LOADED);
+  const close = () => unlessLost(renderer.close()).finally(stop);
 
   try {
     await unlessLost(renderer.open(fileUri, score));

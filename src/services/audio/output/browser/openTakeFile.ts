@@ -1,5 +1,5 @@
-import { transfer, wrap } from 'comlink';
-import { appUrl } from '../../../address/appUrl.web';
+import { transfer } from 'comlink';
+import { remoteWorker } from '../../../device/remoteWorker.web';
 import type { TakeWriter } from '../../workers/browser/createTakeWriter';
 import { NOT_LOADED } from '../../workers/browser/threads';
 
@@ -11,15 +11,11 @@ export interface TakeFile {
 
 /** Each take has a worker of its own, which ends with it. */
 export async function openTakeFile(fileUri: string): Promise<TakeFile> {
-  const worker = new Worker(appUrl('workers/take.js'));
-  const writer = wrap<TakeWriter>(worker);
+  const { remote: writer, unlessLost, stop } = remoteWorker<TakeWriter>('take', NOT_LOADED);
   try {
-    await new Promise((resolve, reject) => {
-      worker.onerror = () => reject(new Error(NOT_LOADED));
-      writer.open(fileUri).then(resolve, reject);
-    });
+    await unlessLost(writer.open(fileUri));
   } catch (error) {
-    worker.terminate();
+    stop();
     throw error;
   }
   return {
@@ -28,6 +24,6 @@ export async function openTakeFile(fileUri: string): Promise<TakeFile> {
       writer.follow(transfer(port1, [port1])).catch(onFailure);
       return port2;
     },
-    close: (frames) => writer.close(frames).finally(() => worker.terminate()),
+    close: (frames) => writer.close(frames).finally(stop),
   };
 }

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@/config/limits';
-import { appUrl } from '../../../address/appUrl.web';
 import type { Command, EngineEvent } from '../../../core/engine/protocol';
+import { workerUrl } from '../../../device/remoteWorker.web';
 import { NOT_LOADED, PROCESSOR_NAME, type ToPage } from '../../workers/browser/threads';
 
 /**
@@ -11,8 +11,6 @@ const CALLBACKS_PER_BUFFER = 7;
 
 /** The planner hears of loops from the audio thread, which holds them, and effects are nothing to it. */
 const NOT_FOR_PLANNER: Command['type'][] = ['loadLoop', 'unloadLoop', 'setLiveLayers'];
-
-const scriptUrl = (name: string) => appUrl(`workers/${name}.js`);
 
 export interface RunningEngine {
   readonly context: AudioContext;
@@ -33,7 +31,7 @@ export function startEngine(
     sampleRate: SAMPLE_RATE,
     latencyHint: bufferMs / CALLBACKS_PER_BUFFER / 1000,
   });
-  const planner = new Worker(scriptUrl('planner'));
+  const planner = new Worker(workerUrl('planner'));
   let closed = false;
   const splices = new MessageChannel();
   planner.postMessage(null, [splices.port1]);
@@ -45,9 +43,9 @@ export function startEngine(
   });
 
   async function connect(): Promise<MessagePort> {
-    await Promise.all([plannerRuns, context.audioWorklet.addModule(scriptUrl('engine'))]);
+    await Promise.all([plannerRuns, context.audioWorklet.addModule(workerUrl('engine'))]);
     planner.onerror = listeners.onCrash;
-    await context.audioWorklet.addModule(scriptUrl('audio'));
+    await context.audioWorklet.addModule(workerUrl('audio'));
     const node = new AudioWorkletNode(context, PROCESSOR_NAME, {
       numberOfInputs: 0,
       outputChannelCount: [2],

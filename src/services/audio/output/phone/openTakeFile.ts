@@ -1,6 +1,7 @@
 import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import type { TakeChunk } from '../../../core/engine/takeEncoder';
 import { flacHeader } from '../../../core/flac/header';
+import { peaksUri } from '../../../files/takePaths';
 
 export type TakeFile = ReturnType<typeof openTakeFile>;
 
@@ -13,7 +14,7 @@ function createToAppend(fileUri: string): FileHandle {
 /** A new take and its waveform. After one failed write no more are tried, so the file never has a hole. */
 export function openTakeFile(fileUri: string, onFailure: (message: string) => void) {
   const sound = createToAppend(fileUri);
-  const waveform = createToAppend(`${fileUri}.peaks`);
+  const waveform = createToAppend(peaksUri(fileUri));
   sound.writeBytesSync(flacHeader({ channels: 2, totalFrames: 0 }));
   let writes = Promise.resolve();
   let failed = false;

@@ -1,8 +1,8 @@
 import { SAMPLE_RATE } from '@/config/limits';
 import { TAKE_RING_FRAMES } from '../../../core/engine/protocol';
 import type { TakeChunk } from '../../../core/engine/takeEncoder';
-import { flacHeader } from '../../../core/flac/header';
 import type { GrowingFile } from '../../../files/browser/Disk';
+import { openGrowingTake, type GrowingTake } from './openGrowingTake';
 import type { TakePiece } from './threads';
 
 const WRITE_EVERY_FRAMES = SAMPLE_RATE / 4;
@@ -13,7 +13,7 @@ const LAST_PIECE_WAIT_MS = 2000;
 export function createTakeWriter(createFile: (path: string) => Promise<GrowingFile>) {
   const ring = new Int16Array(TAKE_RING_FRAMES * 2);
   const encoder = RemixEngine.createTakeEncoder(ring);
-  let files: { sound: GrowingFile; waveform: GrowingFile };
+  let files: GrowingTake;
   let engine: MessagePort | undefined;
   let [heardFrames, drainedFrames] = [0, 0];
   let onPiece = () => {};
@@ -23,15 +23,7 @@ export function createTakeWriter(createFile: (path: string) => Promise<GrowingFi
   function write(next: () => TakeChunk | null): Promise<void> {
     const chunks: TakeChunk[] = [];
     for (let chunk = next(); chunk; chunk = next()) chunks.push(chunk);
-    return (writing = writing.then(async () => {
-      await files.sound.append(chunks.map(({ bytes }) => bytes));
-      await files.waveform.append(chunks.map(({ peaks }) => peaks));
-    }));
-  }
-
-  function closeFiles(): void {
-    files.sound.close();
-    files.waveform.close();
+    return (writing = writing.then(() => files.append(chunks)));
   }
 
   const untilHeard = (frames: number) =>
@@ -47,12 +39,7 @@ export function createTakeWriter(createFile: (path: string) => Promise<GrowingFi
 
   return {
     async open(fileUri: string): Promise<void> {
-      const [sound, waveform] = await Promise.all([createFile(fileUri), createFile(`${fileUri}.peaks`)]);
-      files = { sound, waveform };
-      await sound.append([flacHeader({ channels: 2, totalFrames: 0 })]).catch((error) => {
-        closeFiles();
-        throw error;
-      });
+      files = await openGrowingTake(createFile, fileUri);
     },
 
     /** Writes until closed, and rejects if a write fails. */
@@ -74,7 +61,7 @@ export function createTakeWriter(createFile: (path: string) => Promise<GrowingFi
       engine?.close();
       // A busy page that cuts a take off may count fewer frames than are written. It must still fade out.
       const lastFrame = Math.max(drainedFrames, Math.min(frames, heardFrames));
-      await write(() => encoder.finish(lastFrame)).finally(closeFiles);
+      await write(() => encoder.finish(lastFrame)).finally(() => files.close());
     },
   };
 }
