@@ -12,7 +12,7 @@ const permissions = (...names: string[]) => names.map((name) => `android.permiss
 
 if (process.env.EAS_BUILD_PROFILE === 'store') checkReadyForStores(publisher);
 
-/** Links at this address open in the app, once the site vouches for it. See docs/sharing.md. */
+/** Links at this address open in the app, once the site vouches for it. See docs/publishers/publishing.md. */
 const site = publisher.appUrl?.startsWith('https:') ? new URL(`${publisher.appUrl}/`) : null;
 
 const config: ExpoConfig = {

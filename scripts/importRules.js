@@ -1,4 +1,4 @@
-// Which folder may import which. docs/architecture.md gives the reasons.
+// Which folder may import which. docs/developers/architecture.md gives the reasons.
 
 /** Each may import only those before it. */
 const coreFolders = ['time', 'dsp', 'stretch', 'flac', 'engine', 'pack', 'remix', 'performance', 'contract'];

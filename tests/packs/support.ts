@@ -7,7 +7,7 @@ import { peakOf } from '../../packs/builder/sound';
 import { dot } from '../../packs/builder/statistics';
 import { readLoop, readPack } from '../../packs/readPack';
 
-/** A folder with album/, formats/ and loops/, as docs/packs.md describes. */
+/** A folder with album/, formats/ and loops/, as docs/developers/contributing.md describes. */
 export const REAL_AUDIO = process.env.REAL_AUDIO ?? '';
 
 /** For `describe.skipIf`. Says why, so that a skipped suite is not taken for a passed one. */

@@ -1,4 +1,4 @@
-// Follows docs/phone.md in a copy of the project, as a publisher with a pack of their own. No phone SDK is needed.
+// Follows docs/publishers/publishing.md in a copy of the project, with another pack. No phone SDK is needed.
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { cp, mkdtemp, readdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';

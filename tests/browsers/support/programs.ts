@@ -5,7 +5,7 @@ import { once } from 'node:events';
 export async function startProgram(command: string, args: string[], options: SpawnOptions = {}) {
   const child = spawn(command, args, { stdio: ['ignore', 'pipe', 'ignore'], detached: true, ...options });
   await once(child, 'spawn').catch(() => {
-    throw new Error(`${command} was not found. docs/contributing.md lists what this suite needs.`);
+    throw new Error(`${command} was not found. docs/developers/contributing.md lists what this suite needs.`);
   });
   const exited = once(child, 'exit');
   return {

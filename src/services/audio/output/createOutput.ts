@@ -16,7 +16,7 @@ const MAIN_THREAD_BUFFER_MS = 341;
 /** What the system itself may still hold when the queue has emptied. */
 const SYSTEM_BUFFER_MS = 50;
 
-/** The phone's output. docs/phone.md explains its three threads. */
+/** The phone's output. docs/developers/phones.md explains its three threads. */
 export const createOutput: CreateOutput = (onEvent) => {
   const memory = allocateEngineMemory();
   const onMain = new Set<Role>();

@@ -1,4 +1,4 @@
-// What the main runtime and its two workers say to each other. docs/phone.md draws the picture.
+// What the main runtime and its two workers say to each other. docs/developers/phones.md draws the picture.
 import type { RenderedPiece } from '../../../core/engine/createTakeRenderer';
 import type { Command, EngineEvent } from '../../../core/engine/protocol';
 import type { TakeChunk } from '../../../core/engine/takeEncoder';
