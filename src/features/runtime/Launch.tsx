@@ -1,10 +1,13 @@
+import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
+import { BarlowSemiCondensed_700Bold } from '@expo-google-fonts/barlow-semi-condensed/700Bold';
+import { ShareTechMono_400Regular } from '@expo-google-fonts/share-tech-mono/400Regular';
+import { useFonts } from 'expo-font';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { dismissNotice } from '@/components/notices';
-import { useAppFonts } from '@/components/useAppFonts';
 import { colors } from '@/config/theme';
 import type { Services } from '@/services/createServices';
 import { endLaunch } from './launchState';
@@ -18,6 +21,16 @@ interface Props {
 }
 
 type Phase = { name: 'loading' } | { name: 'ready' } | { name: 'failed'; reason: string };
+
+/** True once the fonts have loaded or failed: the system's font is better than no app. */
+function useAppFonts(): boolean {
+  const [loaded, error] = useFonts({
+    Barlow_500Medium,
+    BarlowSemiCondensed_700Bold,
+    ShareTechMono_400Regular,
+  });
+  return loaded || error !== null;
+}
 
 /** Holds the app back until it has what every page needs. */
 export function Launch({ createServices, start, children }: Props) {

@@ -5,10 +5,11 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { captionStyles } from '@/components/captionStyles';
 import { Text } from '@/components/Text';
 import { counted } from '@/config/counted';
 import { formatDuration } from '@/config/formatDuration';
-import { colors, isRoomy, radius, space, TOUCH_TARGET } from '@/config/theme';
+import { colors, isRoomy, space, TOUCH_TARGET } from '@/config/theme';
 import { loopIdsOf, songBars, songDurationMs } from '@/services/core/remix/extent';
 import { openSheet, toggleMixer, useStudio } from '../arrangement/studio';
 import { barCount } from '../arrangement/words';
@@ -71,18 +72,23 @@ function RemixTitle() {
         role="button"
         aria-label={`Rename ${title}, ${detail}`}
         onPress={() => openSheet('rename')}
-        style={({ pressed }) => [styles.caption, narrow && styles.tight, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          captionStyles.caption,
+          styles.caption,
+          narrow && styles.tight,
+          pressed && captionStyles.pressed,
+        ]}
       >
-        <View style={styles.nameRow}>
+        <View style={captionStyles.nameRow}>
           <Text
             variant="item"
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
-            style={[styles.name, narrow && styles.smallName]}
+            style={[captionStyles.name, narrow && styles.smallName]}
           >
             {title}
           </Text>
-          {!narrow && <Pencil size={13} color={colors.muted} style={styles.glyph} aria-hidden />}
+          {!narrow && <Pencil size={13} color={colors.muted} style={captionStyles.glyph} aria-hidden />}
         </View>
         <Text variant="readout" color={colors.readout} numberOfLines={1} style={styles.detail}>
           {bars > 0 && window.width < BARS_FIT_WIDTH ? duration : detail}
@@ -95,19 +101,7 @@ function RemixTitle() {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   fill: { flex: 1 },
-  caption: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.button,
-    userSelect: 'none',
-  },
-  pressed: { backgroundColor: colors.buttonPressed },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { flexShrink: 1 },
-  glyph: { flexShrink: 0 },
+  caption: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: space.sm },
   tight: { minWidth: TOUCH_TARGET, paddingRight: 0 },
   smallName: { fontSize: 15, lineHeight: 19 },
   detail: { fontSize: 12, lineHeight: 16 },

@@ -3,8 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { captionStyles } from '@/components/captionStyles';
 import { Text } from '@/components/Text';
-import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import type { BarRange } from '@/services/core/engine/protocol';
 import { select } from '../selection';
 import { openSheet } from '../studio';
@@ -28,19 +29,19 @@ export function PanelHeader({ name, bars, color, children }: Props) {
           role="button"
           aria-label={`Edit ${name}, ${detail}`}
           onPress={() => openSheet('edit')}
-          style={({ pressed }) => [styles.caption, pressed && styles.pressed]}
+          style={({ pressed }) => [captionStyles.caption, styles.caption, pressed && captionStyles.pressed]}
         >
-          <View style={styles.nameRow}>
+          <View style={captionStyles.nameRow}>
             <Text
               variant="item"
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
-              style={styles.name}
+              style={captionStyles.name}
             >
               {name}
             </Text>
-            <ChevronUp size={14} color={colors.muted} style={styles.glyph} aria-hidden />
+            <ChevronUp size={14} color={colors.muted} style={captionStyles.glyph} aria-hidden />
           </View>
           <Text variant="readout" color={colors.readout} numberOfLines={1} style={styles.detail}>
             {detail}
@@ -56,16 +57,6 @@ export function PanelHeader({ name, bars, color, children }: Props) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  caption: {
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.button,
-    userSelect: 'none',
-  },
-  pressed: { backgroundColor: colors.buttonPressed },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { flexShrink: 1 },
-  glyph: { flexShrink: 0 },
+  caption: { paddingHorizontal: space.xs },
   detail: { fontSize: 13, lineHeight: 16 },
 });

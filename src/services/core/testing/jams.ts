@@ -8,7 +8,7 @@ import { scoreOf } from '../remix/score';
 import { decibels, rms } from './measures';
 
 /** From 0 up to 1. */
-export function seededRandom(seed: number): () => number {
+function seededRandom(seed: number): () => number {
   let state = seed * 7919;
   return () => (state = (state * 48271) % 2147483647) / 2147483647;
 }
