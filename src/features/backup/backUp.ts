@@ -16,8 +16,14 @@ function everyRemix(): object[] {
   return [...(open ? all.set(open.id, open) : all).values()];
 }
 
+export interface MadeBackup {
+  file: ExportedFile;
+  /** Until this is called, a browser holds the whole file. */
+  discard(): void;
+}
+
 /** Every remix and recording, streamed into one file. */
-export async function makeBackup({ signal, onProgress }: Watch): Promise<ExportedFile> {
+export async function makeBackup({ signal, onProgress }: Watch): Promise<MadeBackup> {
   const { exporter, folder } = services();
   const recordings = everyRecording().filter(({ status }) => status !== 'writing');
   const paths = (await folder.names(TAKES_FOLDER))
@@ -55,5 +61,5 @@ export async function makeBackup({ signal, onProgress }: Watch): Promise<Exporte
     draft.discard();
     throw error;
   }
-  return draft.finish();
+  return { file: draft.finish(), discard: draft.discard };
 }

@@ -6,18 +6,22 @@ import type { ExportedFile, Watch } from '@/services/export/Exporter';
 import { openRemixFile } from '../links/remixFile';
 import { launchStore } from '../runtime/launchState';
 import { services } from '../runtime/services';
-import { makeBackup } from './backUp';
+import { makeBackup, type MadeBackup } from './backUp';
 import { NoRoom, restoreBackup } from './restore';
 
 type BackupWork =
   | { step: 'idle' }
   | { step: 'working'; label: string; fraction: number; cancel(): void }
   /** A share sheet opens only from a press, and making the file has used the first one up. */
-  | { step: 'ready'; file: ExportedFile };
+  | ({ step: 'ready' } & MadeBackup);
 
 export const useBackupWork = launchStore<BackupWork>(() => ({ step: 'idle' }));
 
-const show = (work: BackupWork) => useBackupWork.setState(work, true);
+function show(work: BackupWork): void {
+  const before = useBackupWork.getState();
+  if (before.step === 'ready') before.discard();
+  useBackupWork.setState(work, true);
+}
 
 const FLAWS = {
   damaged: 'This backup is cut short or damaged, so nothing was changed.',
@@ -47,7 +51,7 @@ async function run(label: string, work: (watch: Watch) => Promise<BackupWork>): 
 }
 
 export const backUp = (): Promise<void> =>
-  run('Backing up', async (watch) => ({ step: 'ready', file: await makeBackup(watch) }));
+  run('Backing up', async (watch) => ({ step: 'ready', ...(await makeBackup(watch)) }));
 
 export async function saveBackup(file: ExportedFile): Promise<void> {
   const delivery = await services()

@@ -15,6 +15,7 @@ export async function saveRemixFile(remix: Remix): Promise<void> {
     const draft = exporter.draft(`${fileNameFor(remix.title)}.json`, 'application/json');
     await draft.write(0, new TextEncoder().encode(JSON.stringify(bareDocument(remix), null, 2)));
     if ((await exporter.send(draft.finish(), '')) === 'saved') showNotice('The remix is in your downloads.');
+    draft.discard();
   } catch {
     showNotice('The file could not be made. Free some storage space and try again.');
   }
