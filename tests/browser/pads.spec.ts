@@ -110,6 +110,36 @@ test('an empty pad adds a loop, and Edit swaps, moves and removes one without pl
   await expect(button(page, 'Play')).toBeVisible();
 });
 
+test('16 keys play the 16 pads as they lie, and with reduced motion a waiting pad does not blink', async ({
+  page,
+}) => {
+  const spares = Array.from({ length: 11 }, (_, index) => `spare-${index + 1}`);
+  const loops = ['clicks', 'bass', 'tone', 'voice', 'noise', ...spares];
+  const lanes = Array.from({ length: 8 }, (_, lane) => loops.slice(2 * lane, 2 * lane + 2));
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openPadsWith(page, lanes, { bpm: 180 });
+  await expect(page.getByTestId('pad').last()).toHaveAccessibleName(/, off$/);
+  const opacities = await page.evaluateHandle(() => {
+    const seen = new Set<string>();
+    (function look() {
+      for (const blink of document.querySelectorAll('[data-testid=blink]')) seen.add(blink.style.opacity);
+      requestAnimationFrame(look);
+    })();
+    return seen;
+  });
+
+  // Neighbours share a lane, so each half of the keys is played and heard before the other.
+  const shortcuts = [...'1234qwerasdfzxcv'];
+  for (const half of [0, 1]) {
+    const cells = [...shortcuts.keys()].filter((cell) => cell % 2 === half);
+    for (const cell of cells) await page.keyboard.press(shortcuts[cell]);
+    for (const cell of cells) {
+      await expect(page.getByTestId('pad').nth(cell)).toHaveAccessibleName(/, playing$/);
+    }
+  }
+  expect(await opacities.evaluate((seen) => [...seen])).toEqual(['1']);
+});
+
 test('the deck remembers what it showed, and that it was folded', async ({ page }) => {
   await openPadsWith(page, [['tone']]);
   await toggle(page, 'Effects').tap();

@@ -1,12 +1,16 @@
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Browser, Page } from '@playwright/test';
 import { seedBrowser, storedOfKind } from '../durability/support/browserStore';
 import { remixOfTone, storedRecording, together } from '../durability/support/samples';
 import { PHONE } from './support/chromium';
+import { runCli } from './support/server';
 import { soundCardOf, tapSoundCard } from './support/soundCard';
+import { startStaticHost } from './support/staticHost';
 import { button, openTab, openTrack, play } from './support/steps';
 import { hearTake, notice, watchPlayer } from './support/takes';
 import { expect, soundTest, test } from './support/test';
+import { testPackDir } from './support/testPack';
 
 const anotherDevice = async (browser: Browser) =>
   (await browser.newContext({ ...PHONE, bypassCSP: true, serviceWorkers: 'block' })).newPage();
@@ -20,19 +24,27 @@ async function firstSecondOf(page: Page): Promise<Int16Array> {
   return (await sound.since()).slice(await start()).slice(0, 48_000);
 }
 
+async function remixSteady(page: Page): Promise<void> {
+  await openTrack(page, 'Steady');
+  await button(page, 'Remix this track').click();
+}
+
+async function linkOfSteadyRemix(page: Page): Promise<string> {
+  await openTab(page, 'My Remixes');
+  await button(page, 'Options for Steady remix').click();
+  await button(page, 'Send Steady remix as a link').click();
+  await expect(page.getByRole('img', { name: 'QR code of the link' })).toBeVisible();
+  return page.getByText(/#1\./).innerText();
+}
+
 soundTest(
   'a friend hears a link as it was made, and stores nothing until Remix it',
   async ({ page, browser, sound: _ }) => {
     await page.goto('/');
-    await openTrack(page, 'Steady');
-    await button(page, 'Remix this track').click();
+    await remixSteady(page);
     const source = await firstSecondOf(page);
     await button(page, 'Stop').click();
-    await openTab(page, 'My Remixes');
-    await button(page, 'Options for Steady remix').click();
-    await button(page, 'Send Steady remix as a link').click();
-    await expect(page.getByRole('img', { name: 'QR code of the link' })).toBeVisible();
-    const link = await page.getByText(/#1\./).innerText();
+    const link = await linkOfSteadyRemix(page);
 
     const friend = await anotherDevice(browser);
     await tapSoundCard(friend);
@@ -50,6 +62,24 @@ soundTest(
     await friend.context().close();
   },
 );
+
+test('a link made on a static host opens there, in its subfolder', async ({ page, browser }) => {
+  const host = await startStaticHost();
+  await runCli(['site', '--pack', await testPackDir(), '--out', join(host.root, 'fans')]);
+  await page.goto(`${host.url}/fans/`);
+  await remixSteady(page);
+  const link = await linkOfSteadyRemix(page);
+  expect(link).toContain(`${host.url}/fans/#1.`);
+
+  const friend = await anotherDevice(browser);
+  await friend.goto(link);
+  await play(friend);
+  await button(friend, 'Remix it').click();
+  await expect.poll(() => storedOfKind(friend, 'remix')).toMatchObject([{ title: 'Steady remix' }]);
+  expect(host.missed).toEqual([]);
+  await friend.context().close();
+  await host.stop();
+});
 
 test('one backup file restores everything on another device', async ({ page, browser, baseURL }) => {
   await seedBrowser(page, together(remixOfTone('Tune'), storedRecording('Sound', 1)));

@@ -1,4 +1,4 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { halfBeat } from './followPads';
 
@@ -6,5 +6,7 @@ import { halfBeat } from './followPads';
 export function Blink({ style }: { style: StyleProp<ViewStyle> }) {
   const still = useReducedMotion();
   const blink = useAnimatedStyle(() => ({ opacity: still || halfBeat.get() % 2 !== 1 ? 1 : 0 }));
-  return <Animated.View style={[{ position: 'absolute', inset: 0, pointerEvents: 'none' }, style, blink]} />;
+  return <Animated.View testID="blink" style={[styles.cover, style, blink]} />;
 }
+
+const styles = StyleSheet.create({ cover: { position: 'absolute', inset: 0, pointerEvents: 'none' } });

@@ -129,6 +129,21 @@ test('rules that have changed must be accepted anew', async () => {
   await entryStatus('submitted');
 });
 
+test('an open entry form stays with its contest when the next one opens', async () => {
+  const contest = await world.createContest();
+  addTake('Night drive');
+  await prepareEntry();
+  online.signIn = async (url) => {
+    await world.setClock(new Date(Date.parse(contest.closesAt) + 3_600_000).toISOString());
+    await world.createContest({ title: 'Summer remix contest' });
+    return world.signIn(url);
+  };
+  await press('Sign in and submit');
+  await findText('This contest no longer takes entries.');
+  expect(screen.getByRole('heading', { name: contest.title })).toBeVisible();
+  expect(await world.storedFiles()).toEqual([]);
+});
+
 test('after a crash, an entry that never arrived has failed and one that did is submitted', async () => {
   addTake('Night drive');
   await prepareEntry();
