@@ -6,6 +6,7 @@ const complete = {
   bundleId: 'org.label.remix',
   packDir: 'my-pack',
   serverUrl: 'https://remix.example.org',
+  appUrl: 'https://play.example.org',
   contactEmail: 'remix@example.org',
   privacyPolicyUrl: 'https://remix.example.org/privacy',
 };

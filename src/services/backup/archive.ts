@@ -15,18 +15,18 @@ const jsonFile = (name: string, value: unknown): PickedFile => {
   return { name, sizeBytes: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
 };
 
-async function eachPiece(file: PickedFile, use: (piece: Uint8Array) => Promise<void>): Promise<void> {
+async function eachPiece(file: PickedFile, take: (piece: Uint8Array) => Promise<void>): Promise<void> {
   for (let start = 0; start < file.sizeBytes; start += PIECE_BYTES) {
-    await use(await file.read(start, Math.min(file.sizeBytes, start + PIECE_BYTES)));
+    await take(await file.read(start, Math.min(file.sizeBytes, start + PIECE_BYTES)));
   }
 }
 
 async function drain<Chunk>(
   stream: ReadableStream<Chunk>,
-  use: (chunk: Chunk) => Promise<void>,
+  take: (chunk: Chunk) => Promise<void>,
 ): Promise<void> {
   const reader = stream.getReader();
-  for (let next = await reader.read(); !next.done; next = await reader.read()) await use(next.value);
+  for (let next = await reader.read(); !next.done; next = await reader.read()) await take(next.value);
 }
 
 /** Streams the archive to `write`, a piece at a time. If `write` throws, so does this. */

@@ -207,6 +207,6 @@ test('a contest that has not opened cannot be entered, and a build with no serve
   online.serverUrl = null;
   await launchApp();
   await press('Contest');
-  await findText('No contest running');
+  await findText('No contests here');
   expect(screen.queryByRole('button', { name: /^(Enter|Sign in)$/ })).toBeNull();
 });
