@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { parseRemix } from '../../src/services/core/remix/parseRemix';
 import { isRefusal } from '../../src/services/core/remix/refusal';
-import { remixSchema } from '../../src/services/core/remix/schema';
 import { expectReading, showEffects, slider } from '../browser/support/deck';
 import { fingersOn, pointOn } from '../browser/support/fingers';
 import { button, openTab, play } from '../browser/support/steps';
@@ -148,7 +148,7 @@ test('one gesture is one undo step, and undoing it stores the start again', asyn
 });
 
 test('what 10,000 random edits leave has no overlap, and opens as it was stored', async ({ page }) => {
-  const start = remixSchema.parse(JSON.parse(inStudio.records['remix/Tune']));
+  const start = parseRemix(JSON.parse(inStudio.records['remix/Tune'])).remix;
   const edited = randomEdits(10_000).reduce((remix, rule) => {
     const outcome = rule(remix);
     return isRefusal(outcome) ? remix : outcome;
