@@ -54,7 +54,9 @@ test('when two tabs change one remix at once, both versions are kept', async ({ 
   const other = await secondTab(context, '/studio', { deaf: true });
   await stepTempo(page, 'End');
   await expect.poll(() => tempos(page)).toEqual({ Tune: 180 });
-  await stepTempo(other, 'Home');
+  // The sheet closes by itself as the copy opens.
+  await tempoKey(other).click();
+  await slider(other, 'Tempo').press('Home');
   await expect(notice(other, 'Your changes here are kept as “Tune copy”.')).toBeVisible();
   await stepTempo(other, 'ArrowRight');
   await expect.poll(() => tempos(page)).toEqual({ Tune: 180, 'Tune copy': 71 });

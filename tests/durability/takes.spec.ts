@@ -181,10 +181,20 @@ test('recordings play after the browser’s profile has moved', async ({ launch,
   await hearTake(page);
 });
 
+const ISOLATION = {
+  'cross-origin-opener-policy': 'same-origin',
+  'cross-origin-embedder-policy': 'require-corp',
+};
+
 test('a take stops itself at 10 minutes, having needed within 10 MB of its first minute', async ({
   launch,
 }) => {
-  const { page } = await launch('profile', ['--enable-blink-features=ForceEagerMeasureMemory']);
+  const { page, context } = await launch('profile', ['--enable-blink-features=ForceEagerMeasureMemory']);
+  // Only an isolated page may weigh itself.
+  await context.route('**', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, headers: { ...response.headers(), ...ISOLATION } });
+  });
   // It collects garbage first, and counts the page with its workers.
   const memoryBytes = () =>
     page.evaluate<number>('performance.measureUserAgentSpecificMemory().then(({ bytes }) => bytes)');
