@@ -12,5 +12,12 @@ config.resolver.assetExts.push('flac');
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
+// Paper asks for the native driver on every platform, and react-native-web would warn that browsers have none.
+config.resolver.resolveRequest = (context, name, platform) =>
+  platform === 'web' &&
+  name.endsWith('/NativeAnimatedHelper') &&
+  /react-native-web.+Animated.animations/.test(context.originModulePath)
+    ? { type: 'sourceFile', filePath: require.resolve('./src/components/animationDriver.web.ts') }
+    : context.resolveRequest(context, name, platform);
 
 module.exports = config;
