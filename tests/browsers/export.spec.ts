@@ -13,9 +13,8 @@ const WATCH_DOWNLOADS = `void (HTMLAnchorElement.prototype.click = async functio
 async function press(driver: Driver, ...names: string[]): Promise<void> {
   for (const name of names) {
     const selector = `[aria-label="${name}"]`;
-    await expect
-      .poll(() => driver.run(`!!document.querySelector('${selector}')`), { message: name, timeout: 120_000 })
-      .toBe(true);
+    const found = () => driver.run(`!!document.querySelector('${selector}') || document.body.innerText`);
+    await expect.poll(found, { message: name, timeout: 120_000 }).toBe(true);
     await driver.run(`document.querySelector('${selector}').click()`);
   }
 }
