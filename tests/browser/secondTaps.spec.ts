@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { pointOn, secondTapGuardGone, type Point } from './support/fingers';
 import { clipOf, openStudioWith } from './support/grid';
-import { button, openTab, play } from './support/steps';
+import { button, openTab, openTrack, play } from './support/steps';
 import { expect, test } from './support/test';
 
 const tapAt = (page: Page, { x, y }: Point) => page.touchscreen.tap(x, y);
@@ -59,4 +59,13 @@ test('a closing sheet guards what it uncovers, but never Stop', async ({ page })
 test('a double tap on Rec starts a recording and does not finish it', async ({ page }) => {
   await doubleTap(page, button(page, 'Record'));
   await expect(button(page, 'Finish recording')).toContainText('0:03');
+});
+
+test('a double click on Jam makes one jam, and selects no text on its page', async ({ page }) => {
+  await openTrack(page, 'Steady');
+  await button(page, 'Jam').dblclick();
+  await expect(button(page, 'Stop')).toBeVisible();
+  expect(await page.evaluate('getSelection().type')).not.toBe('Range');
+  await openTab(page, 'My Remixes');
+  await expect(page.getByText(/· 12 loops$/)).toBeVisible();
 });

@@ -22,6 +22,11 @@ export function SecondTapGuard() {
 
 const styles = StyleSheet.create({
   screen: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  // On Android, gestures pass through a view that has no background.
-  piece: { position: 'absolute', backgroundColor: '#00000001' },
+  piece: {
+    position: 'absolute',
+    // On Android, gestures pass through a view that has no background.
+    backgroundColor: '#00000001',
+    // Or the second half of a double click selects text from here to the end of the page.
+    userSelect: 'none',
+  },
 });

@@ -7,14 +7,14 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { captionStyles } from '@/components/captionStyles';
 import { Text } from '@/components/Text';
-import { counted } from '@/config/counted';
 import { formatDuration } from '@/config/formatDuration';
 import { colors, isRoomy, space, TOUCH_TARGET } from '@/config/theme';
-import { loopIdsOf, songBars, songDurationMs } from '@/services/core/remix/extent';
+import { songBars, songDurationMs } from '@/services/core/remix/extent';
 import { openSheet, toggleMixer, useStudio } from '../arrangement/studio';
 import { barCount } from '../arrangement/words';
 import { EditPadsButton } from '../pads/EditPadsButton';
 import { MakeRecordingButton } from '../recordings/making/MakeRecordingButton';
+import { jamSize } from '../remix/jamSize';
 import { useRemix } from '../remix/currentRemix';
 import { redo, undo, useOpenRemix } from '../remix/openRemix';
 import { ViewSwitch, type StudioView } from './ViewSwitch';
@@ -62,9 +62,7 @@ function RemixTitle() {
   const title = useRemix((remix) => remix.title);
   const bars = useRemix(songBars);
   const duration = formatDuration(useRemix(songDurationMs));
-  const loops = useRemix((remix) => loopIdsOf(remix).size);
-  // A jam has no length, only loops.
-  const detail = bars === 0 && loops > 0 ? counted(loops, 'loop') : `${barCount(bars)} · ${duration}`;
+  const detail = useRemix(jamSize) ?? `${barCount(bars)} · ${duration}`;
   const narrow = !isRoomy(window);
   return (
     <View role="heading" aria-label={title} style={styles.fill}>

@@ -15,6 +15,7 @@ import { songDurationMs } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { UnreadableRow } from '../../runtime/UnreadableRow';
 import { useOpenRemix } from '../openRemix';
+import { jamSize } from '../jamSize';
 import { openSavedRemix } from './autosave';
 import { deleteRemix, duplicateRemix, renameRemix } from './remixActions';
 import { RemixThumbnail } from './RemixThumbnail';
@@ -49,7 +50,7 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting, ren
   }
 
   if (!remix) return <UnreadableRow noun={remixKind.noun} flaw="damaged" remove={remove} />;
-  const facts = [formatMoment(remix.updatedAt), formatDuration(songDurationMs(remix))];
+  const facts = [formatMoment(remix.updatedAt), jamSize(remix) ?? formatDuration(songDurationMs(remix))];
   return (
     <UnfoldingRow
       name={title}

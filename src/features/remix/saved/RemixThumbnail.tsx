@@ -5,7 +5,8 @@ import { LANE_COUNT } from '@/config/limits';
 import { colors, partColors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { songBars } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
-import { loopById } from '../../catalogue/catalogue';
+import { loopById, tracksInRemix } from '../../catalogue/catalogue';
+import { Cover } from '../../catalogue/Cover';
 
 /** Each clip as a stroke, gathered into one path for each colour. An empty lane is a faint line. */
 function strokesOf(remix: Remix, bars: number): Map<string, string> {
@@ -42,12 +43,16 @@ export const RemixPicture = memo(function RemixPicture({ remix }: { remix: Remix
   );
 });
 
-/** The arrangement in miniature, which tells remixes apart better than their titles do. */
-export const RemixThumbnail = ({ remix }: { remix: Remix }) => (
-  <View style={styles.well}>
-    <RemixPicture remix={remix} />
-  </View>
-);
+/** The arrangement in miniature, which tells remixes apart better than their titles do. A jam shows its cover. */
+export function RemixThumbnail({ remix }: { remix: Remix }) {
+  const jamTrack = songBars(remix) === 0 && tracksInRemix(remix)[0];
+  if (jamTrack) return <Cover track={jamTrack} size={TOUCH_TARGET} />;
+  return (
+    <View style={styles.well}>
+      <RemixPicture remix={remix} />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   well: {

@@ -101,6 +101,7 @@ async function encode(excerpt: Excerpt, port: Port, gainDb: number, report: Repo
 
 async function decodedPeakDb({ packets, config }: EncodedSound): Promise<number> {
   const peak = createPeakMeter();
+  let wake = () => {};
   const decoder = new AudioDecoder({
     output(data) {
       const sides = [new Float32Array(data.numberOfFrames), new Float32Array(data.numberOfFrames)];
@@ -109,12 +110,13 @@ async function decodedPeakDb({ packets, config }: EncodedSound): Promise<number>
       peak.add(sides);
     },
     // The calls below throw it too.
-    error() {},
+    error: () => wake(),
   });
+  decoder.ondequeue = () => wake();
   decoder.configure(config);
   for (const packet of packets) {
     decoder.decode(packet.toEncodedAudioChunk());
-    if (decoder.decodeQueueSize > 32) await new Promise((resolve) => (decoder.ondequeue = resolve));
+    if (decoder.decodeQueueSize > 32) await new Promise<void>((resolve) => (wake = resolve));
   }
   await decoder.flush();
   decoder.close();
