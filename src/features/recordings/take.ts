@@ -60,8 +60,9 @@ async function recordTake(recording: Recording): Promise<void> {
   );
   useTakeUnderWay.setState(false);
   await sealTake(recording, (hasSound) => {
-    if (hasSound) useEndedTake.setState({ recordingId: recording.id });
-    if (message) showNotice(hasSound ? message : 'Recording stopped before any sound was kept. Try again.');
+    if (!hasSound) return showNotice('Recording stopped before any sound was kept. Try again.');
+    useEndedTake.setState({ recordingId: recording.id });
+    if (message) showNotice(message);
   });
 }
 

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { Status } from '@/services/core/engine/protocol';
 import { framesToMs } from '@/services/core/time/musicalTime';
 import { services } from '../runtime/services';
 
@@ -10,7 +9,7 @@ export function useTakeSeconds(running: boolean): number {
   const [seconds, setSeconds] = useState(0);
   useEffect(() => {
     if (!running) return;
-    const read = () => setSeconds(Math.floor(framesToMs(services().audio.status[Status.takeFrames]) / 1000));
+    const read = () => setSeconds(Math.floor(framesToMs(services().audio.takeFrames) / 1000));
     const timer = setInterval(read, CLOCK_CHECK_MS);
     return () => {
       clearInterval(timer);

@@ -62,6 +62,8 @@ export interface AudioSession {
   readonly latencyMs: number;
   /** Where Play and Record would begin now. */
   readonly startBar: number;
+  /** How long the take is so far. It is 0 while the take waits for its file and its loops. */
+  readonly takeFrames: number;
   /** The latest bars of this run or the last, oldest first. */
   readonly playedBars: readonly BarReport[];
   // These two are for reading once a screen frame. Like `status`, they run `latencyMs` ahead of what is heard.

@@ -32,8 +32,11 @@ export class RunningTake {
 
   /** Keeps what has been played, without waiting for an engine that may never render again. */
   cutOff(cause: TakeEnd): void {
-    if (this.phase !== 'closed')
-      this.close(this.phase === 'rolling' ? this.output.status[Status.takeFrames] : 0, cause);
+    if (this.phase !== 'closed') this.close(this.frames(), cause);
+  }
+
+  frames(): number {
+    return this.phase === 'waiting' ? 0 : this.output.status[Status.takeFrames];
   }
 
   private close(frames: number, cause: TakeEnd): void {

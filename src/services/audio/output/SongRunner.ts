@@ -97,6 +97,10 @@ export class SongRunner {
     return this.take !== null;
   }
 
+  takeFrames(): number {
+    return this.take?.frames() ?? 0;
+  }
+
   onEngineEvent(event: EngineEvent): void {
     this.take?.onEngineEvent(event);
     this.live.onEngineEvent(event);

@@ -145,6 +145,22 @@ describe('recording', () => {
     expect(session.state).toMatchObject({ take: 'none', transport: 'stopped' });
   });
 
+  it('has no length until it begins, whatever the take before had', async () => {
+    const { device, session } = setUp();
+    const first = session.record('takes/one.flac');
+    await device.turn(1);
+    session.stop();
+    await device.turn(0.1);
+    await first;
+
+    await session.play();
+    await device.turn(0.2);
+    void session.record('takes/two.flac');
+    expect([session.state.take, session.takeFrames]).toEqual(['recording', 0]);
+    await device.turn(0.5);
+    expect(session.takeFrames / 48_000).toBeCloseTo(0.5, 1);
+  });
+
   it.each([
     [{ type: 'interrupted' }, 'interrupted'],
     [{ type: 'takeFailed', message: 'Full.' }, 'storage'],

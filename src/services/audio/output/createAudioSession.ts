@@ -98,6 +98,9 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
     get startBar() {
       return startBarOf(contents.score ?? EMPTY_SCORE, store.getState().cueBar);
     },
+    get takeFrames() {
+      return song.takeFrames();
+    },
     get playedBars() {
       return live.playedBars;
     },
