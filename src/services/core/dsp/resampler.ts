@@ -26,25 +26,22 @@ function windowedSinc(distance: number): number {
   return (window * Math.sin(Math.PI * BANDWIDTH * distance)) / (Math.PI * distance);
 }
 
-function kernelFor(fraction: number): number[] {
+// An interpreter reads a named field several times faster than an array's element, and a local faster still.
+// So a kernel is a record, and the eight frames under it are held in locals.
+function kernelFor(fraction: number) {
   const taps = Array.from({ length: TAPS }, (_, tap) => windowedSinc(tap - (TAPS / 2 - 1) - fraction));
   const sum = taps.reduce((total, tap) => total + tap);
-  return taps.map((tap) => tap / sum);
+  const [k0, k1, k2, k3, k4, k5, k6, k7] = taps.map((tap) => tap / sum);
+  return { k0, k1, k2, k3, k4, k5, k6, k7 };
 }
 
 const KERNELS = Array.from({ length: PHASES }, (_, phase) => kernelFor((phase + 0.5) / PHASES));
-
-// An interpreter pays for every operation. So each tap has a table of its own, which one index serves, and the
-// eight frames under the kernel are held in locals.
-const TAP_TABLES = Array.from({ length: TAPS }, (_, tap) =>
-  Float64Array.from(KERNELS, (kernel) => kernel[tap]),
-);
 
 export function addResampledStrand(loop: Stereo<Int16Array>, strand: Strand, buffer: Stereo): void {
   const { left: loopLeft, right: loopRight } = loop;
   const { left, right } = buffer;
   const { to, gainStep } = strand;
-  const { 0: t0, 1: t1, 2: t2, 3: t3, 4: t4, 5: t5, 6: t6, 7: t7 } = TAP_TABLES;
+  const kernels = KERNELS;
   const loopFrames = loopLeft.length;
   const phaseStep = strand.rate * PHASES;
   const wholePosition = Math.floor(strand.position);
@@ -63,9 +60,7 @@ export function addResampledStrand(loop: Stereo<Int16Array>, strand: Strand, buf
     l7 = loopLeft[read];
     r7 = loopRight[read];
     for (; phase < PHASES && i < to; i += 1, gain += gainStep, phase += phaseStep) {
-      const at = phase | 0;
-      // prettier-ignore
-      const k0 = t0[at], k1 = t1[at], k2 = t2[at], k3 = t3[at], k4 = t4[at], k5 = t5[at], k6 = t6[at], k7 = t7[at];
+      const { k0, k1, k2, k3, k4, k5, k6, k7 } = kernels[phase | 0];
       left[i] += gain * (k0 * l0 + k1 * l1 + k2 * l2 + k3 * l3 + k4 * l4 + k5 * l5 + k6 * l6 + k7 * l7);
       right[i] += gain * (k0 * r0 + k1 * r1 + k2 * r2 + k3 * r3 + k4 * r4 + k5 * r5 + k6 * r6 + k7 * r7);
     }
