@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View, type KeyDownEvent } from 'react-native';
 import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -33,7 +33,8 @@ interface Props {
 
 /** One loop's pad. Its name shows first, and the rest once `complete`. */
 export const LoopPad = memo(function LoopPad({ loopId, lane, size, shortcut, complete }: Props) {
-  const state = useLivePads((live) => live.states[loopId] ?? 'idle');
+  // Deferred, so that drawing a new face never holds up the flash under the finger.
+  const state = useDeferredValue(useLivePads((live) => live.states[loopId] ?? 'idle'));
   const silenced = useRemix((remix) => !isAudible(remix.lanes[lane], remix));
   const still = useReducedMotion();
   const [struck, setStruck] = useState(false);
