@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './tests/browser/support/chromium';
 
 export default defineConfig({
-  // Sound plays in real time, so tests that share the processor would drop out.
+  // Sound plays in real time, so a suite that listens to a real sound card must not share the processor.
   workers: 1,
   // Long limits: they only catch a hang.
   timeout: 240_000,
