@@ -1,4 +1,4 @@
-import { proxy } from 'comlink';
+import { proxy, transfer } from 'comlink';
 import { remoteWorker, workerUrl } from '../device/remoteWorker.web';
 import { downloadAs, revokeLater } from '../files/browser/download';
 import { createFolder } from '../files/createFolder';
@@ -10,8 +10,11 @@ const NOT_LOADED = 'A part of the app could not be loaded. Check your connection
 
 const start: ExportPlatform['start'] = (job, port) => {
   const { remote, unlessLost, stop } = remoteWorker<typeof runJob>(WORKER, NOT_LOADED);
+  // Moved and not copied, or the whole recording would pile up here as garbage.
+  const readSound: typeof port.readSound = (from, to) =>
+    port.readSound(from, to).then((bytes) => transfer(bytes, [bytes.buffer]));
   // The bundler gives images a method, which cannot be sent to a worker.
-  return { done: unlessLost(remote(JSON.parse(JSON.stringify(job)), proxy(port))), stop };
+  return { done: unlessLost(remote(JSON.parse(JSON.stringify(job)), proxy({ ...port, readSound }))), stop };
 };
 
 /** A blob, which the browser keeps outside the page's memory, and which needs none of the app's storage. */
