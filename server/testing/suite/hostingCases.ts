@@ -1,3 +1,5 @@
+import { readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { publisher } from '@/config/publisher';
 import { api, uploadPath } from '@/services/core/contract/api';
@@ -42,6 +44,29 @@ export function hostingCases(stage: Stage) {
     expect(page).not.toContain(fan.email);
     expect(response.headers.get('X-Robots-Tag')).toBe('noindex');
     expect(await (await request(stage.server, `${url}/cover`)).text()).toBe('second cover');
+  });
+
+  it('tells how each upload stands, also once its account is deleted', async () => {
+    const [held, removed, gone] = [await host(), await host(), await host()];
+    await report(removed.url);
+    await stage.operator.post(`${reportPath(removed.id)}/remove`);
+    await gone.fan.call(api.deleteAccount);
+    const ids = [held, removed, gone].map(({ uploadId }) => uploadId);
+    const standings = await (await request(stage.server, `${api.getStandings.path}?ids=${ids}`)).json();
+    expect(ids.map((id) => standings[id])).toEqual(['held', 'removed', 'gone']);
+  });
+
+  it('keeps a page’s cover when the pack is rebuilt under the server', async () => {
+    const { url } = await host({ trackId: 'second' });
+    const cover = async () => (await request(stage.server, `${url}/cover`)).text();
+    const inPack = (path: string) => join(stage.server.packDir, path);
+    const index = await readFile(inPack('pack.json'), 'utf8');
+    await writeFile(inPack('pack.json'), index.slice(0, 50));
+    expect(await cover()).toBe('second cover');
+
+    await rename(inPack('covers/second.png'), inPack('covers/rebuilt.png'));
+    await writeFile(inPack('pack.json'), index.replace('second.png', 'rebuilt.png'));
+    for (const _ of stage.server.replicas) expect(await cover()).toBe('second cover');
   });
 
   it('serves the sound as FLAC only, whole or by range', async () => {
