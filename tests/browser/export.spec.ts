@@ -48,11 +48,11 @@ test('two touches take a trimmed recording from Review to the share sheet, as a 
   await page.evaluate('touches = 0');
   await button(page, 'Share video').tap();
   await made(page, 'Send video');
-  await page.waitForFunction(`document.querySelector('video').currentTime > 0`);
+  await page.waitForFunction(() => document.querySelector('video').currentTime > 0);
   await expectAccessible(page, 'Share video');
   await button(page, 'Send video').tap();
 
-  const { bytes, ...shared } = await (await page.waitForFunction('window.shared')).jsonValue();
+  const { bytes, ...shared } = await (await page.waitForFunction(() => window.shared)).jsonValue();
   expect(shared).toEqual({
     touches: 2,
     pressed: true,
