@@ -1,9 +1,9 @@
 import { clamp } from '@/config/clamp';
 import { MAX_DELAY_FEEDBACK } from '@/config/limits';
 import { beatsToFrames } from '../time/musicalTime';
-import { BLOCK_FRAMES, createStereo, silence, type Stereo } from './block';
+import { BLOCK_FRAMES, copy, createStereo, silence, type Stereo } from './block';
 import { Ramp } from './Ramp';
-import { createRing, readRing, RING_MASK } from './ring';
+import { Ring, RING_FRAMES, RING_MASK } from './Ring';
 
 export interface DelayParams {
   enabled: boolean;
@@ -20,7 +20,7 @@ const INAUDIBLE = 1e-5;
  * crossfading between two taps, because sliding one tap would bend the echoes' pitch.
  */
 export class Delay {
-  private readonly line = createRing();
+  private readonly line = new Ring();
   private readonly send = new Ramp();
   private readonly feedback = new Ramp();
   private readonly wet = new Ramp();
@@ -33,7 +33,6 @@ export class Delay {
   private ringingFrames = 0;
   private open = false;
   private readonly oldEchoes = createStereo();
-  private readonly blendedEchoes = createStereo();
 
   set({ enabled, timeBeats, feedback, wet }: DelayParams): void {
     this.timeBeats = timeBeats;
@@ -78,14 +77,14 @@ export class Delay {
     }
 
     this.moveTap(Math.round(beatsToFrames(this.timeBeats, bpm)));
-    if (tapFade.restsAt(1)) {
-      this.echo(block, frame, this.line, frame - this.tapFrames);
-    } else {
-      readRing(this.line, frame - this.oldTapFrames, this.oldEchoes);
-      readRing(this.line, frame - this.tapFrames, this.blendedEchoes);
-      tapFade.blend(this.oldEchoes, this.blendedEchoes);
-      this.echo(block, frame, this.blendedEchoes, 0);
-    }
+    const { line } = this;
+    const tapFrame = (frame - this.tapFrames) & RING_MASK;
+    const fading = !tapFade.restsAt(1);
+    if (!fading && tapFrame + BLOCK_FRAMES <= RING_FRAMES) return this.echo(block, frame, line, tapFrame);
+    if (fading) copy(line.read(frame - this.oldTapFrames), this.oldEchoes);
+    const echoes = line.read(tapFrame);
+    if (fading) tapFade.blend(this.oldEchoes, echoes);
+    this.echo(block, frame, echoes, 0);
   }
 
   private moveTap(tapFrames: number): void {
@@ -113,8 +112,7 @@ export class Delay {
     let send = this.send.from;
     let feedback = this.feedback.from;
     let wet = this.wet.from;
-    const mask = RING_MASK;
-    let read = echoFrame & RING_MASK;
+    let read = echoFrame;
     let write = frame & RING_MASK;
     for (let i = 0; i < BLOCK_FRAMES; i++) {
       const dryLeft = left[i];
@@ -129,7 +127,7 @@ export class Delay {
       feedback += feedbackStep;
       wet += wetStep;
       write += 1;
-      read = (read + 1) & mask;
+      read += 1;
     }
   }
 }

@@ -1,6 +1,6 @@
 import { clamp } from '@/config/clamp';
 import { CUTOFF_HZ, RESONANCE, SAMPLE_RATE } from '@/config/limits';
-import { BLOCK_FRAMES, copy, createStereo, type Stereo } from './block';
+import { BLOCK_FRAMES } from './block';
 import { Ramp } from './Ramp';
 
 export interface FilterParams {
@@ -10,24 +10,35 @@ export interface FilterParams {
 }
 
 /** Coefficients are renewed this often in a sweep, which is too fine to hear as steps. */
-const STRIDE_FRAMES = 32;
+export const STRIDE_FRAMES = 32;
 /** The share of the way to a new setting that each stride covers: a time constant of 10 ms. */
 const GLIDE = 1 / 16;
 const STRIDES = BLOCK_FRAMES / STRIDE_FRAMES;
 /** A curve that moves further than this in a block, about a semitone, has jumped, and is glided to. */
 const FASTEST_SWEEP_LOG_HZ = 0.06;
-/** Smaller state is dropped, before it decays into denormal numbers, which are slow. */
-const INAUDIBLE = 1e-9;
 
-const flushed = (state: number) => (state > INAUDIBLE || state < -INAUDIBLE ? state : 0);
+/** Such state is dropped, before it decays into denormal numbers, which are slow. */
+const hasDied = (level: number, slope: number) => level * level + slope * slope < 1e-18;
 
 /**
- * A 12 dB an octave state-variable filter with trapezoidal integrators. Its response is a biquad's, but its
- * state means the same at every cutoff, so it stays stable however fast it is swept.
+ * The controls, coefficients and state of one 12 dB an octave state-variable filter with trapezoidal integrators.
+ * Its response is a biquad's, but its state means the same at every cutoff, so it stays stable however fast it is
+ * swept. `Filters` runs it. As it is made, it passes sound unchanged.
  */
 export class Filter {
-  private readonly mix = new Ramp();
-  private readonly dry = createStereo();
+  /** From off at 0 to on at 1. */
+  readonly mix = new Ramp();
+  feedback = 0;
+  scale = 1;
+  drive = 0;
+  /** Where the low-pass output would go with no more input. */
+  levelLeft = 0;
+  levelRight = 0;
+  /** How far the level moves in a frame. It is the band-pass integrator's state times twice `gain`. */
+  slopeLeft = 0;
+  slopeRight = 0;
+  /** Each integrator's gain, from the cutoff. */
+  private gain = 1;
   private targetLogHz = 0;
   private targetDamping = 1;
   private logHz = 0;
@@ -35,10 +46,6 @@ export class Filter {
   private sweepLogHz = 0;
   /** 1 / Q. */
   private damping = 1;
-  private bandLeft = 0;
-  private bandRight = 0;
-  private lowLeft = 0;
-  private lowRight = 0;
 
   constructor(private readonly passes: 'low' | 'high') {}
 
@@ -47,7 +54,7 @@ export class Filter {
     this.mix.moveTo(enabled ? 1 : 0);
     const targetLogHz = Math.log(clamp(cutoffHz, CUTOFF_HZ.min, CUTOFF_HZ.max));
     const step = targetLogHz - this.targetLogHz;
-    this.sweepLogHz = onCurve && Math.abs(step) < FASTEST_SWEEP_LOG_HZ ? step / STRIDES : 0;
+    if (step !== 0) this.sweepLogHz = onCurve && Math.abs(step) < FASTEST_SWEEP_LOG_HZ ? step / STRIDES : 0;
     this.targetLogHz = targetLogHz;
     this.targetDamping = 1 / clamp(resonance, RESONANCE.min, RESONANCE.max);
   }
@@ -57,102 +64,45 @@ export class Filter {
     this.empty();
   }
 
-  process(block: Stereo): void {
+  /** Call once before each block. False if the filter is off for all of it. */
+  advance(): boolean {
     const { mix } = this;
     mix.advance();
-    if (mix.restsAt(0)) return;
+    if (mix.from === 0 && mix.to === 0) return false;
     if (mix.from === 0) this.empty();
+    if (hasDied(this.levelLeft, this.slopeLeft)) this.levelLeft = this.slopeLeft = 0;
+    if (hasDied(this.levelRight, this.slopeRight)) this.levelRight = this.slopeRight = 0;
+    return true;
+  }
 
-    const switching = !mix.restsAt(1);
-    if (switching) copy(block, this.dry);
-    for (let from = 0; from < BLOCK_FRAMES; from += STRIDE_FRAMES) this.filterStride(block, from);
-    if (switching) mix.blend(this.dry, block);
-    this.sweepLogHz = 0;
+  /** Works out the coefficients for a stride of the block, counted from 0. */
+  tune(stride: number): void {
+    const { sweepLogHz } = this;
+    const aimLogHz = this.targetLogHz - sweepLogHz * (STRIDES - stride);
+    const logHz = (this.logHz += (aimLogHz - this.logHz) * GLIDE + sweepLogHz);
+    const damping = (this.damping += (this.targetDamping - this.damping) * GLIDE);
+    if (stride === STRIDES - 1) this.sweepLogHz = 0;
 
-    this.bandLeft = flushed(this.bandLeft);
-    this.bandRight = flushed(this.bandRight);
-    this.lowLeft = flushed(this.lowLeft);
-    this.lowRight = flushed(this.lowRight);
+    const gain = Math.tan((Math.PI * Math.exp(logHz)) / SAMPLE_RATE);
+    // The integrators keep their state, so the slope grows with the gain, and the level by half as much.
+    const growth = gain / this.gain - 1;
+    this.levelLeft += (this.slopeLeft * growth) / 2;
+    this.levelRight += (this.slopeRight * growth) / 2;
+    this.slopeLeft *= 1 + growth;
+    this.slopeRight *= 1 + growth;
+    this.gain = gain;
+
+    // The two integrators feed back with no delay. This solves that loop for the high-pass output.
+    const scale = 1 / (1 + gain * (gain + damping));
+    this.feedback = damping / (2 * gain);
+    this.scale = this.passes === 'low' ? scale * gain * gain : scale;
+    this.drive = 4 * scale * gain * gain;
   }
 
   private empty(): void {
     this.logHz = this.targetLogHz;
     this.sweepLogHz = 0;
     this.damping = this.targetDamping;
-    this.bandLeft = this.bandRight = this.lowLeft = this.lowRight = 0;
-  }
-
-  private filterStride(block: Stereo, from: number): void {
-    const { sweepLogHz } = this;
-    const aimLogHz = this.targetLogHz - sweepLogHz * (STRIDES - from / STRIDE_FRAMES);
-    this.logHz += (aimLogHz - this.logHz) * GLIDE + sweepLogHz;
-    this.damping += (this.targetDamping - this.damping) * GLIDE;
-    const gain = Math.tan((Math.PI * Math.exp(this.logHz)) / SAMPLE_RATE);
-    // The two integrators feed back with no delay. These solve that loop for the high-pass output.
-    const feedback = gain + this.damping;
-    const scale = 1 / (1 + gain * feedback);
-
-    // Within a stride the band's state is kept times the gain, which spares a multiplication a sample.
-    this.bandLeft *= gain;
-    this.bandRight *= gain;
-    if (this.passes === 'low') this.passLow(block, from, feedback / gain, scale * gain * gain);
-    else this.passHigh(block, from, feedback / gain, scale, 2 * gain * gain);
-    this.bandLeft /= gain;
-    this.bandRight /= gain;
-  }
-
-  private passLow({ left, right }: Stereo, from: number, feedback: number, scale: number): void {
-    let { bandLeft, bandRight, lowLeft, lowRight } = this;
-    let i = from;
-    const to = from + STRIDE_FRAMES;
-    do {
-      let step = (left[i] - feedback * bandLeft - lowLeft) * scale;
-      bandLeft += step;
-      lowLeft += bandLeft;
-      left[i] = lowLeft;
-      lowLeft += bandLeft;
-      bandLeft += step;
-
-      step = (right[i] - feedback * bandRight - lowRight) * scale;
-      bandRight += step;
-      lowRight += bandRight;
-      right[i] = lowRight;
-      lowRight += bandRight;
-      bandRight += step;
-    } while (++i < to);
-    this.keep(bandLeft, bandRight, lowLeft, lowRight);
-  }
-
-  private passHigh(
-    { left, right }: Stereo,
-    from: number,
-    feedback: number,
-    scale: number,
-    gain: number,
-  ): void {
-    let { bandLeft, bandRight, lowLeft, lowRight } = this;
-    let i = from;
-    const to = from + STRIDE_FRAMES;
-    do {
-      let high = (left[i] - feedback * bandLeft - lowLeft) * scale;
-      left[i] = high;
-      lowLeft += bandLeft;
-      bandLeft += gain * high;
-      lowLeft += bandLeft;
-
-      high = (right[i] - feedback * bandRight - lowRight) * scale;
-      right[i] = high;
-      lowRight += bandRight;
-      bandRight += gain * high;
-      lowRight += bandRight;
-    } while (++i < to);
-    this.keep(bandLeft, bandRight, lowLeft, lowRight);
-  }
-
-  private keep(bandLeft: number, bandRight: number, lowLeft: number, lowRight: number): void {
-    this.bandLeft = bandLeft;
-    this.bandRight = bandRight;
-    this.lowLeft = lowLeft;
-    this.lowRight = lowRight;
+    this.levelLeft = this.levelRight = this.slopeLeft = this.slopeRight = 0;
   }
 }

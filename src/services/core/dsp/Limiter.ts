@@ -1,4 +1,4 @@
-import { BLOCK_FRAMES, copy, createStereo, FULL_SCALE, silence, type Stereo } from './block';
+import { BLOCK_FRAMES, copy, createStereo, FULL_SCALE, rounderFor, silence, type Stereo } from './block';
 import type { Ramp } from './Ramp';
 
 /** Just under -1 dBFS, in 16-bit steps. */
@@ -14,20 +14,17 @@ const RELEASE = 0.02;
 /** Nearer than this the gain snaps back, so that quiet sound passes bit for bit. */
 const RELEASED = 1e-4;
 
-/**
- * A double this large has no digits finer than a 16-bit step, so adding it and taking it away rounds to one.
- * On Hermes that is several times faster than Math.round.
- */
-const ROUNDER = (1.5 * 2 ** 52) / FULL_SCALE;
+const ROUNDER = rounderFor(1 / FULL_SCALE);
 
 function peakOf({ left, right }: Stereo): number {
   let highestSquare = 0;
-  for (let i = 0; i < BLOCK_FRAMES; i += 1) {
+  let i = 0;
+  do {
     const leftSample = left[i];
     const rightSample = right[i];
     if (leftSample * leftSample > highestSquare) highestSquare = leftSample * leftSample;
     if (rightSample * rightSample > highestSquare) highestSquare = rightSample * rightSample;
-  }
+  } while (++i < BLOCK_FRAMES);
   return Math.sqrt(highestSquare);
 }
 
@@ -49,6 +46,7 @@ export class Limiter {
   reset(): void {
     silence(this.waiting);
     this.recentPeaks.fill(0);
+    this.recentPeak = 0;
     this.gain = 1;
   }
 
@@ -61,7 +59,7 @@ export class Limiter {
 
     const { left, right } = this.waiting;
     const { left: outputLeft, right: outputRight } = output;
-    const rounder = ROUNDER;
+    const rounder = +ROUNDER;
     const firstGain = this.gain * this.fromVolume;
     const step = (nextGain * this.toVolume - firstGain) / BLOCK_FRAMES / FULL_SCALE;
     for (let i = 0, gain = firstGain / FULL_SCALE; i < BLOCK_FRAMES; i += 1, gain += step) {
@@ -77,7 +75,9 @@ export class Limiter {
   private hold(peak: number): void {
     const { recentPeaks } = this;
     this.newest = (this.newest + 1) % HOLD_BLOCKS;
+    const dropped = recentPeaks[this.newest];
     recentPeaks[this.newest] = peak;
+    if (dropped < this.recentPeak && peak <= this.recentPeak) return;
     let loudest = 0;
     for (let i = 0; i < HOLD_BLOCKS; i++) if (recentPeaks[i] > loudest) loudest = recentPeaks[i];
     this.recentPeak = loudest;

@@ -1,8 +1,7 @@
-import { clamp } from '@/config/clamp';
 import type { BarGrid } from '../time/BarGrid';
 import { BLOCK_FRAMES, copy, createStereo, FADE_FRAMES, silence, type Stereo } from './block';
 import { Ramp } from './Ramp';
-import { createRing, readRing, RING_FRAMES, RING_MASK } from './ring';
+import { Ring, RING_FRAMES, RING_MASK } from './Ring';
 
 export interface LooperParams {
   enabled: boolean;
@@ -15,10 +14,9 @@ export interface LooperParams {
  * each later line. Each return is crossfaded just before the line, so the slice's attack repeats whole.
  */
 export class Looper {
-  private readonly history = createRing();
-  private readonly slice = createRing();
+  private readonly history = new Ring();
+  private readonly slice = new Ring();
   private readonly live = createStereo();
-  private readonly returned = createStereo();
   private readonly mix = new Ramp();
   private held = false;
   private interrupted = false;
@@ -76,18 +74,18 @@ export class Looper {
   private repeat(block: Stereo, frame: number, grid: BarGrid): void {
     const returning = frame > this.returnFrame - FADE_FRAMES && frame < this.returnFrame;
     if (!returning) this.returnFrame = grid.lineBefore(frame + FADE_FRAMES, this.lengthBeats, 1);
-    readRing(this.slice, frame - this.lagFrames, block);
+    copy(this.slice.read(frame - this.lagFrames), block);
 
     const fadeStart = this.returnFrame - FADE_FRAMES;
     if (frame + BLOCK_FRAMES <= fadeStart) return;
     const { left, right } = block;
-    const { returned } = this;
     const nextLagFrames = this.returnFrame - this.sliceFrame;
-    readRing(this.slice, frame - nextLagFrames, returned);
+    const { left: returnedLeft, right: returnedRight } = this.slice.read(frame - nextLagFrames);
     for (let i = 0; i < BLOCK_FRAMES; i++) {
-      const share = clamp((frame + i - fadeStart) / FADE_FRAMES, 0, 1);
-      left[i] += (returned.left[i] - left[i]) * share;
-      right[i] += (returned.right[i] - right[i]) * share;
+      const progress = (frame + i - fadeStart) / FADE_FRAMES;
+      const share = progress < 0 ? 0 : progress > 1 ? 1 : progress;
+      left[i] += (returnedLeft[i] - left[i]) * share;
+      right[i] += (returnedRight[i] - right[i]) * share;
     }
     if (frame + BLOCK_FRAMES >= this.returnFrame) this.lagFrames = nextLagFrames;
   }

@@ -23,12 +23,13 @@ export class Ramp {
     this.jumpTo(this.target);
   }
 
-  /** Call once before each block. */
-  advance(): void {
-    if (this.from === this.target && this.to === this.target) return;
+  /** Call once before each block. False if it was at rest already. */
+  advance(): boolean {
+    if (this.from === this.target && this.to === this.target) return false;
     this.from = this.to;
     if (this.blocksLeft > 1) this.to += (this.target - this.to) / this.blocksLeft--;
     else this.to = this.target;
+    return true;
   }
 
   stepPerFrame(): number {

@@ -10,6 +10,12 @@ export const FADE_FRAMES = 256;
 /** Samples are counted in 16-bit steps until they leave the engine, so a loop needs no scaling. */
 export const FULL_SCALE = 32768;
 
+/**
+ * A double so large that it has no digits finer than `step`, a power of two. Adding it and taking it away rounds to
+ * that step, which on Hermes is several times faster than Math.round.
+ */
+export const rounderFor = (step: number): number => 1.5 * 2 ** 52 * step;
+
 export interface Stereo<Samples = Float64Array> {
   left: Samples;
   right: Samples;

@@ -1,7 +1,7 @@
 import { LANE_COUNT } from '@/config/limits';
 import { BLOCK_FRAMES } from '../dsp/block';
 import { barsToFrames } from '../time/musicalTime';
-import { CURVE_SHAPES, CURVE_TARGETS } from './curves';
+import { CURVE_SHAPES, CURVE_TARGETS, isStepped } from './curves';
 import type { Effects } from './Effects';
 import { EFFECT_ROW_LENGTH, type BarReport, type PlayedLoop } from './protocol';
 import type { Sequencer } from './Sequencer';
@@ -9,7 +9,7 @@ import type { Sequencer } from './Sequencer';
 /** A setting in motion is noted this often. Switches and steps are noted when they happen. */
 const ROW_STEP_BARS = 1 / 32;
 const MOST_ROWS = 160;
-const IS_STEPPED = CURVE_TARGETS.map((target) => ['steps', 'switch'].includes(CURVE_SHAPES[target]));
+const IS_STEPPED = CURVE_TARGETS.map((target) => isStepped(CURVE_SHAPES[target]));
 
 /** Notes what is heard in memory of its own, and reports each bar when it is over. */
 export class BarLog {

@@ -46,8 +46,10 @@ export class BlockEngine {
 
   obey(message: Command | SpliceMessage): void {
     this.route(message);
+    if (message.type === 'setLiveLayers') return;
     writeLaunches(this.sequencer, this.status);
-    this.report();
+    this.writeStatus();
+    this.reportIdle();
   }
 
   renderBlock(output: Stereo<Float32Array>): void {
@@ -59,7 +61,7 @@ export class BlockEngine {
     if (postponed.length > 0 && transport.phase === 'stopped') {
       for (const command of postponed.splice(0)) this.route(command);
     }
-    this.report();
+    this.reportIdle();
   }
 
   private route(message: Command | SpliceMessage): void {
@@ -115,14 +117,15 @@ export class BlockEngine {
     }
   }
 
-  private report(): void {
-    this.writeStatus();
+  private reportIdle(): void {
     if (!this.owesIdle || this.transport.phase !== 'stopped' || this.preview.isActive()) return;
     this.owesIdle = false;
+    this.writeStatus();
     this.emit({ type: 'idle', run: this.transport.run });
   }
 
-  private writeStatus(): void {
+  /** Call when a host's buffer is full. */
+  writeStatus(): void {
     const { status, transport, sequencer, frame } = this;
     const sounding = transport.isSounding();
     status[Status.bar] = transport.positionAt(frame);
@@ -133,7 +136,6 @@ export class BlockEngine {
     if (sequencer.cues === this.writtenCues) return;
     this.writtenCues = sequencer.cues;
     writeLaunches(sequencer, status);
-    status.set(transport.effects.settings, Status.firstEffect);
   }
 
   private writeMeters(): void {
@@ -147,6 +149,5 @@ export class BlockEngine {
       status[slot] = Math.max(heard.levelAt(this.frame), status[slot] * METER_FALL);
       status[Status.firstLaneProgress + lane] = heard.voice.progressAt(this.frame);
     }
-    status.set(transport.effects.settings, Status.firstEffect);
   }
 }

@@ -1,61 +1,98 @@
-import { CURVE_SHAPES, valueAt, type CurveShape } from './curves';
+import { CURVE_SHAPES, CURVE_TARGETS, isStepped, valueAt, type CurveShape } from './curves';
 import { NO_LAYER } from './effectLayers';
 import type { CurvePoint, EffectLayer, ScoreMove } from './protocol';
 
 type Settings = Record<string, number | boolean>;
 
-/** A curve, and the setting that it writes. */
-interface Wire {
+/** A curve of the move under way, and the setting that it writes. */
+export interface Wire {
   points: readonly CurvePoint[];
   shape: CurveShape;
-  settings: Settings;
+  /** Null for the volume. */
+  effect: keyof EffectLayer | null;
   name: string;
+  /** Its place among `CURVE_TARGETS`. */
+  index: number;
+  value: number;
+  /** Tilt or a finger sets this too, so the curve is not heard. */
+  covered: boolean;
 }
 
 /** Works out the moves' values at a musical position. It keeps no clock, so seeks, loops and tempos need no care. */
 export class MoveReader {
-  layer = NO_LAYER;
-  private readonly master = { volume: 1 };
+  /** The curves that slide, and do not step. */
+  slides: Wire[] = [];
+  private steps: Wire[] = [];
+  private moves: readonly ScoreMove[] = [];
   private move: ScoreMove | null = null;
-  private wires: Wire[] = [];
+  private place = 0;
+  private values = NO_LAYER;
 
-  volume(): number {
-    return this.master.volume;
+  /** Goes to `bar`. True if a move begins or ends there, or a switch or a stepped setting changes. */
+  goTo(moves: readonly ScoreMove[], bar: number): boolean {
+    const last = this.move;
+    const stays = last !== null && moves === this.moves && last.startBar <= bar && bar < last.endBar;
+    const move = stays ? last : moveAt(moves, bar);
+    let stepped = move !== last;
+    this.moves = moves;
+    if (stepped) this.connect(move);
+    if (!move) return stepped;
+
+    this.place = (bar - move.startBar) / (move.endBar - move.startBar);
+    for (let i = 0; i < this.steps.length; i++) stepped = this.read(this.steps[i]) || stepped;
+    return stepped;
   }
 
-  /** False when there is no move at `bar`, and was none before. */
-  read(moves: readonly ScoreMove[], bar: number): boolean {
-    let move: ScoreMove | null = null;
-    for (let i = 0; i < moves.length && !move; i++) {
-      if (moves[i].startBar <= bar && bar < moves[i].endBar) move = moves[i];
-    }
-    if (!move && !this.move) return false;
-    if (move !== this.move) this.connect(move);
-    if (!move) return true;
-
-    const place = (bar - move.startBar) / (move.endBar - move.startBar);
-    for (let i = 0; i < this.wires.length; i++) {
-      const { points, shape, settings, name } = this.wires[i];
-      const value = valueAt(points, shape, place);
-      settings[name] = shape === 'switch' ? value === 1 : value;
-    }
+  /** Brings a wire's value up to date. False if it is as it was. */
+  read(wire: Wire): boolean {
+    const value = valueAt(wire.points, wire.shape, this.place);
+    if (value === wire.value) return false;
+    wire.value = value;
     return true;
   }
 
+  /** All that the move sets here. It is good until the next call. */
+  layer(): EffectLayer {
+    for (let i = 0; i < this.slides.length; i++) {
+      this.read(this.slides[i]);
+      this.write(this.slides[i]);
+    }
+    for (let i = 0; i < this.steps.length; i++) this.write(this.steps[i]);
+    return this.values;
+  }
+
+  private write({ effect, name, shape, value }: Wire): void {
+    if (effect) (this.values[effect] as Settings)[name] = shape === 'switch' ? value === 1 : value;
+  }
+
   private connect(move: ScoreMove | null): void {
-    const layer: Record<string, Settings> = {};
-    // An effect is on for the move, unless a curve switches it.
-    const settingsOf = (effect: string) =>
-      (layer[effect] ??= effect === 'looper' ? { enabled: true, engaged: true } : { enabled: true });
-    this.wires = (move?.curves ?? []).map(({ target, points }) => {
-      const [effect, name] = target.split('.');
-      const wire = { points, shape: CURVE_SHAPES[target] };
-      return name
-        ? { ...wire, settings: settingsOf(effect), name }
-        : { ...wire, settings: this.master, name: target };
+    const values: EffectLayer = {};
+    const wires = (move?.curves ?? []).map(({ target, points }): Wire => {
+      const [first, name] = target.split('.');
+      const effect = name ? (first as keyof EffectLayer) : null;
+      // An effect is on for the move, unless a curve switches it.
+      if (effect) values[effect] = effect === 'looper' ? { enabled: true, engaged: true } : { enabled: true };
+      const index = CURVE_TARGETS.indexOf(target);
+      return {
+        points,
+        shape: CURVE_SHAPES[target],
+        effect,
+        name: name ?? target,
+        index,
+        value: NaN,
+        covered: false,
+      };
     });
     this.move = move;
-    this.layer = layer as EffectLayer;
-    this.master.volume = 1;
+    this.values = values;
+    this.steps = wires.filter(({ shape }) => isStepped(shape));
+    this.slides = wires.filter(({ shape }) => !isStepped(shape));
   }
+}
+
+function moveAt(moves: readonly ScoreMove[], bar: number): ScoreMove | null {
+  for (let i = 0; i < moves.length; i++) {
+    if (moves[i].startBar <= bar && bar < moves[i].endBar) return moves[i];
+  }
+  return null;
 }

@@ -8,7 +8,12 @@ export class Recorder {
   /** Frames that the take has taken in, of which the latest are still in the limiter. */
   heardFrames = 0;
 
-  constructor(private readonly ring: Int16Array) {}
+  /** A frame a word, so that one write stores both sides. Every machine that we run on is little-endian. */
+  private readonly frames: Int32Array;
+
+  constructor(ring: Int16Array) {
+    this.frames = new Int32Array(ring.buffer, ring.byteOffset, TAKE_RING_FRAMES);
+  }
 
   start(): void {
     this.recording = true;
@@ -20,13 +25,12 @@ export class Recorder {
   }
 
   write({ left, right }: Stereo<Float32Array>): void {
-    const { ring } = this;
+    const { frames } = this;
     // What first leaves the limiter is from before the take, so a take's frame 0 is its downbeat.
     if (this.heardFrames >= LOOK_AHEAD_FRAMES) {
-      let write = (this.framesInRing() % TAKE_RING_FRAMES) * 2;
-      for (let i = 0; i < BLOCK_FRAMES; i += 1, write += 2) {
-        ring[write] = left[i] * FULL_SCALE;
-        ring[write + 1] = right[i] * FULL_SCALE;
+      const start = this.framesInRing() % TAKE_RING_FRAMES;
+      for (let i = 0; i < BLOCK_FRAMES; i += 1) {
+        frames[start + i] = right[i] * (FULL_SCALE * 0x10000) + ((left[i] * FULL_SCALE) & 0xffff);
       }
     }
     this.heardFrames += BLOCK_FRAMES;

@@ -32,6 +32,7 @@ export class Sequencer {
   private bar = 0;
   /** How often the repeat at the playhead has gone back to its start. */
   private returns = 0;
+  private gainsMove = false;
   private hasDryLane = false;
   private endsAtBarLine = false;
   private needsCue = false;
@@ -43,6 +44,7 @@ export class Sequencer {
     this.launcher.setPads(score.pads);
     this.hasDryLane = score.lanes.some(({ dry }) => dry);
     this.lanes.forEach((lane, index) => lane.gain.moveTo(clamp(score.lanes[index]?.gain ?? 0, 0, 1)));
+    this.gainsMove = true;
     this.refresh();
   }
 
@@ -130,7 +132,7 @@ export class Sequencer {
     if (this.hasDryLane) this.dryBus.mixer.begin();
     if (this.running) {
       if (this.needsCue) this.cueLanes(frame, 'change', false);
-      for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].gain.advance();
+      if (this.gainsMove) this.advanceGains();
       const barLine = Math.max(0, Math.round(this.grid.frameOf(this.bar + 1)) - frame);
       this.addLanes(frame, 0, Math.min(barLine, BLOCK_FRAMES));
       if (barLine < BLOCK_FRAMES) {
@@ -145,6 +147,11 @@ export class Sequencer {
   addDryLanes(block: Stereo): void {
     if (this.hasDryLane) addBlock(this.dryBus.mixer.finish(), block);
     this.dryBus.tails.mixInto(block);
+  }
+
+  private advanceGains(): void {
+    this.gainsMove = false;
+    for (let i = 0; i < LANE_COUNT; i++) if (this.lanes[i].gain.advance()) this.gainsMove = true;
   }
 
   private addLanes(frame: number, from: number, to: number): void {

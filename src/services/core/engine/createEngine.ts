@@ -53,6 +53,7 @@ export function createEngine(memory: EngineMemory, emit: (event: EngineEvent) =>
         written += frames;
         deliveredFrames += frames;
       }
+      blocks.writeStatus();
       memory.status[Status.frame] = deliveredFrames;
     },
   };

@@ -23,6 +23,8 @@ export type CurveTarget = keyof typeof CURVE_SHAPES;
 
 export const CURVE_TARGETS = Object.keys(CURVE_SHAPES) as CurveTarget[];
 
+export const isStepped = (shape: CurveShape): boolean => shape === 'steps' || shape === 'switch';
+
 /** A curve holds its first value before its first point, and its last after its last. */
 export function valueAt(points: readonly (readonly number[])[], shape: CurveShape, place: number): number {
   let low = 0;

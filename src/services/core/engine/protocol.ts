@@ -172,7 +172,7 @@ export type EngineEvent =
   /** Nothing sounds any more, so the host may stop rendering. */
   | { type: 'idle'; run: RunId };
 
-/** Slots of the status array, which the engine rewrites after every block. */
+/** Slots of the status array, which the engine rewrites after every `render`. */
 export const Status = {
   /** Frames rendered since the engine was made: the clock that commands are stamped with. */
   frame: 0,
@@ -195,10 +195,8 @@ export const Status = {
   firstLaneProgress: 7 + 3 * LANE_COUNT,
   firstLaneTakenOver: 7 + 4 * LANE_COUNT,
   queuedJump: 7 + 5 * LANE_COUNT,
-  /** Each of `CURVE_TARGETS`, as it is heard. */
-  firstEffect: 8 + 5 * LANE_COUNT,
 } as const;
-export const STATUS_LENGTH = Status.firstEffect + CURVE_TARGETS.length;
+export const STATUS_LENGTH = Status.queuedJump + 1;
 
 /** What a lane's queue slot holds when it is not a pad. */
 export const QUEUED = { stop: -1, song: -2 } as const;

@@ -29,7 +29,7 @@ export class BitWriter {
     this.waitingBits += count;
     if (this.waitingBits < WORD_BITS) return;
     const word = this.waiting >> (this.waitingBits -= WORD_BITS);
-    this.words[this.length++] = (word << 8) | ((word >> 8) & 0xff);
+    this.words[this.length++] = (word << 8) + ((word >> 8) & 0xff);
   }
 
   /**
@@ -60,27 +60,27 @@ export class BitWriter {
       previous = sample;
       slope = step;
       // Folded, so that small misses of either sign are small numbers.
-      const folded = (miss << 1) ^ (miss >> 31);
+      const folded = (miss + miss) ^ (miss >> 31);
 
       let bits = (folded >> parameter) + tailBits;
       waitingBits += bits;
       if (waitingBits < WORD_BITS) {
-        waiting = (waiting << bits) | stopBit | (folded & lowMask);
+        waiting = (waiting << bits) + stopBit + (folded & lowMask);
         continue;
       }
       // A long run of zeros fills whole words before the code's tail.
       while (waitingBits >= 2 * WORD_BITS) {
         const room = WORD_BITS - (waitingBits - bits);
         const word = waiting << room;
-        words[length++] = (word << 8) | ((word >> 8) & 0xff);
+        words[length++] = (word << 8) + ((word >> 8) & 0xff);
         waiting = 0;
         waitingBits -= WORD_BITS;
         bits -= room;
       }
-      waiting = (waiting << bits) | stopBit | (folded & lowMask);
+      waiting = (waiting << bits) + stopBit + (folded & lowMask);
       waitingBits -= WORD_BITS;
       const word = waiting >> waitingBits;
-      words[length++] = (word << 8) | ((word >> 8) & 0xff);
+      words[length++] = (word << 8) + ((word >> 8) & 0xff);
     }
     this.length = length;
     this.waiting = waiting;

@@ -40,10 +40,11 @@ export class Voice {
   plan: StretchPlan | null = null;
   private passStart = 0;
   private passFrames = 1;
-  /** Between these engine frames the loop plays straight on from `steadyPosition`, with no splice or shift. */
+  /** Between these engine frames the loop plays straight on from `steadyPosition`, with no splice. */
   private steadyFrom = 0;
   private steadyUntil = 0;
   private steadyPosition = 0;
+  private steadyRate = 1;
   private readonly strand: Strand = { from: 0, to: 0, position: 0, rate: 1, gain: 0, gainStep: 0 };
 
   /** Lays one pass between two exact frames. Frames outside it get the passes before and after. */
@@ -81,9 +82,9 @@ export class Voice {
 
   /** Adds the block that begins on `frame` if it plays straight on from the last, as most do. False if it does not. */
   addSteadyBlock(mixer: Mixer, frame: number, gain: number): boolean {
-    const { loop, steadyFrom } = this;
+    const { loop, steadyFrom, steadyRate } = this;
     if (!loop || frame + BLOCK_FRAMES > this.steadyUntil || frame < steadyFrom) return false;
-    mixer.addSteady(loop, this.steadyPosition + frame - steadyFrom, gain);
+    mixer.addSteady(loop, this.steadyPosition + (frame - steadyFrom) * steadyRate, steadyRate, gain);
     return true;
   }
 
@@ -110,7 +111,7 @@ export class Voice {
       const last = first + (frames - 1) * gainStep;
       if (!fading) {
         this.addGrain(mixer, grain, time, first, last);
-        if (plan.rate === 1) this.noteSteady(span.frame + strand.from, framesToCorner, loop.left.length);
+        this.noteSteady(span.frame + strand.from, framesToCorner, loop.left.length);
         continue;
       }
       const midGain = plan.midGains[grain];
@@ -128,9 +129,11 @@ export class Voice {
   }
 
   private noteSteady(frame: number, frames: number, loopFrames: number): void {
-    this.steadyPosition = ((this.strand.position | 0) + loopFrames) % loopFrames;
+    const { position, rate } = this.strand;
+    this.steadyPosition = ((rate === 1 ? position | 0 : position) + loopFrames) % loopFrames;
+    this.steadyRate = rate;
     this.steadyFrom = frame;
-    this.steadyUntil = frame + Math.min(frames, loopFrames - this.steadyPosition);
+    this.steadyUntil = frame + Math.min(frames, (loopFrames - this.steadyPosition) / rate);
   }
 
   private timeAt(frame: number): number {

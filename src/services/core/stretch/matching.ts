@@ -11,30 +11,35 @@ export interface FrameRange {
 
 /** The coarse search looks at one mean value for this many frames, which leaves the bass and low mids. */
 export const COARSE_FRAMES = 16;
-const COARSE_STRIDE = 4;
+const PROBE_COUNT = 48;
 
 /** Full-rate comparisons look at these places in their window. They are uneven, so no pitch can hide between them. */
-const PROBES = Array.from({ length: 48 }, (_, i) => (i + ((i * i * 0.618034) % 1)) / 48);
+const PROBES = Array.from({ length: PROBE_COUNT }, (_, i) => (i + ((i * i * 0.618034) % 1)) / PROBE_COUNT);
 
-/** Both channels as one, wrapping around the loop's ends. */
-function monoAt({ left, right }: Pcm, frame: number): number {
-  const index = (frame + left.length) % left.length;
-  return left[index] + right[index];
+let probedFrames = NaN;
+const probeFrames = new Int32Array(PROBE_COUNT);
+
+/** The frames of a window that are looked at. Good until the next call. */
+function probesIn(windowFrames: number): Int32Array {
+  if (windowFrames !== probedFrames) {
+    for (let i = 0; i < PROBE_COUNT; i += 1) probeFrames[i] = PROBES[i] * windowFrames;
+    probedFrames = windowFrames;
+  }
+  return probeFrames;
 }
 
+/** Every fourth frame of each run is summed. Spare zeros follow, for a search that overshoots. */
 function coarseOf({ left, right }: Pcm, from: number, count: number): Float64Array {
-  const coarse = new Float64Array(count);
-  for (let i = 0, frame = from; i < count; i += 1) {
-    let sum = 0;
-    for (const end = frame + COARSE_FRAMES; frame < end; frame += COARSE_STRIDE) {
-      sum += left[frame] + right[frame];
-    }
-    coarse[i] = sum;
+  const coarse = new Float64Array(count + 4);
+  for (let i = 0; i < count; i += 1) {
+    // prettier-ignore
+    const a = from + i * COARSE_FRAMES, b = a + 4, c = a + 8, d = a + 12;
+    coarse[i] = left[a] + right[a] + left[b] + right[b] + left[c] + right[c] + left[d] + right[d];
   }
   return coarse;
 }
 
-/** Least squared difference. A candidate is dropped once it is worse than the best, which saves most of the work. */
+/** Least squared difference. Candidates are dropped once they are worse than the best, which saves much of the work. */
 function coarseMatch(
   loop: Pcm,
   frame: number,
@@ -45,20 +50,41 @@ function coarseMatch(
   const candidates = Math.floor((highest - lowest) / COARSE_FRAMES) + 1;
   const wanted = coarseOf(loop, frame, length);
   const offered = coarseOf(loop, lowest, candidates - 1 + length);
-  // Starting in the middle settles ties, as in silence, in favour of the place that was aimed at.
   const middle = candidates >> 1;
   let best = middle;
   let least = Infinity;
-  for (let tried = 0; tried < candidates; tried += 1) {
-    const candidate = (middle + tried) % candidates;
-    let distance = 0;
-    for (let i = 0; i < length && distance < least; i += 1) {
-      const difference = wanted[i] - offered[candidate + i];
-      distance += difference * difference;
-    }
-    if (distance < least) {
-      least = distance;
-      best = candidate;
+  // Ties, as in silence, go to the place that was aimed at, or the first after it.
+  const consider = (candidate: number, distance: number) => {
+    const winsTie = distance === least && best < middle && candidate >= middle;
+    if (candidate >= candidates || !(distance < least || winsTie)) return;
+    least = distance;
+    best = candidate;
+  };
+
+  // Four neighbours at a time, which read the same values one step apart.
+  for (let first = 0; first < candidates; first += 4) {
+    const limit = least;
+    // prettier-ignore
+    let a = offered[first], b = offered[first + 1], c = offered[first + 2], sumA = 0, sumB = 0, sumC = 0, sumD = 0;
+    for (let i = 0, read = first + 3; ; read += 1) {
+      const value = wanted[i];
+      const d = offered[read];
+      // prettier-ignore
+      const missA = value - a, missB = value - b, missC = value - c, missD = value - d;
+      sumA += missA * missA;
+      sumB += missB * missB;
+      sumC += missC * missC;
+      sumD += missD * missD;
+      if (sumA > limit && sumB > limit && sumC > limit && sumD > limit) break;
+      if (++i >= length) {
+        consider(first, sumA);
+        consider(first + 1, sumB);
+        consider(first + 2, sumC);
+        consider(first + 3, sumD);
+        break;
+      }
+      // prettier-ignore
+      { a = b; b = c; c = d; }
     }
   }
   return lowest + best * COARSE_FRAMES;
@@ -68,13 +94,25 @@ function fineMatch(loop: Pcm, frame: number, { lowest, highest }: FrameRange, wi
   const { left, right } = loop;
   const count = highest - lowest + 1;
   const distances = new Float64Array(count);
-  for (const probe of PROBES) {
-    const at = Math.floor(probe * windowFrames);
-    const wanted = left[frame + at] + right[frame + at];
-    for (let i = 0, read = lowest + at; i < count; i += 1, read += 1) {
-      const difference = wanted - left[read] - right[read];
-      distances[i] += difference * difference;
-    }
+  const probes = probesIn(windowFrames);
+  // Four probes at a time, as adding to the array costs as much as a probe.
+  for (let probe = 0; probe < PROBE_COUNT; probe += 4) {
+    // prettier-ignore
+    const atA = probes[probe], atB = probes[probe + 1], atC = probes[probe + 2], atD = probes[probe + 3];
+    const wantedA = left[frame + atA] + right[frame + atA];
+    const wantedB = left[frame + atB] + right[frame + atB];
+    const wantedC = left[frame + atC] + right[frame + atC];
+    const wantedD = left[frame + atD] + right[frame + atD];
+    let i = 0;
+    do {
+      // prettier-ignore
+      const start = lowest + i, a = start + atA, b = start + atB, c = start + atC, d = start + atD;
+      const missA = wantedA - left[a] - right[a];
+      const missB = wantedB - left[b] - right[b];
+      const missC = wantedC - left[c] - right[c];
+      const missD = wantedD - left[d] - right[d];
+      distances[i] += missA * missA + missB * missB + missC * missC + missD * missD;
+    } while (++i < count);
   }
   let best = count >> 1;
   for (let i = 0; i < count; i += 1) if (distances[i] < distances[best]) best = i;
@@ -97,15 +135,19 @@ export function bestMatch(
   return fineMatch(loop, frame, { lowest: near - margin, highest: near + margin }, windowFrames);
 }
 
-/** The correlation of two windows, from -1 to 1. Two silences are alike. */
-export function likeness(loop: Pcm, frame: number, other: number, windowFrames: number): number {
+/** The correlation of two windows, from -1 to 1. They wrap around the loop's ends. Two silences are alike. */
+export function likeness({ left, right }: Pcm, frame: number, other: number, windowFrames: number): number {
+  const frames = left.length;
+  const probes = probesIn(windowFrames);
   let product = 1;
   let energy = 1;
   let otherEnergy = 1;
-  for (const probe of PROBES) {
-    const at = Math.floor(probe * windowFrames);
-    const a = monoAt(loop, frame + at);
-    const b = monoAt(loop, other + at);
+  for (let probe = 0; probe < PROBE_COUNT; probe += 1) {
+    const at = probes[probe] + frames;
+    const first = (frame + at) % frames;
+    const second = (other + at) % frames;
+    const a = left[first] + right[first];
+    const b = left[second] + right[second];
     product += a * b;
     energy += a * a;
     otherEnergy += b * b;
@@ -118,19 +160,30 @@ export function likeness(loop: Pcm, frame: number, other: number, windowFrames: 
  * of a high note's cycle. The wanted window is fitted as a blend of the match and its slope, which for a sine are
  * its cosine and sine parts; so the answer is exact for a pure tone of any pitch.
  */
-export function phaseCorrection(loop: Pcm, frame: number, match: number, windowFrames: number): number {
+export function phaseCorrection(
+  { left, right }: Pcm,
+  frame: number,
+  match: number,
+  windowFrames: number,
+): number {
+  const frames = left.length;
+  const probes = probesIn(windowFrames);
   let valueEnergy = 0;
   let slopeEnergy = 0;
   let valueBySlope = 0;
   let valueByNeighbours = 0;
   let wantedByValue = 0;
   let wantedBySlope = 0;
-  for (const probe of PROBES) {
-    const at = Math.floor(probe * windowFrames);
-    const wanted = monoAt(loop, frame + at);
-    const before = monoAt(loop, match + at - 1);
-    const value = monoAt(loop, match + at);
-    const after = monoAt(loop, match + at + 1);
+  for (let probe = 0; probe < PROBE_COUNT; probe += 1) {
+    const at = probes[probe] + frames;
+    const wantedAt = (frame + at) % frames;
+    const valueAt = (match + at) % frames;
+    const beforeAt = valueAt === 0 ? frames - 1 : valueAt - 1;
+    const afterAt = valueAt === frames - 1 ? 0 : valueAt + 1;
+    const wanted = left[wantedAt] + right[wantedAt];
+    const before = left[beforeAt] + right[beforeAt];
+    const value = left[valueAt] + right[valueAt];
+    const after = left[afterAt] + right[afterAt];
     const slope = (after - before) / 2;
     valueEnergy += value * value;
     slopeEnergy += slope * slope;

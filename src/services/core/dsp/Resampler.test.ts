@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { LANE_COUNT } from '@/config/limits';
+import { largestDifference } from '../testing/measures';
+import { BLOCK_FRAMES, createStereo } from './block';
+import { Resampler } from './Resampler';
+
+const extreme = fc.oneof(fc.constantFrom(-32768, 32767), fc.integer({ min: -32768, max: 32767 }));
+const side = fc.array(extreme, { minLength: 40, maxLength: 40 }).map((samples) => Int16Array.from(samples));
+const SILENT = new Int16Array(40);
+
+function resample(left, right, strand) {
+  const [resampler, buffer] = [new Resampler(BLOCK_FRAMES), createStereo()];
+  // Every lane is in a crossfade, at the most that one can add up to.
+  for (let grain = 0; grain < 2 * LANE_COUNT; grain++) resampler.add({ left, right }, strand);
+  resampler.drainInto(buffer);
+  return buffer;
+}
+
+it('keeps the two sides apart, however loud they are', () => {
+  const [rate, position] = [fc.double({ min: 0.7, max: 1.4, noNaN: true }), fc.nat(4000)];
+  fc.assert(
+    fc.property(side, side, rate, position, (left, right, rate, place) => {
+      const strand = {
+        from: 0,
+        to: BLOCK_FRAMES,
+        position: place / 100,
+        rate,
+        gain: Math.SQRT1_2,
+        gainStep: 0,
+      };
+      const both = resample(left, right, strand);
+      expect(both.left).toEqual(resample(left, SILENT, strand).left);
+      // The limiter brings such a mix down more than ten times.
+      expect(largestDifference(both.right, resample(right, SILENT, strand).left)).toBeLessThan(10);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});

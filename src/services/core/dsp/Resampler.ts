@@ -1,0 +1,84 @@
+import { rounderFor, type Stereo } from './block';
+import { KERNEL_GAIN, KERNELS, PHASES, TAPS } from './sincKernels';
+import type { Strand } from './Strand';
+
+/** At this scale a filtered right sample is under a half. */
+const RIGHT_SCALE = 2 ** -17 / KERNEL_GAIN;
+/** In frames. It keeps rounding from deciding between two kernels, when a pass begins exactly on a frame. */
+const NUDGE = 1e-8;
+const WHOLE_ROUNDER = rounderFor(1);
+/** Left samples are summed in steps so large that all the lanes' right samples are under half of one. */
+const SUM_ROUNDER = rounderFor(RIGHT_SCALE * 2 ** 22);
+
+/**
+ * Shifts pitch by reading loops faster or slower, and sums them.
+ *
+ * Both sides go through the filter as one number, which halves the arithmetic: a double has room for the right
+ * sample below the left one's last digit. The left part stays a whole number, so rounding parts them again.
+ * The noise that this adds is under a 16-bit step.
+ */
+export class Resampler {
+  private readonly pairs: Float64Array;
+  private isEmpty = true;
+
+  constructor(private readonly frames: number) {
+    this.pairs = new Float64Array(frames);
+  }
+
+  add({ left, right }: Stereo<Int16Array>, strand: Strand): void {
+    const { pairs } = this;
+    const from = +strand.from;
+    const to = +strand.to;
+    const gainStep = strand.gainStep / KERNEL_GAIN;
+    const kernels = KERNELS;
+    const rightScale = +RIGHT_SCALE;
+    const wholeRounder = +WHOLE_ROUNDER;
+    const sumRounder = +SUM_ROUNDER;
+    const loopFrames = left.length;
+    const phaseStep = strand.rate * PHASES;
+    const framesPerRead = 1 / strand.rate;
+    const wholePosition = Math.floor(strand.position);
+    const gainAtZero = strand.gain / KERNEL_GAIN - from * gainStep;
+    // When the window's later middle frame is heard. Starting a window behind fills it before the first frame is made.
+    let middle = from + (wholePosition - strand.position - TAPS + 2 - NUDGE) * framesPerRead;
+    let read = ((wholePosition | 0) - (TAPS / 2 - 1) + loopFrames) % loopFrames;
+    let i = from;
+    // prettier-ignore
+    let x0 = 0, x1 = 0, x2 = 0, x3 = 0, x4 = 0, x5 = 0, x6 = 0;
+    this.isEmpty = false;
+
+    // Each turn takes in one frame of the loop, and makes every frame that falls in the middle of the window.
+    for (;;) {
+      const x7 = left[read] + right[read] * rightScale;
+      while (i < middle) {
+        const { k0, k1, k2, k3, k4, k5, k6, k7 } = kernels[((middle - i) * phaseStep) | 0];
+        const pair = k0 * x0 + k1 * x1 + (k2 * x2 + k3 * x3) + (k4 * x4 + k5 * x5 + (k6 * x6 + k7 * x7));
+        const leftPart = pair + wholeRounder - wholeRounder;
+        const gain = gainAtZero + i * gainStep;
+        pairs[i] += gain * leftPart + sumRounder - sumRounder + gain * (pair - leftPart);
+        if (++i >= to) return;
+      }
+      middle += framesPerRead;
+      if (++read === loopFrames) read = 0;
+      // prettier-ignore
+      { x0 = x1; x1 = x2; x2 = x3; x3 = x4; x4 = x5; x5 = x6; x6 = x7; }
+    }
+  }
+
+  /** Adds the sum to `buffer`, and starts again. */
+  drainInto({ left, right }: Stereo): void {
+    if (this.isEmpty) return;
+    const { pairs, frames } = this;
+    const rounder = SUM_ROUNDER;
+    const rightGain = 1 / RIGHT_SCALE;
+    let i = 0;
+    do {
+      const pair = pairs[i];
+      const leftPart = pair + rounder - rounder;
+      left[i] += leftPart;
+      right[i] += (pair - leftPart) * rightGain;
+    } while (++i < frames);
+    pairs.fill(0);
+    this.isEmpty = true;
+  }
+}
