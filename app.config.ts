@@ -58,6 +58,8 @@ const config: ExpoConfig = {
       'WRITE_EXTERNAL_STORAGE',
     ),
   },
+  // Without it, most taps render far more than they change.
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.ground }],

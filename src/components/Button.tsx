@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ComponentRef } from 'react';
 import {
+  ActivityIndicator,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -7,7 +8,6 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import { AnyFingerPressable } from './AnyFingerPressable';
 import type { Icon } from './Icon';
@@ -53,9 +53,9 @@ export function Button({
   solidIcon,
   kind = 'plain',
   lit,
-  litColor = colors.accent,
+  litColor,
   busy,
-  destructive = kind === 'danger',
+  destructive,
   once,
   unguarded = false,
   anyFinger,
@@ -64,15 +64,17 @@ export function Button({
   style,
   ...props
 }: Props) {
-  const { face, ink } = lit ? { face: litColor, ink: colors.ink } : KINDS[kind];
+  const { face, ink } = lit ? { face: litColor ?? colors.accent, ink: colors.ink } : KINDS[kind];
   const raised = face !== 'transparent';
   const Surface = anyFinger ? AnyFingerPressable : Pressable;
   const view = useRef<ComponentRef<typeof View>>(null);
 
+  const guardsItsPlace = destructive ?? kind === 'danger';
+
   useUnguarded(view, unguarded);
   useEffect(() => {
-    if (destructive) guardPlaceOf(view);
-  }, [destructive]);
+    if (guardsItsPlace) guardPlaceOf(view);
+  }, [guardsItsPlace]);
 
   function press() {
     if (once) guardPlaceOf(view);
@@ -99,7 +101,7 @@ export function Button({
       {...props}
     >
       {busy ? (
-        <ActivityIndicator size={18} color={ink} aria-hidden />
+        <ActivityIndicator color={ink} aria-hidden />
       ) : (
         Glyph && <Glyph size={20} color={ink} fill={solidIcon ? ink : 'none'} aria-hidden />
       )}

@@ -1,4 +1,7 @@
 import { Platform, type ViewStyle } from 'react-native';
 
-/** For what moves on every frame: a browser then moves it without painting it again. */
-export const movingStyle = Platform.select({ web: { willChange: 'transform' }, default: {} }) as ViewStyle;
+/** For what moves or fades on most frames: a browser then does that without painting it again. */
+export const movingStyle = Platform.select({
+  web: { willChange: 'transform, opacity' },
+  default: {},
+}) as ViewStyle;

@@ -6,14 +6,17 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { takeTurnAfterDrawing } from '@/components/later/turns';
 import { publisher } from '@/config/publisher';
 import type { PageAddresses, StackRoutes } from '@/config/routes';
 import { colors, fonts } from '@/config/theme';
+import { MyRemixesPage } from '@/pages/MyRemixesPage';
 import { PageLayout } from '@/pages/PageLayout';
 import { RecordingReviewPage } from '@/pages/RecordingReviewPage';
 import { RemixLinkPage } from '@/pages/RemixLinkPage';
 import { SettingsPage } from '@/pages/SettingsPage';
+import { StudioPage } from '@/pages/StudioPage';
 import { TrackDetailPage } from '@/pages/TrackDetailPage';
 import { links } from './links';
 import { relocate } from './relocate';
@@ -58,8 +61,19 @@ const documentTitle: DocumentTitleOptions = {
   formatter: (options, route) => `${options?.title ?? route?.name} · ${publisher.appName}`,
 };
 
+/** In browsers, naming a page is what runs its code and its parts'. That is done ahead of the first tap on it. */
+const PAGES = [() => TrackDetailPage, () => StudioPage, () => MyRemixesPage, () => RecordingReviewPage];
+
+function useLoadPagesAhead(): void {
+  useEffect(() => {
+    const turns = PAGES.map(takeTurnAfterDrawing);
+    return () => turns.forEach((takeBack) => takeBack());
+  }, []);
+}
+
 export function RootNavigator({ addresses }: { addresses: PageAddresses | null }) {
   const [linking] = useState(() => relocate(links, addresses));
+  useLoadPagesAhead();
   return (
     <RemixLinkPage onRemixed={openStudio}>
       <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={documentTitle}>

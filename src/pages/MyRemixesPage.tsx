@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
@@ -50,7 +50,6 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const toStudio = () => navigation.navigate('Studio');
   const remixes = useRemixesSection({
-    live: useIsFocused(),
     brief: !wide,
     onOpened: toStudio,
     onDeleting: detachRecordings,

@@ -1,9 +1,11 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { takeTurnAfterDrawing } from '@/components/later/turns';
 import { Page } from '@/components/Page';
 import type { StackPageProps } from '@/config/routes';
 import { isSideways, space, WIDE_WINDOW } from '@/config/theme';
@@ -12,9 +14,10 @@ import { LoopsByPart } from '@/features/catalogue/LoopsByPart';
 import { TRACK_GRID_WIDTH } from '@/features/catalogue/TrackGrid';
 import { TrackHeading } from '@/features/catalogue/TrackHeading';
 import { startJam } from '@/features/pads/padActions';
-import { remixTrack } from '@/features/remix/newRemix';
+import { remixTrack, starterFor } from '@/features/remix/newRemix';
 import { OfferedLoop } from '@/features/remix/OfferedLoop';
 import { OpenRemixBar } from '@/features/remix/OpenRemixBar';
+import { useWarmSound } from '@/features/runtime/useWarmSound';
 import { useRemixSounding } from '@/features/studio/SoundBar';
 import { returnToTab } from './returnToTab';
 
@@ -22,10 +25,12 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
   const window = useWindowDimensions();
   // The page's layout then has a bar that names the remix and leads to it.
   const sounding = useRemixSounding();
+  useWarmSound();
   const sideways = isSideways(window);
   const wide = window.width >= WIDE_WINDOW || sideways;
 
   const track = trackById(route.params.trackId);
+  useEffect(() => track && takeTurnAfterDrawing(() => starterFor(track)), [track]);
   if (!track) {
     return (
       <Page title="Track" onBack={navigation.goBack}>
@@ -40,7 +45,7 @@ export function TrackDetailPage({ navigation, route }: StackPageProps<'TrackDeta
 
   const openStudio = () => returnToTab(navigation, 'Studio');
   const remix = () => {
-    remixTrack(track.id);
+    remixTrack(track);
     openStudio();
   };
   const jam = () => {

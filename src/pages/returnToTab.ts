@@ -10,5 +10,6 @@ export function returnToTab(
   screen: keyof TabRoutes,
 ): void {
   navigation.popTo('Tabs');
-  setTimeout(() => navigation.popTo('Tabs', { screen }));
+  // After React has rendered the first step and the browser's history has heard of it, but before it is drawn.
+  queueMicrotask(() => queueMicrotask(() => navigation.popTo('Tabs', { screen })));
 }

@@ -8,12 +8,13 @@ soundTest(
     const hearsTone = () =>
       expect.poll(async () => levelAt(await sound.listen(0.2), 440)).toBeGreaterThan(0.2);
     const callbackSeconds = () => page.evaluate<number>('engineNode.context.baseLatency');
+    await page.route('**/workers/planner.js', (route) => route.abort());
     await page.goto('/');
     await addLoops(page, 'Steady', ['Tone']);
 
-    await page.route('**/workers/planner.js', (route) => route.abort(), { times: 1 });
     await button(page, 'Play').click();
     await expect(page.getByText(/Part of the app did not load/)).toBeVisible();
+    await page.unrouteAll();
     await play(page);
     await hearsTone();
 

@@ -137,6 +137,12 @@ test('16 keys play the 16 pads as they lie, and with reduced motion a waiting pa
       await expect(page.getByTestId('pad').nth(cell)).toHaveAccessibleName(/, playing$/);
     }
   }
+  // A key that comes just after a bar line acts at once, so it may take several for one pad to wait.
+  await expect(async () => {
+    await page.keyboard.press('1');
+    await expect(page.getByTestId('blink').first()).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await expect(page.getByTestId('blink')).toHaveCount(0);
   expect(await opacities.evaluate((seen) => [...seen])).toEqual(['1']);
 });
 

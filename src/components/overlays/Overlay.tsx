@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayId, removeOverlay, showOverlay, useOverlays } from './overlays';
 import { SecondTapGuard } from './SecondTapGuard';
@@ -11,6 +11,9 @@ import { useSecondTapGuard } from './secondTaps';
  * needs its own, which is what holds the keyboard's focus.
  */
 const SHARES_ONE_MODAL = Platform.OS !== 'web';
+
+/** In browsers a Modal is no dialog, and holds no focus, until its own fade has ended. So there its content fades. */
+const FADES_ITSELF = Platform.OS !== 'web';
 
 interface Props {
   label: string;
@@ -32,8 +35,13 @@ export function Overlay({ label, onClose, children }: Props) {
 
   if (!hasModal) return null;
   return (
-    <Modal transparent animationType="fade" aria-label={label} onRequestClose={closeTopmost}>
-      <GestureHandlerRootView>
+    <Modal
+      transparent
+      animationType={FADES_ITSELF ? 'fade' : 'none'}
+      aria-label={label}
+      onRequestClose={closeTopmost}
+    >
+      <GestureHandlerRootView style={styles.content}>
         {SHARES_ONE_MODAL ? <Stack lowest={content} /> : content}
         <SecondTapGuard />
       </GestureHandlerRootView>
@@ -50,3 +58,7 @@ function Stack({ lowest }: { lowest: ReactNode }) {
     </View>
   ));
 }
+
+const fadingIn = { animationKeyframes: [{ from: { opacity: 0 } }], animationDuration: '150ms' } as ViewStyle;
+
+const styles = StyleSheet.create({ content: { flex: 1, ...(!FADES_ITSELF && fadingIn) } });

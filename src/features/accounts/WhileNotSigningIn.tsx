@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { space } from '@/config/theme';
+import { colors, space } from '@/config/theme';
 import type { SignInService } from '@/services/core/contract/oauth';
 import { useSigningIn } from './signIn';
 
@@ -18,7 +17,7 @@ export function WhileNotSigningIn({ service, children }: Props) {
   if (!waiting) return children;
   return (
     <View style={styles.row}>
-      <ActivityIndicator size={20} aria-hidden />
+      <ActivityIndicator color={colors.accent} aria-hidden />
       <Text variant="small" aria-live="polite" style={styles.words}>
         Sign in through the window that opened.
       </Text>

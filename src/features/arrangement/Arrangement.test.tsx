@@ -28,10 +28,10 @@ async function layOutGrid() {
   const layout = { width: 16 * BAR_WIDTH, height: 8 * LANE_HEIGHT };
   await fireEvent(screen.getByTestId('grid'), 'layout', { nativeEvent: { layout } });
   const { barWidth, viewSize, fitSong } = jest.requireActual('./grid/viewport/viewport').viewport();
-  // The grid opened at the size that the fake gives every view.
   await until(() => expect(viewSize.get().width).toBe(layout.width));
   fitSong(0, 0);
   await until(() => expect(barWidth.get()).toBe(BAR_WIDTH));
+  await until(() => expect(screen.getByLabelText('Arrangement')).not.toBeBusy());
   await screen.findByLabelText('Playhead');
   await screen.findByLabelText('Mute lane 1');
 }
@@ -157,6 +157,7 @@ test("the Studio renames the remix, and a lane's name, mute and solo outlast a r
   await launchApp();
   await press('Studio');
   await findButton('Rename Night drive, 8 bars · 0:15');
+  await layOutGrid();
   await findLaneName('Drums');
   for (const name of ['Mute lane 1', 'Solo lane 2'])
     expect(screen.getByRole('switch', { name })).toBeChecked();

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Button } from '@/components/Button';
 import { KeyboardAwareScrollView } from '@/components/keyboard';
+import { useGrowingCount } from '@/components/later/Later';
 import { movingStyle } from '@/components/movingStyle';
 import { Slider } from '@/components/Slider';
 import { inPercent } from '@/components/sliderScale';
@@ -23,6 +24,7 @@ const VOLUME = { min: 0, max: 1, step: 0.02 };
 
 /** All the lanes side by side. It takes the view's place and not the deck's, as a balance is set by ear. */
 export function Mixer() {
+  const drawn = useGrowingCount(LANE_INDEXES.length, 1, 2);
   return (
     <View role="group" aria-label="Mixer" style={styles.mixer}>
       <View style={[styles.strip, styles.column]}>
@@ -47,9 +49,13 @@ export function Mixer() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.strips, styles.column]}
       >
-        {LANE_INDEXES.map((laneIndex) => (
-          <Strip key={laneIndex} laneIndex={laneIndex} />
-        ))}
+        {LANE_INDEXES.map((laneIndex) =>
+          laneIndex < drawn ? (
+            <Strip key={laneIndex} laneIndex={laneIndex} />
+          ) : (
+            <View key={laneIndex} style={styles.place} />
+          ),
+        )}
       </KeyboardAwareScrollView>
     </View>
   );
@@ -110,10 +116,17 @@ const Strip = memo(function Strip({ laneIndex }: { laneIndex: number }) {
 });
 
 const styles = StyleSheet.create({
-  mixer: { flex: 1, borderTopWidth: 1, borderTopColor: colors.line },
+  mixer: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.ground,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
   column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.sm },
   strips: { flexGrow: 1, justifyContent: 'space-around', gap: space.xs, paddingBottom: space.sm },
   strip: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  place: { height: TOUCH_TARGET },
   legend: { width: TOUCH_TARGET, textAlign: 'center', fontSize: 11, lineHeight: 12, letterSpacing: 0 },
   name: {
     ...typeScale.item,

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { useGrowingCount } from '@/components/later/Later';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/config/theme';
 import { PART_TYPES, type Loop, type Track } from '@/services/core/pack/format';
 import { PARTS } from './parts';
 
-/** A screenful. The list counts each part's heading and its end as items too. */
-const FIRST_ITEMS = 18;
+/** The list counts each part's heading and its end as items too. */
+const SCREENFUL = { loops: 10, items: 18 };
 
 interface Props {
   track: Track;
@@ -15,15 +16,17 @@ interface Props {
 }
 
 export function LoopsByPart({ track, header, renderLoop }: Props) {
+  const loops = PART_TYPES.flatMap((part) => track.loops.filter((loop) => loop.partType === part));
+  const drawn = loops.slice(0, useGrowingCount(SCREENFUL.loops, 1, 4));
   const sections = PART_TYPES.map((part) => ({
     key: part,
     ...PARTS[part],
-    data: track.loops.filter((loop) => loop.partType === part),
+    data: drawn.filter((loop) => loop.partType === part),
   })).filter(({ data }) => data.length > 0);
   return (
     <SectionList
       sections={sections}
-      initialNumToRender={FIRST_ITEMS}
+      initialNumToRender={SCREENFUL.items}
       windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.list}

@@ -3,6 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Button } from '@/components/Button';
+import { Later } from '@/components/later/Later';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/config/theme';
 import { Awaiting } from '../accounts/Awaiting';
@@ -19,12 +20,10 @@ const QR_SIZE = 264;
 function QrCode({ modules }: { modules: boolean[][] }) {
   const path = modules.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
   return (
-    <View role="img" aria-label="QR code of the link" style={styles.code}>
-      <Svg aria-hidden width={QR_SIZE} height={QR_SIZE} viewBox={`0 0 ${modules.length} ${modules.length}`}>
-        <Rect width={modules.length} height={modules.length} fill={colors.text} />
-        <Path d={path} fill={colors.ink} />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={QR_SIZE} height={QR_SIZE} viewBox={`0 0 ${modules.length} ${modules.length}`}>
+      <Rect width={modules.length} height={modules.length} fill={colors.text} />
+      <Path d={path} fill={colors.ink} />
+    </Svg>
   );
 }
 
@@ -36,7 +35,13 @@ export function LinkPanel({ query, title }: { query: ReturnType<typeof useRemixL
   const { url, qrCode } = link;
   return (
     <>
-      {qrCode && <QrCode modules={qrCode} />}
+      {qrCode && (
+        <View role="img" aria-label="QR code of the link" style={styles.code}>
+          <Later>
+            <QrCode modules={qrCode} />
+          </Later>
+        </View>
+      )}
       <Text variant="small" color={colors.muted} style={styles.words}>
         Friends can play it and make it their own, with no account. The whole remix is in the link.
       </Text>
@@ -70,7 +75,14 @@ export const RemixLinkPanel = ({ recording }: { recording: Recording }) => (
 );
 
 const styles = StyleSheet.create({
-  code: { alignSelf: 'center', borderRadius: radius.panel, overflow: 'hidden' },
+  code: {
+    width: QR_SIZE,
+    height: QR_SIZE,
+    backgroundColor: colors.text,
+    alignSelf: 'center',
+    borderRadius: radius.panel,
+    overflow: 'hidden',
+  },
   words: { textAlign: 'center' },
   url: { padding: space.sm, borderRadius: radius.button, backgroundColor: colors.well, fontSize: 13 },
   buttons: { flexDirection: 'row', gap: space.sm },

@@ -4,12 +4,18 @@ import { Sheet } from '@/components/Sheet';
 import type { Remix } from '@/services/core/remix/schema';
 import { saveRemixFile } from './remixFile';
 import { LinkPanel } from './RemixLinkPanel';
-import { useRemixLink } from './remixLinks';
+import type { useRemixLink } from './remixLinks';
 
-export function ShareRemixSheet({ remix, onClose }: { remix: Remix; onClose: () => void }) {
+interface Props {
+  remix: Remix;
+  link: ReturnType<typeof useRemixLink>;
+  onClose: () => void;
+}
+
+export function ShareRemixSheet({ remix, link, onClose }: Props) {
   return (
     <Sheet title={`Share “${remix.title}”`} onClose={onClose}>
-      <LinkPanel query={useRemixLink(remix)} title={remix.title} />
+      <LinkPanel query={link} title={remix.title} />
       <Button once kind="flat" icon={FileDown} label="Save as a file" onPress={() => saveRemixFile(remix)} />
     </Sheet>
   );

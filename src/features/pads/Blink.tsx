@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
-import { halfBeat } from './followPads';
+import { halfBeat } from '../transport/liveValues';
 
 /** Shows on each beat, for what waits for the bar line. With reduced motion it stays on. */
 export function Blink({ style }: { style: StyleProp<ViewStyle> }) {

@@ -1,18 +1,18 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View, type KeyDownEvent } from 'react-native';
 import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import { movingStyle } from '@/components/movingStyle';
 import { colors, radius } from '@/config/theme';
 import { isAudible } from '@/services/core/remix/score';
 import { activatedBy, preventClick } from '../arrangement/grid/clicks';
 import { loopById } from '../catalogue/catalogue';
 import { PARTS } from '../catalogue/parts';
 import { useRemix } from '../remix/currentRemix';
-import { useLivePads } from './followPads';
+import { useLiveLanes } from '../transport/liveLanes';
 import { pressPad, usePadEditing } from './padActions';
 import { PadFace } from './PadFace';
 import type { PadSize } from './padSizes';
-import type { PadState } from './padStates';
+import { padStatesOf, type PadState } from './padStates';
 
 const ACTIONS = [{ name: 'activate' }];
 
@@ -28,33 +28,31 @@ interface Props {
   lane: number;
   size: PadSize;
   shortcut?: string;
-  complete: boolean;
 }
 
-/** One loop's pad. Its name shows first, and the rest once `complete`. */
-export const LoopPad = memo(function LoopPad({ loopId, lane, size, shortcut, complete }: Props) {
+export const LoopPad = memo(function LoopPad({ loopId, lane, size, shortcut }: Props) {
   // Deferred, so that drawing a new face never holds up the flash under the finger.
-  const state = useDeferredValue(useLivePads((live) => live.states[loopId] ?? 'idle'));
+  const state = useDeferredValue(useLiveLanes(({ lanes }) => padStatesOf(lanes)[loopId] ?? 'idle'));
   const silenced = useRemix((remix) => !isAudible(remix.lanes[lane], remix));
-  const still = useReducedMotion();
   const [struck, setStruck] = useState(false);
 
   const loop = loopById(loopId);
   const name = loop ? `${loop.name}, ${PARTS[loop.partType].label}` : `${loopId}, missing from the pack`;
   return (
     <View style={styles.pad}>
-      <View style={[styles.body, struck && !still && styles.sunk]}>
-        <PadFace {...{ loopId, state, size, silenced, shortcut, complete }} />
-        {struck && <View testID="pad flash" style={[styles.cover, styles.flash]} />}
-      </View>
-      {complete && (
-        <Surface
-          loopId={loopId}
-          name={`${name}, lane ${lane + 1}`}
-          state={`${silenced ? 'muted, ' : ''}${SPOKEN[state]}`}
-          onStruck={setStruck}
+      <View style={styles.body}>
+        <PadFace {...{ loopId, state, size, silenced, shortcut }} />
+        <View
+          testID={struck ? 'pad flash' : undefined}
+          style={[styles.cover, styles.flash, struck && styles.flashing]}
         />
-      )}
+      </View>
+      <Surface
+        loopId={loopId}
+        name={`${name}, lane ${lane + 1}`}
+        state={`${silenced ? 'muted, ' : ''}${SPOKEN[state]}`}
+        onStruck={setStruck}
+      />
     </View>
   );
 });
@@ -110,8 +108,9 @@ const Surface = memo(function Surface({ loopId, name, state, onStruck }: Surface
 const styles = StyleSheet.create({
   pad: { flex: 1, userSelect: 'none' },
   body: { flex: 1, borderRadius: radius.button, backgroundColor: colors.ground, pointerEvents: 'none' },
-  sunk: { transform: [{ scale: 0.95 }] },
   cover: { position: 'absolute', inset: 0, borderRadius: radius.button, cursor: 'pointer' },
-  flash: { backgroundColor: colors.text, opacity: 0.55 },
+  // Always there, and never quite clear: a browser then shows it with no painting and no new layer.
+  flash: { ...movingStyle, backgroundColor: colors.text, opacity: 0.002 },
+  flashing: { opacity: 0.55 },
   editable: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.text },
 });

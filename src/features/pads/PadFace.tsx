@@ -20,9 +20,9 @@ import { waveformOf } from '@/services/core/pack/loopDetails';
 import { catalogue, loopById } from '../catalogue/catalogue';
 import { Cover } from '../catalogue/Cover';
 import { PARTS } from '../catalogue/parts';
-import { laneLevels } from '../transport/liveValues';
+import { useLiveLanes } from '../transport/liveLanes';
+import { laneLevels, laneProgress } from '../transport/liveValues';
 import { Blink } from './Blink';
-import { laneProgress, useLivePads } from './followPads';
 import { PAD_SIZES, type PadSize } from './padSizes';
 import type { PadState } from './padStates';
 
@@ -44,13 +44,11 @@ interface Props {
   state: PadState;
   size: PadSize;
   silenced: boolean;
-  /** False for a first, quick drawing with no pictures. */
-  complete: boolean;
   shortcut?: string;
 }
 
 /** Dark in its part's colour at rest, and lit from within while it sounds. */
-export const PadFace = memo(function PadFace({ loopId, state, size, silenced, complete, shortcut }: Props) {
+export const PadFace = memo(function PadFace({ loopId, state, size, silenced, shortcut }: Props) {
   const entry = catalogue().entries.get(loopId);
   const { color, icon } = lookOf(loopId);
   const { long, disc, fontSize, padding, waveHeight } = PAD_SIZES[size];
@@ -60,7 +58,7 @@ export const PadFace = memo(function PadFace({ loopId, state, size, silenced, co
   const waiting = state === 'queued' ? Play : state === 'stopping' ? Square : null;
   const Glyph = waiting ?? (silenced ? VolumeOff : icon);
   const roomy = fontSize > 16;
-  const mark = complete && (
+  const mark = (
     <View style={styles.mark}>
       {shortcut && roomy && (
         <Text variant="readout" color={ink}>
@@ -70,13 +68,13 @@ export const PadFace = memo(function PadFace({ loopId, state, size, silenced, co
       <Glyph size={roomy ? 18 : 14} color={ink} fill={Glyph === waiting ? ink : 'none'} />
     </View>
   );
-  const cover = complete && (
+  const cover = (
     <View style={styles.cover}>
       <View style={styles.disc}>{entry && <Cover track={entry.track} size={disc - 2 * (RING + 1)} />}</View>
       {sounding && <Ring loopId={loopId} size={disc} color={ink} />}
     </View>
   );
-  const wave = complete && entry && waveHeight > 0 && (
+  const wave = entry && waveHeight > 0 && (
     <Wave
       loop={entry.loop}
       color={lit ? `${colors.ink}99` : `${color}80`}
@@ -105,7 +103,7 @@ export const PadFace = memo(function PadFace({ loopId, state, size, silenced, co
         { padding, gap: long ? padding : 0, backgroundColor: lit ? color : `${color}24` },
       ]}
     >
-      {lit && complete && <Glow loopId={loopId} />}
+      {lit && <Glow loopId={loopId} />}
       {state === 'queued' && <Blink style={{ backgroundColor: `${color}59` }} />}
       {state === 'stopping' && <Blink style={styles.fading} />}
       {long ? (
@@ -139,7 +137,14 @@ function Wave({ loop, ...look }: { loop: Loop; color: string; height: number; ba
   return <Waveform peaks={peaks} {...look} />;
 }
 
-const useSoundingLane = (loopId: string) => useLivePads((live) => live.lanes[loopId] ?? 0);
+/** A clip of the loop may sound in another lane than its pad's. */
+const useSoundingLane = (loopId: string) =>
+  useLiveLanes(({ lanes }) =>
+    Math.max(
+      0,
+      lanes.findIndex((lane) => lane.loopId === loopId),
+    ),
+  );
 
 /** Brightens with the lane's level, so that each pad beats with its own sound. */
 function Glow({ loopId }: { loopId: string }) {

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useGrowingCount } from '@/components/later/Later';
 import { Unguarded } from '@/components/Unguarded';
-import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { colors, radius, TALL_WINDOW, WIDE_WINDOW } from '@/config/theme';
 import { padsOf } from '@/services/core/remix/pads';
 import { useRemix } from '../remix/currentRemix';
@@ -24,8 +24,8 @@ export function PadGrid() {
   const cells = useMemo(() => layOutPads(padsOf(remix)), [remix]);
   // A guess that spares most phones a second render.
   const [size, setSize] = useState<PadSize>(window.height >= TALL_WINDOW ? 'large' : 'small');
-  // Opening shows the pads at once, and their pictures a moment later.
-  const complete = useDrawnOnce();
+  // Opening shows the pads' colours at once, and then their faces two rows at a time.
+  const drawnRows = useGrowingCount(PAD_COLUMNS, 0, 2);
   const hasKeyboardRoom = window.width >= WIDE_WINDOW;
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -36,22 +36,28 @@ export function PadGrid() {
     <Unguarded role="group" aria-label="Pads" onLayout={measure} style={styles.grid}>
       {ROWS.map((row) => (
         <View key={row} style={styles.row}>
-          {cells.slice(row * PAD_COLUMNS, (row + 1) * PAD_COLUMNS).map(({ pad, joins }, column) => (
-            <View key={pad?.loopId ?? column} style={styles.cell}>
-              {pad ? (
-                <Tray joins={joins} color={lookOf(pad.loopId).color}>
-                  <LoopPad
-                    {...pad}
-                    size={size}
-                    complete={complete}
-                    shortcut={hasKeyboardRoom ? PAD_SHORTCUTS[row * PAD_COLUMNS + column] : undefined}
-                  />
-                </Tray>
-              ) : (
-                <EmptyPad />
-              )}
-            </View>
-          ))}
+          {cells.slice(row * PAD_COLUMNS, (row + 1) * PAD_COLUMNS).map(({ pad, joins }, column) =>
+            row >= drawnRows ? (
+              <View
+                key={column}
+                style={[styles.empty, pad && { backgroundColor: `${lookOf(pad.loopId).color}24` }]}
+              />
+            ) : (
+              <View key={pad?.loopId ?? column} style={styles.cell}>
+                {pad ? (
+                  <Tray joins={joins} color={lookOf(pad.loopId).color}>
+                    <LoopPad
+                      {...pad}
+                      size={size}
+                      shortcut={hasKeyboardRoom ? PAD_SHORTCUTS[row * PAD_COLUMNS + column] : undefined}
+                    />
+                  </Tray>
+                ) : (
+                  <EmptyPad />
+                )}
+              </View>
+            ),
+          )}
         </View>
       ))}
     </Unguarded>

@@ -10,8 +10,8 @@ import { keepJam } from '../recordings/openAsRemix';
 import { useRemix } from '../remix/currentRemix';
 import { services } from '../runtime/services';
 import { useSound } from '../runtime/useSound';
+import { useLiveLanes } from '../transport/liveLanes';
 import { Blink } from './Blink';
-import { useLivePads } from './followPads';
 import { usePadEditing } from './padActions';
 
 /** The row over the pads: the song's sections or a word of help, and the one thing that can be done next. */
@@ -24,7 +24,7 @@ export function PadStrip() {
   const editing = usePadEditing((pads) => pads.editing);
   const stopped = useSound((sound) => sound.transport === 'stopped');
   const keepable = useSound((sound) => sound.jammed && sound.take === 'none') && stopped;
-  const returnable = useLivePads((live) => live.takenOver) && songBars(remix) > 0;
+  const returnable = useLiveLanes(({ lanes }) => lanes.some((lane) => lane.takenOver)) && songBars(remix) > 0;
 
   function hint(): string {
     if (editing) return 'Choose a pad to swap, move or remove.';
@@ -62,7 +62,7 @@ export function PadStrip() {
 }
 
 function BackToSong() {
-  const returning = useLivePads((live) => live.returning);
+  const returning = useLiveLanes(({ lanes }) => lanes.some(({ queued }) => queued === 'song'));
   return (
     <View>
       <Button
@@ -78,8 +78,8 @@ function BackToSong() {
 }
 
 function SectionChip({ name, startBar, endBar }: { name: string; startBar: number; endBar: number }) {
-  const current = useLivePads(({ bar }) => startBar <= bar && bar < endBar);
-  const queued = useLivePads(({ jumpBar }) => jumpBar === startBar);
+  const current = useLiveLanes(({ bar }) => startBar <= bar && bar < endBar);
+  const queued = useLiveLanes(({ jumpBar }) => jumpBar === startBar);
   return (
     <View>
       <Button

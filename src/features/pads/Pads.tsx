@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { movingStyle } from '@/components/movingStyle';
 import { colors, space } from '@/config/theme';
 import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
-import { followPads, halfBeat } from './followPads';
+import { drawInSteps } from '../transport/followSound';
+import { halfBeat } from '../transport/liveValues';
 import { usePadEditing } from './padActions';
 import { PadGrid } from './PadGrid';
 import { PadSheets } from './PadSheets';
@@ -17,7 +19,7 @@ const endEditingOnLeaving = () => () => usePadEditing.setState(usePadEditing.get
 
 /** The open remix's loops as 4 x 4 pads. It fills the space that it is given. */
 export function Pads() {
-  useFocusEffect(followPads);
+  useFocusEffect(drawInSteps);
   useFocusEffect(endEditingOnLeaving);
   usePadShortcuts();
   return (
@@ -46,5 +48,5 @@ const styles = StyleSheet.create({
   well: { flex: 1, alignItems: 'center', backgroundColor: colors.well },
   column: { flex: 1, width: '100%', maxWidth: 1100, paddingHorizontal: space.xs, paddingBottom: space.xs },
   beats: { flexDirection: 'row', gap: space.sm, padding: space.xs },
-  lamp: { flex: 1, height: 3, borderRadius: 1, backgroundColor: colors.readout },
+  lamp: { ...movingStyle, flex: 1, height: 3, borderRadius: 1, backgroundColor: colors.readout },
 });

@@ -1,16 +1,31 @@
+import type { Track } from '@/services/core/pack/format';
 import { distinctTitle, friendlyTitle } from '@/services/core/remix/defaultTitle';
 import { createRemix, type Remix } from '@/services/core/remix/schema';
 import { starterOf } from '@/services/core/remix/starter';
-import { trackById } from '../catalogue/catalogue';
 import { useSettings } from '../settings/settings';
 import { openRemix } from './openRemix';
 import { savedTitles } from './saved/savedRemixes';
 
+const starters = new WeakMap<Track, Remix>();
+
+/** Laying out a song takes a while, so a track's page asks for it ahead of the tap. */
+export function starterFor(track: Track): Remix {
+  if (!starters.has(track)) starters.set(track, createRemix(starterOf(track)));
+  return starters.get(track)!;
+}
+
 /** Opens a new remix that already plays as a song. */
-export function remixTrack(trackId: string): void {
-  const track = trackById(trackId);
-  if (!track) throw new Error(`The pack has no track "${trackId}"`);
-  startNewRemix({ title: distinctTitle(track.title, ' remix', savedTitles()), ...starterOf(track) });
+export function remixTrack(track: Track): void {
+  const { id, createdAt, updatedAt } = createRemix();
+  const title = distinctTitle(track.title, ' remix', savedTitles());
+  openRemix({
+    ...starterFor(track),
+    id,
+    createdAt,
+    updatedAt,
+    title,
+    sensitivity: useSettings.getState().sensitivity,
+  });
 }
 
 export function startNewRemix(fields: Partial<Remix> = {}): void {

@@ -4,7 +4,7 @@ import PanelBottomOpen from 'lucide-react-native/icons/panel-bottom-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { useDrawnOnce } from '@/components/useDrawnOnce';
+import { Later, useLater } from '@/components/later/Later';
 import { colors, space, TALL_WINDOW, TOUCH_TARGET } from '@/config/theme';
 import { EffectsDock } from '../effects/EffectsDock';
 import { useDockMotion } from '../motion/useDockMotion';
@@ -19,36 +19,38 @@ interface Props {
   folded: boolean;
   /** It stands beside the view, and not under it. */
   beside: boolean;
+  /** Then Stop is there from the first frame. */
+  opensPlaying: boolean;
   /** Another feature's controls. They take the place of the effects, and show even while the deck is folded. */
   panel: ReactNode;
 }
 
 /** What stays under the thumbs. The transport is its last row, so that Stop never moves. */
-export function Deck({ folded, beside, panel }: Props) {
+export function Deck({ folded, beside, opensPlaying, panel }: Props) {
   const tall = useWindowDimensions().height >= TALL_WINDOW;
   const motion = useDockMotion(useIsFocused());
-  // The Studio opens on its header and transport, and the rest follows.
-  const opened = useDrawnOnce();
+  const hasTransport = useLater() || opensPlaying;
   const showsEffects = useSettings((settings) => settings.deckShowsEffects ?? false);
   return (
     <View style={[styles.deck, beside ? styles.beside : styles.below]}>
       {(panel || !folded) && (
         <View style={[styles.controls, beside && styles.fill]}>
           <View style={[styles.fill, { minHeight: rows(tall || showsEffects ? 4 : 3) }]}>
-            {panel ||
-              (opened && (
+            {panel || (
+              <Later>
                 <EffectsDock
                   motion={motion}
                   narrow={beside}
                   showsEffects={showsEffects}
                   onShowEffects={(deckShowsEffects) => void changeSettings({ deckShowsEffects })}
                 />
-              ))}
+              </Later>
+            )}
           </View>
         </View>
       )}
       <View style={styles.transport}>
-        {opened && (
+        {hasTransport && (
           <TransportBar
             recordButton={<RecordButton />}
             foldButton={

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, isRoomy, isSideways } from '@/config/theme';
+import { Later } from '@/components/later/Later';
+import { colors, isRoomy, isSideways, TOUCH_TARGET } from '@/config/theme';
 import { clipsOf } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { Arrangement, OpenSheet } from '../arrangement/Arrangement';
@@ -13,6 +14,7 @@ import { Pads } from '../pads/Pads';
 import { MakeRecordingButton } from '../recordings/making/MakeRecordingButton';
 import { MakingSheet } from '../recordings/making/MakingSheet';
 import { currentRemix } from '../remix/currentRemix';
+import { useWarmSound } from '../runtime/useWarmSound';
 import { useSettings } from '../settings/settings';
 import { Deck } from './Deck';
 import { StudioHeader } from './StudioHeader';
@@ -34,6 +36,7 @@ export function Studio() {
   const offersMaking = view === 'arrange' && !folded && !isRoomy(window);
   const mixing = useStudio((state) => state.sheet === 'mixer');
   useSharedShortcuts();
+  useWarmSound();
 
   function showView(next: StudioView) {
     closeSheet();
@@ -46,14 +49,26 @@ export function Studio() {
       style={[styles.page, beside && styles.row, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={styles.fill}>
-        <StudioHeader view={view} onView={showView} />
-        <View style={mixing ? styles.hidden : styles.fill}>
-          {view === 'pads' ? <Pads /> : <Arrangement />}
-          {offersMaking && <MakeRecordingButton style={styles.making} />}
+        <View style={styles.header}>
+          <Later>
+            <StudioHeader view={view} onView={showView} />
+          </Later>
         </View>
-        {mixing && <Mixer />}
+        <View style={styles.fill}>
+          <View aria-hidden={mixing} style={[styles.fill, mixing && styles.hidden]}>
+            {view === 'pads' ? <Pads /> : <Arrangement />}
+            {offersMaking && (
+              <View style={styles.makingPlace}>
+                <Later>
+                  <MakeRecordingButton style={styles.making} />
+                </Later>
+              </View>
+            )}
+          </View>
+          {mixing && <Mixer />}
+        </View>
       </View>
-      <SelectionDeck folded={folded} beside={beside} />
+      <SelectionDeck folded={folded} beside={beside} opensPlaying={view === 'pads'} />
       <OpenSheet />
       <MakingSheet />
     </View>
@@ -61,7 +76,7 @@ export function Studio() {
 }
 
 /** Apart from the Studio, so that selecting something does not render the view again. */
-function SelectionDeck(props: { folded: boolean; beside: boolean }) {
+function SelectionDeck(props: { folded: boolean; beside: boolean; opensPlaying: boolean }) {
   const showsPanel = useShowsPanel();
   return <Deck {...props} panel={showsPanel && <SelectionPanel />} />;
 }
@@ -70,7 +85,13 @@ const styles = StyleSheet.create({
   // Two thumbs at play must not be taken by a browser for a pinch.
   page: { flex: 1, backgroundColor: colors.ground, touchAction: 'pan-x pan-y' },
   row: { flexDirection: 'row' },
+  header: { minHeight: TOUCH_TARGET },
   fill: { flex: 1 },
-  making: { marginTop: 'auto', borderRadius: 0, borderTopWidth: 1, borderColor: colors.line },
-  hidden: { display: 'none' },
+  makingPlace: { marginTop: 'auto', minHeight: TOUCH_TARGET },
+  making: { borderRadius: 0, borderTopWidth: 1, borderColor: colors.line },
+  // A browser keeps the layout of such content, and so shows a crowded grid again at once.
+  hidden: Platform.select({
+    web: { contentVisibility: 'hidden' },
+    default: { display: 'none' },
+  }) as ViewStyle,
 });

@@ -7,3 +7,7 @@ import { LANE_COUNT } from '@/config/limits';
 export const playheadBar = makeMutable(0);
 export const masterLevel = makeMutable(0);
 export const laneLevels = Array.from({ length: LANE_COUNT }, () => makeMutable(0));
+/** From 0 to 1 through each lane's loop, in steps of half a beat. */
+export const laneProgress = Array.from({ length: LANE_COUNT }, () => makeMutable(0));
+/** Half beats into the bar, or -1 while stopped. Whatever waits for the bar line blinks by it. */
+export const halfBeat = makeMutable(-1);

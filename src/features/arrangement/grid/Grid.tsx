@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useEffectEvent, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import { startTransition, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { Button } from '@/components/Button';
-import { Later } from '@/components/Later';
+import { Later, useLater } from '@/components/later/Later';
 import { NoticeBar } from '@/components/NoticeBar';
 import { LANE_COUNT } from '@/config/limits';
 import { colors, isRoomy, TOUCH_TARGET } from '@/config/theme';
@@ -18,10 +18,12 @@ import { useStudio } from '../studio';
 import { Canvas } from './canvas/Canvas';
 import { FirstLoopPrompt } from './canvas/FirstLoopPrompt';
 import { SilenceNote } from './canvas/SilenceNote';
+import { FirstClips } from './clips/Clips';
 import { LaneHeaders } from './lanes/LaneHeaders';
 import { MOVES_HEIGHT, MovesRow } from './moves/MovesRow';
 import { Ruler, RULER_HEIGHT } from './ruler/Ruler';
 import { currentBar } from './ruler/rulerActions';
+import { windowStyle } from './viewport/Scrolled';
 import { useWheel } from './viewport/useWheel';
 import { openingBarWidth, viewport } from './viewport/viewport';
 
@@ -44,14 +46,14 @@ function ZoomButtons({ wide, zoomLevel }: { wide: boolean; zoomLevel: number }) 
   const { zoomIn, zoomCloser, zoomOut, fitSong } = viewport();
   const showWhole = () => scheduleOnUI(fitSong, songBars(currentRemix()), playedBar());
   return (
-    <View style={[styles.zoomButtons, { width: wide ? HEADER_WIDTH.wide : HEADER_WIDTH.narrow }]}>
+    <>
       {wide && <Button kind="flat" iconOnly icon={ZoomOut} label="Zoom out" onPress={zoomOut} />}
       {wide || zoomLevel < CLOSE_UP ? (
         <Button kind="flat" iconOnly icon={ZoomIn} label="Zoom in" onPress={wide ? zoomIn : zoomCloser} />
       ) : (
         <Button kind="flat" iconOnly icon={ZoomOut} label="Zoom out" onPress={showWhole} />
       )}
-    </View>
+    </>
   );
 }
 
@@ -64,16 +66,19 @@ function Notices() {
 
 export function Grid() {
   const { viewSize, barWidth, scrollBy, zoomBy, fitSong, revealLane } = viewport();
-  const wide = isRoomy(useWindowDimensions());
+  const window = useWindowDimensions();
+  const wide = isRoomy(window);
   const headers = { width: wide ? HEADER_WIDTH.wide : HEADER_WIDTH.narrow };
   const wheelRef = useWheel(headers.width);
   const [zoomLevel, setZoomLevel] = useState(16);
   const [laneHeight, setLaneHeight] = useState<number | null>(null);
 
+  // The bars stretch at once, and their details follow.
+  const redrawFor = (level: number) => startTransition(() => setZoomLevel(level));
   useAnimatedReaction(
     () => levelOf(barWidth.get()),
     (next, previous) => {
-      if (previous !== null && next !== previous) scheduleOnRN(setZoomLevel, next);
+      if (previous !== null && next !== previous) scheduleOnRN(redrawFor, next);
     },
   );
 
@@ -101,18 +106,16 @@ export function Grid() {
     setLaneHeight(size.laneHeight);
   }
 
-  // The first layout event would come a frame later, and after all that can wait.
-  const canvas = useRef<ComponentRef<typeof View>>(null);
-  const measureNow = useEffectEvent(() =>
-    measure(canvas.current?.getBoundingClientRect?.() ?? { width: 0, height: 0 }),
-  );
-  useLayoutEffect(() => measureNow(), []);
-
   const measured = laneHeight !== null;
+  const live = useLater() && measured;
   return (
-    <View ref={wheelRef} role="group" aria-label="Arrangement" style={styles.grid}>
+    <View ref={wheelRef} role="group" aria-label="Arrangement" aria-busy={!live} style={styles.grid}>
       <View style={styles.top}>
-        <ZoomButtons wide={wide} zoomLevel={zoomLevel} />
+        <View style={[styles.zoomButtons, headers]}>
+          <Later>
+            <ZoomButtons wide={wide} zoomLevel={zoomLevel} />
+          </Later>
+        </View>
         <View style={styles.fill}>
           {measured && (
             <Later>
@@ -132,11 +135,14 @@ export function Grid() {
         </View>
         <View
           testID="grid"
-          ref={canvas}
           onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}
-          style={styles.canvas}
+          style={[styles.canvas, !live && windowStyle]}
         >
-          {measured && <Canvas laneHeight={laneHeight} zoomLevel={zoomLevel} />}
+          {live ? (
+            <Canvas laneHeight={laneHeight} zoomLevel={zoomLevel} />
+          ) : (
+            <FirstClips viewWidth={window.width - headers.width} />
+          )}
           <FirstLoopPrompt />
           <SilenceNote />
         </View>

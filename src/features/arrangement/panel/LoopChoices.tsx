@@ -25,7 +25,8 @@ export function LoopChoices({ columns, chosenId, onChoose }: Props) {
       aria-label="Swap"
       data={columns}
       keyExtractor={([first]) => first.id}
-      initialNumToRender={3}
+      initialNumToRender={2}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
       style={styles.list}

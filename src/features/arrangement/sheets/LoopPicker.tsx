@@ -5,10 +5,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choices, type Choice } from '@/components/Choices';
 import { EmptyState } from '@/components/EmptyState';
-import { Later } from '@/components/Later';
+import { Later, useGrowingCount } from '@/components/later/Later';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useDrawnOnce } from '@/components/useDrawnOnce';
 import { MAX_LOOPS_PER_REMIX } from '@/config/limits';
 import { colors, space, TOUCH_TARGET } from '@/config/theme';
 import type { BarRange } from '@/services/core/engine/protocol';
@@ -32,15 +31,14 @@ interface Filter {
 }
 
 /** It outlives the sheet, since a user often comes back for another of the same kind. */
-const useLastAdding = launchStore<Filter>(() => ({ partType: null, trackId: null }));
+const lastAdding = launchStore<Filter>(() => ({ partType: null, trackId: null }));
 
 const PART_CHOICES: Choice<PartType | null>[] = [
   { value: null, label: 'All', spoken: 'All parts' },
   ...PART_TYPES.map((value) => ({ value, label: PARTS[value].label })),
 ];
 
-/** The list draws the rest once these have been shown. */
-const FIRST_ROWS = 2;
+const ROWS_AT_A_TIME = 4;
 const SCREENFUL_ROWS = 8;
 
 /** One part comes best fit first. All parts together come track by track. */
@@ -71,14 +69,12 @@ interface Props {
 
 /** A sheet of the pack's loops, to hear and to take. */
 export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Props) {
-  const [filter, setFilter] = useState<Filter>(
-    onPick ? { partType, trackId: null } : useLastAdding.getState(),
-  );
+  const [filter, setFilter] = useState<Filter>(onPick ? { partType, trackId: null } : lastAdding.getState());
   useEffect(() => {
-    if (!onPick) useLastAdding.setState(filter);
+    if (!onPick) lastAdding.setState(filter);
   }, [filter, onPick]);
   const [rankedBars] = useState(bars);
-  const drawn = useDrawnOnce();
+  const rowCount = useGrowingCount(SCREENFUL_ROWS, 1, ROWS_AT_A_TIME);
   const listed = useDeferredValue(filter);
   // Ranked once, so that no row moves under a finger as loops are added.
   const loops = useMemo(() => loopsFor(listed, rankedBars), [listed, rankedBars]);
@@ -104,12 +100,12 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
       <FlatList
         // A new filter starts at the top.
         key={`${listed.partType} ${listed.trackId}`}
-        data={drawn ? loops : loops.slice(0, FIRST_ROWS)}
+        data={loops.slice(0, rowCount)}
         renderItem={({ item, index }) => (
           <Row loop={item} headed={loops[index - 1]?.trackId !== item.trackId} onPick={onPick} />
         )}
         initialNumToRender={SCREENFUL_ROWS}
-        maxToRenderPerBatch={2 * FIRST_ROWS}
+        maxToRenderPerBatch={ROWS_AT_A_TIME}
         updateCellsBatchingPeriod={16}
         windowSize={3}
         ListEmptyComponent={

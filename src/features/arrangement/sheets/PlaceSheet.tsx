@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import type { Loop } from '@/services/core/pack/format';
 import { barsFrom, placeLoop } from '@/services/core/remix/addLoop';
 import { catalogue } from '../../catalogue/catalogue';
-import { currentRemix } from '../../remix/currentRemix';
+import { useRemix } from '../../remix/currentRemix';
 import { editRemix } from '../../remix/openRemix';
 import { show } from '../actions/action';
 import { useSelected } from '../selection';
@@ -13,8 +13,8 @@ import { LoopPicker } from './LoopPicker';
 /** Picks the loop for the selected gap. */
 export function PlaceSheet() {
   const spot = useSelected();
+  const remix = useRemix((open) => open);
   if (spot?.kind !== 'gap') return null;
-  const remix = currentRemix();
 
   const place = (loop: Loop) => {
     const clipId = uuid();

@@ -1,4 +1,3 @@
-import { useMemo, useSyncExternalStore } from 'react';
 import { z } from 'zod';
 import { layoutProblems } from '@/services/core/remix/layout';
 import { isNewerRemix, parseRemix } from '@/services/core/remix/parseRemix';
@@ -34,12 +33,3 @@ export const remixOf = (listed: ListedRemix): Remix | undefined => parseRemix(li
 
 export const savedTitles = (): Set<string> =>
   new Set(Array.from(savedRemixes.useRecords.getState().values(), ({ title }) => title));
-
-const ignoreChanges = () => () => {};
-
-/** The last edited comes first. Unless `live`, autosave does not redraw the list behind the Studio. */
-export function useSavedRemixes(live: boolean): ListedRemix[] {
-  const { subscribe, getState } = savedRemixes.useRecords;
-  const all = useSyncExternalStore(live ? subscribe : ignoreChanges, getState);
-  return useMemo(() => [...all.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)), [all]);
-}

@@ -27,6 +27,8 @@ export interface AudioOutput {
   readonly latencyMs: number;
   /** True when the engine could not get a thread of its own. */
   readonly sharesMainThread: boolean;
+  /** Makes an engine ahead of `resume`, where that is slow. A failure is left for `resume` to meet. */
+  warmUp?(): void;
   /** Starts rendering. Browsers allow it only soon after a tap. */
   resume(): Promise<void>;
   /** Stops rendering, once what is on its way out has been heard. */

@@ -79,6 +79,8 @@ export interface AudioSession {
   setScore(score: Score, loops: Loop[]): void;
   setLiveLayers(layers: LiveLayers): void;
   setBufferMs(bufferMs: number): void;
+  /** Gets ready for a first sound, so that it comes sooner when it is asked for. */
+  warmUp(): void;
   play(): Promise<void>;
   /** Ends the song and any take at once. */
   stop(): void;

@@ -117,6 +117,7 @@ export function createAudioSession(createOutput: CreateOutput): AudioSession {
     },
     setLiveLayers: (layers) => contents.setLiveLayers(layers),
     setBufferMs: (bufferMs) => output.setBufferMs(bufferMs),
+    warmUp: () => output.warmUp?.(),
     play,
     stop: () => song.stop(),
     seek: (bar) => song.seek(bar),

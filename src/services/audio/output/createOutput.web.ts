@@ -45,7 +45,7 @@ export const createOutput: CreateOutput = (onEvent) => {
     discardEngine();
   }
 
-  /** The engine is made inside the first tap that needs it, as browsers ask, and again for a new buffer size. */
+  /** The engine is made when it is first needed, and again for a new buffer size. */
   function ensureEngine(): RunningEngine {
     if (engine && (wanted || engine.bufferMs === bufferMs)) return engine;
     discardEngine();
@@ -65,6 +65,13 @@ export const createOutput: CreateOutput = (onEvent) => {
     sharesMainThread: false,
     get latencyMs() {
       return engine ? latencyMsOf(engine.context) : 0;
+    },
+
+    warmUp() {
+      // Before the page's first tap, browsers refuse sound with a warning.
+      if (engine || !navigator.userActivation?.hasBeenActive) return;
+      const warmed = ensureEngine();
+      warmed.ready.catch(() => engine === warmed && discardEngine());
     },
 
     async resume() {

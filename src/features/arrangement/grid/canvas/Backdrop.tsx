@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDrawnOnce } from '@/components/useDrawnOnce';
+import { useLater } from '@/components/later/Later';
 import { SONG_BARS } from '@/config/limits';
 import { colors } from '@/config/theme';
 import { PHRASE_BARS } from '@/services/core/remix/addLoop';
@@ -15,7 +15,7 @@ export const barsEvery = (step: number): number[] =>
 
 /** The lines behind the clips. Every other phrase is shaded, as music changes phrase by phrase. */
 export const Backdrop = memo(function Backdrop({ zoomLevel }: { zoomLevel: number }) {
-  const step = !useDrawnOnce() ? PHRASE_BARS : zoomLevel >= CLOSEST_LINES ? 1 : 4;
+  const step = !useLater() ? PHRASE_BARS : zoomLevel >= CLOSEST_LINES ? 1 : 4;
   return (
     <View testID="all bars" style={styles.backdrop}>
       {barsEvery(step).map((startBar) => (

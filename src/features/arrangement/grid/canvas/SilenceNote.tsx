@@ -10,7 +10,7 @@ import { silenceOf, type Silence } from '@/services/core/remix/silence';
 import { useRemix } from '../../../remix/currentRemix';
 import { editRemix } from '../../../remix/openRemix';
 import { services } from '../../../runtime/services';
-import { useLiveFacts } from '../liveFacts';
+import { useLiveLanes } from '../../../transport/liveLanes';
 
 const SILENCES: Record<Silence, { cause: string; cure: string; rule: Rule }> = {
   emptyRegion: {
@@ -25,7 +25,7 @@ const SILENCES: Record<Silence, { cause: string; cure: string; rule: Rule }> = {
 /** Lies at the foot of the grid for as long as its clips are not what is heard. */
 export function SilenceNote() {
   const silence = useRemix(silenceOf);
-  const takenOver = useLiveFacts((facts) => facts.takenOver.length);
+  const takenOver = useLiveLanes(({ lanes }) => lanes.filter((lane) => lane.takenOver).length);
   const hasClips = useRemix((remix) => songBars(remix) > 0);
   if (takenOver > 0 && hasClips) {
     return (

@@ -20,7 +20,8 @@ const NARROWEST = { cover: NARROWEST_TARGET, name: 44 };
 /** A narrower clip is soon scrolled past. */
 const STICKY_FROM_WIDTH = 160;
 
-export type Caption = 'none' | 'cover' | 'name' | 'stickyName';
+/** A caption is `coming` in the grid's first frame. */
+export type Caption = 'coming' | 'none' | 'cover' | 'name' | 'stickyName';
 
 /** What fits on a clip. Clips are given this and not the zoom, so that zooming renders only those that change. */
 export function captionFor({ bars }: Block, zoomLevel: number): Caption {
@@ -39,7 +40,7 @@ export const faceOf = (clip: Clip, audible: boolean): StyleProp<ViewStyle> => [
 
 /** A clip's cover and name. */
 export function ClipLabel({ clip, audible, caption }: { clip: Clip; audible: boolean; caption: Caption }) {
-  if (caption === 'none') return null;
+  if (caption === 'none' || caption === 'coming') return null;
   const entry = entryOf(clip);
   const label = (
     <View aria-hidden style={styles.label}>

@@ -27,7 +27,9 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, capti
       targetRow={caption === 'none' ? inLane(laneIndex) : undefined}
       style={[inLane(laneIndex), faceOf(clip, audible)]}
     >
-      {caption !== 'none' && <ClipLabel clip={clip} audible={audible} caption={caption} />}
+      {caption !== 'none' && caption !== 'coming' && (
+        <ClipLabel clip={clip} audible={audible} caption={caption} />
+      )}
     </GridItem>
   );
 });

@@ -1,26 +1,26 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
 import { movingStyle } from '@/components/movingStyle';
 import { SONG_BARS } from '@/config/limits';
 import type { Clip } from '@/services/core/remix/schema';
 import { useSound } from '../../../runtime/useSound';
+import { useLiveLanes } from '../../../transport/liveLanes';
 import { laneLevels, playheadBar } from '../../../transport/liveValues';
 import { clipColor, entryOf } from '../../words';
-import { useFollowLiveFacts, useLiveFacts } from '../liveFacts';
 import { inLane } from '../viewport/Scrolled';
 import { CLIP_RADIUS } from './ClipFace';
 
 /** Under each clip that sounds, a light that beats with its lane. There is one for a lane, however many clips it has. */
 export function Lights({ lanes, audible }: { lanes: Clip[][]; audible: boolean[] }) {
   const playing = useSound((sound) => sound.transport === 'playing');
-  const takenOver = useLiveFacts((facts) => facts.takenOver);
-  useFollowLiveFacts();
+  const takenOver = useLiveLanes(useShallow(({ lanes }) => lanes.map((lane) => lane.takenOver)));
   if (!playing) return null;
   return lanes.map(
     (clips, index) =>
       audible[index] &&
-      !takenOver.includes(index) &&
+      !takenOver[index] &&
       clips.length > 0 && <Light key={index} clips={clips} laneIndex={index} />,
   );
 }

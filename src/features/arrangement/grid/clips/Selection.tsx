@@ -7,7 +7,7 @@ import { colors, radius, space } from '@/config/theme';
 import { barsFrom } from '@/services/core/remix/addLoop';
 import { repeatsOf, type Block } from '@/services/core/remix/extent';
 import type { Clip } from '@/services/core/remix/schema';
-import { currentRemix } from '../../../remix/currentRemix';
+import { useRemix } from '../../../remix/currentRemix';
 import { useSelected } from '../../selection';
 import { useStudio } from '../../studio';
 import { rangeOf } from '../../words';
@@ -18,6 +18,7 @@ import { useDrag } from './drag';
 /** Marks in the lanes what is selected: a clip, a gap, or the bars of a section. */
 export function Selection() {
   const it = useSelected();
+  const remix = useRemix((open) => open);
   switch (it?.kind) {
     case 'clip':
       return <Frame block={it.clip} clip={it.clip} style={inLane(it.laneIndex)} />;
@@ -26,10 +27,7 @@ export function Selection() {
     case 'gap':
       return (
         <>
-          <View
-            aria-hidden
-            style={[overBars(barsFrom(currentRemix(), it)), inLane(it.laneIndex), styles.gap]}
-          />
+          <View aria-hidden style={[overBars(barsFrom(remix, it)), inLane(it.laneIndex), styles.gap]} />
           <PlusMark bar={it.bar} size={32} style={inLane(it.laneIndex)} />
         </>
       );

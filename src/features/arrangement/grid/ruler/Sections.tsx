@@ -4,13 +4,13 @@ import { Text } from '@/components/Text';
 import { colors } from '@/config/theme';
 import { sectionBlocks } from '@/services/core/remix/sectionRules';
 import { useRemix } from '../../../remix/currentRemix';
+import { useLiveLanes } from '../../../transport/liveLanes';
 import { SECTION_ACTIONS } from '../../actions/sectionActions';
 import { useSelected } from '../../selection';
 import { describeSection, sectionName } from '../../words';
 import { CLIP_RADIUS } from '../clips/ClipFace';
 import { PlusMark } from '../clips/Selection';
 import { GridItem, spoken } from '../GridItem';
-import { useLiveFacts } from '../liveFacts';
 
 export const SECTIONS_HEIGHT = 20;
 const ACTIONS = spoken(SECTION_ACTIONS);
@@ -20,7 +20,7 @@ export function Sections() {
   const remix = useRemix((open) => open);
   const sections = useMemo(() => sectionBlocks(remix), [remix]);
   const it = useSelected();
-  const jumpBar = useLiveFacts((facts) => facts.jumpBar);
+  const jumpBar = useLiveLanes((live) => live.jumpBar);
   return (
     <View style={styles.row}>
       {sections.map((section) => {

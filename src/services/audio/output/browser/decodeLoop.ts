@@ -11,8 +11,9 @@ let decoder: OfflineAudioContext | undefined;
 function toIntegers(floats: Float32Array): Int16Array {
   const samples = new Int16Array(floats.length);
   for (let frame = 0; frame < floats.length; frame++) {
-    // Chromium scales the two signs differently.
-    samples[frame] = Math.round(floats[frame] * (floats[frame] > 0 ? 32767 : 32768));
+    // Chromium scales the two signs differently. Storing drops the fraction, so a half rounds.
+    const sample = floats[frame];
+    samples[frame] = sample > 0 ? sample * 32767 + 0.5 : sample * 32768 - 0.5;
   }
   return samples;
 }
@@ -27,7 +28,7 @@ export async function decodeLoop(loop: Loop, watch?: LoadWatch): Promise<LoopAud
     await forgetFile(loop.audioAsset);
     throw new Error('Its file is damaged.');
   }
-  if (!kept) await keepIfRoom(loop.audioAsset, file);
+  if (!kept) void keepIfRoom(loop.audioAsset, file);
   const left = toIntegers(decoded.getChannelData(0));
   const right = decoded.numberOfChannels > 1 ? toIntegers(decoded.getChannelData(1)) : left;
   return { ...shapeOf(loop), left, right };
