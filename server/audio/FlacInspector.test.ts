@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { MAX_ENTRY_MS } from '@/config/limits';
 import { crc16 } from '@/services/core/flac/crc';
 import { HEADER_BYTES } from '@/services/core/flac/header';
@@ -74,7 +74,10 @@ describe('inspecting an upload', () => {
     const reservedSubframeType = 0b100;
     take[HEADER_BYTES + 6] = reservedSubframeType;
     take.writeUInt16BE(crc16(take, HEADER_BYTES, take.length - 2), take.length - 2);
+    const decoderLog = vi.spyOn(console, 'error').mockImplementation(() => {});
+    onTestFinished(() => decoderLog.mockRestore());
     expect(await refusalOf(take)).toBe('notAudio');
+    expect(decoderLog).toHaveBeenCalledWith(expect.stringContaining('LOST_SYNC'));
     expect(await refusalOf(SHORT_TAKE)).toBe('accepted');
   });
 

@@ -15,13 +15,7 @@ const FANS = 1000;
 const AT_ONCE = 100;
 const TIME_LIMIT_MS = 8 * MINUTE_MS;
 /** At their real cost, these fans' 2,000 password hashes would take over three minutes of one core. */
-const CHEAP_HASHES = `--import data:text/javascript,${encodeURIComponent(`
-  import crypto from 'node:crypto';
-  import { syncBuiltinESMExports } from 'node:module';
-  const { scrypt } = crypto;
-  crypto.scrypt = (password, salt, length, cost, done) => scrypt(password, salt, length, { ...cost, N: 64 }, done);
-  syncBuiltinESMExports();
-`)}`;
+const CHEAP_HASHES = '--import tsx --import ./server/testing/cheapHashes.ts';
 const TAKE = noiseTake(0.25);
 
 /** Sign-up, the letter's link, and the page that follows it where a kill left the account half made. */

@@ -1,4 +1,5 @@
 // Everything beyond the phone, in a process of its own, because Jest cannot load the server.
+import '../../../../server/testing/cheapHashes';
 import { newEmail } from '../../../../server/testing/fans';
 import { contestFields, signInOperator } from '../../../../server/testing/operators';
 import { startTestServer } from '../../../../server/testing/startTestServer';
