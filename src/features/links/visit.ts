@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { NOT_LOADED } from '@/config/notLoaded';
 import { linkTextIn } from '@/services/address/Address';
 import type { Remix } from '@/services/core/remix/schema';
 import { catalogue } from '../catalogue/catalogue';
@@ -17,7 +18,7 @@ const REFUSALS = {
   damaged: 'It was cut short or changed on its way. Ask your friend to send it again.',
   newer: 'It was made by a newer version of the app. Update the app, or reload the page, to play it.',
   tooLarge: 'It is far larger than any remix.',
-  notLoaded: 'A part of the app could not be loaded. Check your connection and open the link again.',
+  notLoaded: NOT_LOADED,
 };
 
 async function openLink(url: string | null): Promise<void> {

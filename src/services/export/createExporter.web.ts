@@ -1,4 +1,5 @@
 import { proxy, transfer } from 'comlink';
+import { NOT_LOADED } from '@/config/notLoaded';
 import { remoteWorker, workerUrl } from '../device/remoteWorker.web';
 import { downloadAs, revokeLater } from '../files/browser/download';
 import { createFolder } from '../files/createFolder';
@@ -6,10 +7,9 @@ import type { runJob } from './encoder/runJob';
 import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
 
 const WORKER = 'export';
-const NOT_LOADED = 'A part of the app could not be loaded. Check your connection and try again.';
 
 const start: ExportPlatform['start'] = (job, port) => {
-  const { remote, unlessLost, stop } = remoteWorker<typeof runJob>(WORKER, NOT_LOADED);
+  const { remote, unlessLost, stop } = remoteWorker<typeof runJob>(WORKER);
   // Moved and not copied, or the whole recording would pile up here as garbage.
   const readSound: typeof port.readSound = (from, to) =>
     port.readSound(from, to).then((bytes) => transfer(bytes, [bytes.buffer]));

@@ -5,15 +5,6 @@ import type { Loop, Track } from '../pack/format';
 /** A track's loops stand best first, and twelve leave a remix room for four from other tracks. */
 export const bestLoopsOf = (track: Track): Loop[] => track.loops.slice(0, 12);
 
-export type BeatKind = 'kick' | 'tops' | 'percussion' | 'fill';
-
-/** A part says too little of stems: a beat may be a whole kit or one shaker. Names say more. */
-export function beatKindOf({ name }: Pick<Loop, 'name'>): BeatKind {
-  if (/build|fill|\broll\b/i.test(name)) return 'fill';
-  if (/hat|tops|ride|shaker/i.test(name)) return 'tops';
-  return /kick|drum|beat|break|kit/i.test(name) ? 'kick' : 'percussion';
-}
-
 /** Half or double time keeps the feel of a track whose tempo a remix cannot have. */
 export function playableBpm(bpm: number): number {
   if (bpm < BPM.min) return playableBpm(bpm * 2);

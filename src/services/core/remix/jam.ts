@@ -1,5 +1,6 @@
 import type { Loop, PartType, Track } from '../pack/format';
-import { beatKindOf, bestLoopsOf, playableBpm, type BeatKind } from './casting';
+import { bestLoopsOf, playableBpm } from './casting';
+import { beatKindOf, type BeatKind } from './loopKinds';
 import type { Remix } from './schema';
 
 export interface Jam {

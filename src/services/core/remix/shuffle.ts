@@ -1,9 +1,10 @@
 import type { Catalogue } from '../pack/catalogue';
 import { isPitched, type Loop } from '../pack/format';
 import { clipsPlaying, loopIdsOf } from './extent';
+import { isAlike } from './loopKinds';
 import { isRefusal, type Refusal, type Rule } from './refusal';
 import type { Clip, Remix } from './schema';
-import { isAlike, swapChoices, swapWhere } from './swap';
+import { swapChoices, swapWhere } from './swap';
 
 /** A pitched loop is drawn from this many of the best fits, so that a roll surprises and still agrees. */
 const BEST_FITS = 4;

@@ -1,8 +1,9 @@
 import { v4 as uuid } from 'uuid';
 import type { Loop, PartType, Track } from '../pack/format';
 import { waveformOf } from '../pack/loopDetails';
-import { beatKindOf, bestLoopsOf, playableBpm, type BeatKind } from './casting';
+import { bestLoopsOf, playableBpm } from './casting';
 import { clipsFromBars, type LoopBar } from './clipsFromBars';
+import { beatKindOf, type BeatKind } from './loopKinds';
 import { presetMove } from './movePresets';
 import { laneSchema, type Remix, type Section } from './schema';
 import { FORMS, STEP_BARS, type Form, type Role } from './starterForms';

@@ -8,6 +8,7 @@ import { clipEndBar, loopIdsOf, orderedLoopIds } from './extent';
 import { rankByFit } from './fit';
 import { soundingKey } from './keyMatching';
 import { mostBars } from './layout';
+import { isAlike } from './loopKinds';
 import type { Rule } from './refusal';
 import type { Clip, Remix } from './schema';
 
@@ -59,17 +60,3 @@ export function swapChoices(remix: Remix, clip: Clip, catalogue: Catalogue): Loo
   const bars: BarRange = { startBar: clip.startBar, endBar: clipEndBar(clip) };
   return rankByFit(alikeFirst, remix, bars, catalogue, clip.id);
 }
-
-const KINDS = [
-  /kick|drums?\b|beat|break/i,
-  /hat|tops?\b|ride|shaker/i,
-  /snare|clap|rim/i,
-  /perc|conga|bongo|tom/i,
-  /fill|roll|build/i,
-  /rise|sweep|swell|lift/i,
-  /impact|crash|hit|boom/i,
-];
-
-/** A part says little of a stem: a beat may be a whole kit or one shaker. Names say more. */
-export const isAlike = (a: Loop, b: Loop): boolean =>
-  KINDS.some((kind) => kind.test(a.name) && kind.test(b.name));

@@ -1,13 +1,13 @@
 import { transfer } from 'comlink';
 import { remoteWorker } from '../../../device/remoteWorker.web';
 import type { RenderWorker } from '../../workers/browser/render.worker';
-import { buffersOf, NOT_LOADED } from '../../workers/browser/threads';
+import { buffersOf } from '../../workers/browser/threads';
 import { loopNotLoaded, type OpenRendering } from '../Rendering';
 import { decodeLoop } from './decodeLoop';
 
 /** Each rendering has a worker of its own, which ends with it and takes its loops along. */
 export const openRendering: OpenRendering = async ({ score, loops, fileUri, signal }, makeRoom) => {
-  const { remote: renderer, unlessLost, stop } = remoteWorker<RenderWorker>('render', NOT_LOADED);
+  const { remote: renderer, unlessLost, stop } = remoteWorker<RenderWorker>('render');
   const close = () => unlessLost(renderer.close()).finally(stop);
 
   try {

@@ -1,7 +1,6 @@
 import { transfer } from 'comlink';
 import { remoteWorker } from '../../../device/remoteWorker.web';
 import type { TakeWriter } from '../../workers/browser/createTakeWriter';
-import { NOT_LOADED } from '../../workers/browser/threads';
 
 export interface TakeFile {
   /** Gives the port that the engine sends the take to. */
@@ -11,7 +10,7 @@ export interface TakeFile {
 
 /** Each take has a worker of its own, which ends with it. */
 export async function openTakeFile(fileUri: string): Promise<TakeFile> {
-  const { remote: writer, unlessLost, stop } = remoteWorker<TakeWriter>('take', NOT_LOADED);
+  const { remote: writer, unlessLost, stop } = remoteWorker<TakeWriter>('take');
   try {
     await unlessLost(writer.open(fileUri));
   } catch (error) {

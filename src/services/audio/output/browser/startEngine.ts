@@ -1,7 +1,8 @@
 import { SAMPLE_RATE } from '@/config/limits';
+import { NOT_LOADED } from '@/config/notLoaded';
 import type { Command, EngineEvent } from '../../../core/engine/protocol';
 import { workerUrl } from '../../../device/remoteWorker.web';
-import { NOT_LOADED, PROCESSOR_NAME, type ToPage } from '../../workers/browser/threads';
+import { PROCESSOR_NAME, type ToPage } from '../../workers/browser/threads';
 
 /**
  * The hint sizes one callback, which is as long as a slider's move can wait. This keeps that wait under 20 ms at

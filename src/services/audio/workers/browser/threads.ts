@@ -4,8 +4,6 @@ import type { EngineEvent } from '../../../core/engine/protocol';
 
 export const PROCESSOR_NAME = 'remix-engine';
 
-export const NOT_LOADED = 'Part of the app did not load. Check your connection and try again.';
-
 export type ToPage =
   /** With an event, the status is as it was at that moment. */
   | { status: Float64Array; event?: EngineEvent }
