@@ -9,8 +9,8 @@ function runNext(): void {
   cancelNext = null;
   if (!task) return;
   waiting.delete(task);
+  runSoon();
   task();
-  if (!cancelNext) runSoon();
 }
 
 function runSoon(): void {

@@ -29,10 +29,23 @@ function countChanged(lanes: Clip[][], before: Clip[][]): number {
   return lanes.flat().filter((clip) => !kept.has(clip)).length;
 }
 
-/**
- * One flat list, so that a clip keeps a keyboard's or screen reader's focus when it changes lanes. Names, waveforms
- * and most clips of a crowded grid follow once the first frame has been shown.
- */
+/** One flat list, so that a clip keeps a keyboard's or screen reader's focus when it changes lanes. With no zoom, they have no captions yet. */
+const clipViews = (lanes: Clip[][], clipsALane: number, audible: boolean[], zoomLevel: number | null) =>
+  lanes.flatMap((clips, laneIndex) =>
+    clips
+      .slice(0, clipsALane)
+      .map((clip) => (
+        <ClipView
+          key={clip.id}
+          clip={clip}
+          laneIndex={laneIndex}
+          audible={audible[laneIndex]}
+          caption={zoomLevel === null ? 'coming' : captionFor(clip, zoomLevel)}
+        />
+      )),
+  );
+
+/** Names, waveforms and most clips of a crowded grid follow once the first frame has been shown. */
 export function Clips({ lanes, laneHeight, zoomLevel }: GridScale & { lanes: Clip[][] }) {
   const audible = useAudibleLanes();
   const settled = useDeferredValue(lanes);
@@ -46,19 +59,7 @@ export function Clips({ lanes, laneHeight, zoomLevel }: GridScale & { lanes: Cli
     <>
       <Lights lanes={lanes} audible={audible} />
       <View style={styles.still}>
-        {drawn.flatMap((clips, laneIndex) =>
-          clips
-            .slice(0, clipsALane)
-            .map((clip) => (
-              <ClipView
-                key={clip.id}
-                clip={clip}
-                laneIndex={laneIndex}
-                audible={audible[laneIndex]}
-                caption={captioned ? captionFor(clip, zoomLevel) : 'coming'}
-              />
-            )),
-        )}
+        {clipViews(drawn, clipsALane, audible, captioned ? zoomLevel : null)}
         {waved &&
           settled.map((clips, laneIndex) => (
             <LaneWaves
@@ -78,22 +79,11 @@ export function Clips({ lanes, laneHeight, zoomLevel }: GridScale & { lanes: Cli
 /** The grid's first frame: each lane's first clips in their places, with nothing yet that scrolls or takes a finger. */
 export function FirstClips({ viewWidth }: { viewWidth: number }) {
   const barWidth = openingBarWidth(viewWidth, useRemix(songBars));
+  const lanes = useClipsByLane();
   const audible = useAudibleLanes();
   return (
     <View style={[styles.first, { width: SONG_BARS * barWidth }]}>
-      {useClipsByLane().flatMap((clips, laneIndex) =>
-        clips
-          .slice(0, CLIPS_AT_A_TIME.first)
-          .map((clip) => (
-            <ClipView
-              key={clip.id}
-              clip={clip}
-              laneIndex={laneIndex}
-              audible={audible[laneIndex]}
-              caption="coming"
-            />
-          )),
-      )}
+      {clipViews(lanes, CLIPS_AT_A_TIME.first, audible, null)}
     </View>
   );
 }
