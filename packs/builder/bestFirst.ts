@@ -1,6 +1,6 @@
 import type { PartType } from '@/services/core/pack/format';
 import { Harmony } from '@/services/core/pack/harmony';
-import { beatKindOf } from '@/services/core/remix/casting';
+import { beatKindOf } from '@/services/core/remix/loopKinds';
 import type { ManifestLoop } from './manifest/schema';
 import type { Sound } from './sound';
 import { dot, highest, range } from './statistics';
