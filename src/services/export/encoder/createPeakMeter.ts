@@ -10,10 +10,11 @@ const PHASES = [0.25, 0.5, 0.75].map((between) =>
 /** Follows a stereo sound's true peak: the highest that its wave goes, between samples too. */
 export function createPeakMeter() {
   const tails = [new Float32Array(TAPS - 1), new Float32Array(TAPS - 1)];
+  let samples = new Float32Array();
   let highest = 0;
 
   function addSide(block: Float32Array, side: number): void {
-    const samples = new Float32Array(TAPS - 1 + block.length);
+    if (samples.length !== TAPS - 1 + block.length) samples = new Float32Array(TAPS - 1 + block.length);
     samples.set(tails[side]);
     samples.set(block, TAPS - 1);
     tails[side].set(samples.subarray(block.length));

@@ -102,9 +102,12 @@ async function encode(excerpt: Excerpt, port: Port, gainDb: number, report: Repo
 async function decodedPeakDb({ packets, config }: EncodedSound): Promise<number> {
   const peak = createPeakMeter();
   let wake = () => {};
+  // Used again, since decoding is so fast that the garbage would pile up.
+  let sides = [new Float32Array(), new Float32Array()];
   const decoder = new AudioDecoder({
     output(data) {
-      const sides = [new Float32Array(data.numberOfFrames), new Float32Array(data.numberOfFrames)];
+      if (sides[0].length !== data.numberOfFrames)
+        sides = sides.map(() => new Float32Array(data.numberOfFrames));
       sides.forEach((side, planeIndex) => data.copyTo(side, { planeIndex, format: 'f32-planar' }));
       data.close();
       peak.add(sides);

@@ -65,7 +65,7 @@ function shape(block: Stereo, firstFrame: number, excerpt: Excerpt): Stereo {
   return block;
 }
 
-/** The excerpt's sound, in blocks of `blockFrames` and a shorter last one. The file is never held whole. */
+/** The excerpt's sound, in blocks of `blockFrames` and a shorter last one. Each is good until the next, and the file is never held whole. */
 export async function* readExcerpt(
   source: Source,
   excerpt: Excerpt,
@@ -96,7 +96,8 @@ export async function* readExcerpt(
       yield shape(block, given, excerpt);
       given += filled;
       if (given === totalFrames) return;
-      [block, filled] = [newBlock(), 0];
+      filled = 0;
+      if (totalFrames - given < blockFrames) block = newBlock();
     }
   }
   throw new Error(DAMAGED);
