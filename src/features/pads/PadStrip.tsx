@@ -97,7 +97,7 @@ function SectionChip({ name, startBar, endBar }: { name: string; startBar: numbe
 
 const styles = StyleSheet.create({
   strip: {
-    height: TOUCH_TARGET + space.xs,
+    flex: 1,
     paddingTop: space.xs,
     paddingHorizontal: space.xs,
     flexDirection: 'row',

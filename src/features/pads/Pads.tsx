@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Later } from '@/components/later/Later';
 import { movingStyle } from '@/components/movingStyle';
-import { colors, space } from '@/config/theme';
+import { colors, space, TOUCH_TARGET } from '@/config/theme';
 import { BEATS_PER_BAR } from '@/services/core/time/musicalTime';
 import { drawInSteps } from '../transport/followSound';
 import { halfBeat } from '../transport/liveValues';
@@ -13,6 +14,8 @@ import { PadStrip } from './PadStrip';
 import { usePadShortcuts } from './usePadShortcuts';
 
 const BEATS = Array.from({ length: BEATS_PER_BAR }, (_, beat) => beat);
+
+const LAMP_HEIGHT = 3;
 
 /** A recording that ends by itself opens Review, which a sheet left open would cover. */
 const endEditingOnLeaving = () => () => usePadEditing.setState(usePadEditing.getInitialState());
@@ -25,11 +28,17 @@ export function Pads() {
   return (
     <View style={styles.well}>
       <View style={styles.column}>
-        <PadStrip />
+        <View style={styles.strip}>
+          <Later>
+            <PadStrip />
+          </Later>
+        </View>
         <View aria-hidden style={styles.beats}>
-          {BEATS.map((beat) => (
-            <BeatLamp key={beat} beat={beat} />
-          ))}
+          <Later>
+            {BEATS.map((beat) => (
+              <BeatLamp key={beat} beat={beat} />
+            ))}
+          </Later>
         </View>
         <PadGrid />
       </View>
@@ -47,6 +56,7 @@ function BeatLamp({ beat }: { beat: number }) {
 const styles = StyleSheet.create({
   well: { flex: 1, alignItems: 'center', backgroundColor: colors.well },
   column: { flex: 1, width: '100%', maxWidth: 1100, paddingHorizontal: space.xs, paddingBottom: space.xs },
-  beats: { flexDirection: 'row', gap: space.sm, padding: space.xs },
-  lamp: { ...movingStyle, flex: 1, height: 3, borderRadius: 1, backgroundColor: colors.readout },
+  strip: { height: TOUCH_TARGET + space.xs },
+  beats: { height: LAMP_HEIGHT + 2 * space.xs, flexDirection: 'row', gap: space.sm, padding: space.xs },
+  lamp: { ...movingStyle, flex: 1, height: LAMP_HEIGHT, borderRadius: 1, backgroundColor: colors.readout },
 });

@@ -10,12 +10,11 @@ import { halfBeat, laneLevels, laneProgress, masterLevel, playheadBar } from './
 /** Every other frame at 60 a second, which is fast enough for a meter and halves its cost. */
 const METER_PAUSE_MS = 25;
 const FRAME_MS = 16;
-const STEPS_PER_BAR = 4 * BEATS_PER_BAR;
 
 const pace = perLaunch(() => ({ inSteps: false }));
 
 /**
- * Has the screen move only on sixteenth notes, until the function that it gives is called. Chromium holds a touch
+ * Has the screen move only on half beats, until the function that it gives is called. Chromium holds a touch
  * back while a frame has been asked for, so a screen that draws all the time plays its pads a frame late.
  */
 export function drawInSteps(): () => void {
@@ -57,11 +56,11 @@ export function followSound(): void {
     showLanes({ lanes, bar: Math.floor(bar), jumpBar: audio.readQueuedJump() });
 
     const half = playing ? Math.floor((bar % 1) * 2 * BEATS_PER_BAR) : -1;
-    if (half !== halfBeat.get()) lanes.forEach(({ progress }, lane) => laneProgress[lane].set(progress));
+    const onStep = half !== halfBeat.get() || Math.floor(bar) !== Math.floor(playheadBar.get());
+    if (onStep) lanes.forEach(({ progress }, lane) => laneProgress[lane].set(progress));
     halfBeat.set(half);
 
     const inSteps = pace().inSteps && status[Status.playing] === 1 && state.previewLoopId === null;
-    const onStep = Math.floor(bar * STEPS_PER_BAR) !== Math.floor(playheadBar.get() * STEPS_PER_BAR);
     if (!playing || !inSteps || onStep) playheadBar.set(bar);
     if (!playing || (inSteps ? onStep : timeMs - meteredMs >= METER_PAUSE_MS)) {
       meteredMs = timeMs;
