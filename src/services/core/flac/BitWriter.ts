@@ -60,7 +60,7 @@ export class BitWriter {
       previous = sample;
       slope = step;
       // Folded, so that small misses of either sign are small numbers.
-      const folded = (miss + miss) ^ (miss >> 31);
+      const folded = miss < 0 ? -1 - miss - miss : miss + miss;
 
       let bits = (folded >> parameter) + tailBits;
       waitingBits += bits;
