@@ -27,6 +27,7 @@ export class Resampler {
 
   add({ left, right }: Stereo<Int16Array>, strand: Strand): void {
     const { pairs } = this;
+    // A plus tells Hermes that a value is a number, which spares it a check at each use.
     const from = +strand.from;
     const to = +strand.to;
     const gainStep = strand.gainStep / KERNEL_GAIN;

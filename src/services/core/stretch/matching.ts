@@ -62,7 +62,7 @@ function coarseMatch(
   };
 
   // Four neighbours at a time, which read the same values one step apart.
-  for (let first = 0; first < candidates; first += 4) {
+  for (let first = 0; length > 0 && first < candidates; first += 4) {
     const limit = least;
     // prettier-ignore
     let a = offered[first], b = offered[first + 1], c = offered[first + 2], sumA = 0, sumB = 0, sumC = 0, sumD = 0;
