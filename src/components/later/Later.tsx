@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { takeTurn, takeTurnAfterDrawing } from './turns';
 
 /** How many of `total` items to draw: `first` at once, and `step` more at each turn. From then on, all that there are. */
-export function useGrowingCount(total: number, first: number, step = first): number {
+export function useGrowingCount(total: number, first: number, step: number): number {
   const [count, setCount] = useState(total > first ? first : Infinity);
   useEffect(() => {
     if (count === Infinity) return;

@@ -4,7 +4,7 @@ import { useGrowingCount } from '@/components/later/Later';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/config/theme';
 import { PART_TYPES, type Loop, type Track } from '@/services/core/pack/format';
-import { PARTS } from './parts';
+import { loopsInPartOrder, PARTS } from './parts';
 
 /** The list counts each part's heading and its end as items too. */
 const SCREENFUL = { loops: 10, items: 18 };
@@ -16,8 +16,7 @@ interface Props {
 }
 
 export function LoopsByPart({ track, header, renderLoop }: Props) {
-  const loops = PART_TYPES.flatMap((part) => track.loops.filter((loop) => loop.partType === part));
-  const drawn = loops.slice(0, useGrowingCount(SCREENFUL.loops, 1, 4));
+  const drawn = loopsInPartOrder(track).slice(0, useGrowingCount(SCREENFUL.loops, 1, 4));
   const sections = PART_TYPES.map((part) => ({
     key: part,
     ...PARTS[part],

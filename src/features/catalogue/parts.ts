@@ -5,7 +5,7 @@ import Piano from 'lucide-react-native/icons/piano';
 import Zap from 'lucide-react-native/icons/zap';
 import type { Icon } from '@/components/Icon';
 import { partColors } from '@/config/theme';
-import type { PartType } from '@/services/core/pack/format';
+import { PART_TYPES, type Loop, type PartType, type Track } from '@/services/core/pack/format';
 
 /** How each part looks, everywhere. */
 export const PARTS: Record<PartType, { label: string; color: string; icon: Icon }> = {
@@ -15,3 +15,6 @@ export const PARTS: Record<PartType, { label: string; color: string; icon: Icon 
   vocal: { label: 'Vocal', color: partColors.vocal, icon: MicVocal },
   fx: { label: 'FX', color: partColors.fx, icon: Zap },
 };
+
+export const loopsInPartOrder = ({ loops }: Track): Loop[] =>
+  PART_TYPES.flatMap((part) => loops.filter((loop) => loop.partType === part));

@@ -17,7 +17,7 @@ import { loopIdsOf, songBars } from '@/services/core/remix/extent';
 import { rankByFit } from '@/services/core/remix/fit';
 import { catalogue } from '../../catalogue/catalogue';
 import { LoopRow } from '../../catalogue/LoopRow';
-import { PARTS } from '../../catalogue/parts';
+import { loopsInPartOrder, PARTS } from '../../catalogue/parts';
 import { stopPreview } from '../../catalogue/preview';
 import { useAddRefusal } from '../../remix/addToRemix';
 import { currentRemix, useRemix } from '../../remix/currentRemix';
@@ -45,11 +45,8 @@ const SCREENFUL_ROWS = 8;
 function loopsFor({ partType, trackId }: Filter, bars: BarRange | undefined): Loop[] {
   const loops = catalogue()
     .tracks.filter(({ id }) => trackId === null || id === trackId)
-    .flatMap((track) =>
-      (partType ? [partType] : PART_TYPES).flatMap((part) =>
-        track.loops.filter((loop) => loop.partType === part),
-      ),
-    );
+    .flatMap(loopsInPartOrder)
+    .filter((loop) => partType === null || loop.partType === partType);
   if (!partType) return loops;
   const remix = currentRemix();
   const heard = bars ?? remix.region ?? { startBar: 0, endBar: songBars(remix) || PHRASE_BARS };
