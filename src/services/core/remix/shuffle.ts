@@ -1,7 +1,7 @@
 import type { Catalogue } from '../pack/catalogue';
 import { isPitched, type Loop } from '../pack/format';
 import { clipsPlaying, loopIdsOf } from './extent';
-import { isAlike } from './loopKinds';
+import { likeOf } from './loopKinds';
 import { isRefusal, type Refusal, type Rule } from './refusal';
 import type { Clip, Remix } from './schema';
 import { swapChoices, swapWhere } from './swap';
@@ -25,7 +25,7 @@ function drawFor(
   const foreign = narrowed(fresh, (loop) => !own.track.loops.includes(loop));
   const pool = isPitched(own.loop.partType)
     ? foreign.slice(0, BEST_FITS)
-    : narrowed(foreign, (loop) => isAlike(loop, own.loop));
+    : narrowed(foreign, likeOf(own.loop));
   return pool.at(Math.floor(random() * pool.length));
 }
 

@@ -1,9 +1,8 @@
 import { v4 as uuid } from 'uuid';
 import type { Loop, PartType, Track } from '../pack/format';
-import { waveformOf } from '../pack/loopDetails';
 import { bestLoopsOf, playableBpm } from './casting';
 import { clipsFromBars, type LoopBar } from './clipsFromBars';
-import { beatKindOf, type BeatKind } from './loopKinds';
+import { beatKindOf, rises, type BeatKind } from './loopKinds';
 import { presetMove } from './movePresets';
 import { laneSchema, type Remix, type Section } from './schema';
 import { FORMS, STEP_BARS, type Form, type Role } from './starterForms';
@@ -80,12 +79,6 @@ const roleBars = (form: Form, { role, first, second }: Cast): LaneBars =>
       return rests ? null : barOf(letter.toUpperCase() === 'A' ? first : second, step * STEP_BARS + bar);
     }),
   );
-
-/** Names seldom tell a riser from an impact, but its waveform does. */
-function rises(loop: Loop): boolean {
-  const levels = waveformOf(loop);
-  return levels.reduce((lean, level, index) => lean + level * (2 * index + 1 - levels.length), 0) > 0;
-}
 
 function fxBars(form: Form, fx: Loop[], songBars: number): LaneBars {
   const bars: LaneBars = Array.from({ length: songBars }, () => null);

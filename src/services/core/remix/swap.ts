@@ -8,7 +8,7 @@ import { clipEndBar, loopIdsOf, orderedLoopIds } from './extent';
 import { rankByFit } from './fit';
 import { soundingKey } from './keyMatching';
 import { mostBars } from './layout';
-import { isAlike } from './loopKinds';
+import { likeOf } from './loopKinds';
 import type { Rule } from './refusal';
 import type { Clip, Remix } from './schema';
 
@@ -56,7 +56,7 @@ export function swapChoices(remix: Remix, clip: Clip, catalogue: Catalogue): Loo
   // Any loop may stand in for one that is missing from the pack.
   const ofPart = loops.filter((loop) => !own || loop.partType === own.partType);
   // Drums and fx have no notes to rank, so this order stands for them: a kick is offered kicks first.
-  const alikeFirst = own ? ofPart.sort((a, b) => Number(isAlike(b, own)) - Number(isAlike(a, own))) : ofPart;
+  const alikeFirst = own ? [...new Set([...ofPart.filter(likeOf(own)), ...ofPart])] : ofPart;
   const bars: BarRange = { startBar: clip.startBar, endBar: clipEndBar(clip) };
   return rankByFit(alikeFirst, remix, bars, catalogue, clip.id);
 }
