@@ -4,6 +4,7 @@ import { createRemix, type Remix } from '@/services/core/remix/schema';
 import { starterOf } from '@/services/core/remix/starter';
 import { useSettings } from '../settings/settings';
 import { openRemix } from './openRemix';
+import { copyOf } from './saved/copyOf';
 import { savedTitles } from './saved/savedRemixes';
 
 const starters = new WeakMap<Track, Remix>();
@@ -16,16 +17,8 @@ export function starterFor(track: Track): Remix {
 
 /** Opens a new remix that already plays as a song. */
 export function remixTrack(track: Track): void {
-  const { id, createdAt, updatedAt } = createRemix();
   const title = distinctTitle(track.title, ' remix', savedTitles());
-  openRemix({
-    ...starterFor(track),
-    id,
-    createdAt,
-    updatedAt,
-    title,
-    sensitivity: useSettings.getState().sensitivity,
-  });
+  openRemix({ ...copyOf(starterFor(track)), title, sensitivity: useSettings.getState().sensitivity });
 }
 
 export function startNewRemix(fields: Partial<Remix> = {}): void {
