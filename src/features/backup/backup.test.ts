@@ -184,6 +184,13 @@ describe('a remix file', () => {
     expect(useOpenRemix.getState().remix?.id).not.toBe('a');
   });
 
+  it('is not answered with a list of ids when it has only another pack’s loops', async () => {
+    const { io, open } = await device();
+    const clips = [{ loopId: 'gone', startBar: 0, bars: 1, loopBars: 4 }];
+    await saveRemixFile(createRemix({ ...kept, lanes: [{ clips }] }));
+    expect(await open(Buffer.concat(io.sent))).toContain('has none of its loops');
+  });
+
   it('opens as Windows saves one of version 1', async () => {
     const { open } = await device();
     await open(

@@ -7,7 +7,8 @@ import { ShareRemixSheet } from './ShareRemixSheet';
 
 export function ShareRemixButton({ remix }: { remix: Remix }) {
   const [open, setOpen] = useState(false);
-  // Made as soon as the button shows, so that the sheet opens with it.
+  // Made ahead, for the one row that is unfolded. The codec loads on demand, so a sheet that asked for the link
+  // would open on a spinner, and then grow under the finger.
   const link = useRemixLink(remix);
   return (
     <>

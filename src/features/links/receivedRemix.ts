@@ -12,8 +12,11 @@ const LONGEST_NAME = 40;
 
 /** Null when the pack has every loop. */
 export function describeMissing(remix: Remix): string | null {
-  const missing = [...loopIdsOf(remix)].filter((loopId) => !catalogue().entries.has(loopId));
+  const loopIds = loopIdsOf(remix);
+  const missing = [...loopIds].filter((loopId) => !catalogue().entries.has(loopId));
   if (missing.length === 0) return null;
+  if (missing.length === loopIds.size)
+    return 'This remix is silent here: the app has none of its loops. It may be from another artist’s app.';
   const names = missing.map((loopId) => `“${loopId.slice(0, LONGEST_NAME)}”`).join(', ');
   return `This app does not have ${names}, so it plays without ${missing.length === 1 ? 'that loop' : 'those loops'}.`;
 }

@@ -29,7 +29,7 @@ export function useRecordingsSection({ renderStatus, renderButtons, ...routes }:
     ),
     emptyMessage: recordingNow
       ? 'Your recording will be here once you finish it in the Studio.'
-      : 'To send a remix to a friend or enter it in the contest, record it first: press Rec in the Studio.',
+      : 'To share a video or enter the contest, make a recording: press Rec in the Studio.',
     data: recordings.map((recording) => ({
       id: recording.id,
       render: () => (
