@@ -37,7 +37,7 @@ interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   destructive?: boolean;
   /** A double tap is one press, even if the first puts something else under the finger. */
   once?: boolean;
-  /** Never ignores a press, as Stop must not. */
+  /** Answers even as a sheet opens or closes, as Stop must. */
   unguarded?: boolean;
   /** Answers while another finger plays a pad or a slider. */
   anyFinger?: boolean;

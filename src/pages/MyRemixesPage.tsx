@@ -88,7 +88,7 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
       actions={
         <>
           {!empty && (
-            <Button kind="primary" iconOnly={!wide} icon={Plus} label="New remix" onPress={newRemix} />
+            <Button once kind="primary" iconOnly={!wide} icon={Plus} label="New remix" onPress={newRemix} />
           )}
           <Button iconOnly icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
         </>
@@ -102,8 +102,8 @@ export function MyRemixesPage({ navigation }: TabPageProps<'MyRemixes'>) {
             title="No remixes yet"
             message="Pick a track to play with. What you make and record is kept here."
           >
-            <Button kind="primary" label="Pick a track" onPress={() => navigation.navigate('Library')} />
-            <Button label="New remix" onPress={newRemix} />
+            <Button once kind="primary" label="Pick a track" onPress={() => navigation.navigate('Library')} />
+            <Button once label="New remix" onPress={newRemix} />
           </EmptyState>
         </ScrollView>
       ) : wide ? (

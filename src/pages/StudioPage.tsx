@@ -18,8 +18,8 @@ export function StudioPage({ navigation }: TabPageProps<'Studio'>) {
           title="No remix open"
           message="Pick a track in the Library and have it laid out for you, or start with empty lanes."
         >
-          <Button kind="primary" label="Pick a track" onPress={() => navigation.navigate('Library')} />
-          <Button label="New remix" onPress={() => startNewRemix()} />
+          <Button once kind="primary" label="Pick a track" onPress={() => navigation.navigate('Library')} />
+          <Button once label="New remix" onPress={() => startNewRemix()} />
         </EmptyState>
       </Page>
     );

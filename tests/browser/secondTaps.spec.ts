@@ -61,6 +61,14 @@ test('a double tap on Rec starts a recording and does not finish it', async ({ p
   await expect(button(page, 'Finish recording')).toContainText('0:03');
 });
 
+test('a double tap on a track only opens it, and one on Jam stops none of its pads', async ({ page }) => {
+  await openTab(page, 'Library');
+  await doubleTap(page, page.getByRole('button', { name: 'Steady,' }), button(page, 'Jam'));
+  await doubleTap(page, button(page, 'Jam'));
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/^Bar (?!1$)/);
+  await expect(page.getByRole('button', { name: /, playing$/ })).toHaveCount(3);
+});
+
 test('a double click on Jam makes one jam, and selects no text on its page', async ({ page }) => {
   await openTrack(page, 'Steady');
   await button(page, 'Jam').dblclick();

@@ -4,12 +4,12 @@ import { useGuarded } from './secondTaps';
 
 /** Lies over whatever is guarded, and takes its touches. Keyboards and screen readers pass it by. */
 export function SecondTapGuard() {
-  const { areas, holes } = useGuarded();
-  if (areas.length === 0) return null;
+  const { guards, holes } = useGuarded();
+  if (guards.length === 0) return null;
   return (
     <View aria-hidden testID="second-tap guard" style={styles.screen}>
-      {areas
-        .flatMap((area) => without(area, holes))
+      {guards
+        .flatMap(({ area, hasHoles }) => without(area, hasHoles ? holes : []))
         .map(({ left, top, right, bottom }, index) => (
           <View
             key={index}

@@ -10,10 +10,16 @@ const EVERYWHERE: Area = { left: 0, top: 0, right: 10_000, bottom: 10_000 };
 
 export type ViewRef = RefObject<ComponentRef<typeof View> | null>;
 
-/** The areas that take no presses now, and the holes in them. */
-export const useGuarded = create<{ areas: Area[]; holes: Area[] }>(() => ({ areas: [], holes: [] }));
+interface Guard {
+  area: Area;
+  /** Whether what is played in time still takes presses there. */
+  hasHoles: boolean;
+}
 
-/** The views that are never guarded, each with the overlay that it is in. */
+/** Where no presses are taken now, and the holes for what is played in time. */
+export const useGuarded = create<{ guards: Guard[]; holes: Area[] }>(() => ({ guards: [], holes: [] }));
+
+/** The views that make the holes, each with the overlay that it is in. */
 const unguarded = new Map<ViewRef, string | undefined>();
 
 function areaOf({ current }: ViewRef): Area[] {
@@ -28,29 +34,33 @@ function findHoles(): void {
   useGuarded.setState({ holes });
 }
 
-function guard(area: Area): void {
-  useGuarded.setState(({ areas }) => ({ areas: [...areas, area] }));
-  // Once what is opening or closing has been laid out.
-  setTimeout(findHoles);
+function guard(added: Guard): void {
+  useGuarded.setState(({ guards }) => ({ guards: [...guards, added] }));
   setTimeout(
-    () => useGuarded.setState(({ areas }) => ({ areas: areas.filter((each) => each !== area) })),
+    () => useGuarded.setState(({ guards }) => ({ guards: guards.filter((each) => each !== added) })),
     SECOND_TAP_MS,
   );
 }
 
-/** For a moment, the place where this view is now takes no presses, whatever comes to lie there. */
-export const guardPlaceOf = (view: ViewRef): void => areaOf(view).forEach(guard);
+function guardAll(): void {
+  guard({ area: EVERYWHERE, hasHoles: true });
+  // Once what is opening or closing has been laid out.
+  setTimeout(findHoles);
+}
+
+/** For a moment, the place where this view is now takes no presses, whatever comes to lie there: even a pad. */
+export const guardPlaceOf = (view: ViewRef): void =>
+  areaOf(view).forEach((area) => guard({ area, hasHoles: false }));
 
 /** For what covers the screen: it takes no presses as it appears, nor does what it uncovers as it goes. */
 export function useSecondTapGuard(): void {
   useLayoutEffect(() => {
-    const guardAll = () => guard({ ...EVERYWHERE });
     guardAll();
     return guardAll;
   }, []);
 }
 
-/** For what is played in time, and so answers every tap. */
+/** For what is played in time, and so answers even as something opens or closes. */
 export function useUnguarded(view: ViewRef, enabled = true): void {
   const overlayId = use(OverlayId);
   useEffect(() => {

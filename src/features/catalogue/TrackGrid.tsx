@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { OncePressable } from '@/components/OncePressable';
 import { Text } from '@/components/Text';
 import { colors, space, TOUCH_TARGET } from '@/config/theme';
 import type { Track } from '@/services/core/pack/format';
@@ -41,7 +42,7 @@ export function TrackGrid({ onOpen, renderAction }: Props) {
       }
       renderItem={({ item: track }) => (
         <View style={{ width: size }}>
-          <Pressable
+          <OncePressable
             role="button"
             aria-label={[track.title, track.genre, factsOf(track)].filter(Boolean).join(', ')}
             onPress={() => onOpen(track.id)}
@@ -59,7 +60,7 @@ export function TrackGrid({ onOpen, renderAction }: Props) {
               )}
               <TrackFacts track={track} />
             </View>
-          </Pressable>
+          </OncePressable>
           <View style={[styles.action, { top: size - TOUCH_TARGET - space.sm }]}>{renderAction(track)}</View>
         </View>
       )}

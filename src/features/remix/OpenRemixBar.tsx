@@ -37,7 +37,7 @@ export function OpenRemixBar({ loopIds, onOpenStudio }: Props) {
             {`${loopIdsOf(remix).size} of ${MAX_LOOPS_PER_REMIX} loops`}
           </Text>
         </View>
-        {onOpenStudio && <Button label="Open Studio" onPress={onOpenStudio} />}
+        {onOpenStudio && <Button once label="Open Studio" onPress={onOpenStudio} />}
       </View>
     </View>
   );

@@ -45,7 +45,7 @@ export function SoundBar({ onOpenStudio }: { onOpenStudio: () => void }) {
             {title}
           </Text>
         </View>
-        <Button label="Open Studio" onPress={onOpenStudio} />
+        <Button once label="Open Studio" onPress={onOpenStudio} />
       </View>
       <MasterMeter />
     </View>

@@ -1,7 +1,8 @@
 import { useRef, useState, type ComponentRef } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { Choices } from '@/components/Choices';
+import { OncePressable } from '@/components/OncePressable';
 import { Text } from '@/components/Text';
 import { colors, radius, TOUCH_TARGET } from '@/config/theme';
 import { silenceBar, splitClip, trimClip } from '@/services/core/remix/cutRules';
@@ -61,7 +62,7 @@ export function Cut({ clip, nearBar = clip.startBar }: Props) {
         {bars.map((bar) => {
           const section = sections.find(({ startBar }) => startBar === bar);
           return (
-            <Pressable
+            <OncePressable
               key={bar}
               role="button"
               aria-label={`${verb} bar ${bar + 1}`}
@@ -82,7 +83,7 @@ export function Cut({ clip, nearBar = clip.startBar }: Props) {
                   {sectionName(section)}
                 </Text>
               )}
-            </Pressable>
+            </OncePressable>
           );
         })}
       </ScrollView>

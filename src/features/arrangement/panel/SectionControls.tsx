@@ -43,8 +43,8 @@ export function SectionControls({ section }: { section: SectionBlock }) {
       <View style={[styles.row, styles.tall]}>
         <ActionButton action={SECTION_ACTIONS.earlier} label="Earlier" {...button} />
         <ActionButton action={SECTION_ACTIONS.later} label="Later" {...button} />
-        <ActionButton action={SECTION_ACTIONS.insert} label="Insert" {...button} />
-        <Button label="Split" icon={Split} onPress={() => split(section)} style={styles.stacked} />
+        <ActionButton action={SECTION_ACTIONS.insert} label="Insert" once {...button} />
+        <Button once label="Split" icon={Split} onPress={() => split(section)} style={styles.stacked} />
         <ActionButton action={SECTION_ACTIONS.loop} label="Loop" {...button} />
       </View>
     </View>

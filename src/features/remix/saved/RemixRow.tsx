@@ -2,11 +2,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { formatMoment } from '@/components/formatMoment';
 import { showNotice } from '@/components/notices';
+import { OncePressable } from '@/components/OncePressable';
 import { RowSummary } from '@/components/RowSummary';
 import { UnfoldingRow } from '@/components/UnfoldingRow';
 import { formatDuration } from '@/config/formatDuration';
@@ -14,8 +15,8 @@ import { colors } from '@/config/theme';
 import { songDurationMs } from '@/services/core/remix/extent';
 import type { Remix } from '@/services/core/remix/schema';
 import { UnreadableRow } from '../../runtime/UnreadableRow';
-import { useOpenRemix } from '../openRemix';
 import { jamSize } from '../jamSize';
+import { useOpenRemix } from '../openRemix';
 import { openSavedRemix } from './autosave';
 import { deleteRemix, duplicateRemix, renameRemix } from './remixActions';
 import { RemixThumbnail } from './RemixThumbnail';
@@ -57,7 +58,7 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting, ren
       unfolded={unfolded}
       onToggle={onToggle}
       summary={
-        <Pressable
+        <OncePressable
           role="button"
           aria-label={`Open ${title}`}
           accessibilityHint={facts.join(', ')}
@@ -70,7 +71,7 @@ export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting, ren
             facts={facts}
             badge={isOpen ? 'In the Studio' : undefined}
           />
-        </Pressable>
+        </OncePressable>
       }
     >
       <ButtonRow>
