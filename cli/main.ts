@@ -32,7 +32,7 @@ program
 
 program
   .command('render <remix>')
-  .description('render a remix document to a .wav or .flac file')
+  .description('render a remix, from the app’s Link → Save as a file, to .wav or .flac')
   .requiredOption('--pack <dir>', 'the pack that holds its loops')
   .requiredOption('--out <file>', 'the file to write')
   .action(async (remix, options) => (await import('./commands/render')).render(remix, options));
