@@ -1,7 +1,7 @@
 // What the app needs beside Metro's bundle. It goes in `public`, so that Expo's own web commands have it too.
-import { copyFile, cp, rm } from 'node:fs/promises';
+import { copyFile, cp, readFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import { DEMO_PACK_DIR } from '../../cli/packagePaths';
 import { runIfStale, sourceFiles } from './stale';
 
@@ -9,6 +9,15 @@ const WORKERS_DIR = 'public/workers';
 const PACK_DIR = 'public/pack';
 
 const workerEntries = () => sourceFiles(['src/**/*.worker.ts']);
+
+/** The AAC encoder's WebAssembly comes in CommonJS that uses `import.meta`, so esbuild gives it no `exports`. */
+const aacAsModule: Plugin = {
+  name: 'AAC as a module',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /aac-encoder.+aac\.js$/ }, async ({ path }) => ({
+      contents: `const exports = {}; ${await readFile(path, 'utf8')}; export default exports.default;`,
+    })),
+};
 
 async function bundleWorkers(): Promise<void> {
   const { buildEngine, ENGINE_FILE } = await import('./engine');
@@ -19,6 +28,7 @@ async function bundleWorkers(): Promise<void> {
     bundle: true,
     minify: true,
     target: 'es2020',
+    plugins: [aacAsModule],
     // The app's own setting would keep imports that only bring types.
     tsconfigRaw: { compilerOptions: { baseUrl: '.', paths: { '@/*': ['./src/*'] } } },
   });

@@ -15,9 +15,10 @@ export interface ExportedFile {
   uri: string;
 }
 
+type Writer = Pick<Port, 'write' | 'erase'>;
+
 /** A file on its way out. It is no part of the app's storage. */
-export interface Draft {
-  write: Port['write'];
+export interface Draft extends Writer {
   finish(): ExportedFile;
   discard(): void;
 }
@@ -54,7 +55,7 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
   const serially = pLimit(1);
   let started = 0;
 
-  function run(job: Job, write: Port['write'], { signal, onProgress }: Watch = {}): Promise<void> {
+  function run(job: Job, { write, erase }: Writer, { signal, onProgress }: Watch = {}): Promise<void> {
     const { fileUri } = job.excerpt;
     let end = () => {};
     return new Promise<void>((resolve, reject) => {
@@ -80,6 +81,7 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
         readSound: served((start, end) => folder.read(fileUri, start, end)),
         readAsset: served(platform.readAsset),
         write: served(write),
+        erase: served(erase),
         progress: served(async (share) => onProgress?.(share)),
       });
       signal?.addEventListener('abort', cancel);
@@ -120,10 +122,11 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
       serially(async () => {
         const path = cutUri(excerpt);
         if (await holdsAll(path, excerpt)) return path;
-        await folder.remove(path);
+        const erase = () => folder.remove(path);
+        await erase();
         const job: Job = { format: 'flac', excerpt, tags: { ARTIST: artist, COMMENT: line } };
-        await run(job, (_, bytes) => folder.append(path, bytes), watch).catch(async (error) => {
-          await folder.remove(path);
+        await run(job, { write: (_, bytes) => folder.append(path, bytes), erase }, watch).catch(async (error) => {
+          await erase();
           throw error;
         });
         return path;
@@ -139,7 +142,7 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
 
     /** The caller discards the draft once its file is no longer shown. */
     async make(job: Job, draft: Draft, watch: Watch): Promise<ExportedFile> {
-      await run(job, draft.write, watch);
+      await run(job, draft, watch);
       return draft.finish();
     },
     draft: platform.draft,

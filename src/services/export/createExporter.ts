@@ -22,6 +22,7 @@ function draft(name: string, type: string): Draft {
         return handle.writeBytes(bytes);
       });
     },
+    erase: async () => void (file.exists && file.delete()),
     finish() {
       finished = true;
       return { name, type, sizeBytes: file.size, body: file.uri, uri: file.uri };

@@ -5,6 +5,7 @@ import { downloadAs, revokeLater } from '../files/browser/download';
 import { createFolder } from '../files/createFolder';
 import type { runJob } from './encoder/runJob';
 import { exporterOn, type Draft, type ExportPlatform } from './Exporter';
+import { release } from './release';
 
 const WORKER = 'export';
 
@@ -13,8 +14,13 @@ const start: ExportPlatform['start'] = (job, port) => {
   // Moved and not copied, or the whole recording would pile up here as garbage.
   const readSound: typeof port.readSound = (from, to) =>
     port.readSound(from, to).then((bytes) => transfer(bytes, [bytes.buffer]));
+  const write: typeof port.write = (position, bytes) =>
+    port.write(position, bytes).then(() => release(bytes));
   // The bundler gives images a method, which cannot be sent to a worker.
-  return { done: unlessLost(remote(JSON.parse(JSON.stringify(job)), proxy({ ...port, readSound }))), stop };
+  return {
+    done: unlessLost(remote(JSON.parse(JSON.stringify(job)), proxy({ ...port, readSound, write }))),
+    stop,
+  };
 };
 
 /** A blob, which the browser keeps outside the page's memory, and which needs none of the app's storage. */
@@ -26,6 +32,7 @@ function draft(name: string, type: string): Draft {
       const gap = new Uint8Array(Math.max(0, position - blob.size));
       blob = new Blob([blob.slice(0, position), gap, bytes, blob.slice(position + bytes.length)]);
     },
+    erase: async () => void (blob = new Blob()),
     finish() {
       const body = new File([blob], name, { type });
       uri = URL.createObjectURL(body);

@@ -69,9 +69,12 @@ export const PIECE_BYTES = 2 ** 18;
 /** The encoder's only way to the device. */
 export interface Port {
   soundBytes(): Promise<number>;
+  /** The bytes are the caller's alone, to free. */
   readSound(start: number, end: number): Promise<Uint8Array>;
   readAsset(source: AssetSource): Promise<Uint8Array<ArrayBuffer>>;
   write(position: number, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Drops all that was written. */
+  erase(): Promise<void>;
   /** From 0 to 1. */
   progress(share: number): Promise<void>;
 }

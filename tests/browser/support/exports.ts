@@ -7,8 +7,6 @@ import { expect } from '@playwright/test';
 import { encodeFlac } from '@/services/core/flac/encodeFlac';
 
 const RATE = 48_000;
-const noise = (frame: number) => 2 * (Math.abs(Math.sin(frame * 12.9898) * 43_758.5453) % 1) - 1;
-
 export const flacOf = (seconds: number, sample: (frame: number) => number): Uint8Array =>
   encodeFlac(
     [0, 1].map(() => Int16Array.from({ length: seconds * RATE }, (_, frame) => 32767 * sample(frame))),
@@ -18,7 +16,8 @@ export const flacOf = (seconds: number, sample: (frame: number) => number): Uint
 export const SOUNDS = {
   loudest: (frame: number) => Math.sign(Math.sin(frame / 70)),
   quiet: (frame: number) => Math.sin(frame / 9) / 100,
-  spiky: (frame: number) => noise(frame) * Math.exp(-(frame % 24_000) / 400),
+  /** AAC raises these chirps' peaks so far that they are encoded twice. */
+  spiky: (frame: number) => (frame % 24_000 < 400 ? Math.sin((frame % 24_000) ** 2 / 400) / 2 : 0),
   /** Silent until the second bar at 120 BPM. */
   late: (frame: number) => (frame < 2 * RATE ? 0 : Math.sin(frame / 70) / 2),
 };
@@ -53,12 +52,15 @@ export function loudness(file: Uint8Array) {
   };
 }
 
+/** And nothing after the media, where a longer first attempt would show. */
 function expectIndexFirst(file: Uint8Array): void {
   const bytes = Buffer.from(file);
   const boxes: string[] = [];
-  for (let at = 0; at < bytes.length && boxes.at(-1) !== 'mdat'; at += bytes.readUInt32BE(at))
+  let at = 0;
+  for (; at < bytes.length && boxes.at(-1) !== 'mdat'; at += bytes.readUInt32BE(at))
     boxes.push(bytes.toString('latin1', at + 4, at + 8));
   expect(boxes.filter((box) => box !== 'free')).toEqual(['ftyp', 'moov', 'mdat']);
+  expect(at).toBe(bytes.length);
 }
 
 /** The gain is within 1 LU of the least of: what reaches -14 LUFS, 9 dB, and what keeps the file under -1 dBTP. */

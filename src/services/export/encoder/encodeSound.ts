@@ -1,19 +1,11 @@
 // Video and M4A get one gain and no limiter, so the mix is as it was played.
-import { registerAacEncoder } from '@mediabunny/aac-encoder';
-import { AudioSample, AudioSampleSource, Mp4OutputFormat, NullTarget, Output } from 'mediabunny';
-import { SAMPLE_RATE } from '@/config/limits';
 import { LoudnessMeter } from '../../core/dsp/LoudnessMeter';
 import { frameCountOf, type Excerpt } from '../excerpt';
 import type { Port } from '../job';
+import { createAacMeter } from './createAacMeter';
 import { createPeakMeter } from './createPeakMeter';
-import { PacketStore } from './PacketStore';
+import { AAC_FORMAT, AAC_PACKET_FRAMES, encodeAac, type Packet } from './encodeAac';
 import { readExcerpt, type Stereo } from './readExcerpt';
-
-export const AAC_PACKET_FRAMES = 1024;
-
-const BITS_PER_SECOND = 192_000;
-const BLOCK_FRAMES = 4 * AAC_PACKET_FRAMES;
-const FORMAT = { numberOfChannels: 2, sampleRate: SAMPLE_RATE };
 
 /** What streaming services play at. */
 const TARGET_LUFS = -14;
@@ -26,28 +18,29 @@ const RETRY_MARGIN_DB = 0.3;
 
 type Report = (share: number) => void;
 
-export interface EncodedSound {
-  packets: PacketStore;
-  config: AudioDecoderConfig;
+interface Reading {
+  excerpt: Excerpt;
+  port: Port;
+  gainDb: number;
+  report: Report;
 }
 
-async function* readReporting(excerpt: Excerpt, port: Port, report: Report) {
+async function* readReporting({ excerpt, port, gainDb, report }: Reading) {
   let frames = 0;
-  for await (const block of readExcerpt(port, excerpt, BLOCK_FRAMES)) {
-    yield { block, firstFrame: frames };
+  for await (const block of readExcerpt(port, excerpt, AAC_PACKET_FRAMES)) {
+    yield amplify(block, gainDb);
     frames += block[0].length;
     report(frames / frameCountOf(excerpt));
   }
 }
 
 const canDecode = async () =>
-  'AudioDecoder' in globalThis &&
-  (await AudioDecoder.isConfigSupported({ codec: 'mp4a.40.2', ...FORMAT })).supported;
+  'AudioDecoder' in globalThis && (await AudioDecoder.isConfigSupported(AAC_FORMAT)).supported;
 
 /** The least of what reaches the target loudness, the most gain, and what is expected to keep under the ceiling. */
 export async function plannedGainDb(excerpt: Excerpt, port: Port, report: Report): Promise<number> {
   const [loudness, peak] = [new LoudnessMeter(), createPeakMeter()];
-  for await (const { block } of readReporting(excerpt, port, report)) {
+  for await (const block of readReporting({ excerpt, port, gainDb: 0, report })) {
     loudness.add(block);
     peak.add(block);
   }
@@ -62,80 +55,23 @@ export function amplify(block: Stereo, gainDb: number): Stereo {
   return block;
 }
 
-async function encode(excerpt: Excerpt, port: Port, gainDb: number, report: Report): Promise<EncodedSound> {
-  // Always this encoder, never the system's, so that every device makes the same sound.
-  registerAacEncoder();
-  const packets = new PacketStore();
-  let config: AudioDecoderConfig | undefined;
-  const source = new AudioSampleSource({
-    codec: 'aac',
-    bitrate: BITS_PER_SECOND,
-    onEncodedPacket(packet, meta) {
-      packets.add(packet);
-      config ??= meta?.decoderConfig;
-    },
-  });
-  const output = new Output({
-    format: new Mp4OutputFormat({ fastStart: 'fragmented' }),
-    target: new NullTarget(),
-  });
-  output.addAudioTrack(source);
-  await output.start();
-  for await (const { block, firstFrame } of readReporting(excerpt, port, report)) {
-    const [left, right] = amplify(block, gainDb);
-    const data = new Float32Array(2 * left.length);
-    data.set(left);
-    data.set(right, left.length);
-    const sample = new AudioSample({
-      data,
-      format: 'f32-planar',
-      ...FORMAT,
-      timestamp: firstFrame / SAMPLE_RATE,
-    });
-    await source.add(sample);
-    sample.close();
+/**
+ * Gives `keep` the packets while listening to them, and does it again more quietly for as long as they pass the
+ * ceiling. So only the last call of `keep` counts, and its result is given.
+ */
+export async function encodeSound<Kept>(
+  reading: Reading,
+  keep: (packets: AsyncIterable<Packet>) => Promise<Kept>,
+): Promise<Kept> {
+  const meter = (await canDecode()) ? createAacMeter() : null;
+  async function* metered() {
+    for await (const packet of encodeAac(readReporting(reading))) {
+      await meter?.add(packet);
+      yield packet;
+    }
   }
-  await output.finalize();
-  return { packets, config: config! };
-}
-
-async function decodedPeakDb({ packets, config }: EncodedSound): Promise<number> {
-  const peak = createPeakMeter();
-  let wake = () => {};
-  // Used again, since decoding is so fast that the garbage would pile up.
-  let sides = [new Float32Array(), new Float32Array()];
-  const decoder = new AudioDecoder({
-    output(data) {
-      if (sides[0].length !== data.numberOfFrames)
-        sides = sides.map(() => new Float32Array(data.numberOfFrames));
-      sides.forEach((side, planeIndex) => data.copyTo(side, { planeIndex, format: 'f32-planar' }));
-      data.close();
-      peak.add(sides);
-    },
-    // The calls below throw it too.
-    error: () => wake(),
-  });
-  decoder.ondequeue = () => wake();
-  decoder.configure(config);
-  for (const packet of packets) {
-    decoder.decode(packet.toEncodedAudioChunk());
-    if (decoder.decodeQueueSize > 32) await new Promise<void>((resolve) => (wake = resolve));
-  }
-  await decoder.flush();
-  decoder.close();
-  return peak.db();
-}
-
-/** Encodes, listens to the result, and does it again more quietly for as long as that passes the ceiling. */
-export async function encodeSound(
-  excerpt: Excerpt,
-  port: Port,
-  gainDb: number,
-  report: Report,
-): Promise<EncodedSound> {
-  const sound = await encode(excerpt, port, gainDb, report);
-  const excessDb = (await canDecode()) ? (await decodedPeakDb(sound)) - CEILING_DB : 0;
-  if (excessDb <= 0) return sound;
-  sound.packets.clear();
-  return encodeSound(excerpt, port, gainDb - excessDb - RETRY_MARGIN_DB, report);
+  const kept = await keep(metered());
+  const excessDb = meter ? (await meter.finalDb()) - CEILING_DB : 0;
+  if (excessDb <= 0) return kept;
+  return encodeSound({ ...reading, gainDb: reading.gainDb - excessDb - RETRY_MARGIN_DB }, keep);
 }

@@ -1,10 +1,11 @@
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import { FADE_FRAMES } from '../../core/dsp/block';
-import { BLOCK_FRAMES } from '../../core/flac/format';
+import { measureFrame } from '../../core/flac/measureFrame';
 import { findWholeEnd } from '../../core/flac/wholeFrames';
 import { framesToMs, msToFrames } from '../../core/time/musicalTime';
 import { fadeAt, frameCountOf, type Excerpt } from '../excerpt';
 import { PIECE_BYTES, type Port } from '../job';
+import { release } from '../release';
 
 export type Stereo = [left: Float32Array<ArrayBuffer>, right: Float32Array<ArrayBuffer>];
 
@@ -28,23 +29,23 @@ async function seek(source: Source, fileBytes: number, frame: number) {
   return wholeBefore(low);
 }
 
+/** The library could find the frames too, but it copies each several times over as it looks. */
 async function* decode(source: Source, from: number, to: number): AsyncGenerator<Float32Array[]> {
   const decoder = new FLACDecoder();
   await decoder.ready;
-  const checked = ({ channelData, errors }: Awaited<ReturnType<FLACDecoder['decode']>>) => {
-    if (errors.length > 0) throw new Error(DAMAGED);
-    return channelData;
-  };
   try {
-    for (let start = from; start < to; start += PIECE_BYTES) {
+    for (let start = from; start < to;) {
       const piece = await source.readSound(start, Math.min(to, start + PIECE_BYTES));
-      // Silence packs so small that one piece could hold the whole ten minutes.
-      for (let at = 0; at < piece.length; at += BLOCK_FRAMES)
-        yield checked(await decoder.decode(piece.subarray(at, at + BLOCK_FRAMES)));
+      let at = 0;
+      for (let frame; (frame = measureFrame(piece, at)); at = frame.byteLength) {
+        const { channelData, errors } = await decoder.decodeFrames([piece.subarray(at, frame.byteLength)]);
+        if (errors.length > 0) return;
+        yield channelData;
+      }
+      if (at === 0) return;
+      start += at;
+      release(piece);
     }
-    // Without bytes after it, the decoder drops a very short last frame.
-    yield checked(await decoder.decode(new Uint8Array(16)));
-    yield checked(await decoder.flush());
   } finally {
     decoder.free();
   }
@@ -84,7 +85,7 @@ export async function* readExcerpt(
   let block = newBlock();
 
   for await (const channels of decode(source, place.byteLength, fileBytes)) {
-    const frames = channels[0]?.length ?? 0;
+    const frames = channels[0].length;
     let at = Math.min(frames, toSkip);
     toSkip -= at;
     while (at < frames) {

@@ -19,7 +19,8 @@ import {
 } from '../job';
 import { readImage, sprite } from '../picture/canvas';
 import { createPicture } from '../picture/createPicture';
-import { AAC_PACKET_FRAMES, amplify, encodeSound, plannedGainDb, type EncodedSound } from './encodeSound';
+import { AAC_PACKET_FRAMES, type Packet } from './encodeAac';
+import { amplify, encodeSound, plannedGainDb } from './encodeSound';
 import { readExcerpt } from './readExcerpt';
 
 const PICTURE_BITS_PER_SECOND = 3_000_000;
@@ -53,8 +54,8 @@ function openFile(excerpt: Excerpt, port: Port) {
   return {
     output,
     addSoundTrack: () => output.addAudioTrack(track, { maximumPacketCount }),
-    async writeSound({ packets, config }: EncodedSound): Promise<void> {
-      for (const packet of packets) await track.add(packet, { decoderConfig: config });
+    async writeSound(packets: AsyncIterable<Packet> | Packet[]): Promise<void> {
+      for await (const packet of packets) await track.add(...packet);
       track.close();
     },
   };
@@ -62,20 +63,23 @@ function openFile(excerpt: Excerpt, port: Port) {
 
 const tagsOf = ({ title, artist, credit }: Label) => ({ title, artist, comment: credit });
 
+/** The sound goes straight into the file, which is begun again if it comes out too loud. */
 export async function writeM4a(excerpt: Excerpt, label: Label, port: Port): Promise<void> {
   const progress = progressOf(port);
   const cover = await coverOf(label, port);
   const gainDb = await plannedGainDb(excerpt, port, progress.measuring);
-  const sound = await encodeSound(excerpt, port, gainDb, progress.encoding);
-  const { output, addSoundTrack, writeSound } = openFile(excerpt, port);
-  addSoundTrack();
-  output.setMetadataTags({
-    ...tagsOf(label),
-    images: [{ data: cover, mimeType: 'image/jpeg', kind: 'coverFront' }],
+  await encodeSound({ excerpt, port, gainDb, report: progress.encoding }, async (packets) => {
+    await port.erase();
+    const { output, addSoundTrack, writeSound } = openFile(excerpt, port);
+    addSoundTrack();
+    output.setMetadataTags({
+      ...tagsOf(label),
+      images: [{ data: cover, mimeType: 'image/jpeg', kind: 'coverFront' }],
+    });
+    await output.start();
+    await writeSound(packets);
+    await output.finalize();
   });
-  await output.start();
-  await writeSound(sound);
-  await output.finalize();
 }
 
 /** As a JPEG, which every player shows, whatever the pack's own format. */
@@ -83,6 +87,13 @@ async function coverOf({ covers }: Label, port: Port): Promise<Uint8Array> {
   const image = await readImage(covers[0], port);
   const copy = sprite(image.width, image.height, (pen) => pen.drawImage(image, 0, 0));
   return new Uint8Array(await (await copy.convertToBlob({ type: 'image/jpeg', quality: 0.9 })).arrayBuffer());
+}
+
+/** A video's sound is short, and waits in memory until it is right, so that the picture is never made twice. */
+async function gather(packets: AsyncIterable<Packet>): Promise<Packet[]> {
+  const all = [];
+  for await (const packet of packets) all.push(packet);
+  return all;
 }
 
 export async function writeVideo(job: VideoJob, port: Port): Promise<void> {
@@ -113,7 +124,8 @@ export async function writeVideo(job: VideoJob, port: Port): Promise<void> {
     }
     track.close();
   }
-  // Each has an encoder on a thread of its own, and the library interleaves what they give.
-  await Promise.all([writePicture(), encodeSound(excerpt, port, gainDb, () => {}).then(writeSound)]);
+  const sound = encodeSound({ excerpt, port, gainDb, report: () => {} }, gather);
+  // The sound is encoded while the picture's encoder is busy, and the library interleaves the two.
+  await Promise.all([writePicture(), sound.then(writeSound)]);
   await output.finalize();
 }

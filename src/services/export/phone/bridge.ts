@@ -2,7 +2,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { AssetSource, Port } from '../job';
 
-export interface Bridge extends Pick<Port, 'soundBytes' | 'progress'> {
+export interface Bridge extends Pick<Port, 'soundBytes' | 'erase' | 'progress'> {
   readSound(start: number, end: number): Promise<string>;
   readAsset(source: AssetSource): Promise<string>;
   write(position: number, base64: string): Promise<void>;
@@ -10,6 +10,7 @@ export interface Bridge extends Pick<Port, 'soundBytes' | 'progress'> {
 
 export const bridgeTo = (port: Port): Bridge => ({
   soundBytes: port.soundBytes,
+  erase: port.erase,
   progress: port.progress,
   readSound: async (start, end) => toBase64(await port.readSound(start, end)),
   readAsset: async (source) => toBase64(await port.readAsset(source)),
@@ -18,6 +19,7 @@ export const bridgeTo = (port: Port): Bridge => ({
 
 export const portOver = (bridge: Bridge): Port => ({
   soundBytes: bridge.soundBytes,
+  erase: bridge.erase,
   progress: bridge.progress,
   readSound: async (start, end) => fromBase64(await bridge.readSound(start, end)),
   readAsset: async (source) => fromBase64(await bridge.readAsset(source)),

@@ -5,9 +5,10 @@ export function memoryPort(sound: Uint8Array, readAsset?: Port['readAsset']) {
   const pieces: { position: number; bytes: Uint8Array }[] = [];
   const port: Port = {
     soundBytes: async () => sound.length,
-    readSound: async (start, end) => sound.slice(start, end),
+    readSound: async (start, end) => new Uint8Array(sound.subarray(start, end)),
     readAsset: readAsset ?? (() => Promise.reject(new Error('No assets'))),
     write: async (position, bytes) => void pieces.push({ position, bytes: bytes.slice() }),
+    erase: async () => void (pieces.length = 0),
     progress: async () => {},
   };
   function written(): Uint8Array {
