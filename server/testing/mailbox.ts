@@ -18,7 +18,9 @@ export async function startMailbox({ refuses = false } = {}) {
     onRcptTo: ({ address }, _session, done) =>
       done(refused.has(address) ? new Error(`<${address}> is full`) : undefined),
     async onData(stream, session, done) {
-      const message = await text(stream);
+      // A sender that is killed in mid-letter has sent nothing.
+      const message = await text(stream).catch(() => null);
+      if (message === null) return;
       const body = message.slice(message.indexOf('\r\n\r\n'));
       letters.push({
         to: session.envelope.rcptTo[0].address,
@@ -26,6 +28,10 @@ export async function startMailbox({ refuses = false } = {}) {
       });
       done();
     },
+  });
+  // Such a sender may also reset its connection, which the library reports as the server's own error.
+  server.on('error', (error) => {
+    if (!['ECONNRESET', 'EPIPE'].includes(error.code)) throw error;
   });
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
