@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Stereo } from '@/services/core/dsp/block';
+import { pcmOf } from '@/services/core/dsp/pcm';
 import type { LoopAudio } from '@/services/core/engine/protocol';
 import { PACK_INDEX_FILE, PACK_VERSION, packSchema, type Loop, type Pack } from '@/services/core/pack/format';
 import { shapeOf } from '@/services/core/pack/loopDetails';
@@ -32,8 +34,14 @@ export async function readPack(dir: string): Promise<Pack> {
   throw new Error(`${file} is damaged at ${path.join('.') || 'its top level'} (${message}). ${REBUILD}`);
 }
 
-/** A loop as the engine takes it, with the very samples that were stored. */
+/** A loop as the engine takes it. */
 export async function readLoop(dir: string, loop: Loop): Promise<LoopAudio> {
+  const { left, right } = await readSamples(dir, loop);
+  return { ...shapeOf(loop), pcm: pcmOf(left, right) };
+}
+
+/** The very samples that were stored. A mono loop has the same array on both sides. */
+export async function readSamples(dir: string, loop: Loop): Promise<Stereo<Int16Array>> {
   const file = join(dir, loop.audioAsset);
   const fault = (state: string, cause?: unknown) =>
     new Error(`The file of loop "${loop.id}" is ${state}: ${file}. ${REBUILD}`, { cause });
@@ -48,7 +56,7 @@ export async function readLoop(dir: string, loop: Loop): Promise<LoopAudio> {
     throw fault('damaged');
   }
   const [left, right = left] = channelData.map(toStoredSamples);
-  return { ...shapeOf(loop), left, right };
+  return { left, right };
 }
 
 /** The decoder divides by 32767 on both sides of zero. */

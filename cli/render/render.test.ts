@@ -15,7 +15,7 @@ import {
 import { BAR, BEAT } from '@/services/core/testing/rig';
 import { drums, sine, type Signal } from '@/services/core/testing/sounds';
 import { writePack } from '../../packs/builder/writePack';
-import { readLoop } from '../../packs/readPack';
+import { readSamples } from '../../packs/readPack';
 import { render } from '../commands/render';
 
 let root: string;
@@ -52,7 +52,7 @@ const heard = async (document: string) => decodeFlac(await run(document));
 describe('render', () => {
   it('puts bar 0 on frame 0, plays once whatever the region, and leaves a loop at its own tempo untouched', async () => {
     const [left, right] = await heard(remixOf([clip('kick', 0, 2)], { region: { startBar: 1, endBar: 2 } }));
-    const loop = await readLoop(packDir, pack.tracks[0].loops[0]);
+    const loop = await readSamples(packDir, pack.tracks[0].loops[0]);
     expect(largestDifference(left.subarray(0, BAR), loop.left)).toBe(0);
     expect(largestDifference(right.subarray(BAR, 2 * BAR), loop.right)).toBe(0);
     expect(left.length - 2 * BAR).toBeLessThanOrEqual(256);

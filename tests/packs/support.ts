@@ -5,7 +5,7 @@ import { stringify } from 'yaml';
 import { buildPack } from '../../packs/builder/buildPack';
 import { peakOf } from '../../packs/builder/sound';
 import { dot } from '../../packs/builder/statistics';
-import { readLoop, readPack } from '../../packs/readPack';
+import { readPack, readSamples } from '../../packs/readPack';
 
 /** A folder with album/, formats/ and loops/, as docs/developers/contributing.md describes. */
 export const REAL_AUDIO = process.env.REAL_AUDIO ?? '';
@@ -40,7 +40,7 @@ export function saveManifest(folder: string, tracks: object[]): string {
 export async function soundsIn(dir: string): Promise<Record<string, Float32Array[]>> {
   const sounds = {};
   for (const loop of (await readPack(dir)).tracks.flatMap((track) => track.loops)) {
-    const { left, right } = await readLoop(dir, loop);
+    const { left, right } = await readSamples(dir, loop);
     sounds[loop.id] = [left, right].map((channel) =>
       new Float32Array(channel).map((sample) => sample / 32768),
     );

@@ -72,8 +72,8 @@ test('Settings shows the loops held, and its buffer size is the depth of the que
   expect(queuedMs()).toBe(85);
 
   await press('My Remixes', 'Settings');
-  // Five bars of mono at 120 BPM.
-  await until(() => expect(screen.getByLabelText('Loop audio: 1.0 of 120 MB')).toBeOnTheScreen());
+  // Five bars at 120 BPM.
+  await until(() => expect(screen.getByLabelText('Loop audio: 1.9 of 120 MB')).toBeOnTheScreen());
   expect(screen.getByLabelText('Loaded loops: 2 of 16')).toBeOnTheScreen();
   await until(() => expect(screen.getByLabelText('Whole app: 300 of 4000 MB')).toBeOnTheScreen());
 

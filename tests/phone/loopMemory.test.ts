@@ -5,8 +5,8 @@ import { phoneWithSong } from './performance';
 test('a loop is held once for three runtimes, and is freed though nothing collects', async () => {
   const { phone } = await phoneWithSong();
   const output = phone.app.createOutput(() => {});
-  const loops = phone.loops.toSorted((a, b) => b.sizeBytes - a.sizeBytes).slice(0, 16);
-  const sizeBytes = loops.reduce((sum, loop) => sum + loop.sizeBytes, 0);
+  const loops = phone.loops.toSorted((a, b) => b.frames - a.frames).slice(0, 16);
+  const sizeBytes = loops.reduce((sum, loop) => sum + loop.frames * 4, 0);
   await output.loadLoop(loops[0]);
   output.unloadLoop(loops[0].id);
   await phone.listen(0.1);

@@ -4,7 +4,7 @@ import { join, parse } from 'node:path';
 import { z } from 'zod';
 import { isPitched, type Loop, type Pack } from '@/services/core/pack/format';
 import { packLevels } from '@/services/core/pack/loopDetails';
-import { readLoop } from '../../readPack';
+import { readSamples } from '../../readPack';
 import { measureNotes } from '../harmony/measureNotes';
 import { saveWhole } from '../manifest/saveWhole';
 import type { PreparedTrack } from '../prepareTrack';
@@ -42,7 +42,7 @@ async function readRegister(file: string): Promise<Map<string, Passage>> {
 /** Older packs hold no notes, but their sound does. */
 async function notesOfOld(dir: string, loop: Loop): Promise<string | undefined> {
   if (loop.notes || !isPitched(loop.partType)) return loop.notes;
-  const audio = await readLoop(dir, loop).catch(() => undefined);
+  const audio = await readSamples(dir, loop).catch(() => undefined);
   return (
     audio &&
     packLevels(

@@ -3,6 +3,7 @@
 import { SAMPLE_RATE } from '@/config/limits';
 import { PUMP_BLOCK_FRAMES } from '@/services/audio/workers/phone/createPump';
 import type { Letter, Role, ToMain } from '@/services/audio/workers/phone/messages';
+import { PCM_FRAME_BYTES, pcmOf } from '@/services/core/dsp/pcm';
 import { STATUS_LENGTH, TAKE_RING_FRAMES } from '@/services/core/engine/protocol';
 import { playing, withMoves } from '@/services/core/testing/scores';
 import { barsToFrames } from '@/services/core/time/musicalTime';
@@ -51,19 +52,21 @@ function makeLoop(lane: number) {
   const frames = barsToFrames(LOOP.bars, LOOP.bpm);
   const percussive = lane < 3;
   const hitFrames = frames / LOOP.bars / (percussive ? 8 : 1);
-  const pcm = shared(2, frames * 2);
   let noise = lane + 1;
-  for (const channel of [0, 1]) {
-    const samples = new Int16Array(pcm.getChannelData(channel).buffer);
+  const [left, right] = [0, 1].map((channel) => {
+    const samples = new Int16Array(frames);
     for (let frame = 0; frame < frames; frame++) {
       noise = (noise * 48271) % 2147483647;
       const wave = percussive ? noise % 16384 : (frame * (lane * 13 + channel)) % 16384;
       samples[frame] = (wave - 8192) * (1 - (frame % hitFrames) / hitFrames);
     }
-  }
+    return samples;
+  });
+  const pcm = shared(1, frames * PCM_FRAME_BYTES);
+  new Int32Array(pcm.getChannelData(0).buffer).set(pcmOf(left, right));
   const onsets = Array.from({ length: frames / hitFrames }, (_, hit) => hit * hitFrames);
   const shape = { id: `loop ${lane}`, bars: LOOP.bars, percussive, onsets };
-  return { ...shape, shapeJson: JSON.stringify(shape), frames, channels: 2, pcm };
+  return { ...shape, shapeJson: JSON.stringify(shape), frames, pcm };
 }
 
 function toMain(message: ToMain): void {

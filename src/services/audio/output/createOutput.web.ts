@@ -1,6 +1,5 @@
 import { DEFAULT_BUFFER_MS } from '@/config/limits';
 import { STATUS_LENGTH, type LoopAudio } from '../../core/engine/protocol';
-import { buffersOf } from '../workers/browser/threads';
 import type { CreateOutput } from './AudioOutput';
 import { decodeLoop } from './browser/decodeLoop';
 import { openRendering } from './browser/openRendering';
@@ -102,12 +101,11 @@ export const createOutput: CreateOutput = (onEvent) => {
     async loadLoop(loop, watch) {
       const receiver = engine;
       const audio = waiting.get(loop.id) ?? (await decodeLoop(loop, watch));
-      const buffers = buffersOf(audio);
-      loopBytes.set(loop.id, buffers.length * audio.left.byteLength);
+      loopBytes.set(loop.id, audio.pcm.byteLength);
       // The session asks again for a loop that was on its way when a new engine came.
       if (!engine || engine !== receiver) return void waiting.set(loop.id, audio);
       waiting.delete(loop.id);
-      engine.send({ type: 'loadLoop', loop: audio }, buffers);
+      engine.send({ type: 'loadLoop', loop: audio }, [audio.pcm.buffer]);
     },
 
     unloadLoop(loopId) {

@@ -3,7 +3,7 @@ import { MAX_DELAY_FEEDBACK } from '@/config/limits';
 import { beatsToFrames } from '../time/musicalTime';
 import { BLOCK_FRAMES, copy, createStereo, silence, type Stereo } from './block';
 import { Ramp } from './Ramp';
-import { Ring, RING_FRAMES, RING_MASK } from './Ring';
+import { Ring, RING_FRAMES, ringIndexOf } from './Ring';
 
 export interface DelayParams {
   enabled: boolean;
@@ -78,9 +78,10 @@ export class Delay {
 
     this.moveTap(Math.round(beatsToFrames(this.timeBeats, bpm)));
     const { line } = this;
-    const tapFrame = (frame - this.tapFrames) & RING_MASK;
+    const tapFrame = ringIndexOf(frame - this.tapFrames);
     const fading = !tapFade.restsAt(1);
-    if (!fading && tapFrame + BLOCK_FRAMES <= RING_FRAMES) return this.echo(block, frame, line, tapFrame);
+    if (!fading && tapFrame + BLOCK_FRAMES <= RING_FRAMES)
+      return this.echo(block, frame, line.whole, tapFrame);
     if (fading) copy(line.read(frame - this.oldTapFrames), this.oldEchoes);
     const echoes = line.read(tapFrame);
     if (fading) tapFade.blend(this.oldEchoes, echoes);
@@ -91,7 +92,7 @@ export class Delay {
     const { tapFade } = this;
     if (this.tapFrames === 0) {
       // Just switched on: what the line still holds is stale.
-      silence(this.line);
+      silence(this.line.whole);
       this.tapFrames = tapFrames;
       tapFade.jumpTo(1);
     } else if (tapFrames !== this.tapFrames && tapFade.to === 1) {
@@ -105,29 +106,26 @@ export class Delay {
 
   private echo({ left, right }: Stereo, frame: number, echoes: Stereo, echoFrame: number): void {
     const { left: echoesLeft, right: echoesRight } = echoes;
-    const { left: lineLeft, right: lineRight } = this.line;
+    const { left: lineLeft, right: lineRight } = this.line.blockAt(frame);
     const sendStep = this.send.stepPerFrame();
     const feedbackStep = this.feedback.stepPerFrame();
     const wetStep = this.wet.stepPerFrame();
     let send = this.send.from;
     let feedback = this.feedback.from;
     let wet = this.wet.from;
-    let read = echoFrame;
-    let write = frame & RING_MASK;
-    for (let i = 0; i < BLOCK_FRAMES; i++) {
+    for (let i = 0; i < BLOCK_FRAMES; i += 1) {
       const dryLeft = left[i];
       const dryRight = right[i];
+      const read = echoFrame + i;
       const echoLeft = echoesLeft[read];
       const echoRight = echoesRight[read];
-      lineLeft[write] = dryLeft * send + echoLeft * feedback;
-      lineRight[write] = dryRight * send + echoRight * feedback;
+      lineLeft[i] = dryLeft * send + echoLeft * feedback;
+      lineRight[i] = dryRight * send + echoRight * feedback;
       left[i] = dryLeft + echoLeft * wet;
       right[i] = dryRight + echoRight * wet;
       send += sendStep;
       feedback += feedbackStep;
       wet += wetStep;
-      write += 1;
-      read += 1;
     }
   }
 }

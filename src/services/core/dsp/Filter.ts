@@ -11,9 +11,9 @@ export interface FilterParams {
 
 /** Coefficients are renewed this often in a sweep, which is too fine to hear as steps. */
 export const STRIDE_FRAMES = 32;
-/** The share of the way to a new setting that each stride covers: a time constant of 10 ms. */
-const GLIDE = 1 / 16;
 const STRIDES = BLOCK_FRAMES / STRIDE_FRAMES;
+/** The share of the way to a new setting that each block covers: a time constant of 10 ms. */
+const GLIDE = 0.2275;
 /** A curve that moves further than this in a block, about a semitone, has jumped, and is glided to. */
 const FASTEST_SWEEP_LOG_HZ = 0.06;
 
@@ -31,7 +31,7 @@ export class Filter {
   feedback = 0;
   scale = 1;
   drive = 0;
-  /** Where the low-pass output would go with no more input. */
+  /** Where the low-pass output would have gone, a frame ago, with no more input. So no frame waits for the last's. */
   levelLeft = 0;
   levelRight = 0;
   /** How far the level moves in a frame. It is the band-pass integrator's state times twice `gain`. */
@@ -39,13 +39,15 @@ export class Filter {
   slopeRight = 0;
   /** Each integrator's gain, from the cutoff. */
   private gain = 1;
-  private targetLogHz = 0;
-  private targetDamping = 1;
-  private logHz = 0;
-  /** How far a sweep carries the cutoff in each stride of this block. */
-  private sweepLogHz = 0;
   /** 1 / Q. */
   private damping = 1;
+  /** How far each stride of this block carries those two. */
+  private gainStep = 0;
+  private dampingStep = 0;
+  private targetLogHz = 0;
+  private targetDamping = 1;
+  /** The cutoff at the end of the block. */
+  private logHz = 0;
 
   constructor(private readonly passes: 'low' | 'high') {}
 
@@ -54,7 +56,7 @@ export class Filter {
     this.mix.moveTo(enabled ? 1 : 0);
     const targetLogHz = Math.log(clamp(cutoffHz, CUTOFF_HZ.min, CUTOFF_HZ.max));
     const step = targetLogHz - this.targetLogHz;
-    if (step !== 0) this.sweepLogHz = onCurve && Math.abs(step) < FASTEST_SWEEP_LOG_HZ ? step / STRIDES : 0;
+    if (onCurve && Math.abs(step) < FASTEST_SWEEP_LOG_HZ) this.logHz += step;
     this.targetLogHz = targetLogHz;
     this.targetDamping = 1 / clamp(resonance, RESONANCE.min, RESONANCE.max);
   }
@@ -72,37 +74,38 @@ export class Filter {
     if (mix.from === 0) this.empty();
     if (hasDied(this.levelLeft, this.slopeLeft)) this.levelLeft = this.slopeLeft = 0;
     if (hasDied(this.levelRight, this.slopeRight)) this.levelRight = this.slopeRight = 0;
+    this.logHz += (this.targetLogHz - this.logHz) * GLIDE;
+    this.gainStep = (gainAt(this.logHz) - this.gain) / STRIDES;
+    this.dampingStep = ((this.targetDamping - this.damping) * GLIDE) / STRIDES;
     return true;
   }
 
-  /** Works out the coefficients for a stride of the block, counted from 0. */
-  tune(stride: number): void {
-    const { sweepLogHz } = this;
-    const aimLogHz = this.targetLogHz - sweepLogHz * (STRIDES - stride);
-    const logHz = (this.logHz += (aimLogHz - this.logHz) * GLIDE + sweepLogHz);
-    const damping = (this.damping += (this.targetDamping - this.damping) * GLIDE);
-    if (stride === STRIDES - 1) this.sweepLogHz = 0;
-
-    const gain = Math.tan((Math.PI * Math.exp(logHz)) / SAMPLE_RATE);
-    // The integrators keep their state, so the slope grows with the gain, and the level by half as much.
-    const growth = gain / this.gain - 1;
-    this.levelLeft += (this.slopeLeft * growth) / 2;
-    this.levelRight += (this.slopeRight * growth) / 2;
-    this.slopeLeft *= 1 + growth;
-    this.slopeRight *= 1 + growth;
-    this.gain = gain;
+  /** Works out the coefficients for the block's next stride. */
+  tune(): void {
+    // The integrators keep their state, so the slope grows with the gain, and the level gives back half of that.
+    const growth = this.gainStep / this.gain;
+    const addedLeft = this.slopeLeft * growth;
+    const addedRight = this.slopeRight * growth;
+    this.slopeLeft += addedLeft;
+    this.slopeRight += addedRight;
+    this.levelLeft -= addedLeft / 2;
+    this.levelRight -= addedRight / 2;
+    const gain = (this.gain += this.gainStep);
+    const damping = (this.damping += this.dampingStep);
 
     // The two integrators feed back with no delay. This solves that loop for the high-pass output.
     const scale = 1 / (1 + gain * (gain + damping));
-    this.feedback = damping / (2 * gain);
+    this.feedback = 1 + damping / (2 * gain);
     this.scale = this.passes === 'low' ? scale * gain * gain : scale;
     this.drive = 4 * scale * gain * gain;
   }
 
   private empty(): void {
     this.logHz = this.targetLogHz;
-    this.sweepLogHz = 0;
+    this.gain = gainAt(this.logHz);
     this.damping = this.targetDamping;
     this.levelLeft = this.levelRight = this.slopeLeft = this.slopeRight = 0;
   }
 }
+
+const gainAt = (logHz: number) => Math.tan((Math.PI * Math.exp(logHz)) / SAMPLE_RATE);

@@ -8,34 +8,34 @@ const OPEN = new Filter('high');
 export class Filters {
   readonly high = new Filter('high');
   readonly low = new Filter('low');
-  private readonly dry = createStereo();
+  private readonly between = createStereo();
 
-  process(block: Stereo): void {
+  process(input: Stereo, output: Stereo): void {
     const high = this.high.advance() ? this.high : OPEN;
     const low = this.low.advance() ? this.low : OPEN;
-    if (high.mix.from === high.mix.to && low.mix.from === low.mix.to) return filterBlock(block, high, low);
-    this.fade(block, high, OPEN);
-    this.fade(block, OPEN, low);
-  }
+    if (high.mix.from === high.mix.to && low.mix.from === low.mix.to)
+      return filterBlock(input, output, high, low);
 
-  /** While either is being switched, each runs alone and is blended with its own input. */
-  private fade(block: Stereo, high: Filter, low: Filter): void {
-    copy(block, this.dry);
-    filterBlock(block, high, low);
-    (high === OPEN ? low : high).mix.blend(this.dry, block);
-  }
-}
-
-function filterBlock(block: Stereo, high: Filter, low: Filter): void {
-  if (high === low) return;
-  for (let stride = 0; stride < BLOCK_FRAMES / STRIDE_FRAMES; stride++) {
-    if (high !== OPEN) high.tune(stride);
-    if (low !== OPEN) low.tune(stride);
-    filterStride(block, stride * STRIDE_FRAMES, high, low);
+    // While either is being switched, each runs alone and is blended with its own input.
+    const { between } = this;
+    filterBlock(input, between, high, OPEN);
+    high.mix.blend(input, between);
+    filterBlock(between, output, OPEN, low);
+    low.mix.blend(between, output);
   }
 }
 
-function filterStride({ left, right }: Stereo, from: number, high: Filter, low: Filter): void {
+function filterBlock(input: Stereo, output: Stereo, high: Filter, low: Filter): void {
+  if (high === low) return copy(input, output);
+  for (let from = 0; from < BLOCK_FRAMES; from += STRIDE_FRAMES) {
+    if (high !== OPEN) high.tune();
+    if (low !== OPEN) low.tune();
+    filterStride(input, output, from, high, low);
+  }
+}
+
+function filterStride(input: Stereo, { left, right }: Stereo, from: number, high: Filter, low: Filter): void {
+  const { left: inputLeft, right: inputRight } = input;
   const { feedback: highFeedback, scale: highScale, drive: highDrive } = high;
   const { feedback: lowFeedback, scale: lowScale, drive: lowDrive } = low;
   let {
@@ -51,25 +51,23 @@ function filterStride({ left, right }: Stereo, from: number, high: Filter, low: 
     levelRight: lowLevelRight,
   } = low;
 
-  let i = from;
-  const to = from + STRIDE_FRAMES;
-  do {
-    let error = left[i] - highFeedback * highSlopeLeft - highLevelLeft;
-    highSlopeLeft += highDrive * error;
+  for (let i = from, to = from + STRIDE_FRAMES; i < to; i += 1) {
+    let error = inputLeft[i] - highLevelLeft - highFeedback * highSlopeLeft;
     highLevelLeft += highSlopeLeft;
-    error = highScale * error - lowFeedback * lowSlopeLeft - lowLevelLeft;
+    highSlopeLeft += highDrive * error;
+    error = highScale * error - lowLevelLeft - lowFeedback * lowSlopeLeft;
+    lowLevelLeft += lowSlopeLeft;
     left[i] = lowLevelLeft + lowScale * error;
     lowSlopeLeft += lowDrive * error;
-    lowLevelLeft += lowSlopeLeft;
 
-    error = right[i] - highFeedback * highSlopeRight - highLevelRight;
-    highSlopeRight += highDrive * error;
+    error = inputRight[i] - highLevelRight - highFeedback * highSlopeRight;
     highLevelRight += highSlopeRight;
-    error = highScale * error - lowFeedback * lowSlopeRight - lowLevelRight;
+    highSlopeRight += highDrive * error;
+    error = highScale * error - lowLevelRight - lowFeedback * lowSlopeRight;
+    lowLevelRight += lowSlopeRight;
     right[i] = lowLevelRight + lowScale * error;
     lowSlopeRight += lowDrive * error;
-    lowLevelRight += lowSlopeRight;
-  } while (++i < to);
+  }
 
   high.slopeLeft = highSlopeLeft;
   high.slopeRight = highSlopeRight;

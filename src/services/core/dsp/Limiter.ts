@@ -1,4 +1,4 @@
-import { BLOCK_FRAMES, copy, createStereo, FULL_SCALE, rounderFor, silence, type Stereo } from './block';
+import { BLOCK_FRAMES, FULL_SCALE, rounderFor, SILENCE, type Stereo } from './block';
 import type { Ramp } from './Ramp';
 
 /** Just under -1 dBFS, in 16-bit steps. */
@@ -35,7 +35,7 @@ function peakOf({ left, right }: Stereo): number {
 export class Limiter {
   /** The input's peak over the time that the gain is held. */
   recentPeak = 0;
-  private readonly waiting = createStereo();
+  private waiting = SILENCE;
   private readonly recentPeaks = new Float64Array(HOLD_BLOCKS);
   private newest = 0;
   private gain = 1;
@@ -44,13 +44,16 @@ export class Limiter {
   private toVolume = 1;
 
   reset(): void {
-    silence(this.waiting);
+    this.waiting = SILENCE;
     this.recentPeaks.fill(0);
     this.recentPeak = 0;
     this.gain = 1;
   }
 
-  /** Takes `block` in, and writes the block before it to `output`, where full scale is 1. `volume` acts after the limiting. */
+  /**
+   * Takes `block` in, which must stay as it is through the next call, and writes the block before it to `output`, where
+   * full scale is 1. `volume` acts after the limiting.
+   */
   process(block: Stereo, volume: Ramp, output: Stereo<Float32Array>): void {
     this.hold(peakOf(block));
     const allowed = this.recentPeak > CEILING ? CEILING / this.recentPeak : 1;
@@ -69,7 +72,7 @@ export class Limiter {
     this.gain = nextGain;
     this.fromVolume = volume.from;
     this.toVolume = volume.to;
-    copy(block, this.waiting);
+    this.waiting = block;
   }
 
   private hold(peak: number): void {

@@ -1,7 +1,7 @@
 import type { BarGrid } from '../time/BarGrid';
 import { BLOCK_FRAMES, copy, createStereo, FADE_FRAMES, silence, type Stereo } from './block';
 import { Ramp } from './Ramp';
-import { Ring, RING_FRAMES, RING_MASK } from './Ring';
+import { Ring, RING_FRAMES } from './Ring';
 
 export interface LooperParams {
   enabled: boolean;
@@ -16,7 +16,7 @@ export interface LooperParams {
 export class Looper {
   private readonly history = new Ring();
   private readonly slice = new Ring();
-  private readonly live = createStereo();
+  private readonly repeated = createStereo();
   private readonly mix = new Ramp();
   private held = false;
   private interrupted = false;
@@ -35,7 +35,7 @@ export class Looper {
   reset(): void {
     this.mix.jumpTo(0);
     this.interrupted = false;
-    silence(this.history);
+    silence(this.history.whole);
   }
 
   /** Lets go of the slice. If the looper is still held, it then catches a new one. */
@@ -43,42 +43,48 @@ export class Looper {
     this.interrupted = true;
   }
 
-  process(block: Stereo, frame: number, grid: BarGrid): void {
+  /** Where the block that begins on `frame` is to be mixed. So keeping the history costs no copy. */
+  inputAt(frame: number): Stereo {
+    return this.history.blockAt(frame);
+  }
+
+  /** What is heard of that block. It is good until the next call, and must be left as it is. */
+  process(frame: number, grid: BarGrid): Stereo {
     const { mix } = this;
-    copy(block, this.history, frame & RING_MASK);
+    const live = this.inputAt(frame);
     mix.moveTo(this.held && !this.interrupted ? 1 : 0);
     mix.advance();
     if (mix.to === 0) this.interrupted = false;
-    if (mix.restsAt(0)) return;
+    if (mix.restsAt(0)) return live;
 
     if (mix.from === 0) this.catchSlice(frame, grid);
     // The slice goes on filling until its ring is full, so a longer length can be chosen while it repeats.
-    else if (frame + BLOCK_FRAMES <= this.sliceFrame - FADE_FRAMES + RING_FRAMES) {
-      copy(block, this.slice, frame & RING_MASK);
-    }
-
-    const switching = !mix.restsAt(1);
-    if (switching) copy(block, this.live);
-    this.repeat(block, frame, grid);
-    if (switching) mix.blend(this.live, block);
+    if (frame + BLOCK_FRAMES <= this.sliceFrame - FADE_FRAMES + RING_FRAMES)
+      copy(live, this.slice.blockAt(frame));
+    const repeated = this.repeat(frame, grid);
+    if (!mix.restsAt(1)) mix.blend(live, repeated);
+    return repeated;
   }
 
   private catchSlice(frame: number, grid: BarGrid): void {
-    copy(this.history, this.slice);
     // A line that is too near to fade towards counts as passed.
     this.sliceFrame = grid.lineBefore(frame + FADE_FRAMES, this.lengthBeats);
     this.returnFrame = this.sliceFrame;
     this.lagFrames = 0;
+    for (let end = frame; end > this.sliceFrame - FADE_FRAMES; end -= BLOCK_FRAMES) {
+      copy(this.history.blockAt(end - BLOCK_FRAMES), this.slice.blockAt(end - BLOCK_FRAMES));
+    }
   }
 
-  private repeat(block: Stereo, frame: number, grid: BarGrid): void {
+  private repeat(frame: number, grid: BarGrid): Stereo {
     const returning = frame > this.returnFrame - FADE_FRAMES && frame < this.returnFrame;
     if (!returning) this.returnFrame = grid.lineBefore(frame + FADE_FRAMES, this.lengthBeats, 1);
-    copy(this.slice.read(frame - this.lagFrames), block);
-
+    const onward = this.slice.read(frame - this.lagFrames);
     const fadeStart = this.returnFrame - FADE_FRAMES;
-    if (frame + BLOCK_FRAMES <= fadeStart) return;
-    const { left, right } = block;
+    if (frame + BLOCK_FRAMES <= fadeStart) return onward;
+
+    copy(onward, this.repeated);
+    const { left, right } = this.repeated;
     const nextLagFrames = this.returnFrame - this.sliceFrame;
     const { left: returnedLeft, right: returnedRight } = this.slice.read(frame - nextLagFrames);
     for (let i = 0; i < BLOCK_FRAMES; i++) {
@@ -88,5 +94,6 @@ export class Looper {
       right[i] += (returnedRight[i] - right[i]) * share;
     }
     if (frame + BLOCK_FRAMES >= this.returnFrame) this.lagFrames = nextLagFrames;
+    return this.repeated;
   }
 }

@@ -42,10 +42,12 @@ export class Ramp {
 
   /** Leaves in `wet` a blend of the two: all `dry` where the ramp is 0, all `wet` where it is 1. */
   blend(dry: Stereo, wet: Stereo): void {
+    const { left: dryLeft, right: dryRight } = dry;
+    const { left, right } = wet;
     const step = this.stepPerFrame();
     for (let i = 0, share = this.from; i < BLOCK_FRAMES; i++, share += step) {
-      wet.left[i] = dry.left[i] + (wet.left[i] - dry.left[i]) * share;
-      wet.right[i] = dry.right[i] + (wet.right[i] - dry.right[i]) * share;
+      left[i] = dryLeft[i] + (left[i] - dryLeft[i]) * share;
+      right[i] = dryRight[i] + (right[i] - dryRight[i]) * share;
     }
   }
 }

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { LANE_COUNT } from '@/config/limits';
 import { largestDifference } from '../testing/measures';
 import { BLOCK_FRAMES, createStereo } from './block';
+import { pcmOf } from './pcm';
 import { Resampler } from './Resampler';
 
 const extreme = fc.oneof(fc.constantFrom(-32768, 32767), fc.integer({ min: -32768, max: 32767 }));
@@ -12,7 +13,7 @@ const SILENT = new Int16Array(40);
 function resample(left, right, strand) {
   const [resampler, buffer] = [new Resampler(BLOCK_FRAMES), createStereo()];
   // Every lane is in a crossfade, at the most that one can add up to.
-  for (let grain = 0; grain < 2 * LANE_COUNT; grain++) resampler.add({ left, right }, strand);
+  for (let grain = 0; grain < 2 * LANE_COUNT; grain++) resampler.add(pcmOf(left, right), strand);
   resampler.drainInto(buffer);
   return buffer;
 }

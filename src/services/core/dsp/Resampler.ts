@@ -1,4 +1,5 @@
 import { rounderFor, type Stereo } from './block';
+import { LOW_HALF, RIGHT_BIAS, type Pcm } from './pcm';
 import { KERNEL_GAIN, KERNELS, PHASES, TAPS } from './sincKernels';
 import type { Strand } from './Strand';
 
@@ -25,7 +26,7 @@ export class Resampler {
     this.pairs = new Float64Array(frames);
   }
 
-  add({ left, right }: Stereo<Int16Array>, strand: Strand): void {
+  add(pcm: Pcm, strand: Strand): void {
     const { pairs } = this;
     // A plus tells Hermes that a value is a number, which spares it a check at each use.
     const from = +strand.from;
@@ -35,7 +36,7 @@ export class Resampler {
     const rightScale = +RIGHT_SCALE;
     const wholeRounder = +WHOLE_ROUNDER;
     const sumRounder = +SUM_ROUNDER;
-    const loopFrames = left.length;
+    const loopFrames = pcm.length;
     const phaseStep = strand.rate * PHASES;
     const framesPerRead = 1 / strand.rate;
     const wholePosition = Math.floor(strand.position);
@@ -50,7 +51,8 @@ export class Resampler {
 
     // Each turn takes in one frame of the loop, and makes every frame that falls in the middle of the window.
     for (;;) {
-      const x7 = left[read] + right[read] * rightScale;
+      const word = pcm[read];
+      const x7 = (word >> 16) + ((word & LOW_HALF) - RIGHT_BIAS) * rightScale;
       while (i < middle) {
         const { k0, k1, k2, k3, k4, k5, k6, k7 } = kernels[((middle - i) * phaseStep) | 0];
         const pair = k0 * x0 + k1 * x1 + (k2 * x2 + k3 * x3) + (k4 * x4 + k5 * x5 + (k6 * x6 + k7 * x7));

@@ -1,23 +1,35 @@
-import { BLOCK_FRAMES, type Stereo } from './block';
+import { BPM } from '@/config/limits';
+import { beatsToFrames } from '../time/musicalTime';
+import { BLOCK_FRAMES, createStereo, FADE_FRAMES, type Stereo } from './block';
 
-/** Holds a beat at the slowest tempo. It is a whole number of blocks, so writing a block never wraps. */
-export const RING_FRAMES = 2 ** 16;
-export const RING_MASK = RING_FRAMES - 1;
+/** A beat at the slowest tempo, with room for a fade on either side. */
+const RING_BLOCKS = Math.ceil((beatsToFrames(1, BPM.min) + 4 * FADE_FRAMES) / BLOCK_FRAMES);
+export const RING_FRAMES = RING_BLOCKS * BLOCK_FRAMES;
 
-/** Recent sound, with engine frame `n` at `n & RING_MASK`. */
+/** Where a ring keeps an engine frame. A read may reach back before frame 0. */
+export const ringIndexOf = (frame: number): number => ((frame + RING_FRAMES) % RING_FRAMES) | 0;
+
+/** Recent sound. It is a whole number of blocks, so writing one never wraps. */
 export class Ring {
-  readonly left = new Float64Array(RING_FRAMES + BLOCK_FRAMES);
-  readonly right = new Float64Array(RING_FRAMES + BLOCK_FRAMES);
-  /** The block past the ring's end. Copying within an array is far cheaper than a loop, and creates no view. */
-  private readonly excerpt: Stereo = {
-    left: this.left.subarray(RING_FRAMES),
-    right: this.right.subarray(RING_FRAMES),
-  };
+  readonly whole = createStereo(RING_FRAMES + BLOCK_FRAMES);
+  /** A view of each block, and of one past the ring's end, which holds what was last read. */
+  private readonly blocks = Array.from({ length: RING_BLOCKS + 1 }, (_, block): Stereo => {
+    const from = block * BLOCK_FRAMES;
+    return {
+      left: this.whole.left.subarray(from, from + BLOCK_FRAMES),
+      right: this.whole.right.subarray(from, from + BLOCK_FRAMES),
+    };
+  });
 
-  /** The block that begins on `frame`. It is good until the next call. */
+  /** The ring's own memory for the engine's block that begins on `frame`. */
+  blockAt(frame: number): Stereo {
+    return this.blocks[ringIndexOf(frame) / BLOCK_FRAMES];
+  }
+
+  /** A copy of a block's worth from any frame, good until the next call. Copying within an array creates no view. */
   read(frame: number): Stereo {
-    const { left, right } = this;
-    const from = frame & RING_MASK;
+    const { left, right } = this.whole;
+    const from = ringIndexOf(frame);
     const beforeEnd = from > RING_FRAMES - BLOCK_FRAMES ? RING_FRAMES - from : BLOCK_FRAMES;
     left.copyWithin(RING_FRAMES, from, from + beforeEnd);
     right.copyWithin(RING_FRAMES, from, from + beforeEnd);
@@ -25,6 +37,6 @@ export class Ring {
       left.copyWithin(RING_FRAMES + beforeEnd, 0, BLOCK_FRAMES - beforeEnd);
       right.copyWithin(RING_FRAMES + beforeEnd, 0, BLOCK_FRAMES - beforeEnd);
     }
-    return this.excerpt;
+    return this.blocks[RING_BLOCKS];
   }
 }

@@ -1,21 +1,22 @@
 import { LANE_COUNT } from '@/config/limits';
-import { BLOCK_FRAMES, type Stereo } from './block';
+import { BLOCK_FRAMES, silence, type Stereo } from './block';
+import { LOW_HALF, pcmOf, RIGHT_BIAS, type Pcm } from './pcm';
 
-interface Slot extends Stereo<Int16Array> {
+interface Slot {
+  pcm: Pcm;
   start: number;
   gain: number;
 }
 
-const SILENCE = new Int16Array(BLOCK_FRAMES);
+const SILENCE = pcmOf(new Int16Array(BLOCK_FRAMES));
 
 /**
  * The loops that fill a block at a steady gain, as most do. They are added several at a time, because reading and
- * writing the buffer costs twice as much as reading a loop.
+ * writing the buffer costs four times as much as reading a loop.
  */
 export class SteadyLoops {
   private readonly slots = Array.from({ length: LANE_COUNT }, (): Slot => ({
-    left: SILENCE,
-    right: SILENCE,
+    pcm: SILENCE,
     start: 0,
     gain: 0,
   }));
@@ -23,26 +24,30 @@ export class SteadyLoops {
   private shareGain = true;
 
   /** Once for each lane at most. */
-  add({ left, right }: Stereo<Int16Array>, start: number, gain: number): void {
+  add(pcm: Pcm, start: number, gain: number): void {
     const { slots } = this;
     const slot = slots[this.count++];
-    slot.left = left;
-    slot.right = right;
+    slot.pcm = pcm;
     slot.start = start;
     slot.gain = gain;
     if (gain !== slots[0].gain) this.shareGain = false;
   }
 
-  drainInto(buffer: Stereo): void {
+  write(buffer: Stereo): void {
     const { slots, count } = this;
-    if (count > 4 && this.shareGain) addEightAlike(slots, buffer);
-    else for (let first = 0; first < count; first += 4) addFour(slots, first, buffer);
+    if (count > 0 && this.shareGain) {
+      if (count > 4) writeEightAlike(slots, buffer);
+      else writeFourAlike(slots, buffer);
+    } else {
+      silence(buffer);
+      for (let first = 0; first < count; first += 4) addFour(slots, first, buffer);
+    }
 
     // Spare slots are silent, and hold on to no loop.
     for (let i = 0; i < count; i++) {
       const slot = slots[i];
-      slot.left = slot.right = SILENCE;
-      slot.start = 0;
+      slot.pcm = SILENCE;
+      slot.start = slot.gain = 0;
     }
     this.count = 0;
     this.shareGain = true;
@@ -50,38 +55,56 @@ export class SteadyLoops {
 }
 
 function addFour(slots: Slot[], first: number, { left, right }: Stereo): void {
-  const { left: leftA, right: rightA, start: startA, gain: gainA } = slots[first];
-  const { left: leftB, right: rightB, start: startB, gain: gainB } = slots[first + 1];
-  const { left: leftC, right: rightC, start: startC, gain: gainC } = slots[first + 2];
-  const { left: leftD, right: rightD, start: startD, gain: gainD } = slots[first + 3];
-  let i = 0;
-  do {
+  const { pcm: pcmA, start: startA, gain: gainA } = slots[first];
+  const { pcm: pcmB, start: startB, gain: gainB } = slots[first + 1];
+  const { pcm: pcmC, start: startC, gain: gainC } = slots[first + 2];
+  const { pcm: pcmD, start: startD, gain: gainD } = slots[first + 3];
+  const bias = RIGHT_BIAS * (gainA + gainB + gainC + gainD);
+  for (let i = 0; i < BLOCK_FRAMES; i += 1) {
     // prettier-ignore
-    const a = startA + i, b = startB + i, c = startC + i, d = startD + i;
-    left[i] += leftA[a] * gainA + leftB[b] * gainB + leftC[c] * gainC + leftD[d] * gainD;
-    right[i] += rightA[a] * gainA + rightB[b] * gainB + rightC[c] * gainC + rightD[d] * gainD;
-  } while (++i < BLOCK_FRAMES);
+    const a = pcmA[startA + i], b = pcmB[startB + i], c = pcmC[startC + i], d = pcmD[startD + i];
+    left[i] += (a >> 16) * gainA + (b >> 16) * gainB + (c >> 16) * gainC + (d >> 16) * gainD;
+    right[i] +=
+      (a & LOW_HALF) * gainA +
+      (b & LOW_HALF) * gainB +
+      (c & LOW_HALF) * gainC +
+      (d & LOW_HALF) * gainD -
+      bias;
+  }
 }
 
 /** Lanes are mostly at one volume, and can then be summed as whole numbers. */
-function addEightAlike(slots: Slot[], { left, right }: Stereo): void {
-  const { gain } = slots[0];
-  const { left: leftA, right: rightA, start: startA } = slots[0];
-  const { left: leftB, right: rightB, start: startB } = slots[1];
-  const { left: leftC, right: rightC, start: startC } = slots[2];
-  const { left: leftD, right: rightD, start: startD } = slots[3];
-  const { left: leftE, right: rightE, start: startE } = slots[4];
-  const { left: leftF, right: rightF, start: startF } = slots[5];
-  const { left: leftG, right: rightG, start: startG } = slots[6];
-  const { left: leftH, right: rightH, start: startH } = slots[7];
-  let i = 0;
-  do {
+function writeFourAlike(slots: Slot[], { left, right }: Stereo): void {
+  const { pcm: pcmA, start: startA, gain } = slots[0];
+  const { pcm: pcmB, start: startB } = slots[1];
+  const { pcm: pcmC, start: startC } = slots[2];
+  const { pcm: pcmD, start: startD } = slots[3];
+  for (let i = 0; i < BLOCK_FRAMES; i += 1) {
     // prettier-ignore
-    const a = startA + i, b = startB + i, c = startC + i, d = startD + i;
+    const a = pcmA[startA + i], b = pcmB[startB + i], c = pcmC[startC + i], d = pcmD[startD + i];
+    const lefts = (a >> 16) + (b >> 16) + (c >> 16) + (d >> 16);
+    left[i] = lefts * gain;
+    right[i] = ((a + b + c + d - (lefts << 16) - 4 * RIGHT_BIAS) | 0) * gain;
+  }
+}
+
+function writeEightAlike(slots: Slot[], { left, right }: Stereo): void {
+  const { pcm: pcmA, start: startA, gain } = slots[0];
+  const { pcm: pcmB, start: startB } = slots[1];
+  const { pcm: pcmC, start: startC } = slots[2];
+  const { pcm: pcmD, start: startD } = slots[3];
+  const { pcm: pcmE, start: startE } = slots[4];
+  const { pcm: pcmF, start: startF } = slots[5];
+  const { pcm: pcmG, start: startG } = slots[6];
+  const { pcm: pcmH, start: startH } = slots[7];
+  for (let i = 0; i < BLOCK_FRAMES; i += 1) {
     // prettier-ignore
-    const e = startE + i, f = startF + i, g = startG + i, h = startH + i;
-    left[i] += (leftA[a] + leftB[b] + leftC[c] + leftD[d] + leftE[e] + leftF[f] + leftG[g] + leftH[h]) * gain;
-    right[i] +=
-      (rightA[a] + rightB[b] + rightC[c] + rightD[d] + rightE[e] + rightF[f] + rightG[g] + rightH[h]) * gain;
-  } while (++i < BLOCK_FRAMES);
+    const a = pcmA[startA + i], b = pcmB[startB + i], c = pcmC[startC + i], d = pcmD[startD + i];
+    // prettier-ignore
+    const e = pcmE[startE + i], f = pcmF[startF + i], g = pcmG[startG + i], h = pcmH[startH + i];
+    const lefts =
+      (a >> 16) + (b >> 16) + (c >> 16) + (d >> 16) + (e >> 16) + (f >> 16) + (g >> 16) + (h >> 16);
+    left[i] = lefts * gain;
+    right[i] = ((a + b + c + d + e + f + g + h - (lefts << 16) - 8 * RIGHT_BIAS) | 0) * gain;
+  }
 }

@@ -10,3 +10,5 @@ export interface Strand {
   gain: number;
   gainStep: number;
 }
+
+export const createStrand = (): Strand => ({ from: 0, to: 0, position: 0, rate: 1, gain: 0, gainStep: 0 });

@@ -26,14 +26,17 @@ export const createStereo = (frames = BLOCK_FRAMES): Stereo => ({
   right: new Float64Array(frames),
 });
 
+/** Never written to. */
+export const SILENCE = createStereo();
+
 export function silence(sound: Stereo<Float64Array | Float32Array>): void {
   sound.left.fill(0);
   sound.right.fill(0);
 }
 
-export function copy(from: Stereo, to: Stereo, atFrame = 0): void {
-  to.left.set(from.left, atFrame);
-  to.right.set(from.right, atFrame);
+export function copy(from: Stereo, to: Stereo): void {
+  to.left.set(from.left);
+  to.right.set(from.right);
 }
 
 export function addBlock(from: Stereo, to: Stereo): void {

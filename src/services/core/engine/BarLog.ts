@@ -9,7 +9,13 @@ import type { Sequencer } from './Sequencer';
 /** A setting in motion is noted this often. Switches and steps are noted when they happen. */
 const ROW_STEP_BARS = 1 / 32;
 const MOST_ROWS = 160;
-const IS_STEPPED = CURVE_TARGETS.map((target) => isStepped(CURVE_SHAPES[target]));
+/** A bit for each setting that steps. */
+const STEPPED = CURVE_TARGETS.reduce(
+  (bits, target, i) => (isStepped(CURVE_SHAPES[target]) ? bits | (1 << i) : bits),
+  0,
+);
+
+const lowestBit = (bits: number) => 31 - Math.clz32(bits & -bits);
 
 /** Notes what is heard in memory of its own, and reports each bar when it is over. */
 export class BarLog {
@@ -29,7 +35,6 @@ export class BarLog {
   private rowPlace = 0;
   private changePlace = 0;
   private seenCues = 0;
-  private seenChanges = 0;
 
   constructor(
     private readonly sequencer: Sequencer,
@@ -46,7 +51,7 @@ export class BarLog {
       if (!sequencer.running) return;
       this.open();
     }
-    const moving = effects.changes !== this.seenChanges || this.changePlace > this.rowPlace;
+    const moving = effects.touched !== 0 || this.changePlace > this.rowPlace;
     if (!moving && sequencer.cues === this.seenCues) return;
     const place = Math.min(1, (this.heardUntilFrame - sequencer.barFrame) / this.barFrames);
     // What a lane plays at the middle of a bar stands for all of it, which rounds late taps and mutes to bars.
@@ -102,20 +107,15 @@ export class BarLog {
 
   private noteEffects(place: number): void {
     const { settings } = this;
-    const heard = this.effects.settings;
-    this.seenChanges = this.effects.changes;
-    let changed = false;
-    let stepped = false;
-    for (let i = 0; i < settings.length; i++) {
-      if (settings[i] === heard[i]) continue;
-      changed = true;
-      stepped ||= IS_STEPPED[i];
-    }
+    const { settings: heard, touched } = this.effects;
+    this.effects.touched = 0;
+    let changed = 0;
+    for (let i = lowestBit(touched); touched >> i !== 0; i++) if (settings[i] !== heard[i]) changed |= 1 << i;
     // Two rows on one place make a jump, so that a rest before it is not taken for a slow rise.
-    const jumps = stepped || (changed && place - this.changePlace > ROW_STEP_BARS);
+    const jumps = (changed & STEPPED) !== 0 || (changed !== 0 && place - this.changePlace > ROW_STEP_BARS);
     if (jumps) this.addRow(place);
-    if (changed) {
-      settings.set(heard);
+    if (changed !== 0) {
+      for (let i = lowestBit(changed); changed >> i !== 0; i++) settings[i] = heard[i];
       this.changePlace = place;
     }
     if (jumps || (this.changePlace > this.rowPlace && place - this.rowPlace >= ROW_STEP_BARS))

@@ -146,7 +146,7 @@ export class BlockEngine {
     status[Status.masterLevel] = Math.max(master, status[Status.masterLevel] * METER_FALL);
     for (let lane = 0, slot = Status.firstLaneLevel; lane < LANE_COUNT; lane++, slot++) {
       const heard = this.sequencer.lanes[lane];
-      status[slot] = Math.max(heard.levelAt(this.frame), status[slot] * METER_FALL);
+      status[slot] = Math.max(heard.level(), status[slot] * METER_FALL);
       status[Status.firstLaneProgress + lane] = heard.voice.progressAt(this.frame);
     }
   }

@@ -7,10 +7,9 @@ export class Bus {
   readonly mixer = new Mixer();
   readonly tails = new Tails();
 
-  /** All that was added since `mixer.begin`. It is good until the next block. */
-  finish(): Stereo {
-    const block = this.mixer.finish();
+  /** Completes the block that the mixer began. */
+  finish(block: Stereo): void {
+    this.mixer.finish();
     this.tails.mixInto(block);
-    return block;
   }
 }

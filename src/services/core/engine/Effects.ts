@@ -1,4 +1,4 @@
-import type { Stereo } from '../dsp/block';
+import { BLOCK_FRAMES, createStereo, type Stereo } from '../dsp/block';
 import { Delay } from '../dsp/Delay';
 import { Filters } from '../dsp/Filters';
 import { Looper } from '../dsp/Looper';
@@ -7,10 +7,10 @@ import type { BarGrid } from '../time/BarGrid';
 import { CURVE_TARGETS } from './curves';
 import { createEffectsOff, heardEffects, NO_LIVE_LAYERS, writeSettings } from './effectLayers';
 import { MoveReader, type Wire } from './MoveReader';
-import type { EffectLayer, LiveLayers, Score } from './protocol';
+import type { LiveLayers, Score } from './protocol';
 
-const sets = (layer: EffectLayer, { effect, name }: Wire) =>
-  effect !== null && (layer[effect] as Record<string, unknown> | undefined)?.[name] !== undefined;
+const VOLUME = CURVE_TARGETS.indexOf('volume');
+const ALL_SETTINGS = (1 << CURVE_TARGETS.length) - 1;
 
 /** The master effects in their order, and the layers that set them. */
 export class Effects {
@@ -20,9 +20,10 @@ export class Effects {
   readonly volume = new Ramp();
   /** What is heard, in the order of `CURVE_TARGETS`. */
   readonly settings = new Float64Array(CURVE_TARGETS.length);
-  /** Counts each time that they may have changed. */
-  changes = 0;
+  /** A bit for each that may have changed. Whoever follows them clears it. */
+  touched = 0;
   private readonly filters = new Filters();
+  private readonly outputs = [createStereo(), createStereo()];
   private readonly heard = createEffectsOff();
   private readonly moves = new MoveReader();
   private live = NO_LIVE_LAYERS;
@@ -61,47 +62,54 @@ export class Effects {
     this.volume.settle();
   }
 
-  process(block: Stereo, frame: number, grid: BarGrid): void {
-    this.looper.process(block, frame, grid);
-    this.filters.process(block);
-    this.delay.process(block, frame, grid.bpm);
+  /** Of the block that was mixed at the Looper's input. The result is good through the next call, for the limiter. */
+  process(frame: number, grid: BarGrid): Stereo {
+    const output = this.outputs[(frame / BLOCK_FRAMES) & 1];
+    this.filters.process(this.looper.process(frame, grid), output);
+    this.delay.process(output, frame, grid.bpm);
     this.volume.advance();
+    return output;
   }
 
   private layAnew(score: Score): void {
-    const { moves, heard, live } = this;
-    const layer = moves.layer();
+    const { moves, heard, settings } = this;
     this.heardScore = score;
-    heardEffects(score.effects, layer, live, heard);
-    let volume = 1;
+    heardEffects(score.effects, moves.layer, this.live, heard);
+    this.highIsOnCurve = Number.isNaN(heard.highFilter.cutoffHz);
+    this.lowIsOnCurve = Number.isNaN(heard.lowFilter.cutoffHz);
+    writeSettings(heard, settings);
     for (let i = 0; i < moves.slides.length; i++) {
       const wire = moves.slides[i];
-      wire.covered = sets(live.finger, wire) || sets(live.tilt, wire);
-      if (!wire.effect) volume = wire.value;
+      wire.covered = wire.effect !== null && !Number.isNaN(settings[wire.index]);
+      if (wire.covered) continue;
+      moves.read(wire);
+      this.note(wire);
     }
-    this.highIsOnCurve = heard.highFilter.cutoffHz === layer.highFilter?.cutoffHz;
-    this.lowIsOnCurve = heard.lowFilter.cutoffHz === layer.lowFilter?.cutoffHz;
     if (heard.delay.enabled) this.delayIsBorrowed = !score.effects.delay.enabled;
 
     this.looper.set(heard.looper);
     this.filters.high.set(heard.highFilter, this.highIsOnCurve);
     this.filters.low.set(heard.lowFilter, this.lowIsOnCurve);
     this.aimDelay();
-    this.volume.moveTo(volume);
-    writeSettings(heard, volume, this.settings);
-    this.changes += 1;
+    this.volume.moveTo(settings[VOLUME]);
+    this.touched = ALL_SETTINGS;
   }
 
   /** Most blocks of a move change only its sliding settings, and the layers need not be laid again for those. */
-  private slide({ effect, name, index, value }: Wire): void {
+  private slide(wire: Wire): void {
     const { heard, filters } = this;
-    this.settings[index] = value;
-    this.changes += 1;
-    if (!effect) return this.volume.moveTo(value);
-    (heard[effect] as unknown as Record<string, number>)[name] = value;
-    if (effect === 'highFilter') filters.high.set(heard.highFilter, this.highIsOnCurve);
+    const { effect } = wire;
+    this.note(wire);
+    if (!effect) this.volume.moveTo(wire.value);
+    else if (effect === 'highFilter') filters.high.set(heard.highFilter, this.highIsOnCurve);
     else if (effect === 'lowFilter') filters.low.set(heard.lowFilter, this.lowIsOnCurve);
     else this.aimDelay();
+  }
+
+  private note({ effect, name, index, value }: Wire): void {
+    this.settings[index] = value;
+    this.touched |= 1 << index;
+    if (effect) (this.heard[effect] as unknown as Record<string, number>)[name] = value;
   }
 
   private aimDelay(): void {

@@ -1,5 +1,6 @@
 import { clamp } from '@/config/clamp';
 import { BLOCK_FRAMES, FADE_FRAMES, FULL_SCALE } from '../dsp/block';
+import { leftOf, LOW_HALF, RIGHT_BIAS, rightOf } from '../dsp/pcm';
 import { Ramp } from '../dsp/Ramp';
 import type { StretchPlan, StretchSource } from '../stretch/plan';
 import { Voice, type Span } from '../stretch/Voice';
@@ -23,8 +24,9 @@ const METER_STRIDE_FRAMES = 83;
 
 const coincide = (frame: number, other: number) => Math.abs(frame - other) < 1e-3;
 
-function hasQuietSeam({ left, right }: StretchSource): boolean {
-  return Math.max(Math.abs(left[left.length - 1]), Math.abs(right[right.length - 1])) < QUIET_SEAM;
+function hasQuietSeam({ pcm }: StretchSource): boolean {
+  const last = pcm[pcm.length - 1];
+  return Math.max(Math.abs(leftOf(last)), Math.abs(rightOf(last))) < QUIET_SEAM;
 }
 
 /** One voice and its volume. It decides how the voice enters and leaves, so that nothing clicks and no hit is dulled. */
@@ -91,28 +93,36 @@ export class Lane {
     voice.clear();
   }
 
+  /** Adds the block that begins on `frame` before the mixer begins, as most can be. False if it needs `addTo`. */
+  addAhead(frame: number): boolean {
+    const { voice, gain } = this;
+    if (!voice.plan || gain.restsAt(0)) return true;
+    const isSteady = gain.from === gain.to && frame >= this.enteredFrame + this.entryFrames;
+    if (isSteady && voice.addSteadyBlock(this.bus.mixer, frame, gain.to)) return true;
+    if (voice.plan.rate === 1) return false;
+    // The resampler's noise depends on the order of its lanes, so none may be put off.
+    this.addTo(frame, 0, BLOCK_FRAMES);
+    return true;
+  }
+
   /** Adds frames `from` up to `to` of the block that begins on `frame`. */
   addTo(frame: number, from: number, to: number): void {
-    const { voice, gain } = this;
-    const rests = gain.from === gain.to;
-    if (!voice.loop || (rests && gain.to === 0)) return;
-    const isSteady = rests && to - from === BLOCK_FRAMES && frame >= this.enteredFrame + this.entryFrames;
-    if (isSteady && voice.addSteadyBlock(this.bus.mixer, frame, gain.to)) return;
+    if (!this.voice.loop || this.gain.restsAt(0)) return;
     const entered = clamp(this.enteredFrame + this.entryFrames - frame, from, to);
     if (from < entered) this.addSpan(frame, from, entered);
     if (entered < to) this.addSpan(frame, entered, to);
   }
 
-  /** A glance at the loop where it is playing, from 0 to 1. A meter needs no more, and every sample would cost too much. */
-  levelAt(frame: number): number {
+  /** A glance at what the loop has just played, from 0 to 1. A meter needs no more, and every sample would cost too much. */
+  level(): number {
     const { loop } = this.voice;
     if (!loop) return 0;
-    const { left, right } = loop;
-    const from = Math.floor(this.voice.progressAt(frame) * left.length);
-    const to = Math.min(left.length, from + METER_FRAMES);
+    const { pcm } = loop;
+    const to = (this.voice.position | 0) % pcm.length;
     let peak = 0;
-    for (let i = from; i < to; i += METER_STRIDE_FRAMES) {
-      const sum = left[i] + right[i];
+    for (let i = Math.max(0, to - METER_FRAMES); i < to; i += METER_STRIDE_FRAMES) {
+      const word = pcm[i];
+      const sum = (word >> 16) + (word & LOW_HALF) - RIGHT_BIAS;
       if (sum > peak) peak = sum;
       else if (-sum > peak) peak = -sum;
     }

@@ -12,8 +12,8 @@ export class LoopStore {
 
   load(loop: LoopAudio): void {
     // Naming the fields gives every loop one shape, whatever the host sent, which keeps compiled code valid.
-    const { id, bars, percussive, onsets, left, right } = loop;
-    this.loops.set(id, { id, bars, percussive, onsets, left, right, untouched: untouchedPlan(loop) });
+    const { id, bars, percussive, onsets, pcm } = loop;
+    this.loops.set(id, { id, bars, percussive, onsets, pcm, untouched: untouchedPlan(loop) });
   }
 
   unload(loopId: string): void {

@@ -22,11 +22,12 @@ export interface Wire {
 export class MoveReader {
   /** The curves that slide, and do not step. */
   slides: Wire[] = [];
+  /** All that the move sets here. A setting that slides is NaN in it, and so is known wherever no layer covers it. */
+  layer = NO_LAYER;
   private steps: Wire[] = [];
   private moves: readonly ScoreMove[] = [];
   private move: ScoreMove | null = null;
   private place = 0;
-  private values = NO_LAYER;
 
   /** Goes to `bar`. True if a move begins or ends there, or a switch or a stepped setting changes. */
   goTo(moves: readonly ScoreMove[], bar: number): boolean {
@@ -39,7 +40,11 @@ export class MoveReader {
     if (!move) return stepped;
 
     this.place = (bar - move.startBar) / (move.endBar - move.startBar);
-    for (let i = 0; i < this.steps.length; i++) stepped = this.read(this.steps[i]) || stepped;
+    for (let i = 0; i < this.steps.length; i++) {
+      if (!this.read(this.steps[i])) continue;
+      this.write(this.steps[i]);
+      stepped = true;
+    }
     return stepped;
   }
 
@@ -51,18 +56,8 @@ export class MoveReader {
     return true;
   }
 
-  /** All that the move sets here. It is good until the next call. */
-  layer(): EffectLayer {
-    for (let i = 0; i < this.slides.length; i++) {
-      this.read(this.slides[i]);
-      this.write(this.slides[i]);
-    }
-    for (let i = 0; i < this.steps.length; i++) this.write(this.steps[i]);
-    return this.values;
-  }
-
   private write({ effect, name, shape, value }: Wire): void {
-    if (effect) (this.values[effect] as Settings)[name] = shape === 'switch' ? value === 1 : value;
+    if (effect) (this.layer[effect] as Settings)[name] = shape === 'switch' ? value === 1 : value;
   }
 
   private connect(move: ScoreMove | null): void {
@@ -84,9 +79,10 @@ export class MoveReader {
       };
     });
     this.move = move;
-    this.values = values;
+    this.layer = values;
     this.steps = wires.filter(({ shape }) => isStepped(shape));
     this.slides = wires.filter(({ shape }) => !isStepped(shape));
+    this.slides.forEach((wire) => this.write(wire));
   }
 }
 

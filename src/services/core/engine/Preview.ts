@@ -1,5 +1,5 @@
 import { clamp } from '@/config/clamp';
-import { BLOCK_FRAMES, FULL_SCALE, type Stereo } from '../dsp/block';
+import { BLOCK_FRAMES, createStereo, FULL_SCALE, type Stereo } from '../dsp/block';
 import { CEILING, LOOK_AHEAD_FRAMES } from '../dsp/Limiter';
 import { Ramp } from '../dsp/Ramp';
 import type { StretchPlan } from '../stretch/plan';
@@ -21,6 +21,7 @@ export class Preview {
   private semitones = 0;
   private readonly grid = new BarGrid();
   private readonly bus = new Bus();
+  private readonly block = createStereo();
   private readonly lane = new Lane(this.bus);
   private readonly songGain = new Ramp();
 
@@ -54,7 +55,7 @@ export class Preview {
   /** `songGrid` is null unless the song is being heard. */
   joinInto(output: Stereo<Float32Array>, blockFrame: number, songGrid: BarGrid | null): void {
     if (!this.isActive()) return;
-    const { lane, bus, songGain } = this;
+    const { lane, bus, block, songGain } = this;
     // The song reaches the output late, through the limiter.
     const frame = blockFrame - LOOK_AHEAD_FRAMES;
     // Over the song it rises only as fast as the song makes room.
@@ -67,9 +68,10 @@ export class Preview {
     const loop = this.loopId === null ? null : this.loops.loop(this.loopId);
     if (loop && songGrid) this.cueInTime(loop, frame, songGrid);
     else if (loop) this.cueAlone(loop, frame);
-    bus.mixer.begin();
-    lane.addTo(frame, 0, BLOCK_FRAMES);
-    const block = bus.finish();
+    const isAdded = lane.addAhead(frame);
+    bus.mixer.begin(block);
+    if (!isAdded) lane.addTo(frame, 0, BLOCK_FRAMES);
+    bus.finish(block);
 
     const { left, right } = output;
     const step = songGain.stepPerFrame() * FULL_SCALE;
@@ -89,7 +91,7 @@ export class Preview {
   /** Starts the loop as it is. One that the song has left behind carries on at the song's tempo. */
   private cueAlone(loop: LoadedLoop, frame: number): void {
     const { lane, grid } = this;
-    if (!lane.voice.plan) grid.pin(0, frame, barsToFrames(loop.bars, 1) / loop.left.length);
+    if (!lane.voice.plan) grid.pin(0, frame, barsToFrames(loop.bars, 1) / loop.pcm.length);
     const plan = lane.voice.plan ?? loop.untouched;
     lane.play(loop, plan, grid, this.passBarAt(frame, plan), frame, 'start');
   }

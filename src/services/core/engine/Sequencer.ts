@@ -1,6 +1,6 @@
 import { clamp } from '@/config/clamp';
 import { LANE_COUNT, SONG_BARS } from '@/config/limits';
-import { addBlock, BLOCK_FRAMES, type Stereo } from '../dsp/block';
+import { addBlock, BLOCK_FRAMES, createStereo, type Stereo } from '../dsp/block';
 import { BarGrid } from '../time/BarGrid';
 import { Bus } from './Bus';
 import { Lane, type Occasion } from './Lane';
@@ -16,6 +16,7 @@ export class Sequencer {
   readonly grid = new BarGrid();
   private readonly effectBus = new Bus();
   private readonly dryBus = new Bus();
+  private readonly dryBlock = createStereo();
   readonly lanes = Array.from({ length: LANE_COUNT }, () => new Lane(this.effectBus));
   readonly launcher = new Launcher();
   /** For each lane, the bar of its loop that it is on, and the shift that is really heard. */
@@ -30,6 +31,7 @@ export class Sequencer {
   /** Counts each time that the lanes are told what to play. */
   cues = 0;
   private bar = 0;
+  private nextLineFrame = 0;
   /** How often the repeat at the playhead has gone back to its start. */
   private returns = 0;
   private gainsMove = false;
@@ -43,7 +45,10 @@ export class Sequencer {
     this.score = score;
     this.launcher.setPads(score.pads);
     this.hasDryLane = score.lanes.some(({ dry }) => dry);
-    this.lanes.forEach((lane, index) => lane.gain.moveTo(clamp(score.lanes[index]?.gain ?? 0, 0, 1)));
+    // With few digits in their gains, lanes sum exactly, so it cannot matter in what groups the mixer takes them.
+    this.lanes.forEach((lane, index) =>
+      lane.gain.moveTo(Math.fround(clamp(score.lanes[index]?.gain ?? 0, 0, 1))),
+    );
     this.gainsMove = true;
     this.refresh();
   }
@@ -126,36 +131,41 @@ export class Sequencer {
     return this.running ? this.positionAt(frame) : this.bar - BEFORE_BAR_LINE;
   }
 
-  /** The lanes that go through the effects, in the block that begins on `frame`. It is good until the next call. */
-  render(frame: number): Stereo {
-    this.effectBus.mixer.begin();
-    if (this.hasDryLane) this.dryBus.mixer.begin();
+  /** Mixes into `block` the lanes that go through the effects, from `frame` on. */
+  render(block: Stereo, frame: number): void {
+    const { lanes } = this;
+    let barLine = BLOCK_FRAMES;
     if (this.running) {
       if (this.needsCue) this.cueLanes(frame, 'change', false);
       if (this.gainsMove) this.advanceGains();
-      const barLine = Math.max(0, Math.round(this.grid.frameOf(this.bar + 1)) - frame);
-      this.addLanes(frame, 0, Math.min(barLine, BLOCK_FRAMES));
-      if (barLine < BLOCK_FRAMES) {
-        this.crossBarLine(frame + barLine);
-        this.addLanes(frame, barLine, BLOCK_FRAMES);
-      }
+      barLine = this.nextLineFrame - frame;
     }
-    return this.effectBus.finish();
+    barLine = clamp(barLine, 0, BLOCK_FRAMES) | 0;
+    const crosses = barLine < BLOCK_FRAMES;
+    // A bit for each lane.
+    let waiting = 0;
+    for (let i = 0; i < LANE_COUNT; i += 1) if (crosses || !lanes[i].addAhead(frame)) waiting |= 1 << i;
+    this.effectBus.mixer.begin(block);
+    if (this.hasDryLane) this.dryBus.mixer.begin(this.dryBlock);
+    for (let i = 0; waiting >> i !== 0; i += 1) if (waiting & (1 << i)) lanes[i].addTo(frame, 0, barLine);
+    if (crosses) {
+      this.crossBarLine(frame + barLine);
+      for (let i = 0; i < LANE_COUNT; i++) lanes[i].addTo(frame, barLine, BLOCK_FRAMES);
+    }
+    this.effectBus.finish(block);
   }
 
   /** Adds the dry lanes of the block that was last rendered. */
   addDryLanes(block: Stereo): void {
-    if (this.hasDryLane) addBlock(this.dryBus.mixer.finish(), block);
     this.dryBus.tails.mixInto(block);
+    if (!this.hasDryLane) return;
+    this.dryBus.mixer.finish();
+    addBlock(this.dryBlock, block);
   }
 
   private advanceGains(): void {
     this.gainsMove = false;
     for (let i = 0; i < LANE_COUNT; i++) if (this.lanes[i].gain.advance()) this.gainsMove = true;
-  }
-
-  private addLanes(frame: number, from: number, to: number): void {
-    for (let i = 0; i < LANE_COUNT; i++) this.lanes[i].addTo(frame, from, to);
   }
 
   private end(): void {
@@ -210,6 +220,7 @@ export class Sequencer {
   private cueLanes(frame: number, occasion: Occasion, takesOver: boolean): void {
     const { loops, grid, bar, launcher } = this;
     this.needsCue = false;
+    this.nextLineFrame = Math.round(grid.frameOf(bar + 1));
     this.cues += 1;
     launcher.joinPhrase(bar);
     for (let i = 0; i < LANE_COUNT; i++) {

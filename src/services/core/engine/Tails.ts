@@ -11,6 +11,7 @@ export type TailDirection = 'onward' | 'mirrored';
  */
 export class Tails {
   private readonly pending = createStereo(BLOCK_FRAMES + FADE_FRAMES);
+  private readonly tail = createStereo(FADE_FRAMES);
   private readonly mixer = new Mixer(FADE_FRAMES);
   private readonly span: Span = { frame: 0, from: 0, to: FADE_FRAMES, fromGain: 0, toGain: 0 };
   private framesLeft = 0;
@@ -21,14 +22,14 @@ export class Tails {
 
   /** Fades `voice` out from `frame`, which is in the block about to be mixed. */
   add(voice: Voice, frame: number, gain: number, direction: TailDirection): void {
-    const { pending, mixer, span } = this;
+    const { pending, mixer, span, tail } = this;
     const onward = direction === 'onward';
     span.frame = onward ? frame : frame - FADE_FRAMES;
     span.fromGain = onward ? gain : 0;
     span.toGain = onward ? 0 : gain;
-    mixer.begin();
+    mixer.begin(tail);
     voice.addTo(mixer, span);
-    const tail = mixer.finish();
+    mixer.finish();
 
     const offset = frame & (BLOCK_FRAMES - 1);
     for (let i = 0; i < FADE_FRAMES; i++) {

@@ -1,6 +1,6 @@
 import { clamp } from '@/config/clamp';
 import { MAX_TAKE_MS, SONG_BARS } from '@/config/limits';
-import { BLOCK_FRAMES, createStereo, FADE_FRAMES, silence, type Stereo } from '../dsp/block';
+import { BLOCK_FRAMES, FADE_FRAMES, silence, SILENCE, type Stereo } from '../dsp/block';
 import { Limiter } from '../dsp/Limiter';
 import { Ramp } from '../dsp/Ramp';
 import { beatsToFrames, msToFrames } from '../time/musicalTime';
@@ -25,8 +25,6 @@ const SILENT_PEAK = 4;
 const LAST_TAKE_FADE_FRAME = msToFrames(MAX_TAKE_MS) - FADE_FRAMES;
 
 export type LiveCommand = Extract<Command, { type: 'tapPad' | 'backToSong' | 'jump' }>;
-
-const SILENCE = createStereo();
 
 /** Starts and ends runs of the song, and carries its sound from the lanes through to the recorder. */
 export class Transport {
@@ -123,12 +121,12 @@ export class Transport {
 
     const { fade, sequencer, recorder, effects } = this;
     if (recorder.recording && recorder.heardFrames >= LAST_TAKE_FADE_FRAME) this.stop();
-    const mix = sequencer.render(frame);
+    sequencer.render(effects.looper.inputAt(frame), frame);
     // A held Looper would otherwise outlast the song for ever.
     if (!sequencer.running) effects.looper.interrupt();
     effects.follow(sequencer.score, sequencer.movePositionAt(frame + BLOCK_FRAMES));
     this.log.follow(frame);
-    effects.process(mix, frame, sequencer.grid);
+    const mix = effects.process(frame, sequencer.grid);
     sequencer.addDryLanes(mix);
     fade.advance();
     if (!fade.restsAt(1)) fade.blend(SILENCE, mix);

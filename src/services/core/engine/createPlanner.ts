@@ -26,7 +26,6 @@ interface Job {
 /** A loop whose samples are on another thread. */
 export interface LoopOutline extends LoopShape {
   frames: number;
-  isMono: boolean;
 }
 
 export interface BorrowingPlanner extends Planner {
@@ -72,7 +71,7 @@ export function createPlanner(
     needs.forEach((rendition, key) => {
       const loop = loops.get(rendition.loopId);
       if (!loop) return;
-      const frames = 'left' in loop ? loop.left.length : loop.frames;
+      const frames = 'pcm' in loop ? loop.pcm.length : loop.frames;
       if (fitsUntouched(loop.bars, frames, rendition.bpm, rendition.semitones)) return;
       const job = jobs.get(key) ?? { rendition, loop, steps: null, done: false };
       jobs.set(key, job);
@@ -87,7 +86,7 @@ export function createPlanner(
   }
 
   function samplesFor({ loop }: Job): LoopAudio | null {
-    if ('left' in loop) return loop;
+    if ('pcm' in loop) return loop;
     // A job that was interrupted will start again, as its samples are about to go.
     jobs.forEach((other) => {
       if (other.loop !== loop) other.steps = null;

@@ -53,10 +53,9 @@ export function heardEffects(
   return heard;
 }
 
-/** Lists the settings in the order of `CURVE_TARGETS`. Written out, as a look-up by name is slow on Hermes. */
+/** Lists the settings in the order of `CURVE_TARGETS`, at full volume. Written out, as a look-up by name is slow on Hermes. */
 export function writeSettings(
   { looper, highFilter, lowFilter, delay }: EffectParams,
-  volume: number,
   settings: Float64Array,
 ): void {
   settings[0] = looper.enabled ? 1 : 0;
@@ -72,5 +71,5 @@ export function writeSettings(
   settings[10] = delay.timeBeats;
   settings[11] = delay.feedback;
   settings[12] = delay.wet;
-  settings[13] = volume;
+  settings[13] = 1;
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DELAY_TIMES_BEATS, LANE_COUNT, LOOPER_LENGTHS_BEATS, SAMPLE_RATE } from '@/config/limits';
+import { BPM, DELAY_TIMES_BEATS, LANE_COUNT, LOOPER_LENGTHS_BEATS, SAMPLE_RATE } from '@/config/limits';
 import { BLOCK_FRAMES, FADE_FRAMES, FULL_SCALE } from '../dsp/block';
 import { decibels, entries, largestDifference, peak, rms, spectrum, spuriousDb } from '../testing/measures';
 import { BAR, BEAT, join, Rig } from '../testing/rig';
@@ -88,6 +88,16 @@ describe('the Looper', () => {
     for (let start = BEAT; start + frames < sound.length; start += frames) {
       expect(largestDifference(repeatOf(sound, start, frames), repeatOf(hiss.left, BEAT, frames))).toBe(0);
     }
+  });
+
+  it('holds a whole beat at the slowest tempo, caught at its very end', () => {
+    const slow = loopOf(noise(), { bpm: BPM.min });
+    const [start, end, again] = [1, 2, 5].map((beats) => Math.round(beatsToFrames(beats, BPM.min)));
+    const rig = new Rig([slow], scoreWith([clipOf(slow, { bars: 8 })], { bpm: BPM.min })).play();
+    const before = rig.hear(end - 3 * FADE_FRAMES);
+    const sound = join([before, rig.setEffects({ looper: { lengthBeats: 1 } }).hear(again)]);
+    const frames = end - start - 1;
+    expect(largestDifference(repeatOf(sound, again, frames), repeatOf(slow.left, start, frames))).toBe(0);
   });
 
   it('keeps its start when it is lengthened', () => {

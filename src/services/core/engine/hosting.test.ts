@@ -94,9 +94,9 @@ describe('memory', () => {
   it('lets go of an unloaded loop at once, even one that is playing and previewed', async () => {
     const rig = new Rig([], score);
     const samples = (() => {
-      const loop = { ...pad, left: pad.left.slice() };
+      const loop = { ...pad, pcm: pad.pcm.slice() };
       rig.send({ type: 'loadLoop', loop });
-      return new WeakRef(loop.left);
+      return new WeakRef(loop.pcm);
     })();
     rig.play().send({ type: 'startPreview', loopId: pad.id, semitones: 3 }).hear(BEAT);
     rig.setScore({ ...score, bpm: 70 }).planner.work();

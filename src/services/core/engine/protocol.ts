@@ -6,12 +6,12 @@ import type { LooperParams } from '../dsp/Looper';
 import type { StretchPlan, StretchSource } from '../stretch/plan';
 import { CURVE_TARGETS, type CurveTarget } from './curves';
 
-/** The one copy of a loop. A mono loop has the same array on both sides. */
+/** The one copy of a loop. */
 export interface LoopAudio extends StretchSource {
   id: string;
 }
 
-export type LoopShape = Omit<LoopAudio, 'left' | 'right'>;
+export type LoopShape = Omit<LoopAudio, 'pcm'>;
 
 export interface ScoreClip {
   loopId: string;

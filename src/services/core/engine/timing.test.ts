@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { BPM, SAMPLE_RATE } from '@/config/limits';
-import { BLOCK_FRAMES, FADE_FRAMES } from '../dsp/block';
+import { BLOCK_FRAMES, createStereo, FADE_FRAMES } from '../dsp/block';
 import { planStretch } from '../stretch/planStretch';
 import { entries, largestDifference, peak, rms } from '../testing/measures';
 import { BAR, BEAT, join, Rig } from '../testing/rig';
-import { clipOf, scoreWith } from '../testing/scores';
+import { clipOf, scoreWith, withGains } from '../testing/scores';
 import { drums, loopOf, noise, sine, sum } from '../testing/sounds';
 import { barsToFrames } from '../time/musicalTime';
 import { LoopStore } from './LoopStore';
@@ -36,11 +36,15 @@ describe('the grid', () => {
       sequencer.start(0, 0);
 
       // A voice keeps no playhead, so only the blocks around each bar line need rendering.
+      const block = createStereo();
       let worst = 0;
       for (let bar = 1; barsToFrames(bar, bpm) < TEN_MINUTES; bar++) {
         const ideal = barsToFrames(bar, bpm);
         const first = (Math.floor(ideal / BLOCK_FRAMES) - 1) * BLOCK_FRAMES;
-        const sound = [0, 1, 2].flatMap((block) => [...sequencer.render(first + block * BLOCK_FRAMES).left]);
+        const sound = [0, 1, 2].flatMap((count) => {
+          sequencer.render(block, first + count * BLOCK_FRAMES);
+          return [...block.left];
+        });
         worst = Math.max(worst, Math.abs(first + sound.indexOf(20_000) - ideal));
       }
       expect(worst, `${bpm} BPM`).toBeLessThan(1);
@@ -195,6 +199,21 @@ describe('editing in play', () => {
       return rig.setScore(scoreWith([[clipOf(pad, { bars: 4 }), later]], { bpm: 100 })).hear(BAR / 20);
     });
     expect(largestDifference(join(edited), expected)).toBe(0);
+  });
+
+  it.each([
+    { semitones: [0, 0, 0], gains: [0.3] },
+    { semitones: [0, 0, 0, 0, 0, 0, 0], gains: [0.1, 0.3, 0.7] },
+    { semitones: [2, -1, 0, 3, -4, 1], gains: [0.6] },
+  ])('gives the same samples however often the lanes are cued: %j', ({ semitones, gains }) => {
+    const clips = semitones.map((shift, lane) => clipOf(lane % 2 ? pad : beat, { semitones: shift }));
+    const score = withGains(scoreWith(clips, { bpm: 100 }), ...gains);
+    const [calm, busy] = [1, 2].map(() => new Rig([pad, beat], score).play());
+    for (let turn = 0; turn < 300; turn++) {
+      const frames = 3 * BLOCK_FRAMES;
+      expect(largestDifference(busy.setScore(score).hear(frames), calm.hear(frames))).toBe(0);
+      expect(largestDifference(busy.right, calm.right)).toBe(0);
+    }
   });
 
   it('never doubles a lane, and leaves silence after Stop', () => {

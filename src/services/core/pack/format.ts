@@ -32,7 +32,7 @@ const loopSchema = z.object({
   fileBytes: z.int().positive().optional(),
   frames: z.int().positive(),
   channels: z.literal([1, 2]),
-  /** Bytes held once decoded. */
+  /** The size of its 16-bit samples. */
   sizeBytes: z.int().positive(),
   // These are packed as text (see loopDetails.ts), so that an index of a thousand loops opens quickly.
   onsets: z.string(),

@@ -1,6 +1,6 @@
 import { BLOCK_FRAMES } from '../dsp/block';
 import type { Mixer } from '../dsp/Mixer';
-import type { Strand } from '../dsp/Strand';
+import { createStrand, type Strand } from '../dsp/Strand';
 import type { StretchPlan, StretchSource } from './plan';
 
 /** A resampled pass can begin between frames, which keeps high notes in phase from one pass to the next. */
@@ -45,7 +45,11 @@ export class Voice {
   private steadyUntil = 0;
   private steadyPosition = 0;
   private steadyRate = 1;
-  private readonly strand: Strand = { from: 0, to: 0, position: 0, rate: 1, gain: 0, gainStep: 0 };
+  private readonly strand = createStrand();
+  /** In a crossfade, the grain that is on its way out. */
+  private readonly outgoing = createStrand();
+  /** Where the loop was last read. It wraps around the loop's ends. */
+  position = 0;
 
   /** Lays one pass between two exact frames. Frames outside it get the passes before and after. */
   place(loop: StretchSource, plan: StretchPlan, start: number, end: number): void {
@@ -70,8 +74,8 @@ export class Voice {
   /** 0 while a hit is at its attack, and Infinity for a loop with no hits. */
   framesToHit(frame: number): number {
     if (!this.loop) return Infinity;
-    const { onsets, left } = this.loop;
-    const stretch = this.passFrames / left.length;
+    const { onsets, pcm } = this.loop;
+    const stretch = this.passFrames / pcm.length;
     const since = this.timeAt(frame - ATTACK_FRAMES);
     let nearest = Infinity;
     for (let i = 0; i < onsets.length; i++) {
@@ -84,12 +88,13 @@ export class Voice {
   addSteadyBlock(mixer: Mixer, frame: number, gain: number): boolean {
     const { loop, steadyFrom, steadyRate } = this;
     if (!loop || frame + BLOCK_FRAMES > this.steadyUntil || frame < steadyFrom) return false;
-    mixer.addSteady(loop, this.steadyPosition + (frame - steadyFrom) * steadyRate, steadyRate, gain);
+    this.position = this.steadyPosition + (frame - steadyFrom) * steadyRate;
+    mixer.addSteady(loop.pcm, this.position, steadyRate, gain);
     return true;
   }
 
   addTo(mixer: Mixer, span: Span): void {
-    const { loop, plan, strand } = this;
+    const { loop, plan, strand, outgoing } = this;
     if (!loop || !plan) return;
     const { starts } = plan;
     const gainStep = (span.toGain - span.fromGain) / (span.to - span.from);
@@ -110,22 +115,27 @@ export class Voice {
       const first = span.fromGain + (strand.from - span.from) * gainStep;
       const last = first + (frames - 1) * gainStep;
       if (!fading) {
-        this.addGrain(mixer, grain, time, first, last);
-        this.noteSteady(span.frame + strand.from, framesToCorner, loop.left.length);
+        this.aim(strand, grain, time, first, last);
+        mixer.add(loop.pcm, strand);
+        this.noteSteady(span.frame + strand.from, framesToCorner, loop.pcm.length);
         continue;
       }
       const midGain = plan.midGains[grain];
       const from = age / fadeFrames;
       const to = (age + frames - 1) / fadeFrames;
-      this.addGrain(mixer, grain, time, first * risingGain(from, midGain), last * risingGain(to, midGain));
-      this.addGrain(
-        mixer,
+      outgoing.from = strand.from;
+      outgoing.to = strand.to;
+      this.aim(strand, grain, time, first * risingGain(from, midGain), last * risingGain(to, midGain));
+      this.aim(
+        outgoing,
         grain - 1,
         time,
         first * risingGain(1 - from, midGain),
         last * risingGain(1 - to, midGain),
       );
+      mixer.add(loop.pcm, strand, outgoing);
     }
+    this.position = strand.position;
   }
 
   private noteSteady(frame: number, frames: number, loopFrames: number): void {
@@ -141,15 +151,14 @@ export class Voice {
     return time - Math.floor(time / this.passFrames) * this.passFrames;
   }
 
-  private addGrain(mixer: Mixer, grain: number, time: number, firstGain: number, lastGain: number): void {
-    const { loop, plan, strand } = this;
+  private aim(strand: Strand, grain: number, time: number, firstGain: number, lastGain: number): void {
+    const { loop, plan } = this;
     if (!loop || !plan) return;
     const { rate, offsets } = plan;
-    const offset = grain === offsets.length - 1 ? loop.left.length - this.passFrames * rate : offsets[grain];
+    const offset = grain === offsets.length - 1 ? loop.pcm.length - this.passFrames * rate : offsets[grain];
     strand.position = offset + time * rate;
     strand.rate = rate;
     strand.gain = firstGain;
     strand.gainStep = (lastGain - firstGain) / Math.max(1, strand.to - strand.from - 1);
-    mixer.add(loop, strand);
   }
 }

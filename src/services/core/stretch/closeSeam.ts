@@ -26,7 +26,7 @@ function slipToSeam(loop: StretchSource, splices: Splice[], rate: number, limit:
   const reach = Math.floor(Math.min(limit, LONGEST_HALF_CYCLE_FRAMES));
   const gap = previous.offset - last.offset;
   // The comparison is made a little early, where every window is inside the loop.
-  const wanted = Math.floor(loop.left.length - window - reach - Math.max(0, gap));
+  const wanted = Math.floor(loop.pcm.length - window - reach - Math.max(0, gap));
   const centre = wanted + Math.round(gap);
   if (Math.min(wanted, centre - reach) < 0) return NO_SLIP;
   // A tone is in phase once in every cycle, and the nearest of those places disturbs least.
@@ -34,15 +34,15 @@ function slipToSeam(loop: StretchSource, splices: Splice[], rate: number, limit:
   let inPhase = false;
   for (const share of [1 / 16, 1 / 4, 1]) {
     const frames = Math.ceil(reach * share);
-    match = bestMatch(loop, wanted, { lowest: centre - frames, highest: centre + frames }, window);
+    match = bestMatch(loop.pcm, wanted, { lowest: centre - frames, highest: centre + frames }, window);
     // A match at the edge of less than a whole cycle may be on its way to a better one.
     const cutShort = frames < LONGEST_HALF_CYCLE_FRAMES && Math.abs(match - centre) >= frames - COARSE_FRAMES;
-    inPhase = !cutShort && likeness(loop, wanted, match, window) > IN_PHASE;
+    inPhase = !cutShort && likeness(loop.pcm, wanted, match, window) > IN_PHASE;
     if (inPhase) break;
   }
-  if (likeness(loop, wanted, match, window) < WORTHWHILE) return NO_SLIP;
+  if (likeness(loop.pcm, wanted, match, window) < WORTHWHILE) return NO_SLIP;
   if (rate === 1) return { frames: match - centre, inPhase };
-  return { frames: match + phaseCorrection(loop, wanted, match, window) - wanted - gap, inPhase };
+  return { frames: match + phaseCorrection(loop.pcm, wanted, match, window) - wanted - gap, inPhase };
 }
 
 /**
@@ -64,7 +64,7 @@ export function closeSeam(
   let tunedRate = rate;
   // Detuning leaves every other splice as it was. But it would move hits off the grid, and it needs the resampler.
   if (loop.onsets.length === 0 && (rate !== 1 || fallsShort(nudge))) {
-    const playedFrames = loop.left.length - last.offset;
+    const playedFrames = loop.pcm.length - last.offset;
     const slip = slipWithin(playedFrames * MAX_DETUNING);
     if (fallsShort(slip)) return null;
     tunedRate += (rate * slip.frames) / playedFrames;

@@ -1,8 +1,6 @@
 // Finds where a loop sounds most like itself, so that a splice between the two places is not heard.
 import { clamp } from '@/config/clamp';
-import type { Stereo } from '../dsp/block';
-
-type Pcm = Stereo<Int16Array>;
+import { LOW_HALF, RIGHT_BIAS, type Pcm } from '../dsp/pcm';
 
 export interface FrameRange {
   lowest: number;
@@ -28,28 +26,27 @@ function probesIn(windowFrames: number): Int32Array {
   return probeFrames;
 }
 
+/** Both sides, summed. The searches' inner loops write this out. */
+const monoOf = (word: number) => (word >> 16) + (word & LOW_HALF) - RIGHT_BIAS;
+
 /** Every fourth frame of each run is summed. Spare zeros follow, for a search that overshoots. */
-function coarseOf({ left, right }: Pcm, from: number, count: number): Float64Array {
+function coarseOf(pcm: Pcm, from: number, count: number): Float64Array {
   const coarse = new Float64Array(count + 4);
   for (let i = 0; i < count; i += 1) {
     // prettier-ignore
-    const a = from + i * COARSE_FRAMES, b = a + 4, c = a + 8, d = a + 12;
-    coarse[i] = left[a] + right[a] + left[b] + right[b] + left[c] + right[c] + left[d] + right[d];
+    const at = from + i * COARSE_FRAMES, a = pcm[at], b = pcm[at + 4], c = pcm[at + 8], d = pcm[at + 12];
+    const lefts = (a >> 16) + (b >> 16) + (c >> 16) + (d >> 16);
+    coarse[i] = a + b + c + d - lefts * LOW_HALF - 4 * RIGHT_BIAS;
   }
   return coarse;
 }
 
 /** Least squared difference. Candidates are dropped once they are worse than the best, which saves much of the work. */
-function coarseMatch(
-  loop: Pcm,
-  frame: number,
-  { lowest, highest }: FrameRange,
-  windowFrames: number,
-): number {
+function coarseMatch(pcm: Pcm, frame: number, { lowest, highest }: FrameRange, windowFrames: number): number {
   const length = Math.floor(windowFrames / COARSE_FRAMES);
   const candidates = Math.floor((highest - lowest) / COARSE_FRAMES) + 1;
-  const wanted = coarseOf(loop, frame, length);
-  const offered = coarseOf(loop, lowest, candidates - 1 + length);
+  const wanted = coarseOf(pcm, frame, length);
+  const offered = coarseOf(pcm, lowest, candidates - 1 + length);
   const middle = candidates >> 1;
   let best = middle;
   let least = Infinity;
@@ -90,8 +87,7 @@ function coarseMatch(
   return lowest + best * COARSE_FRAMES;
 }
 
-function fineMatch(loop: Pcm, frame: number, { lowest, highest }: FrameRange, windowFrames: number): number {
-  const { left, right } = loop;
+function fineMatch(pcm: Pcm, frame: number, { lowest, highest }: FrameRange, windowFrames: number): number {
   const count = highest - lowest + 1;
   const distances = new Float64Array(count);
   const probes = probesIn(windowFrames);
@@ -99,18 +95,18 @@ function fineMatch(loop: Pcm, frame: number, { lowest, highest }: FrameRange, wi
   for (let probe = 0; probe < PROBE_COUNT; probe += 4) {
     // prettier-ignore
     const atA = probes[probe], atB = probes[probe + 1], atC = probes[probe + 2], atD = probes[probe + 3];
-    const wantedA = left[frame + atA] + right[frame + atA];
-    const wantedB = left[frame + atB] + right[frame + atB];
-    const wantedC = left[frame + atC] + right[frame + atC];
-    const wantedD = left[frame + atD] + right[frame + atD];
+    const wantedA = monoOf(pcm[frame + atA]) + RIGHT_BIAS;
+    const wantedB = monoOf(pcm[frame + atB]) + RIGHT_BIAS;
+    const wantedC = monoOf(pcm[frame + atC]) + RIGHT_BIAS;
+    const wantedD = monoOf(pcm[frame + atD]) + RIGHT_BIAS;
     let i = 0;
     do {
       // prettier-ignore
-      const start = lowest + i, a = start + atA, b = start + atB, c = start + atC, d = start + atD;
-      const missA = wantedA - left[a] - right[a];
-      const missB = wantedB - left[b] - right[b];
-      const missC = wantedC - left[c] - right[c];
-      const missD = wantedD - left[d] - right[d];
+      const start = lowest + i, a = pcm[start + atA], b = pcm[start + atB], c = pcm[start + atC], d = pcm[start + atD];
+      const missA = wantedA - (a >> 16) - (a & LOW_HALF);
+      const missB = wantedB - (b >> 16) - (b & LOW_HALF);
+      const missC = wantedC - (c >> 16) - (c & LOW_HALF);
+      const missD = wantedD - (d >> 16) - (d & LOW_HALF);
       distances[i] += missA * missA + missB * missB + missC * missC + missD * missD;
     } while (++i < count);
   }
@@ -124,20 +120,20 @@ function fineMatch(loop: Pcm, frame: number, { lowest, highest }: FrameRange, wi
  * Every window must lie inside the loop.
  */
 export function bestMatch(
-  loop: Pcm,
+  pcm: Pcm,
   frame: number,
   { lowest, highest }: FrameRange,
   windowFrames: number,
 ): number {
   // The coarse search keeps clear of the range's ends, to leave the fine search room on both sides.
   const margin = Math.min(COARSE_FRAMES, (highest - lowest) >> 1);
-  const near = coarseMatch(loop, frame, { lowest: lowest + margin, highest: highest - margin }, windowFrames);
-  return fineMatch(loop, frame, { lowest: near - margin, highest: near + margin }, windowFrames);
+  const near = coarseMatch(pcm, frame, { lowest: lowest + margin, highest: highest - margin }, windowFrames);
+  return fineMatch(pcm, frame, { lowest: near - margin, highest: near + margin }, windowFrames);
 }
 
 /** The correlation of two windows, from -1 to 1. They wrap around the loop's ends. Two silences are alike. */
-export function likeness({ left, right }: Pcm, frame: number, other: number, windowFrames: number): number {
-  const frames = left.length;
+export function likeness(pcm: Pcm, frame: number, other: number, windowFrames: number): number {
+  const frames = pcm.length;
   const probes = probesIn(windowFrames);
   let product = 1;
   let energy = 1;
@@ -146,8 +142,8 @@ export function likeness({ left, right }: Pcm, frame: number, other: number, win
     const at = probes[probe] + frames;
     const first = (frame + at) % frames;
     const second = (other + at) % frames;
-    const a = left[first] + right[first];
-    const b = left[second] + right[second];
+    const a = monoOf(pcm[first]);
+    const b = monoOf(pcm[second]);
     product += a * b;
     energy += a * a;
     otherEnergy += b * b;
@@ -160,13 +156,8 @@ export function likeness({ left, right }: Pcm, frame: number, other: number, win
  * of a high note's cycle. The wanted window is fitted as a blend of the match and its slope, which for a sine are
  * its cosine and sine parts; so the answer is exact for a pure tone of any pitch.
  */
-export function phaseCorrection(
-  { left, right }: Pcm,
-  frame: number,
-  match: number,
-  windowFrames: number,
-): number {
-  const frames = left.length;
+export function phaseCorrection(pcm: Pcm, frame: number, match: number, windowFrames: number): number {
+  const frames = pcm.length;
   const probes = probesIn(windowFrames);
   let valueEnergy = 0;
   let slopeEnergy = 0;
@@ -180,10 +171,10 @@ export function phaseCorrection(
     const valueAt = (match + at) % frames;
     const beforeAt = valueAt === 0 ? frames - 1 : valueAt - 1;
     const afterAt = valueAt === frames - 1 ? 0 : valueAt + 1;
-    const wanted = left[wantedAt] + right[wantedAt];
-    const before = left[beforeAt] + right[beforeAt];
-    const value = left[valueAt] + right[valueAt];
-    const after = left[afterAt] + right[afterAt];
+    const wanted = monoOf(pcm[wantedAt]);
+    const before = monoOf(pcm[beforeAt]);
+    const value = monoOf(pcm[valueAt]);
+    const after = monoOf(pcm[afterAt]);
     const slope = (after - before) / 2;
     valueEnergy += value * value;
     slopeEnergy += slope * slope;

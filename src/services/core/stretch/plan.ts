@@ -1,7 +1,8 @@
-import type { Stereo } from '../dsp/block';
+import type { Pcm } from '../dsp/pcm';
 import { barsToFrames } from '../time/musicalTime';
 
-export interface StretchSource extends Stereo<Int16Array> {
+export interface StretchSource {
+  pcm: Pcm;
   bars: number;
   /** Drums are stretched with short grains, pitched parts with long ones. */
   percussive: boolean;
@@ -52,8 +53,8 @@ export const fitsUntouched = (bars: number, frames: number, bpm: number, semiton
   semitones === 0 && Math.abs(barsToFrames(bars, bpm) - frames) < 1;
 
 export const playsUntouched = (loop: StretchSource, bpm: number, semitones: number): boolean =>
-  fitsUntouched(loop.bars, loop.left.length, bpm, semitones);
+  fitsUntouched(loop.bars, loop.pcm.length, bpm, semitones);
 
 /** One grain plays it all. When rounding makes a pass a frame longer, the second repeats the last frame. */
 export const untouchedPlan = (loop: StretchSource): StretchPlan =>
-  planOf([FIRST_GRAIN, { ...FIRST_GRAIN, start: loop.left.length }], 1, loop.bars);
+  planOf([FIRST_GRAIN, { ...FIRST_GRAIN, start: loop.pcm.length }], 1, loop.bars);

@@ -1,11 +1,12 @@
+import type { Pcm } from '../dsp/pcm';
 import { barsToFrames } from '../time/musicalTime';
 import { closeSeam } from './closeSeam';
 import { FIRST_GRAIN, planOf, type StretchPlan, type StretchSource } from './plan';
 import { opensWithHit, segmentsOf } from './segments';
 import { spliceSegment } from './spliceSegment';
 
-function twice(samples: Int16Array): Int16Array {
-  const both = new Int16Array(2 * samples.length);
+function twice(samples: Pcm): Pcm {
+  const both = new Int32Array(2 * samples.length);
   both.set(samples);
   both.set(samples, samples.length);
   return both;
@@ -31,6 +32,6 @@ export function* planStretch(
   if (tunedRate !== null) return planOf(splices, tunedRate, loop.bars);
 
   // Two repeats in one pass need half the detuning. Reading wraps around, so their plan plays from the one copy.
-  const doubled = { ...loop, bars: 2 * loop.bars, left: twice(loop.left), right: twice(loop.right) };
+  const doubled = { ...loop, bars: 2 * loop.bars, pcm: twice(loop.pcm) };
   return yield* planStretch(doubled, bpm, semitones);
 }

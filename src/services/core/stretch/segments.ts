@@ -18,14 +18,14 @@ const DOWNBEAT_FRAMES = msToFrames(10);
 /** Hits are not pushed closer than this, where they would be heard as one. */
 const FLAM_FRAMES = msToFrames(17);
 
-export function opensWithHit({ onsets, left }: StretchSource): boolean {
+export function opensWithHit({ onsets, pcm }: StretchSource): boolean {
   if (onsets.length === 0) return false;
-  return onsets[0] < DOWNBEAT_FRAMES || onsets[onsets.length - 1] > left.length - DOWNBEAT_FRAMES;
+  return onsets[0] < DOWNBEAT_FRAMES || onsets[onsets.length - 1] > pcm.length - DOWNBEAT_FRAMES;
 }
 
 /** Cuts a loop at its hits, and gives each the place that it has on the new grid. */
 export function segmentsOf(loop: StretchSource, passFrames: number, rate: number): Segment[] {
-  const loopFrames = loop.left.length;
+  const loopFrames = loop.pcm.length;
   const segments: Segment[] = [];
   let sourceStart = 0;
   let start = 0;

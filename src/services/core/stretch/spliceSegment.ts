@@ -66,7 +66,7 @@ export function spliceInto(
 ): Splice {
   const leaving = Math.round(previous.offset + start * rate);
   const entering = leaving + Math.round(offset - previous.offset);
-  const alike = likeness(loop, leaving, entering, fadeFrames * rate) > ALIKE;
+  const alike = likeness(loop.pcm, leaving, entering, fadeFrames * rate) > ALIKE;
   return { start, offset, fadeFrames, midGain: alike ? EQUAL_GAIN : EQUAL_POWER };
 }
 
@@ -108,12 +108,14 @@ function chooseLanding(
   far: FrameRange,
   windowFrames: number,
 ) {
-  const nearMatch = bestMatch(loop, leaving, near, windowFrames);
+  const nearMatch = bestMatch(loop.pcm, leaving, near, windowFrames);
   if (far.lowest >= far.highest) return nearMatch;
-  const nearFlaw = 1 - likeness(loop, leaving, nearMatch, windowFrames);
+  const nearFlaw = 1 - likeness(loop.pcm, leaving, nearMatch, windowFrames);
   if (nearFlaw < FLAWLESS) return nearMatch;
-  const farMatch = bestMatch(loop, leaving, far, windowFrames);
-  return 1 - likeness(loop, leaving, farMatch, windowFrames) < nearFlaw * MUCH_BETTER ? farMatch : nearMatch;
+  const farMatch = bestMatch(loop.pcm, leaving, far, windowFrames);
+  return 1 - likeness(loop.pcm, leaving, farMatch, windowFrames) < nearFlaw * MUCH_BETTER
+    ? farMatch
+    : nearMatch;
 }
 
 /**
@@ -153,7 +155,7 @@ export function* spliceSegment(
       : { lowest: highest, highest: Math.min(latestSource, highest + farReach) };
     const windowFrames = Math.min(grains.window, segment.sourceEnd - Math.max(leaving, highest, far.highest));
     const match = chooseLanding(loop, leaving, { lowest, highest }, far, windowFrames);
-    const fraction = rate === 1 ? 0 : phaseCorrection(loop, leaving, match, windowFrames);
+    const fraction = rate === 1 ? 0 : phaseCorrection(loop.pcm, leaving, match, windowFrames);
     const offset = previous.offset + match - leaving + fraction;
     previous = spliceInto(loop, rate, previous, { start, offset, fadeFrames });
     splices.push(previous);

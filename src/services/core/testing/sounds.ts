@@ -1,5 +1,7 @@
 // Loops made by code, for tests and benchmarks. Levels are in 16-bit steps.
 import { SAMPLE_RATE } from '@/config/limits';
+import type { Stereo } from '../dsp/block';
+import { pcmOf } from '../dsp/pcm';
 import type { LoopAudio } from '../engine/protocol';
 import { findOnsets } from '../stretch/findOnsets';
 import { barsToFrames, beatsToFrames } from '../time/musicalTime';
@@ -41,6 +43,9 @@ export function drums(bpm: number, seed = 1): Signal {
   );
 }
 
+/** With its sides apart too, to compare with what is heard. */
+export type TestLoop = LoopAudio & Stereo<Int16Array>;
+
 export interface LoopOptions {
   id?: string;
   bars?: number;
@@ -50,11 +55,19 @@ export interface LoopOptions {
   right?: Signal;
 }
 
-export function loopOf(signal: Signal, options: LoopOptions = {}): LoopAudio {
+export function loopOf(signal: Signal, options: LoopOptions = {}): TestLoop {
   const { id = 'loop', bars = 1, bpm = 120, percussive = false } = options;
   const frames = Math.round(barsToFrames(bars, bpm));
   const sample = (side: Signal) => new Int16Array(frames).map((_, frame) => Math.round(side(frame)));
   const left = sample(signal);
   const right = options.right ? sample(options.right) : left;
-  return { id, bars, percussive, left, right, onsets: findOnsets(left, right, percussive) };
+  return {
+    id,
+    bars,
+    percussive,
+    pcm: pcmOf(left, right),
+    left,
+    right,
+    onsets: findOnsets(left, right, percussive),
+  };
 }

@@ -1,9 +1,10 @@
 import { BPM } from '@/config/limits';
-import { barsToFrames, BEATS_PER_BAR, framesToBars } from './musicalTime';
+import { barsToFrames, BEATS_PER_BAR } from './musicalTime';
 
 /** Where the bars fall on the engine's clock. It keeps fractions of a frame, so no length of play can drift. */
 export class BarGrid {
   bpm: number = BPM.default;
+  private barFrames = barsToFrames(1, this.bpm);
   /** The frame on which bar 0 falls. */
   private origin = 0;
 
@@ -12,18 +13,20 @@ export class BarGrid {
   }
 
   barAt(frame: number): number {
-    return framesToBars(frame - this.origin, this.bpm);
+    return (frame - this.origin) / this.barFrames;
   }
 
   /** Lays the grid at this tempo with `bar` on `frame`. */
   pin(bar: number, frame: number, bpm: number): void {
     this.bpm = bpm;
+    this.barFrames = barsToFrames(1, bpm);
     this.origin = frame - barsToFrames(bar, bpm);
   }
 
   /** Like `pin`, but every later bar rounds to a frame just as it does in a play from bar 0. */
   cue(bar: number, frame: number, bpm: number): void {
     this.bpm = bpm;
+    this.barFrames = barsToFrames(1, bpm);
     this.origin = frame - Math.round(barsToFrames(bar, bpm));
   }
 

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '@/config/limits';
+import { wordOf, type Pcm } from '../../../core/dsp/pcm';
 import type { LoopAudio } from '../../../core/engine/protocol';
 import type { Loop } from '../../../core/pack/format';
 import { shapeOf } from '../../../core/pack/loopDetails';
@@ -8,14 +9,14 @@ import type { LoadWatch } from '../AudioOutput';
 
 let decoder: OfflineAudioContext | undefined;
 
-function toIntegers(floats: Float32Array): Int16Array {
-  const samples = new Int16Array(floats.length);
-  for (let frame = 0; frame < floats.length; frame++) {
-    // Chromium scales the two signs differently. Storing drops the fraction, so a half rounds.
-    const sample = floats[frame];
-    samples[frame] = sample > 0 ? sample * 32767 + 0.5 : sample * 32768 - 0.5;
-  }
-  return samples;
+/** Chromium scales the two signs differently. Packing drops the fraction, so a half rounds. */
+const toSteps = (sample: number) => (sample > 0 ? sample * 32767 + 0.5 : sample * 32768 - 0.5);
+
+function toPcm(left: Float32Array, right: Float32Array): Pcm {
+  const pcm = new Int32Array(left.length);
+  for (let frame = 0; frame < pcm.length; frame++)
+    pcm[frame] = wordOf(toSteps(left[frame]), toSteps(right[frame]));
+  return pcm;
 }
 
 /** A loop's exact samples. A file that proves whole is kept, so that it plays offline from then on. */
@@ -29,7 +30,6 @@ export async function decodeLoop(loop: Loop, watch?: LoadWatch): Promise<LoopAud
     throw new Error('Its file is damaged.');
   }
   if (!kept) void keepIfRoom(loop.audioAsset, file);
-  const left = toIntegers(decoded.getChannelData(0));
-  const right = decoded.numberOfChannels > 1 ? toIntegers(decoded.getChannelData(1)) : left;
-  return { ...shapeOf(loop), left, right };
+  const pcm = toPcm(decoded.getChannelData(0), decoded.getChannelData(decoded.numberOfChannels - 1));
+  return { ...shapeOf(loop), pcm };
 }

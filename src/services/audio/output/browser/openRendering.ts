@@ -1,7 +1,6 @@
 import { transfer } from 'comlink';
 import { remoteWorker } from '../../../device/remoteWorker.web';
 import type { RenderWorker } from '../../workers/browser/render.worker';
-import { buffersOf } from '../../workers/browser/threads';
 import { loopNotLoaded, type OpenRendering } from '../Rendering';
 import { decodeLoop } from './decodeLoop';
 
@@ -18,7 +17,7 @@ export const openRendering: OpenRendering = async ({ score, loops, fileUri, sign
       const audio = await decodeLoop(loop, { signal }).catch((error) =>
         Promise.reject(loopNotLoaded(loop, error)),
       );
-      await unlessLost(renderer.addLoop(transfer(audio, buffersOf(audio))));
+      await unlessLost(renderer.addLoop(transfer(audio, [audio.pcm.buffer])));
     }
   } catch (error) {
     await close();

@@ -2,6 +2,7 @@ import { assets } from '#phone/pack';
 import { Asset } from 'expo-asset';
 import { decodeAudioData } from 'react-native-audio-api';
 import { SAMPLE_RATE } from '@/config/limits';
+import { PCM_FRAME_BYTES } from '../../../core/dsp/pcm';
 import type { Loop } from '../../../core/pack/format';
 import { shapeOf } from '../../../core/pack/loopDetails';
 import type { SharedLoop, SharedSamples } from '../../workers/phone/sharedMemory';
@@ -21,9 +22,9 @@ export async function decodeLoop(loop: Loop): Promise<{ decoded: SharedSamples; 
     release(share(decoded));
     throw new Error(DAMAGED);
   }
-  const pcm = allocate(channels, frames * Int16Array.BYTES_PER_ELEMENT);
+  const pcm = allocate(1, frames * PCM_FRAME_BYTES);
   return {
     decoded: share(decoded),
-    loop: { shapeJson: JSON.stringify(shapeOf(loop)), frames, channels, pcm },
+    loop: { shapeJson: JSON.stringify(shapeOf(loop)), frames, pcm },
   };
 }

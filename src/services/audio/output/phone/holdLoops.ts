@@ -1,3 +1,4 @@
+import { PCM_FRAME_BYTES } from '../../../core/dsp/pcm';
 import type { Loop } from '../../../core/pack/format';
 import { ROLES } from '../../workers/phone/messages';
 import type { SharedLoop } from '../../workers/phone/sharedMemory';
@@ -7,8 +8,6 @@ import type { Threads } from './startThreads';
 
 /** A loop that is unloaded while it sounds is read until it has faded. */
 const FADE_OUT_MS = 100;
-
-const bytesOf = ({ frames, channels }: SharedLoop) => frames * channels * Int16Array.BYTES_PER_ELEMENT;
 
 export type HeldLoops = ReturnType<typeof holdLoops>;
 
@@ -22,7 +21,7 @@ export function holdLoops(currentThreads: () => Threads, isSounding: () => boole
     // So that swapping loops never holds both the old and the new.
     await freeing;
     const conversion = await decodeLoop(loop);
-    await threads.ask('helper', { type: 'convert', ...conversion });
+    await threads.ask('helper', { type: 'convert', channels: loop.channels, ...conversion });
     release(conversion.decoded);
     return conversion.loop;
   }
@@ -70,6 +69,6 @@ export function holdLoops(currentThreads: () => Threads, isSounding: () => boole
     /** It stays whole until it is given back, whatever the engine does meanwhile. */
     borrow: async (loop: Loop) => addReader(inEngine.get(loop.id) ?? (await decode(loop, currentThreads()))),
     giveBack,
-    heldBytes: () => [...inEngine.values()].reduce((sum, loop) => sum + bytesOf(loop), 0),
+    heldBytes: () => [...inEngine.values()].reduce((sum, loop) => sum + loop.frames * PCM_FRAME_BYTES, 0),
   };
 }

@@ -1,3 +1,4 @@
+import { pcmOf } from '../../../core/dsp/pcm';
 import { createOfflineHost } from '../../../core/engine/createOfflineHost';
 import type { AudioOutput, LoadWatch, OutputEvent } from '../AudioOutput';
 
@@ -64,10 +65,10 @@ export function createHandTurnedOutput() {
         await device.download(id, watch);
         await device.decoding;
         if (device.damaged.has(id)) throw new Error('Its file is damaged.');
-        const samples = new Int16Array(frames).fill(8192);
+        const pcm = pcmOf(new Int16Array(frames).fill(8192));
         receiver.send({
           type: 'loadLoop',
-          loop: { id, bars, percussive: false, onsets: [], left: samples, right: samples },
+          loop: { id, bars, percussive: false, onsets: [], pcm },
         });
         device.held.add(id);
       },

@@ -8,7 +8,7 @@ import {
   type RunId,
   type SpliceMessage,
 } from '../../../core/engine/protocol';
-import { buffersOf, type LoopPiece, type TakePiece, type ToPage, type ToPlanner } from './threads';
+import type { LoopPiece, TakePiece, ToPage, ToPlanner } from './threads';
 
 /** About 11 ms, so that every screen frame finds a fresh status. */
 const REPORT_FRAMES = 512;
@@ -67,23 +67,23 @@ export function hostEngine(page: MessagePort, planner: MessagePort) {
     engine.send({ type: 'unloadLoop', loopId });
     loops.delete(loopId);
     tellPlanner({ type: 'unloadLoop', loopId });
-    const freed = buffersOf(loop);
-    page.postMessage({ freed } satisfies ToPage, freed);
+    const freed = loop.pcm.buffer;
+    page.postMessage({ freed } satisfies ToPage, [freed]);
   }
 
   function hold(loop: LoopAudio): void {
     free(loop.id);
     engine.send({ type: 'loadLoop', loop });
     loops.set(loop.id, loop);
-    const { left, right, ...shape } = loop;
-    tellPlanner({ type: 'offerLoop', loop: { ...shape, frames: left.length, isMono: left === right } });
+    const { pcm, ...shape } = loop;
+    tellPlanner({ type: 'offerLoop', loop: { ...shape, frames: pcm.length } });
   }
 
   function lend(piece: LoopPiece): void {
-    const { loopId, channel, fromFrame, samples } = piece;
+    const { loopId, fromFrame, pcm } = piece;
     const loop = loops.get(loopId);
-    if (loop) samples.set(loop[channel].subarray(fromFrame, fromFrame + samples.length));
-    planner.postMessage(piece, [samples.buffer]);
+    if (loop) pcm.set(loop.pcm.subarray(fromFrame, fromFrame + pcm.length));
+    planner.postMessage(piece, [pcm.buffer]);
   }
 
   page.onmessage = ({ data: command, ports: [takePort] }: MessageEvent<Command>) => {

@@ -1,20 +1,21 @@
+import type { Pcm } from '../../../core/dsp/pcm';
 import type { LoopOutline } from '../../../core/engine/createPlanner';
 import { STATUS_LENGTH, type Command, type LoopAudio } from '../../../core/engine/protocol';
 import type { LoopPiece, ToPlanner } from './threads';
 
 /** 1 MB, which the audio thread copies in a small part of one callback. */
-const PIECE_FRAMES = 2 ** 19;
+const PIECE_FRAMES = 2 ** 18;
 
 /** Copies one of the engine's loops at a time, piece by piece, over the last. */
 function createBorrower(engine: MessagePort, onArrival: () => void) {
-  let room = new Int16Array(0);
+  let room = new Int32Array(0);
   /** Null while it is with the engine. */
-  let carrier: Int16Array | null = new Int16Array(PIECE_FRAMES);
+  let carrier: Pcm | null = new Int32Array(PIECE_FRAMES);
   let loan: { outline: LoopOutline; loop: LoopAudio; asked: boolean; whole: boolean } | null = null;
 
-  function ask(channel: LoopPiece['channel'], fromFrame: number): void {
+  function ask(fromFrame: number): void {
     if (!loan || !carrier) return;
-    const piece: LoopPiece = { type: 'piece', loopId: loan.loop.id, channel, fromFrame, samples: carrier };
+    const piece: LoopPiece = { type: 'piece', loopId: loan.loop.id, fromFrame, pcm: carrier };
     engine.postMessage(piece, [carrier.buffer]);
     carrier = null;
     loan.asked = true;
@@ -23,23 +24,20 @@ function createBorrower(engine: MessagePort, onArrival: () => void) {
   return {
     borrow(outline: LoopOutline): LoopAudio | null {
       if (loan?.outline === outline) return loan.whole ? loan.loop : null;
-      const { frames, isMono, ...shape } = outline;
-      if (room.length < 2 * frames) room = new Int16Array(2 * frames);
-      const left = room.subarray(0, frames);
-      const right = isMono ? left : room.subarray(frames, 2 * frames);
-      loan = { outline, loop: { ...shape, left, right }, asked: false, whole: false };
-      ask('left', 0);
+      const { frames, ...shape } = outline;
+      if (room.length < frames) room = new Int32Array(frames);
+      loan = { outline, loop: { ...shape, pcm: room.subarray(0, frames) }, asked: false, whole: false };
+      ask(0);
       return null;
     },
 
-    receive({ channel, fromFrame, samples }: LoopPiece): void {
-      carrier = samples;
+    receive({ fromFrame, pcm }: LoopPiece): void {
+      carrier = pcm;
       // The piece was for a loop that has since given way to this one.
-      if (!loan?.asked) return ask('left', 0);
-      const { frames, isMono } = loan.outline;
-      loan.loop[channel].set(samples.subarray(0, frames - fromFrame), fromFrame);
-      if (fromFrame + PIECE_FRAMES < frames) return ask(channel, fromFrame + PIECE_FRAMES);
-      if (channel === 'left' && !isMono) return ask('right', 0);
+      if (!loan?.asked) return ask(0);
+      const { frames } = loan.outline;
+      loan.loop.pcm.set(pcm.subarray(0, frames - fromFrame), fromFrame);
+      if (fromFrame + PIECE_FRAMES < frames) return ask(fromFrame + PIECE_FRAMES);
       loan.whole = true;
       onArrival();
     },

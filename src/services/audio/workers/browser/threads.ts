@@ -1,4 +1,5 @@
 // What the page, the audio thread and the two workers say to each other. They share no memory.
+import type { Pcm } from '../../../core/dsp/pcm';
 import type { LoopOutline } from '../../../core/engine/createPlanner';
 import type { EngineEvent } from '../../../core/engine/protocol';
 
@@ -8,15 +9,14 @@ export type ToPage =
   /** With an event, the status is as it was at that moment. */
   | { status: Float64Array; event?: EngineEvent }
   /** The audio thread never collects garbage, so the page does it. */
-  | { freed: ArrayBufferLike[] };
+  | { freed: ArrayBufferLike };
 
-/** A stretch of one of a loop's channels. The planner sends it empty, and gets it back filled. */
+/** A stretch of a loop. The planner sends it empty, and gets it back filled. */
 export interface LoopPiece {
   type: 'piece';
   loopId: string;
-  channel: 'left' | 'right';
   fromFrame: number;
-  samples: Int16Array;
+  pcm: Pcm;
 }
 
 export type ToPlanner =
@@ -30,10 +30,6 @@ export interface TakePiece {
   frames: number;
   samples: Int16Array;
 }
-
-export const buffersOf = ({ left, right }: { left: Int16Array; right: Int16Array }): ArrayBufferLike[] => [
-  ...new Set([left.buffer, right.buffer]),
-];
 
 declare function importScripts(url: string): void;
 

@@ -1,19 +1,19 @@
+import { RIGHT_BIAS } from '../../../core/dsp/pcm';
 import type { RenderedPiece } from '../../../core/engine/createTakeRenderer';
 import type { EngineMemory } from '../../../core/engine/protocol';
 import type { TakeChunk, TakeEncoder } from '../../../core/engine/takeEncoder';
 import { commandOf, type Job, type Links, type ToHelper } from './messages';
-import { viewChannel, viewLoop, type SharedLoop, type SharedSamples } from './sharedMemory';
+import { viewLoop, viewPcm, type SharedLoop, type SharedSamples } from './sharedMemory';
 
 /** The library's decoder divides each sample by this, so multiplying gives the exact integer back. */
 const DECODER_SCALE = 32768;
 
-function convert(decoded: SharedSamples, loop: SharedLoop): void {
-  for (let channel = 0; channel < loop.channels; channel++) {
-    const floats = decoded.getChannelData(channel);
-    const pcm = viewChannel(loop, channel);
-    for (let frame = 0, frames = pcm.length; frame < frames; frame++)
-      pcm[frame] = floats[frame] * DECODER_SCALE;
-  }
+function convert(decoded: SharedSamples, channels: number, loop: SharedLoop): void {
+  const left = decoded.getChannelData(0);
+  const right = decoded.getChannelData(channels - 1);
+  const pcm = viewPcm(loop);
+  for (let frame = 0, frames = pcm.length; frame < frames; frame += 1)
+    pcm[frame] = (left[frame] * 0x10000 + right[frame]) * DECODER_SCALE + RIGHT_BIAS;
 }
 
 /** Everything that would starve the pump or freeze the screen: converting loops, finding splices, encoding and rendering. */
@@ -37,7 +37,7 @@ export function createHelper(memory: EngineMemory, { toMain, toPeer }: Links): J
     receive(message) {
       switch (message.type) {
         case 'convert':
-          return convert(message.decoded, message.loop);
+          return convert(message.decoded, message.channels, message.loop);
         case 'takeStarted':
           encoder = RemixEngine.createTakeEncoder(memory.takeRing);
           return;

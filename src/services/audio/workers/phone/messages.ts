@@ -38,7 +38,7 @@ export type ToPump =
 
 export type ToHelper =
   | ToBoth
-  | { type: 'convert'; decoded: SharedSamples; loop: SharedLoop }
+  | { type: 'convert'; decoded: SharedSamples; channels: number; loop: SharedLoop }
   | { type: 'takeStarted' }
   /** The playhead has moved on, and the ring holds this much of the take. */
   | { type: 'progress'; takeFrames: number }

@@ -1,5 +1,6 @@
 // Typed arrays are copied between runtimes, and Hermes has no SharedArrayBuffer. But the audio library's buffers
 // live in C++, and give any runtime a view of the same bytes. So all shared memory is such a buffer.
+import type { Pcm } from '../../../core/dsp/pcm';
 import {
   STATUS_LENGTH,
   TAKE_RING_FRAMES,
@@ -17,8 +18,7 @@ export interface SharedSamples {
 export interface SharedLoop {
   shapeJson: string;
   frames: number;
-  channels: number;
-  /** 16-bit samples, two to a float. */
+  /** A word in each float's place. */
   pcm: SharedSamples;
 }
 
@@ -29,13 +29,12 @@ export const viewEngineMemory = ({ status, takeRing }: SharedEngineMemory): Engi
   takeRing: new Int16Array(takeRing.getChannelData(0).buffer, 0, TAKE_RING_FRAMES * 2),
 });
 
-export const viewChannel = ({ pcm, frames }: SharedLoop, channel: number): Int16Array =>
-  new Int16Array(pcm.getChannelData(channel).buffer, 0, frames);
+export const viewPcm = ({ pcm, frames }: SharedLoop): Pcm =>
+  new Int32Array(pcm.getChannelData(0).buffer, 0, frames);
 
 export function viewLoop(loop: SharedLoop): LoopAudio {
   const shape: LoopShape = JSON.parse(loop.shapeJson);
-  const left = viewChannel(loop, 0);
-  return { ...shape, left, right: loop.channels === 1 ? left : viewChannel(loop, 1) };
+  return { ...shape, pcm: viewPcm(loop) };
 }
 
 /** A runtime that only renders allocates too little to collect by itself. Hermes has `gc`; Node may not. */
