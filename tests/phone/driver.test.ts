@@ -10,9 +10,7 @@ import type { Phone } from './rig/startPhone';
 const fromFirstSound = (sound: Float32Array) => sound.subarray(sound.findIndex((sample) => sample !== 0));
 
 async function hearsSound(phone: Phone): Promise<void> {
-  await expect
-    .poll(async () => peakOf((await phone.listen(0.2)).left), { timeout: 30_000 })
-    .toBeGreaterThan(0.01);
+  await expect.poll(async () => peakOf((await phone.listen(0.2)).left)).toBeGreaterThan(0.01);
 }
 
 async function phoneWithSession() {

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { listOperators } from '../../server/accounts/operators';
 import { entryPath } from '../../server/desk/paths';
@@ -18,7 +17,7 @@ import { upgradeCases } from '../../server/testing/suite/upgradeCases';
 import { SHORT_TAKE } from '../../server/testing/takes';
 import { eventually, heldBody } from '../../server/testing/uploads';
 import { rushCases } from './rushCases';
-import { startPostgres, startSeaweed } from './services';
+import { poolOf, startPostgres, startSeaweed } from './services';
 
 let postgres: Awaited<ReturnType<typeof startPostgres>>;
 let seaweed: Awaited<ReturnType<typeof startSeaweed>>;
@@ -53,7 +52,7 @@ describe('trouble', () => {
     const scratchDir = await mkdtemp(join(tmpdir(), 'music-remix-scratch-'));
     const env = { ...survivor.env, TMPDIR: scratchDir, TSX_DISABLE_CACHE: '1' };
     const other = await spawnServer(env, survivor.packDir);
-    const db = new pg.Pool({ connectionString: survivor.env.DATABASE_URL });
+    const db = poolOf(survivor.env.DATABASE_URL);
     onTestFinished(async () => {
       await Promise.all([other.end('SIGKILL'), survivor.stop(), db.end()]);
       await rm(scratchDir, { recursive: true });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import pMap from 'p-map';
-import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { ACCOUNT_PATHS } from '../../server/accounts/paths';
 import { newEmail, PASSWORD, signInFan } from '../../server/testing/fans';
@@ -10,6 +9,7 @@ import { spawnServer } from '../../server/testing/spawnServer';
 import type { TestServer } from '../../server/testing/startTestServer';
 import { noiseTake } from '../../server/testing/takes';
 import { isoAfter, MINUTE_MS } from '../../server/time';
+import { poolOf } from './services';
 
 const FANS = 1000;
 const AT_ONCE = 100;
@@ -36,7 +36,7 @@ export function rushCases(deploy: () => Promise<TestServer>) {
       const [survivor, doomed] = await Promise.all(
         [1, 2].map(() => spawnServer({ ...first.env, NODE_OPTIONS: CHEAP_HASHES }, first.packDir)),
       );
-      const db = new pg.Pool({ connectionString: first.env.DATABASE_URL });
+      const db = poolOf(first.env.DATABASE_URL);
       onTestFinished(async () => {
         await Promise.all([survivor.end('SIGKILL'), doomed.end('SIGKILL'), first.stop(), db.end()]);
       });

@@ -2,7 +2,6 @@ import { execFileSync, spawn, type SpawnOptions } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import {
@@ -13,6 +12,7 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import pg from 'pg';
+import { freePorts } from '../../server/testing/freePorts';
 import { eventually } from '../../server/testing/uploads';
 
 /** Debian keeps PostgreSQL's server programs off the PATH. */
@@ -28,14 +28,6 @@ function findProgram(name: string, setting: string): string {
   const folder = folders.find((each) => each && existsSync(join(each, name)));
   if (!folder) throw new Error(`${name} was not found. Install it, or set ${setting} to its folder.`);
   return join(folder, name);
-}
-
-async function freePorts(count: number): Promise<number[]> {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
 }
 
 /** Runs a server in a folder of its own until `isUp` holds, and gives a way to end it and remove the folder. */
@@ -92,6 +84,9 @@ export async function startPostgres() {
     },
   };
 }
+
+/** The test's own view of a database. `end` resolves before its sockets close, and the server may stop meanwhile. */
+export const poolOf = (connectionString: string) => new pg.Pool({ connectionString }).on('error', () => {});
 
 export async function startSeaweed() {
   const weed = findProgram('weed', 'SEAWEEDFS_BIN');

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { startServer, type Server } from './server';
 import { soundCardOf, tapSoundCard } from './soundCard';
 import { testPackDir } from './testPack';
@@ -25,6 +25,8 @@ export const test = base.extend<object, WorkerFixtures>({
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await provide(page);
+    // A route that is still fetching as its page closes would fail the test.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errors).toEqual([]);
   },
 });

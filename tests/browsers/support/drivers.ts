@@ -1,8 +1,8 @@
 // No one library drives all three browsers, so each gives the same four calls.
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { chromium, expect } from '@playwright/test';
 import puppeteer from 'puppeteer-core';
+import { freePorts } from '../../../server/testing/freePorts';
 import { launchOptions, PHONE } from '../../browser/support/chromium';
 import { startProgram } from './programs';
 
@@ -47,14 +47,6 @@ export async function openFirefox(env: Env, { isPrivate = false } = {}): Promise
   return driverOf((await browser.pages())[0], browser);
 }
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
-
 /** A session of WebKit's WebDriver is always a private window. */
 export async function openWebKit(env: Env): Promise<Driver> {
   const screen = await startProgram('Xvfb', [
@@ -67,7 +59,7 @@ export async function openWebKit(env: Env): Promise<Driver> {
     'tcp',
   ]);
   const DISPLAY = `:${String((await once(screen.output, 'data'))[0]).trim()}`;
-  const port = await freePort();
+  const [port] = await freePorts(1);
   const webDriver = await startProgram('WebKitWebDriver', ['--host=127.0.0.1', `--port=${port}`], {
     env: { ...env, DISPLAY },
   });

@@ -17,7 +17,7 @@ const withStore = (mode: string, work: string) => `new Promise((resolve, reject)
 })`;
 
 /** A page of the app's origin on which the app does not run. */
-export const stepOutOfApp = (page: Page, origin = '') => page.goto(`${origin}/pack/pack.json`);
+const stepOutOfApp = (page: Page, origin = '') => page.goto(`${origin}/pack/pack.json`);
 
 /** Leaves the page outside the app, so that the next visit starts with this data. */
 export async function seedBrowser(

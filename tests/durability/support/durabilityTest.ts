@@ -25,6 +25,10 @@ export const test = browserTest.extend<Fixtures>({
       launched.push(await launchOnProfile(join(folder, profile), server.url, args));
       return launched.at(-1)!;
     });
-    await Promise.all(launched.map(({ context }) => context.close()));
+    for (const { context } of launched) {
+      // A route that is still fetching as its browser closes would fail the test. A killed browser has none to end.
+      await context.unrouteAll({ behavior: 'ignoreErrors' }).catch(() => {});
+      await context.close();
+    }
   },
 });

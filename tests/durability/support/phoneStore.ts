@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { phone } from '../../jest/phone';
 import type { Stored } from './samples';
 
-export const pathOnPhone = (path: string) => join(phone.disk.documents, path);
+const pathOnPhone = (path: string) => join(phone.disk.documents, path);
 
 export function seedPhone({ records = {}, files = {} }: Stored): void {
   for (const [key, text] of Object.entries(records)) phone.storage.set(key, text);

@@ -4,7 +4,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import { listen } from '../../../src/services/online/testing/listen';
+import { freePorts } from '../../../server/testing/freePorts';
 
 const SNAC = process.env.SNAC ?? 'snac';
 
@@ -18,11 +18,9 @@ function run(args: string[], input = ''): string {
 
 /** A real server of Mastodon's API on loopback, with one user. It follows nobody, so it calls no other server. */
 export async function startSnac() {
-  // snac must be told its port beforehand.
-  const probe = await listen(() => {});
-  await probe.stop();
-  const { url } = probe;
-  const { host, hostname, port } = new URL(url);
+  const [port] = await freePorts(1);
+  const url = `http://127.0.0.1:${port}`;
+  const { host, hostname } = new URL(url);
 
   const root = await mkdtemp(join(tmpdir(), 'snac-'));
   const dir = join(root, 'data');

@@ -27,18 +27,18 @@ test('quick taps leave only the last take sounding, and only it can end', async 
   player.play('second', 0, onEnd);
   player.play('third', 500, onEnd);
   expect(player.positionMs).toBe(500);
-  await vi.waitFor(() => expect(sounding()).toEqual(['third']));
+  await expect.poll(sounding).toEqual(['third']);
   expect(player.positionMs).toBe(501);
 
   streams[0].end('finished');
   streams.at(-1).end('interrupted');
   expect(onEnd.mock.calls).toEqual([['interrupted']]);
-  await vi.waitFor(() => expect(sounding()).toEqual([]));
+  await expect.poll(sounding).toEqual([]);
 });
 
 test('a file that cannot be opened fails, and the next one plays', async () => {
   const { player, sounding } = slowDevice();
   expect(await new Promise((resolve) => player.play('missing', 0, resolve))).toBe('failed');
   player.play('next', 0, () => {});
-  await vi.waitFor(() => expect(sounding()).toEqual(['next']));
+  await expect.poll(sounding).toEqual(['next']);
 });
