@@ -17,8 +17,11 @@ const liveLinks = () =>
 
 /** A link that went with its account, or was taken down elsewhere, can be made again. One that an operator removed cannot. */
 export async function checkListenLinks(): Promise<void> {
-  const about = queryClient().getQueryData(aboutQuery.queryKey);
-  // A server knows nothing of another's links.
+  if (liveLinks().length === 0) return;
+  // A server knows nothing of another's links. It is asked afresh who it is, as the last answer may be another's.
+  const about = await queryClient()
+    .fetchQuery(aboutQuery)
+    .catch(() => null);
   const origin = about?.accounts ? new URL(about.issuer).origin : null;
   const links = liveLinks().filter(({ receipt }) => new URL(receipt.remoteUrl).origin === origin);
   const standings = await readStandings(links.map(({ id }) => id));

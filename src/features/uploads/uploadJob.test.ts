@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { useNotice } from '@/components/notices';
 import { replyLost, unreachable } from '@/services/online/testing/faultyLine';
@@ -6,13 +7,15 @@ import { newUpload } from '@/services/online/testing/testDevice';
 import { reportPath } from '../../../server/desk/paths';
 import { signInOperator } from '../../../server/testing/operators';
 import { startTestServer, type TestServer } from '../../../server/testing/startTestServer';
+import { aboutQuery } from '../accounts/about';
 import { disconnect } from '../accounts/disconnect';
+import { queryClient } from '../accounts/queryClient';
 import { signInToMastodon, signInToServer, signInToSoundCloud } from '../accounts/signIn';
 import { settleEntries, submitEntry } from '../contest/entering/submitEntry';
 import { allEntries, receiptOf } from '../contest/entries';
 import { recordings } from '../recordings/recordings';
 import { sendShare, settleShares } from '../sharing/sendShare';
-import { shareOf } from '../sharing/shares';
+import { allShares, changeShare, shareOf } from '../sharing/shares';
 import { launchOnline } from './testing/onlineApp';
 import { cancelTransfers } from './transfers';
 
@@ -71,6 +74,17 @@ describe('a listen link', () => {
     expect([upload('listenLink'), allEntries()]).toEqual([undefined, []]);
     await getLink();
     expect(upload('listenLink').status).toBe('done');
+  });
+
+  it('is kept when it is another server’s, though that one was the last to be heard from', async () => {
+    const { getLink, upload, about } = await launch();
+    await getLink();
+    const [share] = allShares();
+    const elsewhere = { status: 'done', receipt: { remoteUrl: 'https://earlier.example/listen/abc' } };
+    changeShare(share.id, { id: randomUUID(), upload: elsewhere });
+    queryClient().setQueryData(aboutQuery.queryKey, { ...about, issuer: 'https://earlier.example/auth' });
+    await settleShares();
+    expect(upload('listenLink')).toEqual(elsewhere);
   });
 
   it('that an operator removed says so, and cannot be sent again', async () => {
