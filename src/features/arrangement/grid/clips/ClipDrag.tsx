@@ -11,7 +11,7 @@ import { clipColor, rangeOf } from '../../words';
 import { fingerTracker, useEdgeScroll } from '../viewport/finger';
 import { overBars } from '../viewport/Scrolled';
 import { viewport, type GridScale } from '../viewport/viewport';
-import { captionFor, CLIP_RADIUS, ClipLabel, faceOf } from './ClipFace';
+import { captionFor, CLIP_RADIUS, faceOf, labelOf } from './ClipFace';
 import { aimDrag, ghost, useDrag } from './drag';
 import { aimOf, MOVES_ROW, type Grip } from './grip';
 import { LaneWaves } from './LaneWaves';
@@ -48,7 +48,7 @@ function Carried({ grip: { bar }, clip, laneHeight, zoomLevel }: Props & { clip:
   return (
     <Animated.View style={[styles.carried, { height: laneHeight }, movingStyle, sized, carried]}>
       <View style={[overBars(rangeOf(clip)), faceOf(clip, true), { height: laneHeight }]}>
-        <ClipLabel clip={clip} audible caption={captionFor(clip, zoomLevel)} />
+        {labelOf(clip, true, captionFor(clip, zoomLevel))}
       </View>
       <LaneWaves clips={[clip]} laneIndex={0} audible laneHeight={laneHeight} zoomLevel={zoomLevel} />
     </Animated.View>

@@ -38,8 +38,8 @@ export const faceOf = (clip: Clip, audible: boolean): StyleProp<ViewStyle> => [
     : styles.missing,
 ];
 
-/** A clip's cover and name. */
-export function ClipLabel({ clip, audible, caption }: { clip: Clip; audible: boolean; caption: Caption }) {
+/** A clip's cover and name. It is no component, so that a clip with no caption mounts nothing for it. */
+export function labelOf(clip: Clip, audible: boolean, caption: Caption): ReactNode {
   if (caption === 'none' || caption === 'coming') return null;
   const entry = entryOf(clip);
   const label = (

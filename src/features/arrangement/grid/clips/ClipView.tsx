@@ -5,7 +5,7 @@ import { describeClip, rangeOf } from '../../words';
 import { GridItem, spoken } from '../GridItem';
 import { inLane } from '../viewport/Scrolled';
 import { viewport } from '../viewport/viewport';
-import { ClipLabel, faceOf, type Caption } from './ClipFace';
+import { faceOf, labelOf, type Caption } from './ClipFace';
 
 const ACTIONS = spoken(CLIP_ACTIONS);
 
@@ -27,9 +27,7 @@ export const ClipView = memo(function ClipView({ clip, laneIndex, audible, capti
       targetRow={caption === 'none' ? inLane(laneIndex) : undefined}
       style={[inLane(laneIndex), faceOf(clip, audible)]}
     >
-      {caption !== 'none' && caption !== 'coming' && (
-        <ClipLabel clip={clip} audible={audible} caption={caption} />
-      )}
+      {labelOf(clip, audible, caption)}
     </GridItem>
   );
 });
