@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ButtonRow, RowButton } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -35,7 +35,7 @@ interface Props {
 
 export function RemixRow({ listed, unfolded, onToggle, onOpened, onDeleting, renderButton }: Props) {
   const { id, title } = listed;
-  const remix = useMemo(() => remixOf(listed), [listed]);
+  const remix = remixOf(listed);
   const isOpen = useOpenRemix((state) => state.remix?.id === id);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);

@@ -7,6 +7,7 @@ import { beginLaunch, services } from '../../runtime/services';
 import * as editing from '../openRemix';
 import * as autosave from './autosave';
 import * as remixActions from './remixActions';
+import { remixOf, savedRemixes } from './savedRemixes';
 import { startSavedRemixes } from './startSavedRemixes';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -71,6 +72,21 @@ test('edits that wait for space survive closing and reopening their remix', asyn
   app.keyValues.full = false;
   await vi.runAllTimersAsync();
   expect(await app.tempos()).toEqual({ A: 90 });
+});
+
+test('a remix opens as its row has it, unless what is stored has changed since', async () => {
+  const app = await launch();
+  async function reopen() {
+    app.openRemix(null);
+    await vi.runAllTimersAsync();
+    await app.openSavedRemix('a');
+    return app.useOpenRemix.getState().remix;
+  }
+  expect(await reopen()).toBe(remixOf(savedRemixes.get('a')));
+
+  await app.keyValues.update('remix/a', (text) => JSON.stringify({ ...JSON.parse(text), bpm: 99 }));
+  expect(savedRemixes.get('a')).toMatchObject({ bpm: 70 });
+  expect(await reopen()).toMatchObject({ bpm: 99 });
 });
 
 test('an edit just before a delete does not bring the remix back', async () => {

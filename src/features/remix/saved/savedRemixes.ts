@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { layoutProblems } from '@/services/core/remix/layout';
-import { isNewerRemix, parseRemix } from '@/services/core/remix/parseRemix';
+import { isNewerRemix, parseRemix, type ParsedRemix } from '@/services/core/remix/parseRemix';
 import { remixSchema, type Remix } from '@/services/core/remix/schema';
 import type { RecordKind } from '@/services/storage/recordKind';
 import { createRecordStore } from '../../runtime/recordStore';
@@ -10,7 +10,7 @@ export const remixKind: RecordKind<Remix> = {
   noun: 'remix',
   schema: remixSchema.refine((remix) => layoutProblems(remix).length === 0),
   parse(stored) {
-    const { remix, flaw } = parseRemix(stored);
+    const { remix, flaw } = parseOnce(asListed(stored) ?? stored);
     return flaw ? { flaw } : { value: remix };
   },
 };
@@ -28,8 +28,22 @@ export const savedRemixes = createRecordStore<ListedRemix>({
     isNewerRemix(stored.version) ? { flaw: 'newer' } : { value: listedSchema.parse(stored) },
 });
 
+/** The list's own record, if it holds the very same. Its row has then done the checking that opening it needs. */
+function asListed(stored: Record<string, unknown>): ListedRemix | undefined {
+  const { data } = listedSchema.safeParse(stored);
+  const listed = data && savedRemixes.get(data.id);
+  return JSON.stringify(listed) === JSON.stringify(data) ? listed : undefined;
+}
+
+const parsed = new WeakMap<object, ParsedRemix>();
+
+function parseOnce(document: object): ParsedRemix {
+  if (!parsed.has(document)) parsed.set(document, parseRemix(document));
+  return parsed.get(document)!;
+}
+
 /** Undefined when it is damaged. */
-export const remixOf = (listed: ListedRemix): Remix | undefined => parseRemix(listed).remix;
+export const remixOf = (listed: ListedRemix): Remix | undefined => parseOnce(listed).remix;
 
 export const savedTitles = (): Set<string> =>
   new Set(Array.from(savedRemixes.useRecords.getState().values(), ({ title }) => title));

@@ -53,13 +53,17 @@ function rowProblems<Item extends Block>(
 ): Problem[] {
   const describe = (item: Item) =>
     `${JSON.stringify(nameOf(item))} at bars ${item.startBar} to ${clipEndBar(item) - 1}`;
-  return [...row].sort(byStartBar).flatMap((item, index, sorted) => {
-    const under = sorted.slice(0, index).find((earlier) => clipEndBar(earlier) > item.startBar);
-    return [
-      ...(under ? [`${describe(item)} overlaps ${describe(under)}`] : []),
-      ...(clipEndBar(item) > SONG_BARS ? [`${describe(item)} runs past the song's ${SONG_BARS} bars`] : []),
-    ].map((cause) => ({ path: pathOf(item), cause }));
+  const problems: Problem[] = [];
+  const report = (item: Item, fault: string) =>
+    problems.push({ path: pathOf(item), cause: `${describe(item)} ${fault}` });
+  // The first that has not ended.
+  let first = 0;
+  [...row].sort(byStartBar).forEach((item, index, sorted) => {
+    while (first < index && clipEndBar(sorted[first]) <= item.startBar) first++;
+    if (first < index) report(item, `overlaps ${describe(sorted[first])}`);
+    if (clipEndBar(item) > SONG_BARS) report(item, `runs past the song's ${SONG_BARS} bars`);
   });
+  return problems;
 }
 
 function twinProblems<Item>(items: Item[], list: string, field: keyof Item & string): Problem[] {
