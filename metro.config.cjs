@@ -18,6 +18,8 @@ const eager = globSync(
     // Their style sheets too: a browser works out every view's style again when a rule is added.
     'node_modules/react-native-web/dist/exports/**/*.js',
     'node_modules/react-native-gesture-handler/lib/module/**/*.js',
+    // And what Reanimated needs to mount a view, which would else be run in the middle of a tap.
+    'node_modules/react-native-reanimated/lib/module/{createAnimatedComponent,css/{component,web/managers},updateProps,ReanimatedModule/js-reanimated}/**/*.js',
   ],
   { cwd: __dirname, absolute: true },
 );

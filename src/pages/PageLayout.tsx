@@ -1,7 +1,7 @@
 import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackRoutes } from '@/config/routes';
 import { colors } from '@/config/theme';
@@ -27,7 +27,7 @@ export function PageLayout({ overTabs = false, children }: { overTabs?: boolean;
   const openStudio = () =>
     overTabs ? returnToTab(navigation, 'Studio') : navigation.popTo('Tabs', { screen: 'Studio' });
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, !focused && styles.covered]}>
       <SafeAreaInsetsContext value={showsBar && insets.bottom > 0 ? { ...insets, bottom: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
@@ -40,4 +40,9 @@ export function PageLayout({ overTabs = false, children }: { overTabs?: boolean;
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, foot: { backgroundColor: colors.panel } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  foot: { backgroundColor: colors.panel },
+  // A browser would lay out and paint every tab that lies under the one in front.
+  covered: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }) as ViewStyle,
+});
