@@ -114,11 +114,10 @@ for (const { name, open, places: placeNames, forgets = false } of BROWSERS) {
         await hear(card, driver, holdsRemix);
         const blockedFrom = card.frames();
         await driver.run('(() => { for (const end = Date.now() + 2000; Date.now() < end; ); })()');
-        // Over a second into the block. A busy machine may drop out in one of these windows, but not in them all.
-        const windows = [5, 6, 7, 8]
-          .map((fifth) => blockedFrom + fifth * 9600)
-          .map((at) => card.between(at, at + 9600));
-        expect(windows.some(holdsRemix), 'sound under a blocked page').toBe(true);
+        expect(
+          holdsRemix(card.between(blockedFrom + 48_000, blockedFrom + 57_600)),
+          'sound under a blocked page',
+        ).toBe(true);
         await press(driver, 'Stop|');
         if (forgets) await expectText(driver, 'This private window forgets your recordings');
         await press(driver, 'Save|');

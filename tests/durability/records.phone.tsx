@@ -88,14 +88,15 @@ test('damaged and newer records are reported and kept byte for byte, while all e
 
 test('killed after 5 s of edits with no pause, the app has lost at most the last second', async () => {
   await launchWithTune();
-  const EDITS_A_SECOND = 20;
+  const editedAt = new Map<number, number>();
   for (let bpm = 71; bpm <= 170; bpm++) {
     editor().editRemix(setBpm(bpm));
-    await pause(1000 / EDITS_A_SECOND);
+    editedAt.set(bpm, Date.now());
+    await pause(50);
   }
   await launchApp();
-  // Counted in edits, so that a machine that stalls is not taken for an app that saves late.
-  expect(170 - openRemix().bpm).toBeLessThan(EDITS_A_SECOND);
+  const firstLostAt = editedAt.get(openRemix().bpm + 1) ?? Infinity;
+  expect(editedAt.get(170)! - firstLostAt).toBeLessThan(1000);
 });
 
 test('a failed write is shown, and is tried again until there is room', async () => {
