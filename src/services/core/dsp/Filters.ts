@@ -51,7 +51,8 @@ function filterStride(input: Stereo, { left, right }: Stereo, from: number, high
     levelRight: lowLevelRight,
   } = low;
 
-  for (let i = from, to = from + STRIDE_FRAMES; i < to; i += 1) {
+  for (let done = 0; done < STRIDE_FRAMES; done += 1) {
+    const i = from + done;
     let error = inputLeft[i] - highLevelLeft - highFeedback * highSlopeLeft;
     highLevelLeft += highSlopeLeft;
     highSlopeLeft += highDrive * error;

@@ -18,13 +18,12 @@ const ROUNDER = rounderFor(1 / FULL_SCALE);
 
 function peakOf({ left, right }: Stereo): number {
   let highestSquare = 0;
-  let i = 0;
-  do {
+  for (let i = 0; i < BLOCK_FRAMES; i += 1) {
     const leftSample = left[i];
     const rightSample = right[i];
     if (leftSample * leftSample > highestSquare) highestSquare = leftSample * leftSample;
     if (rightSample * rightSample > highestSquare) highestSquare = rightSample * rightSample;
-  } while (++i < BLOCK_FRAMES);
+  }
   return Math.sqrt(highestSquare);
 }
 

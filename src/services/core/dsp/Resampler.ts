@@ -36,7 +36,7 @@ export class Resampler {
     const rightScale = +RIGHT_SCALE;
     const wholeRounder = +WHOLE_ROUNDER;
     const sumRounder = +SUM_ROUNDER;
-    const loopFrames = pcm.length;
+    const loopFrames = +pcm.length;
     const phaseStep = strand.rate * PHASES;
     const framesPerRead = 1 / strand.rate;
     const wholePosition = Math.floor(strand.position);
@@ -59,10 +59,12 @@ export class Resampler {
         const leftPart = pair + wholeRounder - wholeRounder;
         const gain = gainAtZero + i * gainStep;
         pairs[i] += gain * leftPart + sumRounder - sumRounder + gain * (pair - leftPart);
-        if (++i >= to) return;
+        i += 1;
+        if (i >= to) return;
       }
       middle += framesPerRead;
-      if (++read === loopFrames) read = 0;
+      read += 1;
+      if (read === loopFrames) read = 0;
       // prettier-ignore
       { x0 = x1; x1 = x2; x2 = x3; x3 = x4; x4 = x5; x5 = x6; x6 = x7; }
     }
@@ -74,13 +76,12 @@ export class Resampler {
     const { pairs, frames } = this;
     const rounder = SUM_ROUNDER;
     const rightGain = 1 / RIGHT_SCALE;
-    let i = 0;
-    do {
+    for (let i = 0; i < frames; i += 1) {
       const pair = pairs[i];
       const leftPart = pair + rounder - rounder;
       left[i] += leftPart;
       right[i] += (pair - leftPart) * rightGain;
-    } while (++i < frames);
+    }
     pairs.fill(0);
     this.isEmpty = true;
   }

@@ -1,6 +1,6 @@
 import { BPM } from '@/config/limits';
 import { beatsToFrames } from '../time/musicalTime';
-import { BLOCK_FRAMES, createStereo, FADE_FRAMES, type Stereo } from './block';
+import { BLOCK_FRAMES, createStereo, FADE_FRAMES, silence, type Stereo } from './block';
 
 /** A beat at the slowest tempo, with room for a fade on either side. */
 const RING_BLOCKS = Math.ceil((beatsToFrames(1, BPM.min) + 4 * FADE_FRAMES) / BLOCK_FRAMES);
@@ -20,6 +20,11 @@ export class Ring {
       right: this.whole.right.subarray(from, from + BLOCK_FRAMES),
     };
   });
+
+  /** Memory is mapped when it is first written, which is slow, and should not fall in an audio callback. */
+  constructor() {
+    silence(this.whole);
+  }
 
   /** The ring's own memory for the engine's block that begins on `frame`. */
   blockAt(frame: number): Stereo {

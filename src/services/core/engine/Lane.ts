@@ -96,10 +96,13 @@ export class Lane {
   /** Adds the block that begins on `frame` before the mixer begins, as most can be. False if it needs `addTo`. */
   addAhead(frame: number): boolean {
     const { voice, gain } = this;
-    if (!voice.plan || gain.restsAt(0)) return true;
-    const isSteady = gain.from === gain.to && frame >= this.enteredFrame + this.entryFrames;
-    if (isSteady && voice.addSteadyBlock(this.bus.mixer, frame, gain.to)) return true;
-    if (voice.plan.rate === 1) return false;
+    const { plan } = voice;
+    const level = gain.to;
+    const rests = gain.from === level;
+    if (!plan || (rests && level === 0)) return true;
+    const hasEntered = frame >= this.enteredFrame + this.entryFrames;
+    if (rests && hasEntered && voice.addSteadyBlock(this.bus.mixer, frame, level)) return true;
+    if (plan.rate === 1) return false;
     // The resampler's noise depends on the order of its lanes, so none may be put off.
     this.addTo(frame, 0, BLOCK_FRAMES);
     return true;

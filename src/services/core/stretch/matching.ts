@@ -73,7 +73,8 @@ function coarseMatch(pcm: Pcm, frame: number, { lowest, highest }: FrameRange, w
       sumC += missC * missC;
       sumD += missD * missD;
       if (sumA > limit && sumB > limit && sumC > limit && sumD > limit) break;
-      if (++i >= length) {
+      i += 1;
+      if (i >= length) {
         consider(first, sumA);
         consider(first + 1, sumB);
         consider(first + 2, sumC);
@@ -99,8 +100,7 @@ function fineMatch(pcm: Pcm, frame: number, { lowest, highest }: FrameRange, win
     const wantedB = monoOf(pcm[frame + atB]) + RIGHT_BIAS;
     const wantedC = monoOf(pcm[frame + atC]) + RIGHT_BIAS;
     const wantedD = monoOf(pcm[frame + atD]) + RIGHT_BIAS;
-    let i = 0;
-    do {
+    for (let i = 0; i < count; i += 1) {
       // prettier-ignore
       const start = lowest + i, a = pcm[start + atA], b = pcm[start + atB], c = pcm[start + atC], d = pcm[start + atD];
       const missA = wantedA - (a >> 16) - (a & LOW_HALF);
@@ -108,7 +108,7 @@ function fineMatch(pcm: Pcm, frame: number, { lowest, highest }: FrameRange, win
       const missC = wantedC - (c >> 16) - (c & LOW_HALF);
       const missD = wantedD - (d >> 16) - (d & LOW_HALF);
       distances[i] += missA * missA + missB * missB + missC * missC + missD * missD;
-    } while (++i < count);
+    }
   }
   let best = count >> 1;
   for (let i = 0; i < count; i += 1) if (distances[i] < distances[best]) best = i;
