@@ -11,12 +11,14 @@ export type OutputEvent =
   /** A new, empty engine runs, and the session must tell it everything again. */
   | { type: 'newEngine' };
 
-/** An output whose loops are all at hand may ignore both. */
+/** An output whose loops are all at hand may ignore it. */
 export interface LoadWatch {
   /** Aborted when the loop is no longer wanted. */
   signal?: AbortSignal;
   /** Called as a download begins, and whenever more of it has come. */
   onBytes?(bytes: number): void;
+  /** Called when the file is at hand, and only decoding is left. */
+  onArrived?(): void;
 }
 
 /** A platform's sound card, with the engine, the splice planner and the take encoder on their threads. */

@@ -148,7 +148,7 @@ export class EngineContents {
   private holdWanted(): void {
     const { loader, previewLoop } = this;
     loader.keepOnly(previewLoop ? [previewLoop, ...this.songLoops()] : this.songLoops());
-    // A preview waits for nothing. The song's loops come one at a time, so that the soonest has the whole line.
+    // A preview waits for nothing. The song's loops download one at a time, so that the soonest has the whole line.
     if (previewLoop && loader.isMissing(previewLoop.id)) void loader.load(previewLoop);
     if (!loader.isBusy() && !this.isSettled()) {
       const next = this.order().all.find(({ id }) => loader.isMissing(id));

@@ -5,11 +5,13 @@ import type { LoadingProgress } from './AudioSession';
 
 /** A download that has brought nothing for this long no longer holds up the next. */
 const QUIET_MS = 1500;
+/** Decoding takes memory for a moment, so no more than this many run together. */
+const MOST_DECODING = 2;
 
 interface Load {
   cancel: AbortController;
   bytes: number;
-  quiet: boolean;
+  phase: 'arriving' | 'quiet' | 'decoding';
 }
 
 /** Gives the output loops and takes them away, and knows how far each has come. */
@@ -47,7 +49,7 @@ export class LoopLoader {
   }
 
   isBusy(): boolean {
-    return [...this.loads.values()].some(({ quiet }) => !quiet);
+    return this.countIn('arriving') > 0 || this.countIn('decoding') >= MOST_DECODING;
   }
 
   progressOf(loops: Loop[]): LoadingProgress | null {
@@ -59,7 +61,7 @@ export class LoopLoader {
       totalBytes += bytes;
       doneBytes += this.isSettled(loop.id) ? bytes : Math.min(bytes, this.loads.get(loop.id)?.bytes ?? 0);
     }
-    const stalled = this.loads.size > 0 && !this.isBusy();
+    const stalled = this.loads.size > 0 && this.countIn('quiet') === this.loads.size;
     return { doneLoops, totalLoops: loops.length, fraction: doneBytes / totalBytes, stalled };
   }
 
@@ -74,21 +76,27 @@ export class LoopLoader {
 
   async load(loop: Loop): Promise<void> {
     const { engineNumber } = this;
-    const load: Load = { cancel: new AbortController(), bytes: 0, quiet: false };
+    const load: Load = { cancel: new AbortController(), bytes: 0, phase: 'arriving' };
     let quietTimer: ReturnType<typeof setTimeout> | undefined;
+    const enter = (phase: Load['phase']) => {
+      clearTimeout(quietTimer);
+      load.phase = phase;
+      this.on.change();
+    };
     const onBytes = (bytes: number) => {
       clearTimeout(quietTimer);
-      quietTimer = setTimeout(() => {
-        load.quiet = true;
-        this.on.change();
-      }, QUIET_MS);
-      Object.assign(load, { bytes, quiet: false });
+      quietTimer = setTimeout(() => enter('quiet'), QUIET_MS);
+      Object.assign(load, { bytes, phase: 'arriving' });
       this.on.progress();
     };
 
     this.loads.set(loop.id, load);
     try {
-      await this.output.loadLoop(loop, { signal: load.cancel.signal, onBytes });
+      await this.output.loadLoop(loop, {
+        signal: load.cancel.signal,
+        onBytes,
+        onArrived: () => enter('decoding'),
+      });
       this.held.set(loop.id, engineNumber);
     } catch (error) {
       if (!load.cancel.signal.aborted) this.failures.set(loop.id, (error as Error).message);
@@ -96,5 +104,9 @@ export class LoopLoader {
     clearTimeout(quietTimer);
     this.loads.delete(loop.id);
     this.on.change();
+  }
+
+  private countIn(phase: Load['phase']): number {
+    return [...this.loads.values()].filter((load) => load.phase === phase).length;
   }
 }

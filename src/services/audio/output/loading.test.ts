@@ -52,6 +52,18 @@ it('loads one loop at a time in the order of playing, and starts when the first 
   expect(await levelAfter(0.1)).toBe(LOOP_LEVEL);
 });
 
+it('downloads the next loop while the last is decoded, but decodes no more than two', async () => {
+  const { device, session, downloads, arrive } = setUp({ a: 0, b: 4, c: 8, d: 12 });
+  let finishDecoding;
+  device.decoding = new Promise((resolve) => (finishDecoding = resolve));
+  await arrive('a', 'b');
+  expect([...downloads.keys()]).toEqual(['a', 'b']);
+  expect(session.state.loading).toMatchObject({ doneLoops: 0, stalled: false });
+  finishDecoding();
+  await device.settle();
+  expect([...downloads.keys()]).toEqual(['a', 'b', 'c']);
+});
+
 it('loads from where Play begins, and a tapped pad before all else', async () => {
   const pads = [{ loopId: 'pad', lane: 5, loopBars: 1, semitones: 0, once: false }];
   const { session, downloads, arrive } = setUp({ intro: 0, verse: 8, drop: 16 }, { pads }, ['pad']);

@@ -9,8 +9,11 @@ import type { LoadWatch } from '../AudioOutput';
 
 let decoder: OfflineAudioContext | undefined;
 
-/** Chromium scales the two signs differently. Packing drops the fraction, so a half rounds. */
-const toSteps = (sample: number) => (sample > 0 ? sample * 32767 + 0.5 : sample * 32768 - 0.5);
+/**
+ * Chromium divides by 32767 above zero and by 32768 below. A scale between the two leaves either sign up to half a step
+ * high, so rounding down gives the sample. A test of its sign would take several times as long.
+ */
+const toSteps = (sample: number) => ((sample * 32767.5 + 32768.25) | 0) - 32768;
 
 function toPcm(left: Float32Array, right: Float32Array): Pcm {
   const pcm = new Int32Array(left.length);
@@ -23,6 +26,7 @@ function toPcm(left: Float32Array, right: Float32Array): Pcm {
 export async function decodeLoop(loop: Loop, watch?: LoadWatch): Promise<LoopAudio> {
   const kept = await keptFile(loop.audioAsset);
   const file = kept ?? (await downloadPackFile(loop.audioAsset, watch));
+  watch?.onArrived?.();
   decoder ??= new OfflineAudioContext(1, 1, SAMPLE_RATE);
   const decoded = await decoder.decodeAudioData(await file.arrayBuffer()).catch(() => null);
   if (decoded?.length !== loop.frames) {

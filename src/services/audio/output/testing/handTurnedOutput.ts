@@ -63,6 +63,7 @@ export function createHandTurnedOutput() {
       async loadLoop({ id, bars, frames }, watch) {
         const receiver = host;
         await device.download(id, watch);
+        watch?.onArrived?.();
         await device.decoding;
         if (device.damaged.has(id)) throw new Error('Its file is damaged.');
         const pcm = pcmOf(new Int16Array(frames).fill(8192));
