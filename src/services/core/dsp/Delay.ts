@@ -80,12 +80,17 @@ export class Delay {
     const { line } = this;
     const tapFrame = ringIndexOf(frame - this.tapFrames);
     const fading = !tapFade.restsAt(1);
-    if (!fading && tapFrame + BLOCK_FRAMES <= RING_FRAMES)
-      return this.echo(block, frame, line.whole, tapFrame);
+    if (!fading && tapFrame + BLOCK_FRAMES <= RING_FRAMES) this.echo(block, frame, line.whole, tapFrame);
+    else this.echo(block, frame, this.gatherEchoes(frame, fading), 0);
+  }
+
+  /** For when they do not lie in one piece in the line. */
+  private gatherEchoes(frame: number, fading: boolean): Stereo {
+    const { line } = this;
     if (fading) copy(line.read(frame - this.oldTapFrames), this.oldEchoes);
-    const echoes = line.read(tapFrame);
-    if (fading) tapFade.blend(this.oldEchoes, echoes);
-    this.echo(block, frame, echoes, 0);
+    const echoes = line.read(frame - this.tapFrames);
+    if (fading) this.tapFade.blend(this.oldEchoes, echoes);
+    return echoes;
   }
 
   private moveTap(tapFrames: number): void {

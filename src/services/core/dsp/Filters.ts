@@ -13,10 +13,12 @@ export class Filters {
   process(input: Stereo, output: Stereo): void {
     const high = this.high.advance() ? this.high : OPEN;
     const low = this.low.advance() ? this.low : OPEN;
-    if (high.mix.from === high.mix.to && low.mix.from === low.mix.to)
-      return filterBlock(input, output, high, low);
+    if (high.mix.from === high.mix.to && low.mix.from === low.mix.to) filterBlock(input, output, high, low);
+    else this.fade(input, output, high, low);
+  }
 
-    // While either is being switched, each runs alone and is blended with its own input.
+  /** While either is being switched, each runs alone and is blended with its own input. */
+  private fade(input: Stereo, output: Stereo, high: Filter, low: Filter): void {
     const { between } = this;
     filterBlock(input, between, high, OPEN);
     high.mix.blend(input, between);

@@ -53,10 +53,12 @@ export class BlockEngine {
   }
 
   renderBlock(output: Stereo<Float32Array>): void {
-    const { transport, sequencer, frame, postponed } = this;
+    const { transport, sequencer, preview, frame, postponed } = this;
     transport.render(output, frame);
-    this.preview.joinInto(output, frame, transport.isSounding() ? sequencer.grid : null);
-    this.writeMeters();
+    const sounding = transport.isSounding();
+    if (preview.isActive()) preview.joinInto(output, frame, sounding ? sequencer.grid : null);
+    if (!sounding) this.status.fill(0, Status.masterLevel, Status.firstLanePad);
+    else if (frame % METER_FRAMES === 0) this.writeMeters();
     this.frame += BLOCK_FRAMES;
     if (postponed.length > 0 && transport.phase === 'stopped') {
       for (const command of postponed.splice(0)) this.route(command);
@@ -140,8 +142,6 @@ export class BlockEngine {
 
   private writeMeters(): void {
     const { status, transport } = this;
-    if (!transport.isSounding()) return void status.fill(0, Status.masterLevel, Status.firstLanePad);
-    if (this.frame % METER_FRAMES !== 0) return;
     const master = Math.min(transport.limiter.recentPeak, CEILING) / FULL_SCALE;
     status[Status.masterLevel] = Math.max(master, status[Status.masterLevel] * METER_FALL);
     for (let lane = 0, slot = Status.firstLaneLevel; lane < LANE_COUNT; lane++, slot++) {

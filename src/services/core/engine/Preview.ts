@@ -52,9 +52,8 @@ export class Preview {
     return this.lane.voice.progressAt(frame - LOOK_AHEAD_FRAMES);
   }
 
-  /** `songGrid` is null unless the song is being heard. */
+  /** Only while it is active. `songGrid` is null unless the song is being heard. */
   joinInto(output: Stereo<Float32Array>, blockFrame: number, songGrid: BarGrid | null): void {
-    if (!this.isActive()) return;
     const { lane, bus, block, songGain } = this;
     // The song reaches the output late, through the limiter.
     const frame = blockFrame - LOOK_AHEAD_FRAMES;
