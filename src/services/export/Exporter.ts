@@ -125,10 +125,12 @@ export function exporterOn(platform: ExportPlatform, folder: Folder) {
         const erase = () => folder.remove(path);
         await erase();
         const job: Job = { format: 'flac', excerpt, tags: { ARTIST: artist, COMMENT: line } };
-        await run(job, { write: (_, bytes) => folder.append(path, bytes), erase }, watch).catch(async (error) => {
-          await erase();
-          throw error;
-        });
+        await run(job, { write: (_, bytes) => folder.append(path, bytes), erase }, watch).catch(
+          async (error) => {
+            await erase();
+            throw error;
+          },
+        );
         return path;
       }),
 
