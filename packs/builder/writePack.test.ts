@@ -12,7 +12,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { waveformOf } from '@/services/core/pack/loopDetails';
-import { readLoop, readPack } from '../readPack';
+import { readLoop, readPack, readSamples } from '../readPack';
 import { contentsOf, scratchFolder } from './testing/folders';
 import { barOf, BPM, fourOf, hat, kick, played, rest } from './testing/signals';
 import { writePack } from './writePack';
@@ -33,7 +33,7 @@ describe('a written pack', () => {
     const stored = Int16Array.from({ length: 96_000 }, (_, frame) => frame * 7);
     const left = Float32Array.from(stored, (sample) => sample / 32768);
     const { dir, loop } = await written([left, new Float32Array(96_000)]);
-    const audio = await readLoop(dir, loop);
+    const audio = await readSamples(dir, loop);
     expect(loop).toMatchObject({ id: 'one/beat', channels: 2, frames: 96_000, sizeBytes: 384_000 });
     expect(audio.left.every((sample, frame) => sample === stored[frame])).toBe(true);
     expect(audio.right.some(Boolean)).toBe(false);

@@ -11,7 +11,7 @@ import { seamClick } from '../builder/seam';
 import { loopFrames, peakOf } from '../builder/sound';
 import { scratchFolder } from '../builder/testing/folders';
 import { writePack } from '../builder/writePack';
-import { readLoop, readPack } from '../readPack';
+import { readPack, readSamples } from '../readPack';
 import { composeTrack, PART_LOUDNESS_LUFS } from './compose/composeTrack';
 import { MINOR_SCALE } from './compose/harmony';
 import { slipstream } from './tracks/slipstream';
@@ -25,7 +25,7 @@ beforeAll(async () => {
   loops = [];
   for (const track of pack.tracks) {
     for (const loop of track.loops) {
-      const { left, right } = await readLoop(DEMO_PACK_DIR, loop);
+      const { left, right } = await readSamples(DEMO_PACK_DIR, loop);
       loops.push({
         ...loop,
         track,
