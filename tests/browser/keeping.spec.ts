@@ -216,7 +216,7 @@ test('Settings shows memory and credits, and keeps what is chosen', async ({ pag
   await page.goto('/remixes');
   await button(page, 'Settings').click();
   await expect(page.getByText('1 of 16')).toBeVisible();
-  await expect(page.getByText('0.8 of 120 MB')).toBeVisible();
+  await expect(page.getByText('1.5 of 120 MB')).toBeVisible();
   await expect(page.getByText('Music by Test Signals')).toBeVisible();
 
   await page.getByRole('combobox', { name: 'Audio buffer size' }).selectOption('171');
