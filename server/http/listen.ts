@@ -61,7 +61,8 @@ export async function listen(options: Options): Promise<Listener> {
         { autoCleanupIncoming: false },
       );
       server.on('request', (incoming, outgoing) => {
-        outgoing.once('finish', () => incoming.resume());
+        // A body that was looked at and left has a stream, which would pause it again as soon as that is full.
+        outgoing.once('finish', () => incoming.removeAllListeners('data').resume());
         if (!server.listening) outgoing.setHeader('Connection', 'close');
         void answer(incoming, outgoing);
       });
