@@ -37,14 +37,15 @@ describe('the grid', () => {
 
       // A voice keeps no playhead, so only the blocks around each bar line need rendering.
       const block = createStereo();
+      const sound = new Float64Array(3 * BLOCK_FRAMES);
       let worst = 0;
       for (let bar = 1; barsToFrames(bar, bpm) < TEN_MINUTES; bar++) {
         const ideal = barsToFrames(bar, bpm);
         const first = (Math.floor(ideal / BLOCK_FRAMES) - 1) * BLOCK_FRAMES;
-        const sound = [0, 1, 2].flatMap((count) => {
-          sequencer.render(block, first + count * BLOCK_FRAMES);
-          return [...block.left];
-        });
+        for (let at = 0; at < sound.length; at += BLOCK_FRAMES) {
+          sequencer.render(block, first + at);
+          sound.set(block.left, at);
+        }
         worst = Math.max(worst, Math.abs(first + sound.indexOf(20_000) - ideal));
       }
       expect(worst, `${bpm} BPM`).toBeLessThan(1);

@@ -43,7 +43,7 @@ export function handAt(seconds: number): LiveLayers {
 /** The left side. */
 export function renderRemix(remix: Remix, catalogue: Catalogue, loops: LoopAudio[]): Int16Array {
   const chunks = Array.from(renderScore(scoreOf(remix, catalogue), loops), (chunk) =>
-    chunk.filter((_, at) => at % 2 === 0),
+    new Int16Array(chunk.length / 2).map((_, frame) => chunk[2 * frame]),
   );
   const left = new Int16Array(chunks.reduce((frames, chunk) => frames + chunk.length, 0));
   chunks.reduce((at, chunk) => (left.set(chunk, at), at + chunk.length), 0);
@@ -78,7 +78,7 @@ export function shareOfLikeBeats(
 ): number {
   const beats = Math.floor(Math.min(one.length, other.length) / beatFrames);
   const [levels, otherLevels] = [one, other].map((sound) => {
-    const all = Float32Array.from(sound);
+    const all = new Float32Array(sound);
     const bands = [
       passed(all, 'low', 250),
       passed(passed(all, 'high', 250), 'low', 4000),
