@@ -1,21 +1,23 @@
 import { rounderFor, type Stereo } from './block';
-import { LOW_HALF, RIGHT_BIAS, type Pcm } from './pcm';
+import { RIGHT_BIAS, type Pcm } from './pcm';
 import { KERNEL_GAIN, KERNELS, PHASES, TAPS } from './sincKernels';
 import type { Strand } from './Strand';
 
-/** At this scale a filtered right sample is under a half. */
-const RIGHT_SCALE = 2 ** -17 / KERNEL_GAIN;
+/** A left sample counts this many times a right one, so that a filtered right sample is under half of its step. */
+const LEFT_STEP = 2 ** 17 * KERNEL_GAIN;
+/** What a frame's word lacks of that. */
+const LEFT_BOOST = LEFT_STEP - 2 ** 16;
 /** In frames. It keeps rounding from deciding between two kernels, when a pass begins exactly on a frame. */
 const NUDGE = 1e-8;
-const WHOLE_ROUNDER = rounderFor(1);
+const STEP_ROUNDER = rounderFor(LEFT_STEP);
 /** Left samples are summed in steps so large that all the lanes' right samples are under half of one. */
-const SUM_ROUNDER = rounderFor(RIGHT_SCALE * 2 ** 22);
+const SUM_ROUNDER = rounderFor(2 ** 22);
 
 /**
  * Shifts pitch by reading loops faster or slower, and sums them.
  *
  * Both sides go through the filter as one number, which halves the arithmetic: a double has room for the right
- * sample below the left one's last digit. The left part stays a whole number, so rounding parts them again.
+ * sample below the left one's last digit. The left part stays a whole number of steps, so rounding parts them again.
  * The noise that this adds is under a 16-bit step.
  */
 export class Resampler {
@@ -33,8 +35,8 @@ export class Resampler {
     const to = +strand.to;
     const gainStep = strand.gainStep / KERNEL_GAIN;
     const kernels = KERNELS;
-    const rightScale = +RIGHT_SCALE;
-    const wholeRounder = +WHOLE_ROUNDER;
+    const leftBoost = +LEFT_BOOST;
+    const stepRounder = +STEP_ROUNDER;
     const sumRounder = +SUM_ROUNDER;
     const loopFrames = +pcm.length;
     const phaseStep = strand.rate * PHASES;
@@ -52,11 +54,11 @@ export class Resampler {
     // Each turn takes in one frame of the loop, and makes every frame that falls in the middle of the window.
     for (;;) {
       const word = pcm[read];
-      const x7 = (word >> 16) + ((word & LOW_HALF) - RIGHT_BIAS) * rightScale;
+      const x7 = word - RIGHT_BIAS + (word >> 16) * leftBoost;
       while (i < middle) {
         const { k0, k1, k2, k3, k4, k5, k6, k7 } = kernels[((middle - i) * phaseStep) | 0];
         const pair = k0 * x0 + k1 * x1 + (k2 * x2 + k3 * x3) + (k4 * x4 + k5 * x5 + (k6 * x6 + k7 * x7));
-        const leftPart = pair + wholeRounder - wholeRounder;
+        const leftPart = pair + stepRounder - stepRounder;
         const gain = gainAtZero + i * gainStep;
         pairs[i] += gain * leftPart + sumRounder - sumRounder + gain * (pair - leftPart);
         i += 1;
@@ -75,12 +77,12 @@ export class Resampler {
     if (this.isEmpty) return;
     const { pairs, frames } = this;
     const rounder = SUM_ROUNDER;
-    const rightGain = 1 / RIGHT_SCALE;
+    const leftGain = 1 / LEFT_STEP;
     for (let i = 0; i < frames; i += 1) {
       const pair = pairs[i];
       const leftPart = pair + rounder - rounder;
-      left[i] += leftPart;
-      right[i] += (pair - leftPart) * rightGain;
+      left[i] += leftPart * leftGain;
+      right[i] += pair - leftPart;
     }
     pairs.fill(0);
     this.isEmpty = true;
