@@ -80,7 +80,7 @@ export function writtenTake(seconds: number, { sealed = false } = {}) {
   for (let start = 0, bytes = chunks[0].length; start < totalFrames; start += BLOCK_FRAMES) {
     const frames = Math.min(BLOCK_FRAMES, totalFrames - start);
     const block = stereoPeriod.subarray(2 * (start % period.length)).subarray(0, 2 * frames);
-    chunks.push(encodeFrame(block, 2, start / BLOCK_FRAMES));
+    chunks.push(encodeFrame(block, 2, start / BLOCK_FRAMES).slice());
     peaks.push(255 * Math.exp(-(start % period.length) / 30_000));
     frameEnds.push({ bytes: (bytes += chunks.at(-1).length), frames: start + frames });
   }

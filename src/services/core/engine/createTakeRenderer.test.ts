@@ -12,8 +12,8 @@ const effects = effectsWith({ delay: { enabled: true } });
 
 function piecesOf(score: Score): RenderedPiece[] {
   const nextPiece = createTakeRenderer(score, [beat, chord]);
-  const pieces = [nextPiece()];
-  while (!pieces.at(-1)!.isLast) pieces.push(nextPiece());
+  const pieces: RenderedPiece[] = [];
+  while (!pieces.at(-1)?.isLast) pieces.push(structuredClone(nextPiece()));
   return pieces;
 }
 

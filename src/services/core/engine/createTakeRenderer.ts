@@ -1,7 +1,6 @@
 import { MAX_TAKE_MS } from '@/config/limits';
-import { BLOCK_FRAMES } from '../flac/format';
+import { BLOCK_FRAMES, MAX_FRAME_BYTES } from '../flac/format';
 import { encodeFrame } from '../flac/frame';
-import { joinBytes } from '../flac/joinBytes';
 import { msToFrames } from '../time/musicalTime';
 import type { BarReport, LoopAudio, Score } from './protocol';
 import { renderInSteps } from './renderScore';
@@ -20,6 +19,7 @@ export interface RenderProgress {
 }
 
 export interface RenderedPiece extends RenderProgress {
+  /** Its bytes are good until the next piece is asked for. */
   chunk: TakeChunk;
 }
 
@@ -27,6 +27,7 @@ export interface RenderedPiece extends RenderProgress {
 export function createTakeRenderer(score: Score, loops: LoopAudio[]): () => RenderedPiece {
   const bars: BarReport[] = [];
   const steps = renderInSteps(score, loops, (bar) => bars.push(bar));
+  const bytes = new Uint8Array(STEPS_PER_PIECE * MAX_FRAME_BYTES);
   let frames = 0;
   let isLast = false;
 
@@ -40,19 +41,21 @@ export function createTakeRenderer(score: Score, loops: LoopAudio[]): () => Rend
   }
 
   return function nextPiece() {
-    const encoded: Uint8Array[] = [];
     const peaks: number[] = [];
+    let byteCount = 0;
     for (let step = 0; step < STEPS_PER_PIECE && !isLast; step++) {
       const { value, done = false } = steps.next();
       isLast = done;
       if (!value) continue;
       const block = withinLimit(value);
-      encoded.push(encodeFrame(block, 2, frames / BLOCK_FRAMES));
+      const encoded = encodeFrame(block, 2, frames / BLOCK_FRAMES);
+      bytes.set(encoded, byteCount);
+      byteCount += encoded.length;
       peaks.push(peakOf(block));
       frames += block.length / 2;
     }
     return {
-      chunk: { bytes: joinBytes(encoded), peaks: Uint8Array.from(peaks) },
+      chunk: { bytes: bytes.subarray(0, byteCount), peaks: Uint8Array.from(peaks) },
       frames,
       bars: bars.splice(0),
       isLast,

@@ -57,7 +57,7 @@ export function createTakeEncoder(takeRing: Int16Array): TakeEncoder {
       encodedFrames / BLOCK_FRAMES,
     );
     encodedFrames += frames;
-    return { bytes, peaks: Uint8Array.of(peakOf(block)) };
+    return { bytes: bytes.slice(), peaks: Uint8Array.of(peakOf(block)) };
   }
 
   return {

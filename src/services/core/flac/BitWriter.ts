@@ -100,12 +100,12 @@ export class BitWriter {
     this.write(crc16(lastByte, 0, this.waitingBits / 8, crc16OfWords(this.words, this.length)), 16);
   }
 
-  /** Gives the bytes written, and starts again. */
+  /** Gives the bytes written, which are good until the next write, and starts again. */
   take(): Uint8Array<ArrayBuffer> {
     const byteCount = Math.ceil(this.bitCount / 8);
     this.write(0, -this.waitingBits & 15);
     this.length = 0;
-    return new Uint8Array(this.words.buffer.slice(0, byteCount));
+    return new Uint8Array(this.words.buffer, 0, byteCount);
   }
 }
 

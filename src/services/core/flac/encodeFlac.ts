@@ -17,7 +17,7 @@ export function encodeFlac(
     channels.forEach((samples, channel) => {
       for (let frame = 0; frame < frames; frame++) block[frame * count + channel] = samples[start + frame];
     });
-    parts.push(encodeFrame(block.subarray(0, frames * count), count, start / BLOCK_FRAMES));
+    parts.push(encodeFrame(block.subarray(0, frames * count), count, start / BLOCK_FRAMES).slice());
   }
 
   return joinBytes(parts);

@@ -38,7 +38,10 @@ function writeHeader(blockNumber: number, frames: number, channelCode: number): 
   writer.write(crc8(header, 0, header.length), 8);
 }
 
-/** Encodes one block of one or two interleaved channels. Only a file's last block may be short. */
+/**
+ * Encodes one block of one or two interleaved channels. Only a file's last block may be short. The bytes are good until
+ * the next call, because a worker that leaves every frame as garbage collects it too seldom.
+ */
 export function encodeFrame(
   samples: Int16Array,
   channels: number,

@@ -33,6 +33,12 @@ export function createHelper(memory: EngineMemory, { toMain, toPeer }: Links): J
     }
   }
 
+  /** A view would take all of the renderer's buffer along. */
+  function sendPiece(piece: RenderedPiece): void {
+    const chunk = { ...piece.chunk, bytes: piece.chunk.bytes.slice() };
+    toMain({ type: 'renderedPiece', piece: { ...piece, chunk } });
+  }
+
   return {
     receive(message) {
       switch (message.type) {
@@ -54,7 +60,7 @@ export function createHelper(memory: EngineMemory, { toMain, toPeer }: Links): J
           );
           return;
         case 'renderPiece':
-          if (nextPiece) toMain({ type: 'renderedPiece', piece: nextPiece() });
+          if (nextPiece) sendPiece(nextPiece());
           return;
         case 'closeRendering':
           nextPiece = null;
