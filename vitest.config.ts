@@ -18,6 +18,8 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
+    // By default one core is left idle, which on two cores is half of them.
+    maxWorkers: '100%',
     projects: [
       suite('unit', {
         include: ['{src,server,cli,scripts}/**/*.test.ts'],
