@@ -38,3 +38,20 @@ it('keeps the two sides apart, however loud they are', () => {
     { seed: 1, numRuns: 100 },
   );
 });
+
+it('adds to no frame but those asked for, at any shift', () => {
+  const loud = pcmOf(new Int16Array(40).fill(20_000));
+  const [rate, frame] = [fc.double({ min: 0.51, max: 2, noNaN: true }), fc.nat(BLOCK_FRAMES)];
+  fc.assert(
+    fc.property(rate, frame, frame, (rate, one, other) => {
+      const [from, to] = [Math.min(one, other), Math.max(one, other)];
+      const [resampler, buffer] = [new Resampler(BLOCK_FRAMES), createStereo()];
+      resampler.add(loud, { from, to, position: 3.3, rate, gain: 1, gainStep: 0 });
+      resampler.drainInto(buffer);
+      expect([...buffer.left.map(Math.sign)]).toEqual([
+        ...buffer.left.map((_, at) => Number(at >= from && at < to)),
+      ]);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});

@@ -25,9 +25,10 @@ export class Resampler {
   private isEmpty = true;
 
   constructor(private readonly frames: number) {
-    this.pairs = new Float64Array(frames);
+    this.pairs = new Float64Array(frames + 1);
   }
 
+  /** The shift must be less than an octave down. */
   add(pcm: Pcm, strand: Strand): void {
     const { pairs } = this;
     // A plus tells Hermes that a value is a number, which spares it a check at each use.
@@ -49,10 +50,12 @@ export class Resampler {
     let i = from;
     // prettier-ignore
     let x0 = 0, x1 = 0, x2 = 0, x3 = 0, x4 = 0, x5 = 0, x6 = 0;
+    // The last turn may make one frame too many. Taking that back costs less than looking out for it.
+    const afterLast = pairs[to];
     this.isEmpty = false;
 
     // Each turn takes in one frame of the loop, and makes every frame that falls in the middle of the window.
-    for (;;) {
+    while (i < to) {
       const word = pcm[read];
       const x7 = word - RIGHT_BIAS + (word >> 16) * leftBoost;
       while (i < middle) {
@@ -62,7 +65,6 @@ export class Resampler {
         const gain = gainAtZero + i * gainStep;
         pairs[i] += gain * leftPart + sumRounder - sumRounder + gain * (pair - leftPart);
         i += 1;
-        if (i >= to) return;
       }
       middle += framesPerRead;
       read += 1;
@@ -70,6 +72,7 @@ export class Resampler {
       // prettier-ignore
       { x0 = x1; x1 = x2; x2 = x3; x3 = x4; x4 = x5; x5 = x6; x6 = x7; }
     }
+    pairs[to] = afterLast;
   }
 
   /** Adds the sum to `buffer`, and starts again. */
