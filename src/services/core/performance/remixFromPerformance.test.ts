@@ -202,6 +202,12 @@ describe('at the edges', () => {
     ]);
   });
 
+  it('gives a second across a bar line the bar that it holds most of, and echoes none', () => {
+    const two = played(['kit', 'pluck']);
+    expect(layoutOf(opened(two, catalogue, { startMs: 1600, endMs: 2600 }).remix)).toEqual(['0: pluck 0-1']);
+    expect(remixFromPerformance(two, catalogue, { startMs: 4000, endMs: 5000 })).toBeNull();
+  });
+
   it('keeps the last 64 bars of a jam, without its silence', () => {
     const { fields, losses } = remixFromJam(long, catalogue)!;
     expect([layoutOf(createRemix(fields)), losses]).toEqual([

@@ -26,12 +26,19 @@ const playedIn = (bars: PerformedBar[]): Played[] =>
 
 const sounds = (bar: PerformedBar) => bar.lanes.some((played) => played !== null);
 
-/** The bars of which at least half was heard in this span, up to the last that sounds. */
-function barsWithin({ bars }: Performance, fromMs = -Infinity, toMs = Infinity): PerformedBar[] {
-  const heard = bars.filter(({ startMs, durationMs, bpm }) => {
-    return Math.min(startMs + durationMs, toMs) - Math.max(startMs, fromMs) >= barsToMs(0.5, bpm);
-  });
-  return heard.slice(0, heard.map(sounds).lastIndexOf(true) + 1);
+/** A bar counts if this much of it was heard. */
+const ENOUGH_HEARD = 0.5;
+
+const shareHeard = ({ startMs, durationMs, bpm }: PerformedBar, fromMs = -Infinity, toMs = Infinity) =>
+  (Math.min(startMs + durationMs, toMs) - Math.max(startMs, fromMs)) / barsToMs(1, bpm);
+
+const upToLastSound = (bars: PerformedBar[]) => bars.slice(0, bars.map(sounds).lastIndexOf(true) + 1);
+
+/** A span too short for any bar to count gets the one that it holds most of. */
+function barsWithin({ bars }: Performance, fromMs: number, toMs?: number): PerformedBar[] {
+  const shares = bars.map((bar) => shareHeard(bar, fromMs, toMs));
+  const enough = Math.min(ENOUGH_HEARD, Math.max(...shares));
+  return upToLastSound(bars.filter((_, index) => shares[index] > 0 && shares[index] >= enough));
 }
 
 /** The most played, as far as a remix's caps allow. */
@@ -110,7 +117,7 @@ export function remixFromPerformance(
 
 /** The last 64 bars that were played, without the silence before and after them. */
 export function remixFromJam(performance: Performance, catalogue: Catalogue): CarriedOver | null {
-  const bars = barsWithin(performance);
+  const bars = upToLastSound(performance.bars.filter((bar) => shareHeard(bar) >= ENOUGH_HEARD));
   const last = bars.slice(-SONG_BARS);
   const cutShort = bars.slice(0, -SONG_BARS).some(sounds) && `Only the last ${SONG_BARS} bars fit.`;
   return carryOver(last.slice(last.findIndex(sounds)), catalogue, cutShort);
