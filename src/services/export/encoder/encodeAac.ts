@@ -24,6 +24,7 @@ interface Wasm {
   _get_encoded_data(encoder: number): number;
   _get_encoded_pts(encoder: number): bigint;
   _get_encoded_duration(encoder: number): number;
+  _close_encoder(encoder: number): void;
 }
 
 /**
@@ -34,6 +35,9 @@ const loadWasm = (): Promise<Wasm> =>
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- bundlers disagree on this file's default import
   require('../../../../node_modules/@mediabunny/aac-encoder/dist/modules/build/aac.js').default();
 
+/** Sound that came out too loud is encoded again, which should not take a second heap. */
+let loading: Promise<Wasm> | undefined;
+
 function checked(result: number, least: number): number {
   if (result < least) throw new Error(`The AAC encoder failed (${result}).`);
   return result;
@@ -41,7 +45,7 @@ function checked(result: number, least: number): number {
 
 /** Each block must be a packet long, but for the last. */
 export async function* encodeAac(blocks: AsyncIterable<Stereo>): AsyncGenerator<Packet> {
-  const wasm = await loadWasm();
+  const wasm = await (loading ??= loadWasm());
   const encoder = checked(wasm._init_encoder(2, SAMPLE_RATE, BITS_PER_SECOND), 1);
   const input = checked(wasm._get_encode_input_ptr(encoder, INPUT_BYTES), 1);
   const copy = (address: number, size: number) => wasm.HEAPU8.slice(address, address + size);
@@ -72,4 +76,5 @@ export async function* encodeAac(blocks: AsyncIterable<Stereo>): AsyncGenerator<
   }
   wasm._flush_encoder_start(encoder);
   yield* finished();
+  wasm._close_encoder(encoder);
 }
