@@ -3,6 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import { useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { movingStyle } from '@/components/movingStyle';
 import { Text } from '@/components/Text';
 import { Waveform } from '@/components/Waveform';
 import { counted } from '@/config/counted';
@@ -24,7 +25,7 @@ interface Props {
 
 function PreviewShade() {
   const style = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 - previewProgress.get() }] }));
-  return <Animated.View style={[styles.shade, style]} />;
+  return <Animated.View style={[styles.shade, movingStyle, style]} />;
 }
 
 /** A loop with its waveform. A tap anywhere but on its action previews it. */

@@ -26,7 +26,7 @@ export function LoopsByPart({ track, header, renderLoop }: Props) {
     <SectionList
       sections={sections}
       initialNumToRender={SCREENFUL.items}
-      windowSize={5}
+      windowSize={3}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}

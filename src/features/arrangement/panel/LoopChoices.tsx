@@ -1,4 +1,5 @@
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { Later } from '@/components/later/Later';
 import { Text } from '@/components/Text';
 import { colors, radius, space, TOUCH_TARGET } from '@/config/theme';
 import type { Loop } from '@/services/core/pack/format';
@@ -8,6 +9,7 @@ import { PARTS } from '../../catalogue/parts';
 
 /** Narrow enough that a third shows at the edge of a small phone, which says that the row scrolls. */
 const CHOICE_WIDTH = 140;
+const COVER_SIZE = TOUCH_TARGET - 2 * space.xs;
 
 interface Props {
   /** Each column's loops, from the top. */
@@ -61,7 +63,11 @@ function LoopChoice({ loop, chosen, onPress }: { loop: Loop; chosen: boolean; on
         chosen && { backgroundColor: PARTS[loop.partType].color },
       ]}
     >
-      <Cover track={track} size={TOUCH_TARGET - 2 * space.xs} />
+      <View style={styles.cover}>
+        <Later>
+          <Cover track={track} size={COVER_SIZE} />
+        </Later>
+      </View>
       <View style={styles.words}>
         <Text
           variant="item"
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   pressed: { backgroundColor: colors.button },
+  cover: { width: COVER_SIZE, height: COVER_SIZE },
   words: { flex: 1 },
   name: { fontSize: 14, lineHeight: 17 },
   track: { fontSize: 12, lineHeight: 15 },
