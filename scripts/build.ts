@@ -30,7 +30,7 @@ const buildWebApp = () =>
     output: WEB_APP_DIR,
     inputs: () =>
       sourceFiles([
-        '{src,assets,scripts/build}/**',
+        '{src,assets,patches,scripts/build}/**',
         'public/index.html',
         '{index.ts,App.tsx,app.config.ts,*.config.cjs,publisher.json,package-lock.json}',
       ]),

@@ -81,6 +81,22 @@ test('with no share sheet the video is a download, whose sound keeps time with i
   expect(Math.abs(pictureS - soundS)).toBeLessThanOrEqual(1 / 30);
 });
 
+test('the preview can be paused before its first frame, and then plays', async ({ page }) => {
+  await launchWith(page, [{ title: 'Brief', seconds: 1 }]);
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      const pause = document.querySelector<HTMLElement>('[aria-label="Pause video"]');
+      if (pause) observer.disconnect();
+      pause?.click();
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await button(page, 'Share').click();
+  await made(page, 'Play video');
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
+  await button(page, 'Play video').click();
+  await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0);
+});
+
 for (const sound of ['loudest', 'quiet', 'spiky'] as const) {
   test(`the M4A of the ${sound} sound has the one gain, a cover and the credit`, async ({ page }) => {
     const flac = flacOf(3, SOUNDS[sound]);
