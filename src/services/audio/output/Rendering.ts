@@ -18,7 +18,7 @@ export interface Rendering {
   close(): Promise<void>;
 }
 
-/** `makeRoom` frees the engine's loops, for an output that needs copies of its own. */
+/** `makeRoom` is for an output that needs its own copies of the loops. It frees the engine's if both would not fit. */
 export type OpenRendering = (job: RenderJob, makeRoom: () => void) => Promise<Rendering>;
 
 export const loopNotLoaded = (loop: Loop, cause: Error) =>

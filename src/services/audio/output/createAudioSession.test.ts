@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { PCM_FRAME_BYTES } from '../../core/dsp/pcm';
 import { Status } from '../../core/engine/protocol';
 import { clipOf, scoreWith } from '../../core/testing/scores';
 import { createAudioSession } from './createAudioSession';
@@ -118,6 +119,24 @@ describe('loops', () => {
     finishDecoding();
     await playing;
     expect(await levelAfter(0.1)).toBe(LOOP_LEVEL);
+  });
+
+  it.each([
+    ['keeps them while a song is rendered if its copies fit too', 100, ['a']],
+    ['frees them while a song is rendered if its copies would not fit', 120, []],
+  ])('%s', async (_, copiesMb, heldMeanwhile) => {
+    const { device, session } = setUp();
+    await session.play();
+    const held = [];
+    await session.render({
+      score: scoreWith([]),
+      loops: [{ ...loopNamed('a'), frames: (copiesMb * 1e6) / PCM_FRAME_BYTES }],
+      fileUri: 'take.flac',
+      signal: new AbortController().signal,
+      onProgress: () => held.push(...device.held),
+    });
+    expect(held).toEqual(heldMeanwhile);
+    await expect.poll(() => [...device.held]).toEqual(['a']);
   });
 
   it('frees everything on low memory, and loads nothing more until Play', async () => {

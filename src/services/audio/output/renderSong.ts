@@ -11,7 +11,11 @@ export async function renderSong(
   let madeRoom = false;
   let rendering: Rendering | undefined;
   try {
-    rendering = await output.openRendering(job, () => contents.spareMemory((madeRoom = true)));
+    rendering = await output.openRendering(job, () => {
+      // Loops that are freed must be decoded again afterwards, just as Review is being drawn.
+      madeRoom = !contents.hasRoomFor(job.loops);
+      if (madeRoom) contents.spareMemory(true);
+    });
     for (let isLast = false; !isLast && !job.signal.aborted;) {
       const progress = await rendering.next();
       job.onProgress(progress);

@@ -79,7 +79,11 @@ export function createHandTurnedOutput() {
       },
       heldBytes: () => device.held.size * 192_000,
       send: (command) => host.send(command),
-      openRendering: () => Promise.reject(new Error('This output only plays.')),
+      // As a browser's, it wants its own copies of the loops. Its song is one empty piece.
+      async openRendering(_, makeRoom) {
+        makeRoom();
+        return { next: async () => ({ frames: 0, bars: [], isLast: true }), close: async () => {} };
+      },
       async openTake() {},
       async closeTake(frames) {
         device.closedTakes.push(frames);
