@@ -1,5 +1,5 @@
 import { MAX_LOADED_BYTES } from '@/config/limits';
-import { PCM_FRAME_BYTES } from '../../core/dsp/pcm';
+import { pcmBytesOf } from '../../core/dsp/pcm';
 import { Status, type LiveLayers, type RunId, type Score } from '../../core/engine/protocol';
 import { EMPTY_SCORE } from '../../core/engine/score';
 import type { Loop } from '../../core/pack/format';
@@ -61,8 +61,7 @@ export class EngineContents {
 
   /** Whether second copies of these would fit beside all the score's loops. */
   hasRoomFor(copies: Loop[]): boolean {
-    const frames = [...this.scoreLoops, ...copies].reduce((sum, loop) => sum + loop.frames, 0);
-    return frames * PCM_FRAME_BYTES <= MAX_LOADED_BYTES;
+    return pcmBytesOf([...this.scoreLoops, ...copies]) <= MAX_LOADED_BYTES;
   }
 
   /** While memory is spared, the score's loops are freed and its edits load nothing. */

@@ -6,6 +6,9 @@
 export type Pcm = Int32Array;
 
 export const PCM_FRAME_BYTES = 4;
+
+export const pcmBytesOf = (loops: { frames: number }[]): number =>
+  loops.reduce((bytes, { frames }) => bytes + frames * PCM_FRAME_BYTES, 0);
 export const RIGHT_BIAS = 0x8000;
 export const LOW_HALF = 0xffff;
 

@@ -1,4 +1,4 @@
-import { PCM_FRAME_BYTES } from '../../../core/dsp/pcm';
+import { pcmBytesOf } from '../../../core/dsp/pcm';
 import type { Loop } from '../../../core/pack/format';
 import { ROLES } from '../../workers/phone/messages';
 import type { SharedLoop } from '../../workers/phone/sharedMemory';
@@ -69,6 +69,6 @@ export function holdLoops(currentThreads: () => Threads, isSounding: () => boole
     /** It stays whole until it is given back, whatever the engine does meanwhile. */
     borrow: async (loop: Loop) => addReader(inEngine.get(loop.id) ?? (await decode(loop, currentThreads()))),
     giveBack,
-    heldBytes: () => [...inEngine.values()].reduce((sum, loop) => sum + loop.frames * PCM_FRAME_BYTES, 0),
+    heldBytes: () => pcmBytesOf([...inEngine.values()]),
   };
 }
