@@ -142,3 +142,20 @@ test('the keyboard alone places, swaps and cuts a clip, adds a move, and marks a
   await expect(button(page, 'Fade in, move, bars 5 to 8')).toBeVisible();
   await expect(button(page, 'Section 2, section, bars 5 to 8')).toBeVisible();
 });
+
+test('a filter starts at the top of its list, and a loop that stays listed keeps the focus', async ({
+  page,
+}) => {
+  await openStudioWith(page, [[clicks]]);
+  await button(page, 'Place a loop in lane 3').press('Enter');
+  const part = (name: string) => page.getByRole('radio', { name, exact: true });
+  await button(page, 'Choose Tone').focus();
+  await part('Lead').dispatchEvent('click');
+  await expect(button(page, 'Choose Clicks')).toBeHidden();
+  await expect(button(page, 'Choose Tone')).toBeFocused();
+
+  await part('FX').click();
+  await button(page, 'Choose Spare 12').scrollIntoViewIfNeeded();
+  await part('All parts').click();
+  await expect(button(page, 'Choose Clicks')).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choices, type Choice } from '@/components/Choices';
@@ -75,6 +75,13 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
   const listed = useDeferredValue(filter);
   // Ranked once, so that no row moves under a finger as loops are added.
   const loops = useMemo(() => loopsFor(listed, rankedBars), [listed, rankedBars]);
+  // A new filter starts at the top of the same list: a new list would drop the keyboard's focus, and a press under way.
+  const list = useRef<FlatList<Loop>>(null);
+  const shown = useRef(listed);
+  useLayoutEffect(() => {
+    if (shown.current !== listed) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shown.current = listed;
+  }, [listed]);
   // A loop that has just been added would otherwise be heard twice.
   const loopCount = useRemix((remix) => loopIdsOf(remix).size);
   useEffect(() => stopPreview, [loopCount]);
@@ -95,8 +102,7 @@ export function LoopPicker({ title, partType = null, bars, onPick, onClose }: Pr
         </Later>
       </View>
       <FlatList
-        // A new filter starts at the top.
-        key={`${listed.partType} ${listed.trackId}`}
+        ref={list}
         data={loops.slice(0, rowCount)}
         renderItem={({ item, index }) => (
           <Row loop={item} headed={loops[index - 1]?.trackId !== item.trackId} onPick={onPick} />
