@@ -41,7 +41,11 @@ export const buildWorkersIfStale = () =>
     name: 'workers',
     output: WORKERS_DIR,
     inputs: () =>
-      sourceFiles(['src/{services,config}/**', 'scripts/build/{engine,publicFiles}.ts', 'package-lock.json']),
+      sourceFiles([
+        '{src/services,src/config,patches}/**',
+        'scripts/build/{engine,publicFiles}.ts',
+        'package-lock.json',
+      ]),
     run: bundleWorkers,
   });
 
