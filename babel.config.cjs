@@ -1,8 +1,15 @@
+/** The app uses a small part of these two. With a cold cache, compiling the rest would slow its tests by a tenth. */
+const loadedOnUse = {
+  test: (file = '') => /node_modules.react-native-(reanimated|gesture-handler)/.test(file),
+  env: { test: { presets: [['babel-preset-expo', { lazyImports: () => true }]] } },
+};
+
 module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
     // Metro understands `import()`, and Jest does not.
     env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+    overrides: [loadedOnUse],
   };
 };

@@ -28,7 +28,7 @@ export default defineConfig({
         // Node runs these itself, in shared processes. Vite's runner makes each imported constant a call, which doubles
         // the time of a sample loop.
         isolate: false,
-        execArgv: ['--import', 'tsx'],
+        execArgv: ['--import', 'tsx', '--max-semi-space-size=64'],
         experimental: { viteModuleRunner: false, nodeLoader: false },
       }),
       suite('unit-apart', { include: APART }),

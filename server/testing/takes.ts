@@ -6,8 +6,10 @@ export function noiseTake(seconds: number, level = (_share: number) => 0.5): Buf
   const frames = Math.round(seconds * SAMPLE_RATE);
   let seed = frames;
   const noise = () => (seed = (Math.imul(seed, 1664525) + 1013904223) | 0) >> 16;
-  const channel = () => new Int16Array(frames).map((_, frame) => noise() * level(frame / frames));
-  return Buffer.from(encodeFlac([channel(), channel()]).buffer);
+  const channels = [new Int16Array(frames), new Int16Array(frames)];
+  for (const samples of channels)
+    for (let frame = 0; frame < frames; frame++) samples[frame] = noise() * level(frame / frames);
+  return Buffer.from(encodeFlac(channels).buffer);
 }
 
 /** A long take that is quick to make and to send. */

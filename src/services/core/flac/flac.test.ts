@@ -17,7 +17,7 @@ const SIGNALS = {
   'full-scale square': (index) => (index % 2 ? 32767 : -32768),
   'lone clicks': (index) => (index % 1000 === 7 ? -32768 : 0),
 };
-const signal = (name, frames) => Int16Array.from({ length: frames }, (_, index) => SIGNALS[name](index));
+const signal = (name, frames) => new Int16Array(frames).map((_, index) => SIGNALS[name](index));
 const same = (a, b) => Buffer.from(a.buffer).equals(Buffer.from(b.buffer));
 const wholeEndOf = (file) =>
   findWholeEnd(file.length, (offset, length) => file.subarray(offset, offset + length));

@@ -58,7 +58,11 @@ export interface LoopOptions {
 export function loopOf(signal: Signal, options: LoopOptions = {}): TestLoop {
   const { id = 'loop', bars = 1, bpm = 120, percussive = false } = options;
   const frames = Math.round(barsToFrames(bars, bpm));
-  const sample = (side: Signal) => new Int16Array(frames).map((_, frame) => Math.round(side(frame)));
+  function sample(side: Signal) {
+    const samples = new Int16Array(frames);
+    for (let frame = 0; frame < frames; frame++) samples[frame] = Math.round(side(frame));
+    return samples;
+  }
   const left = sample(signal);
   const right = options.right ? sample(options.right) : left;
   return {
