@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import { useLater } from '@/components/later/Later';
 import { LiveReadout } from '@/components/LiveReadout';
 import { Text } from '@/components/Text';
 import { useSpokenValue } from '@/components/useSpokenValue';
@@ -20,12 +21,14 @@ export function TransportDisplay() {
   const [sheet, setSheet] = useState<'tempo' | 'key' | null>(null);
   const bpm = useOpenRemix((state) => state.remix?.bpm ?? BPM.default);
   const { setting, sounding } = useRemixKey();
+  // What moves costs most to mount, and a jam's first frame has the transport in it.
+  const live = useLater();
   const close = () => setSheet(null);
   // A recording that ends by itself opens Review, which a sheet left open would cover.
   useFocusEffect(useCallback(() => () => setSheet(null), []));
   return (
     <View style={styles.display}>
-      <BarPosition />
+      {live ? <BarPosition /> : <View style={styles.cell} />}
       <Setting
         legend="BPM"
         shown={String(bpm)}
@@ -38,7 +41,7 @@ export function TransportDisplay() {
         label={`Key, ${sounding ?? setting}`}
         onPress={() => setSheet('key')}
       />
-      <MasterMeter />
+      {live && <MasterMeter />}
       {sheet === 'tempo' && <TempoSheet bpm={bpm} onClose={close} />}
       {sheet === 'key' && <KeySheet onClose={close} />}
     </View>
