@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useDeferredValue, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InFront } from '@/components/overlays/secondTaps';
 import type { StackRoutes } from '@/config/routes';
 import { colors } from '@/config/theme';
 import { stopPreview } from '@/features/catalogue/preview';
@@ -27,16 +28,18 @@ export function PageLayout({ overTabs = false, children }: { overTabs?: boolean;
   const openStudio = () =>
     overTabs ? returnToTab(navigation, 'Studio') : navigation.popTo('Tabs', { screen: 'Studio' });
   return (
-    <View style={[styles.fill, !focused && styles.covered]}>
-      <SafeAreaInsetsContext value={showsBar && insets.bottom > 0 ? { ...insets, bottom: 0 } : insets}>
-        {children}
-      </SafeAreaInsetsContext>
-      {showsBar && (
-        <View style={[styles.foot, overTabs && { paddingBottom: insets.bottom }]}>
-          <SoundBar onOpenStudio={openStudio} />
-        </View>
-      )}
-    </View>
+    <InFront value={focused}>
+      <View style={[styles.fill, !focused && styles.covered]}>
+        <SafeAreaInsetsContext value={showsBar && insets.bottom > 0 ? { ...insets, bottom: 0 } : insets}>
+          {children}
+        </SafeAreaInsetsContext>
+        {showsBar && (
+          <View style={[styles.foot, overTabs && { paddingBottom: insets.bottom }]}>
+            <SoundBar onOpenStudio={openStudio} />
+          </View>
+        )}
+      </View>
+    </InFront>
   );
 }
 

@@ -77,3 +77,35 @@ test('a double click on Jam makes one jam, and selects no text on its page', asy
   await openTab(page, 'My Remixes');
   await expect(page.getByText(/· 12 loops$/)).toBeVisible();
 });
+
+test('the XY pad takes a second tap only while it is in front', async ({ page }) => {
+  const xyPad = await pointOn(page.getByRole('slider', { name: 'XY pad' }));
+  /** Straight after the tap, and again once its result has been laid out. */
+  async function guardedAfter(name: string): Promise<boolean[]> {
+    const target = await pointOn(button(page, name));
+    const guarded: boolean[] = [];
+    await quickly(page, async () => {
+      await tapAt(page, target);
+      for (const waitMs of [0, 100]) {
+        if (waitMs > 0) await page.clock.runFor(waitMs);
+        guarded.push(
+          await page.evaluate(
+            ({ x, y }) => !!document.elementFromPoint(x, y)?.closest('[data-testid="second-tap guard"]'),
+            xyPad,
+          ),
+        );
+      }
+    });
+    return guarded;
+  }
+
+  await button(page, 'Add loops').tap();
+  expect((await guardedAfter('Close')).at(-1)).toBe(false);
+  expect(await guardedAfter('Add loops')).toEqual([true, true]);
+  await button(page, 'Close').tap();
+
+  await openTab(page, 'My Remixes');
+  await button(page, 'Options for Given').tap();
+  await button(page, 'Delete Given').tap();
+  expect(await guardedAfter('Cancel')).toEqual([true, true]);
+});

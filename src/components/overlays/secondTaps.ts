@@ -1,5 +1,5 @@
 // The second half of a double tap must not land on whatever the first has just brought under the finger.
-import { use, useEffect, useLayoutEffect, type ComponentRef, type RefObject } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, type ComponentRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { create } from 'zustand';
 import type { Area } from './areas';
@@ -18,6 +18,9 @@ interface Guard {
 
 /** Where no presses are taken now, and the holes for what is played in time. */
 export const useGuarded = create<{ guards: Guard[]; holes: Area[] }>(() => ({ guards: [], holes: [] }));
+
+/** False for a page that lies under another. Its views keep their places, but make no holes. */
+export const InFront = createContext(true);
 
 /** The views that make the holes, each with the overlay that it is in. */
 const unguarded = new Map<ViewRef, string | undefined>();
@@ -43,6 +46,8 @@ function guard(added: Guard): void {
 }
 
 function guardAll(): void {
+  // The last holes were in what is now covered or gone.
+  useGuarded.setState({ holes: [] });
   guard({ area: EVERYWHERE, hasHoles: true });
   // Once what is opening or closing has been laid out.
   setTimeout(findHoles);
@@ -63,9 +68,11 @@ export function useSecondTapGuard(): void {
 /** For what is played in time, and so answers even as something opens or closes. */
 export function useUnguarded(view: ViewRef, enabled = true): void {
   const overlayId = use(OverlayId);
+  // Asked only where it matters, so that a change of page does not render every button.
+  const makesHole = enabled && use(InFront);
   useEffect(() => {
-    if (!enabled) return;
+    if (!makesHole) return;
     unguarded.set(view, overlayId);
     return () => void unguarded.delete(view);
-  }, [view, overlayId, enabled]);
+  }, [view, overlayId, makesHole]);
 }
