@@ -45,7 +45,7 @@ describe('a public server', () => {
 
   it('lets nobody in until their address is confirmed, and sends the link again', async () => {
     const email = newEmail();
-    expect(await signUp(email)).toContain(`We have sent a letter to ${email}`);
+    expect(await signUp(email)).toContain(`We have sent an email to ${email}`);
     const { visitor, page } = await beginSignIn(server);
     expect((await visitor.post(page, { email, password: PASSWORD })).status).toBe(200);
     expect(server.mailbox!.lettersTo(email)).toHaveLength(2);

@@ -65,5 +65,5 @@ export async function mailVisitor(
 
 export const mailedNotice = (sent: boolean, email: string, next: string): string =>
   sent
-    ? `We have sent a letter to ${email}. ${next}`
-    : `We have already sent several letters to ${email} this hour, and the latest still works. ${next}`;
+    ? `We have sent an email to ${email}. ${next}`
+    : `We have already sent several emails to ${email} this hour, and the latest still works. ${next}`;

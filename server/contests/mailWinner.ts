@@ -9,7 +9,7 @@ const winnersLetter = (contest: ContestRow, entryTitle: string): Letter => ({
   text: [
     `Congratulations! Your remix “${entryTitle}” has won ${contest.title}.`,
     `Your prize: ${contest.prize}`,
-    'Reply to this letter to arrange it. The app shows your win too, so you can check that this is real.',
+    'Reply to this email to arrange it. The app shows your win too, so you can check that this is real.',
   ].join('\n\n'),
 });
 

@@ -45,8 +45,8 @@ export const entryTabs = (view: EntryView, counts: EntryCounts) =>
 
 function winnerContact({ email, winnerMailedAt }: JudgedEntry, { mailsWinners }: EntryView) {
   const unmailed = mailsWinners
-    ? html`<p class="small error">They have had no letter yet.</p>`
-    : html`<p class="small muted">No letter is sent from here, so write to them.</p>`;
+    ? html`<p class="small error">They have had no email yet.</p>`
+    : html`<p class="small muted">No email is sent from here, so write to them.</p>`;
   return html`<a class="small" href="mailto:${encodeURIComponent(email).replace('%40', '@')}">${email}</a>
     ${winnerMailedAt ? html`<p class="small muted">Mailed ${timeOf(winnerMailedAt)}</p>` : unmailed}`;
 }
@@ -63,7 +63,7 @@ export const entryTitle = (entry: JudgedEntry, view: EntryView) =>
   </div>`;
 
 const UNDOING = {
-  winner: 'They have been told that they won. No letter says otherwise, so write to them.',
+  winner: 'They have been told that they won. No email says otherwise, so write to them.',
   rejected: 'The entry goes back to undecided, and its reason is dropped.',
 };
 
@@ -87,7 +87,7 @@ export function entryButtons({ id, state, winnerMailedAt }: JudgedEntry, view: E
     </div>
     <button class="button danger" name="state" value="rejected">Reject entry</button>`;
   const award = html`<p>
-      The entrant sees at once that they have won${view.mailsWinners && ', and is sent a letter'}.
+      The entrant sees at once that they have won${view.mailsWinners && ', and is sent an email'}.
       ${view.closed && 'The contest is closed, so this cannot be undone.'}
     </p>
     <button class="button primary" name="state" value="winner">Name winner</button>`;

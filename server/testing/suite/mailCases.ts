@@ -85,7 +85,7 @@ export function mailCases(stage: Stage) {
     server.clock.set(contest.closesAt);
     mailbox().refused.add(fan.email);
     await operator.decide(id, 'winner');
-    expect(await operator.read(contest.path)).toMatch(/had no letter yet.*Mail them/s);
+    expect(await operator.read(contest.path)).toMatch(/had no email yet.*Mail them/s);
     expect(stage.takeComplaints()).toContain('a letter was not sent');
 
     mailbox().refused.clear();
