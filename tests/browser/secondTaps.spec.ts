@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { pointOn, secondTapGuardGone, type Point } from './support/fingers';
 import { clipOf, openStudioWith } from './support/grid';
-import { button, openTab, openTrack, play } from './support/steps';
+import { button, openTab, openTrack, play, saveTake } from './support/steps';
+import { makeTake } from './support/takes';
 import { expect, test } from './support/test';
 
 const tapAt = (page: Page, { x, y }: Point) => page.touchscreen.tap(x, y);
@@ -23,6 +24,26 @@ async function doubleTap(page: Page, first: Locator, second = first): Promise<vo
     const box = second === first ? null : await second.boundingBox();
     await tapAt(page, box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : from);
   });
+}
+
+const GUARDED = { atOnce: true, later: true };
+
+/** Taps a button, and tells whether a second tap on it, or `elsewhere`, would be ignored. */
+async function guardedAfter(page: Page, name: string, elsewhere?: Point) {
+  const target = await pointOn(button(page, name));
+  const isGuarded = () =>
+    page.evaluate(
+      ({ x, y }) => !!document.elementFromPoint(x, y)?.closest('[data-testid="second-tap guard"]'),
+      elsewhere ?? target,
+    );
+  const guarded = { atOnce: false, later: false };
+  await quickly(page, async () => {
+    await tapAt(page, target);
+    guarded.atOnce = await isGuarded();
+    await page.clock.runFor(100);
+    guarded.later = await isGuarded();
+  });
+  return guarded;
 }
 
 test.beforeEach(async ({ page }) => {
@@ -80,32 +101,22 @@ test('a double click on Jam makes one jam, and selects no text on its page', asy
 
 test('the XY pad takes a second tap only while it is in front', async ({ page }) => {
   const xyPad = await pointOn(page.getByRole('slider', { name: 'XY pad' }));
-  /** Straight after the tap, and again once its result has been laid out. */
-  async function guardedAfter(name: string): Promise<boolean[]> {
-    const target = await pointOn(button(page, name));
-    const guarded: boolean[] = [];
-    await quickly(page, async () => {
-      await tapAt(page, target);
-      for (const waitMs of [0, 100]) {
-        if (waitMs > 0) await page.clock.runFor(waitMs);
-        guarded.push(
-          await page.evaluate(
-            ({ x, y }) => !!document.elementFromPoint(x, y)?.closest('[data-testid="second-tap guard"]'),
-            xyPad,
-          ),
-        );
-      }
-    });
-    return guarded;
-  }
-
   await button(page, 'Add loops').tap();
-  expect((await guardedAfter('Close')).at(-1)).toBe(false);
-  expect(await guardedAfter('Add loops')).toEqual([true, true]);
+  expect((await guardedAfter(page, 'Close', xyPad)).later).toBe(false);
+  expect(await guardedAfter(page, 'Add loops', xyPad)).toEqual(GUARDED);
   await button(page, 'Close').tap();
 
   await openTab(page, 'My Remixes');
   await button(page, 'Options for Given').tap();
   await button(page, 'Delete Given').tap();
-  expect(await guardedAfter('Cancel')).toEqual([true, true]);
+  expect(await guardedAfter(page, 'Cancel', xyPad)).toEqual(GUARDED);
+});
+
+test('a double tap on one step of a contest entry does not take the next', async ({ page }) => {
+  await makeTake(page);
+  await saveTake(page, 'Mine');
+  await openTab(page, 'Contest');
+  await button(page, 'Enter').tap();
+  for (const step of ['Choose Mine', 'Change recording'])
+    expect(await guardedAfter(page, step)).toEqual(GUARDED);
 });

@@ -65,7 +65,7 @@ export function MastodonForm({ recording, slot, account, video, onShareLink }: P
       <>
         <Banner message={tooLargeMessage(sizeBytes, limits.maxBytes, limits.serverName)} />
         {onShareLink && (
-          <Button kind="primary" icon={Link2} label="Send a link instead" onPress={onShareLink} />
+          <Button once kind="primary" icon={Link2} label="Send a link instead" onPress={onShareLink} />
         )}
       </>
     );

@@ -46,6 +46,7 @@ export function EntryForm({ contest, recording, entry, unreachable, onChangeReco
           <RecordingSummary recording={recording} />
         </View>
         <Button
+          once
           kind={tooLong ? 'primary' : 'plain'}
           label="Change"
           aria-label="Change recording"

@@ -47,7 +47,7 @@ export function RecordingPicker({ onPick, onOpenStudio }: Props) {
               Too long
             </Text>
           ) : (
-            <Button label="Choose" aria-label={`Choose ${item.title}`} onPress={() => onPick(item.id)} />
+            <Button once label="Choose" aria-label={`Choose ${item.title}`} onPress={() => onPick(item.id)} />
           )}
         </View>
       )}
