@@ -1,4 +1,4 @@
-/** The app uses a small part of these two. With a cold cache, compiling the rest would slow its tests by a tenth. */
+/** The app uses a small part of these two, so its tests compile only what they load. */
 const loadedOnUse = {
   test: (file = '') => /node_modules.react-native-(reanimated|gesture-handler)/.test(file),
   env: { test: { presets: [['babel-preset-expo', { lazyImports: () => true }]] } },

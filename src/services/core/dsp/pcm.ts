@@ -6,11 +6,11 @@
 export type Pcm = Int32Array;
 
 export const PCM_FRAME_BYTES = 4;
+export const RIGHT_BIAS = 0x8000;
+export const LOW_HALF = 0xffff;
 
 export const pcmBytesOf = (loops: { frames: number }[]): number =>
   loops.reduce((bytes, { frames }) => bytes + frames * PCM_FRAME_BYTES, 0);
-export const RIGHT_BIAS = 0x8000;
-export const LOW_HALF = 0xffff;
 
 export const wordOf = (left: number, right: number): number => (left << 16) + (right | 0) + RIGHT_BIAS;
 export const leftOf = (word: number): number => word >> 16;
